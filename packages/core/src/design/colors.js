@@ -1,0 +1,76 @@
+const themeIndependentColors = {
+  colorScrim: "rgba(8, 16, 13, 0.45)",
+  colorShadow: "rgba(17, 32, 27, 0.2)",
+  colorFloatingBorder: "#3A4842",
+  colorStale: "#626B66",
+  colorKey: "#2F4B41",
+  colorSnackbar: "#343D39",
+  colorOnDark: "#FFFFFF",
+  colorWarningOnReadout: "#F6C76C",
+  colorLocationOnReadout: "#4C97FF",
+};
+
+/** Colour tokens of the light theme. */
+export const lightColors = {
+  ...themeIndependentColors,
+  colorBackground: "#F2F4EF",
+  colorSurface: "#FFFFFF",
+  colorSurfaceMuted: "#E9EDE5",
+  colorSelected: "#F3FACF",
+  colorText: "#11201B",
+  colorTextSecondary: "#495851",
+  colorBorder: "#DCE1D8",
+  colorBorderStrong: "#738079",
+  colorPrimary: "#133027",
+  colorOnPrimary: "#FFFFFF",
+  colorIconOnPrimary: "#DAF352",
+  colorAccent: "#DAF352",
+  colorOnAccent: "#11201B",
+  colorReadout: "#133027",
+  colorOnReadout: "#FFFFFF",
+  colorOnReadoutSecondary: "#B4C7BD",
+  colorSuccess: "#14663C",
+  colorSuccessSurface: "#E0F2E4",
+  colorWarning: "#774700",
+  colorWarningSurface: "#FFEFC9",
+  colorLocation: "#0A5BCB",
+  colorLocationSurface: "#E3EDFD",
+  colorDanger: "#B5211A",
+};
+
+/** Colour tokens of the dark theme. */
+export const darkColors = {
+  ...themeIndependentColors,
+  colorBackground: "#0B1210",
+  colorSurface: "#17211D",
+  colorSurfaceMuted: "#25312C",
+  colorSelected: "#2A3619",
+  colorText: "#E9EEE8",
+  colorTextSecondary: "#A9B6AE",
+  colorBorder: "#323F39",
+  colorBorderStrong: "#7F8D86",
+  colorPrimary: "#CDE55A",
+  colorOnPrimary: "#11201B",
+  colorIconOnPrimary: "#11201B",
+  colorAccent: "#CDE55A",
+  colorOnAccent: "#11201B",
+  colorReadout: "#050A08",
+  colorOnReadout: "#E9EEE8",
+  colorOnReadoutSecondary: "#A9B6AE",
+  colorSuccess: "#7FD8A2",
+  colorSuccessSurface: "#163323",
+  colorWarning: "#F6C76C",
+  colorWarningSurface: "#392B0F",
+  colorLocation: "#82B8FF",
+  colorLocationSurface: "#152A45",
+  colorDanger: "#FF978C",
+};
+
+/** Fill colour of each fire danger rating, in both themes. */
+export const ratingColors = {
+  none: "#E9EEE8",
+  moderate: "#62BB6B",
+  high: "#FFD23E",
+  extreme: "#F58A1F",
+  catastrophic: "#E5483C",
+};

@@ -1,0 +1,24 @@
+export {
+  containsPosition,
+  getBoundsCentre,
+  getCoordinateBounds,
+  getLongitudeSpan,
+  intersectsBounds,
+  wrapLongitude,
+} from "./bounds.js";
+export {
+  buildCirclePolygon,
+  computeDestination,
+  measureAreaM2,
+  measureBearingDeg,
+  measureDistanceM,
+  measureGeometry,
+  measureLengthM,
+  normalizeBearingDeg,
+} from "./geodesy.js";
+export {
+  getMetresPerPoint,
+  projectToMercator,
+  unprojectFromMercator,
+  TILE_SIZE_PT,
+} from "./web-mercator.js";
