@@ -1,0 +1,2 @@
+export { createDatabase } from "./create-database.js";
+export { migrateDatabase } from "./migrate-database.js";
