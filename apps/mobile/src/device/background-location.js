@@ -1,0 +1,70 @@
+import * as Location from "expo-location";
+import * as TaskManager from "expo-task-manager";
+
+const TASK_NAME = "flankline-background-location";
+const UPDATE_INTERVAL_MS = 1_000;
+
+function convertLocation({ coords, timestamp }) {
+  return {
+    lat: coords.latitude,
+    lon: coords.longitude,
+    alt: coords.altitude,
+    acc: coords.accuracy,
+    t: Math.round(timestamp),
+    headingDeg: coords.heading >= 0 ? coords.heading : null,
+    speed: coords.speed >= 0 ? coords.speed : null,
+  };
+}
+
+function convertPermission({ granted, canAskAgain }) {
+  return { isGranted: granted, canAskAgain };
+}
+
+/**
+ * Call this at the entry point's module scope: the OS can start the task with no UI mounted.
+ *
+ * @param {(fixes: object[]) => Promise<void>} receiveFixes The process stays alive until it settles.
+ */
+export function defineBackgroundLocationTask(receiveFixes) {
+  TaskManager.defineTask(TASK_NAME, async ({ data }) => {
+    // iOS runs the task with an error and no data when it has no fix, and continues afterwards.
+    if (!data?.locations) return;
+
+    const fixes = data.locations.map(convertLocation);
+    await receiveFixes(fixes.sort((first, second) => first.t - second.t));
+  });
+}
+
+/** Location updates that continue while the phone is locked, delivered to the task above. */
+export function createBackgroundLocation() {
+  return {
+    getPermission: async () =>
+      convertPermission(await Location.getBackgroundPermissionsAsync()),
+    requestPermission: async () =>
+      convertPermission(await Location.requestBackgroundPermissionsAsync()),
+
+    /** Android rejects this call while the app is in the background. */
+    async startUpdates({ notificationTitle, notificationBody }) {
+      await Location.startLocationUpdatesAsync(TASK_NAME, {
+        accuracy: Location.Accuracy.Highest,
+        timeInterval: UPDATE_INTERVAL_MS,
+        distanceInterval: 0,
+        // iOS otherwise stops when a crew stands still, and does not restart in the background.
+        pausesUpdatesAutomatically: false,
+        showsBackgroundLocationIndicator: true,
+        foregroundService: {
+          notificationTitle,
+          notificationBody,
+          killServiceOnDestroy: false,
+        },
+      });
+    },
+
+    async stopUpdates() {
+      // Both platforms throw when asked to stop a task that is not registered.
+      if (await Location.hasStartedLocationUpdatesAsync(TASK_NAME)) {
+        await Location.stopLocationUpdatesAsync(TASK_NAME);
+      }
+    },
+  };
+}
