@@ -1,0 +1,96 @@
+import { getSquareName, getZoneName } from "../grids/grid-names.js";
+import { DEFAULT_GRID_SYSTEM, getGridSystem } from "../grids/grid-systems.js";
+import {
+  getGridAt,
+  projectToGrid,
+  SQUARE_SIZE_M,
+} from "../grids/projection.js";
+import { createPart } from "./parts.js";
+
+const SQUARE_DIGIT_COUNT = 5;
+const RADIO_DIGIT_COUNT = 3;
+const MAX_NORTHING_M = 9_999_999;
+
+// Projecting there and back can turn 255350 into 255349.999999, which must not truncate to 255349.
+// A datum shift drops the height on the way, so its round trip is less exact.
+const ROUND_TRIP_ERROR_M = 1e-6;
+const SHIFTED_ROUND_TRIP_ERROR_M = 0.01;
+
+function projectToWholeMetres(grid, position) {
+  const isShifted =
+    getGridSystem(grid.gridSystem).isLegacy || grid.projection === "bng";
+  const errorM = isShifted ? SHIFTED_ROUND_TRIP_ERROR_M : ROUND_TRIP_ERROR_M;
+  const { easting, northing } = projectToGrid(grid, position);
+  return {
+    easting: Math.floor(easting + errorM),
+    northing: Math.min(Math.floor(northing + errorM), MAX_NORTHING_M),
+  };
+}
+
+/** Splits `digits` around the three radio figures, which start at `startIndex`. */
+function buildDigitParts(digits, startIndex) {
+  const endIndex = startIndex + RADIO_DIGIT_COUNT;
+  return [
+    createPart(` ${digits.slice(0, startIndex)}`),
+    createPart(digits.slice(startIndex, endIndex), { emphasis: true }),
+    createPart(digits.slice(endIndex)),
+  ].filter(({ text }) => text !== "");
+}
+
+/** Returns the parts of the reference of the `figureCount`-figure cell that holds `point`. */
+export function buildCellParts({ grid, point, lat, figureCount }) {
+  const { name, isLegacy } = getGridSystem(grid.gridSystem);
+  const squareName = getSquareName(grid, point, lat);
+  const prefix = createPart(isLegacy ? `${name} ${squareName}` : squareName, {
+    isPrefix: true,
+  });
+  if (figureCount === 0) return [prefix];
+
+  const digitParts = [point.easting, point.northing].flatMap((valueM) => {
+    const digits = String(Math.floor(valueM) % SQUARE_SIZE_M).padStart(
+      SQUARE_DIGIT_COUNT,
+      "0",
+    );
+    return buildDigitParts(digits.slice(0, figureCount / 2), 0);
+  });
+  return [prefix, ...digitParts];
+}
+
+/** Returns the parts of "56H KH 54351 73208", "SX 63880 78127" or "BW21 01812 01634". */
+export function buildGridReferenceParts(
+  position,
+  { gridSystem, figureCount = 10 },
+) {
+  const grid = getGridAt(position, gridSystem);
+  return buildCellParts({
+    grid,
+    point: projectToWholeMetres(grid, position),
+    lat: position.lat,
+    figureCount,
+  });
+}
+
+/** Returns the parts of "56H 254351 6273208" or "NZTM 1565669 5171195". */
+export function buildEastingNorthingParts(position, { gridSystem }) {
+  const grid = getGridAt(position, gridSystem);
+  const point = projectToWholeMetres(grid, position);
+
+  const prefixWords = [];
+  if (grid.gridSystem !== DEFAULT_GRID_SYSTEM)
+    prefixWords.push(getGridSystem(grid.gridSystem).name);
+  if (grid.projection === "ups") prefixWords.push("UPS");
+  if (["utm", "ups"].includes(grid.projection))
+    prefixWords.push(getZoneName(grid, point, position.lat));
+
+  const minNorthingLength = grid.projection === "bng" ? 6 : 7;
+  const digitGroups = [
+    String(point.easting).padStart(6, "0"),
+    String(point.northing).padStart(minNorthingLength, "0"),
+  ];
+  return [
+    createPart(prefixWords.join(" "), { isPrefix: true }),
+    ...digitGroups.flatMap((digits) =>
+      buildDigitParts(digits, digits.length - SQUARE_DIGIT_COUNT),
+    ),
+  ];
+}
