@@ -1,0 +1,67 @@
+import { hash, randomBytes } from "node:crypto";
+import { eq, sql } from "drizzle-orm";
+import { definePreparedQuery } from "../database/database.js";
+import { users } from "../users/tables.js";
+import { sessions } from "./tables.js";
+
+const DAY_MS = 86_400_000;
+// A volunteer may not open the app between fire seasons, and may have no signal when they do.
+const SESSION_LIFETIME_MS = 365 * DAY_MS;
+
+function defineSessionQuery(name, column) {
+  return definePreparedQuery(name, (database) =>
+    database
+      .select({ id: sessions.id, expiresAt: sessions.expiresAt, user: users })
+      .from(sessions)
+      .innerJoin(users, eq(users.id, sessions.userId))
+      .where(eq(column, sql.placeholder("value"))),
+  );
+}
+
+const selectByTokenHash = defineSessionQuery(
+  "session_by_token_hash",
+  sessions.tokenHash,
+);
+const selectById = defineSessionQuery("session_by_id", sessions.id);
+
+function hashToken(token) {
+  return hash("sha256", token, "base64url");
+}
+
+/** Starts a session and returns its token. Only the token's hash is stored. */
+export async function createSession({ database, clock }, userId) {
+  const token = randomBytes(32).toString("base64url");
+  const expiresAt = clock.now() + SESSION_LIFETIME_MS;
+  await database
+    .insert(sessions)
+    .values({ tokenHash: hashToken(token), userId, expiresAt });
+  return token;
+}
+
+/** Finds the unexpired session of a token, and extends it at most once a day. */
+export async function findSessionByToken({ database, clock }, token) {
+  const [session] = await selectByTokenHash(database, {
+    value: hashToken(token),
+  });
+  if (!session || session.expiresAt <= clock.now()) return undefined;
+
+  const expiresAt = clock.now() + SESSION_LIFETIME_MS;
+  if (expiresAt - session.expiresAt > DAY_MS) {
+    await database
+      .update(sessions)
+      .set({ expiresAt })
+      .where(eq(sessions.id, session.id));
+  }
+  return session;
+}
+
+/** Finds an unexpired session. */
+export async function findSessionById({ database, clock }, sessionId) {
+  const [session] = await selectById(database, { value: sessionId });
+  return session?.expiresAt > clock.now() ? session : undefined;
+}
+
+/** Revokes a session, and with it the tickets that it was given. */
+export async function deleteSession(database, sessionId) {
+  await database.delete(sessions).where(eq(sessions.id, sessionId));
+}

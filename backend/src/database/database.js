@@ -1,0 +1,40 @@
+import { drizzle } from "drizzle-orm/node-postgres";
+import pg from "pg";
+
+const CONNECTION_TIMEOUT_MS = 10_000;
+
+/** Opens a connection pool. Close it with `database.$client.end()`. */
+export function createDatabase({ config, logger }) {
+  const pool = new pg.Pool({
+    connectionString: config.DATABASE_URL,
+    max: config.DATABASE_POOL_SIZE,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+  });
+
+  // The pool reports idle connections and a client reports itself while it is checked out.
+  // Without both listeners, a database restart would end the process.
+  const logConnectionError = (err) =>
+    logger.warn({ err }, "database connection lost");
+  pool.on("error", logConnectionError);
+  pool.on("connect", (client) => client.on("error", logConnectionError));
+
+  return drizzle({ client: pool, casing: "snake_case" });
+}
+
+/**
+ * Defines a query that is compiled and planned once per database or transaction.
+ * For queries that run on every request, where building the SQL costs more than running it.
+ *
+ * @param {string} name Unique statement name.
+ * @param {(database: object) => object} buildQuery Uses `sql.placeholder` for its parameters.
+ * @returns {(database: object, parameters: object) => Promise<object[]>}
+ */
+export function definePreparedQuery(name, buildQuery) {
+  const statements = new WeakMap();
+
+  return (database, parameters) => {
+    if (!statements.has(database))
+      statements.set(database, buildQuery(database).prepare(name));
+    return statements.get(database).execute(parameters);
+  };
+}

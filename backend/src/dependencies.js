@@ -1,0 +1,21 @@
+import { createDatabase } from "./database/database.js";
+import { createLogger } from "./logger.js";
+import { createSmtpMailer } from "./mail/smtp-mailer.js";
+import { createObjectStore } from "./object-store/object-store.js";
+import { createEventBus } from "./realtime/event-bus.js";
+
+/** Builds the production parts. None of them connects until it is used. */
+export function createDependencies(config) {
+  const logger = createLogger(config.LOG_LEVEL);
+  const clock = { now: Date.now };
+
+  return {
+    config,
+    logger,
+    clock,
+    database: createDatabase({ config, logger }),
+    eventBus: createEventBus({ config, logger }),
+    mailer: createSmtpMailer(config),
+    objectStore: createObjectStore(config),
+  };
+}

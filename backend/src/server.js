@@ -1,0 +1,50 @@
+import { once } from "node:events";
+import { serve } from "@hono/node-server";
+import { createApp } from "./app.js";
+
+const SHUTDOWN_GRACE_MS = 10_000;
+const IDLE_CHECK_INTERVAL_MS = 20;
+
+/** Stops accepting connections and lets requests in progress finish, up to the grace period. */
+async function closeHttpServer(httpServer) {
+  const idleTimer = setInterval(
+    () => httpServer.closeIdleConnections(),
+    IDLE_CHECK_INTERVAL_MS,
+  );
+  const graceTimer = setTimeout(
+    () => httpServer.closeAllConnections(),
+    SHUTDOWN_GRACE_MS,
+  );
+
+  await once(httpServer.close(), "close");
+  clearInterval(idleTimer);
+  clearTimeout(graceTimer);
+}
+
+/**
+ * Listens on the configured address. `stop` also closes the database connections.
+ *
+ * @returns {Promise<{ app: object, port: number, stop(): Promise<void> }>}
+ */
+export async function startServer(dependencies) {
+  const { config, database, eventBus } = dependencies;
+  const app = createApp(dependencies);
+
+  const httpServer = serve({
+    fetch: app.fetch,
+    hostname: config.HOST,
+    port: config.PORT,
+  });
+  await once(httpServer, "listening");
+  await eventBus.start();
+
+  return {
+    app,
+    port: httpServer.address().port,
+    async stop() {
+      await closeHttpServer(httpServer);
+      await eventBus.stop();
+      await database.$client.end();
+    },
+  };
+}
