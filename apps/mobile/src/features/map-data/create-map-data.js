@@ -1,0 +1,95 @@
+import { createEditQueue } from "./edit-queue.js";
+import { createEntityCommands } from "./entity-commands.js";
+import { createEntityQueries } from "./entity-queries.js";
+import { createMapCatalog } from "./map-catalog.js";
+import { createMapCommands } from "./map-commands.js";
+import { createMapStorage } from "./map-storage.js";
+import { createNoticeLog } from "./notice-log.js";
+import { createServerMaps } from "./server-maps.js";
+import { createUnsentCommands } from "./unsent-commands.js";
+
+/** Maps and everything on them, as one interface for the other features. docs/SYNC.md has the rules. */
+export function createMapData({
+  database,
+  session,
+  selectionStore,
+  idGenerator,
+  errorReporter,
+}) {
+  const storage = createMapStorage({ database });
+  const catalog = createMapCatalog({
+    storage,
+    session,
+    selectionStore,
+    idGenerator,
+  });
+  const noticeLog = createNoticeLog({ storage, session, idGenerator });
+  const serverMaps = createServerMaps({ storage, noticeLog, idGenerator });
+  const { editMap, ...entityCommands } = createEntityCommands({
+    storage,
+    catalog,
+    session,
+    idGenerator,
+  });
+
+  async function deleteAccountData(accountId) {
+    const { maps, notices } = storage.store.getState();
+    for (const map of maps.filter((other) => other.accountId === accountId)) {
+      await storage.changeMap(map.key, () => ({ isMapDeleted: true }));
+    }
+    await noticeLog.discardNotices(
+      notices.filter((notice) => notice.accountId === accountId),
+    );
+  }
+
+  /** Loads the list of maps, and resolves with the function that stops following the session. */
+  async function start() {
+    await storage.load();
+
+    const updateViews = () =>
+      catalog.updateViews().catch(errorReporter.reportError);
+    const unsubscribers = [
+      storage.store.subscribe(updateViews),
+      session.store.subscribe(updateViews),
+      selectionStore.subscribe(updateViews),
+      session.subscribeToAccountDeletion(deleteAccountData),
+    ];
+    await catalog.updateViews();
+    if (!selectionStore.getState().mapId)
+      selectionStore.setState({ mapId: catalog.getCurrentMap().id });
+    return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
+  }
+
+  return {
+    start,
+    store: catalog.store,
+    getMap: catalog.getMap,
+    getCurrentMap: catalog.getCurrentMap,
+    subscribeToEntities: storage.subscribeToEntities,
+    dismissNotices: noticeLog.dismissNotices,
+    discardNotices: noticeLog.discardNotices,
+    ...entityCommands,
+    ...createEntityQueries({ storage, catalog, database }),
+    ...createMapCommands({
+      storage,
+      catalog,
+      serverMaps,
+      session,
+      selectionStore,
+      idGenerator,
+    }),
+    ...createUnsentCommands({ editMap, idGenerator }),
+    /** For this feature's hooks. */
+    storage,
+    /** For the sync engine. */
+    replication: {
+      ...createEditQueue({ storage, noticeLog, idGenerator }),
+      pullMapList: serverMaps.pullMapList,
+      removeSharedMap: serverMaps.removeSharedMap,
+      listAccountMaps: (accountId) =>
+        storage.store
+          .getState()
+          .maps.filter((map) => map.accountId === accountId),
+    },
+  };
+}

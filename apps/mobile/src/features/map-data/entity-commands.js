@@ -1,0 +1,134 @@
+import { buildTrackChunks } from "@flankline/core/sync";
+import { createChangeBuilder } from "./change-builder.js";
+import { assertWithinLimit, MapDataError } from "./map-data-error.js";
+
+const ITEMS_PER_FRAME = 500;
+
+const yieldToEventLoop = () => new Promise((resolve) => setTimeout(resolve, 0));
+
+/** Returns the author fields that the server will give an entity created by `user`. */
+export function buildAuthor(user) {
+  return {
+    authorId: user?.id ?? null,
+    authorName: user?.callsign ?? user?.displayName ?? null,
+  };
+}
+
+/** The user's changes to items, photos and tracks. Each command is one transaction. */
+export function createEntityCommands({
+  storage,
+  catalog,
+  session,
+  idGenerator,
+}) {
+  /** Commits the edits that `addEdits` makes on a change builder, and resolves with the replica. */
+  async function editMap(mapId, addEdits, changeOptions) {
+    return storage.changeMap(
+      catalog.getStoredMap(mapId).key,
+      async (map, replica) => {
+        const builder = createChangeBuilder({
+          map,
+          replica,
+          limits: map.limits ?? session.getPlan().limits,
+          author: buildAuthor(session.store.getState().user),
+          nowMs: session.getServerTimeMs(),
+          createId: idGenerator.createId,
+        });
+        await addEdits(builder);
+        return { ...builder.buildChange(), ...changeOptions };
+      },
+    );
+  }
+
+  function addItem(builder, fields) {
+    const { trackSegments } = fields;
+    if (!trackSegments || builder.getEntity("item", fields.id))
+      return builder.createEntity("item", fields);
+
+    const trackId = fields.trackId ?? idGenerator.createId();
+    const itemId = builder.createEntity("item", { ...fields, trackId });
+    for (const chunk of buildTrackChunks({
+      trackId,
+      itemId,
+      segments: trackSegments,
+    })) {
+      builder.createEntity("trackChunk", chunk);
+    }
+    return itemId;
+  }
+
+  async function changeItems(mapId, { create = [], update = [], remove = [] }) {
+    let createdIds;
+    const replica = await editMap(mapId, (builder) => {
+      for (const id of remove) builder.deleteEntity("item", id);
+      for (const changes of update)
+        builder.updateEntity("item", changes.id, changes);
+      createdIds = create.map((fields) => addItem(builder, fields));
+    });
+    return createdIds.map((id) => replica.getView("item", id));
+  }
+
+  async function createItem(mapId, fields) {
+    const [item] = await changeItems(mapId, { create: [fields] });
+    return item;
+  }
+
+  function assertCanAddItems(mapId, addedCount) {
+    const { canEdit, itemCount, limits } = catalog.getMap(
+      catalog.getStoredMap(mapId).id,
+    );
+    if (!canEdit)
+      throw new MapDataError("read_only", `map ${mapId} is read-only`);
+    assertWithinLimit("item_limit", itemCount + addedCount, limits.itemsPerMap);
+  }
+
+  async function importItems(mapId, fieldsList, { onProgress } = {}) {
+    assertCanAddItems(mapId, fieldsList.length);
+
+    const itemIds = [];
+    async function addItems(builder) {
+      for (const fields of fieldsList) {
+        // An imported file can carry the ids of the map that it was exported from.
+        itemIds.push(addItem(builder, { ...fields, id: null, trackId: null }));
+        if (itemIds.length % ITEMS_PER_FRAME === 0) await yieldToEventLoop();
+      }
+    }
+    await editMap(mapId, addItems, { onProgress });
+    return { itemIds, undo: () => changeItems(mapId, { remove: itemIds }) };
+  }
+
+  async function createPhoto(mapId, fields) {
+    const id = fields.id ?? idGenerator.createId();
+    const replica = await editMap(mapId, (builder) =>
+      builder.createEntity("photo", { ...fields, id }),
+    );
+    return replica.getView("photo", id);
+  }
+
+  /** Returns a command `(mapId, id, changes?)` that resolves with the entity's view, if it has one. */
+  function defineCommand(entityType, builderMethod) {
+    return async (mapId, id, changes) => {
+      const replica = await editMap(mapId, (builder) =>
+        builder[builderMethod](entityType, id, changes),
+      );
+      return replica.getView(entityType, id);
+    };
+  }
+
+  return {
+    editMap,
+    assertCanAddItems,
+    changeItems,
+    importItems,
+    createItem,
+    updateItem: defineCommand("item", "updateEntity"),
+    deleteItem: defineCommand("item", "deleteEntity"),
+    restoreItem: defineCommand("item", "restoreEntity"),
+    createPhoto,
+    updatePhoto: defineCommand("photo", "updateEntity"),
+    deletePhoto: defineCommand("photo", "deleteEntity"),
+    restorePhoto: defineCommand("photo", "restoreEntity"),
+    saveTrack: (mapId, { trackId, item, segments }) =>
+      createItem(mapId, { ...item, trackId, trackSegments: segments }),
+  };
+}

@@ -1,0 +1,151 @@
+import { createApiClient } from "@flankline/api-client";
+import { resolvePlan } from "./plan.js";
+import { createPurchases } from "./purchases.js";
+
+const CREDENTIALS_KEY = "session-credentials";
+// A smaller difference is network latency, and is not worth a database write.
+const CLOCK_TOLERANCE_MS = 1_000;
+
+/** The persisted state of a phone on which nobody has signed in. */
+export const INITIAL_SESSION_STATE = {
+  status: "signedOut",
+  user: null,
+  purchase: null,
+  clockOffsetMs: 0,
+};
+
+/**
+ * The account on this phone. An expired session keeps its `user`, so that their maps and unsent
+ * work stay usable until they sign in again.
+ */
+export function createSession({
+  store,
+  secureStore,
+  billing,
+  clock,
+  config,
+  httpAdapter,
+}) {
+  const deletionListeners = new Set();
+  let token = null;
+
+  function expireToken(refusedToken) {
+    if (token === null || refusedToken !== token) return;
+    token = null;
+    store.setState({ status: "expired" });
+  }
+
+  const buildApiClient = (getToken) =>
+    createApiClient({
+      baseUrl: config.apiUrl,
+      adapter: httpAdapter,
+      getToken,
+      onUnauthenticated: expireToken,
+    });
+  const apiClient = buildApiClient(() => token);
+  const { verifyPurchase, ...purchases } = createPurchases({
+    store,
+    billing,
+    apiClient,
+  });
+
+  /** Returns a client fixed to the present token, which can never act as a later account. */
+  function createAccountClient() {
+    const accountToken = token;
+    return buildApiClient(() => accountToken);
+  }
+
+  async function loadToken() {
+    const { status, user } = store.getState();
+    if (status !== "signedIn" || token !== null) return;
+
+    // A restored backup has the database but not the keychain, or has another account's keychain.
+    const credentials = JSON.parse(
+      (await secureStore.getItem(CREDENTIALS_KEY)) ?? "null",
+    );
+    if (credentials?.userId === user.id) token = credentials.token;
+    else store.setState({ status: "expired" });
+  }
+
+  /** Starts the session that the server issued. */
+  async function signIn({ token: issuedToken, user }) {
+    await secureStore.setItem(
+      CREDENTIALS_KEY,
+      JSON.stringify({ userId: user.id, token: issuedToken }),
+    );
+    token = issuedToken;
+    store.setState({ status: "signedIn", user });
+  }
+
+  async function verifyCode(email, code) {
+    const response = await apiClient.verifyCode({ email, code });
+    await signIn(response);
+    return { user: response.user, isNewUser: response.isNewUser };
+  }
+
+  function saveUser(user) {
+    if (store.getState().user?.id === user.id) store.setState({ user });
+    return user;
+  }
+
+  async function refreshUser() {
+    saveUser(await apiClient.getMe());
+    // A refused receipt leaves the account's plan as it is; Restore shows the user the reason.
+    await verifyPurchase().catch(() => {});
+  }
+
+  async function clearSession() {
+    token = null;
+    store.setState({ status: "signedOut", user: null });
+    await secureStore.deleteItem(CREDENTIALS_KEY);
+  }
+
+  async function signOut() {
+    // Signing out works offline. The token then stays valid on the server, but nobody has it.
+    if (token !== null)
+      createAccountClient()
+        .signOut()
+        .catch(() => {});
+    await clearSession();
+  }
+
+  async function deleteAccount() {
+    const { user } = store.getState();
+    await apiClient.deleteMe();
+    await clearSession();
+    await Promise.all(
+      [...deletionListeners].map((listener) => listener(user.id)),
+    );
+  }
+
+  function subscribeToAccountDeletion(listener) {
+    deletionListeners.add(listener);
+    return () => deletionListeners.delete(listener);
+  }
+
+  const getServerTimeMs = () =>
+    Math.round(clock.now() + store.getState().clockOffsetMs);
+
+  return {
+    ...purchases,
+    store,
+    apiClient,
+    createAccountClient,
+    loadToken,
+    requestCode: (email) => apiClient.requestCode(email),
+    verifyCode,
+    signIn,
+    signOut,
+    refreshUser,
+    updateProfile: async (fields) => saveUser(await apiClient.updateMe(fields)),
+    deleteAccount,
+    subscribeToAccountDeletion,
+    getPlan: () => resolvePlan(store.getState(), getServerTimeMs()),
+    getServerTimeMs,
+    setServerTime: (serverTimeMs) => {
+      const clockOffsetMs = serverTimeMs - clock.now();
+      const driftMs = Math.abs(clockOffsetMs - store.getState().clockOffsetMs);
+      if (driftMs > CLOCK_TOLERANCE_MS) store.setState({ clockOffsetMs });
+    },
+  };
+}
