@@ -1,0 +1,48 @@
+// Pictograms that more than one symbol uses.
+import {
+  mirrorPath,
+  repeatRadially,
+  traceArc,
+  traceCircle,
+  traceRectangle,
+  transformPath,
+} from "./paths.js";
+import { fillPath, strokePath } from "./shapes.js";
+
+/** Seen from above, nose to the right. */
+export const AEROPLANE_PATH =
+  "M15 0C15 1.4 12.5 2 11 2L4 2 -4.5 13.5 -7.5 13.5 -2.8 2 -9.5 1.7 -12.5 5.6 -14.6 5.6 -13 0 -14.6 -5.6 -12.5 -5.6 -9.5 -1.7 -2.8 -2 -7.5 -13.5 -4.5 -13.5 4 -2 11 -2C12.5 -2 15 -1.4 15 0Z";
+
+export const BROADLEAF_TREE_PATH =
+  "M-1.8 5C-6 7.5 -13 4 -9.8 -2C-12 -6.5 -9 -10.5 -5.6 -10.4C-4 -16.5 4 -16.5 5.6 -10.4C9 -10.5 12 -6.5 9.8 -2C13 4 6 7.5 1.8 5L2 12 4 15 -4 15 -2 12Z";
+
+export const TICK_PATH = "M-12 1L-4 9.5 12 -10.5";
+
+export const ASTERISK_PATH = repeatRadially("M0 0L0 -15.5", 8);
+
+/** Six dots in a 3-2-1 triangle that points right. */
+export const DOT_TRIANGLE_PATH =
+  [-8, 0, 8].map((y) => traceCircle(3.3, -4.6, y)).join("") +
+  traceCircle(3.3, 2.3, -4) +
+  traceCircle(3.3, 2.3, 4) +
+  traceCircle(3.3, 9.2, 0);
+
+const WEATHER_STATION_PATH =
+  traceRectangle(14, 10, -2, 9) +
+  traceRectangle(2.2, 20, -2, -5) +
+  "M-2 -15L12 -9.5 -2 -4Z";
+const RADIO_MAST_PATH =
+  mirrorPath("M0 -7L5.5 15 -3.7 8 2 1") +
+  mirrorPath(traceArc(5.5, -42, 42, 0, -7)) +
+  mirrorPath(traceArc(10, -42, 42, 0, -7)) +
+  traceCircle(1, 0, -7);
+
+/** Returns a box with a mast and a pennant. */
+export function drawWeatherStation(scale) {
+  return fillPath(transformPath(WEATHER_STATION_PATH, { scale }));
+}
+
+/** Returns a lattice mast with radio arcs. */
+export function drawRadioMast(scale) {
+  return strokePath(transformPath(RADIO_MAST_PATH, { scale }), 1.9 * scale);
+}
