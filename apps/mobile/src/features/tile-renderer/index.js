@@ -1,0 +1,2 @@
+export { getTileRenderer } from "./tile-renderer-instance.js";
+export { TileRendererHost } from "./TileRendererHost.js";
