@@ -1,0 +1,9 @@
+export { buildCrs } from "./build-crs.js";
+export { createCrsConverter } from "./converter.js";
+export { CrsError } from "./crs-error.js";
+export {
+  applyRegionalShift,
+  findDatumByCode,
+  findDatumByName,
+} from "./datums.js";
+export { resolveCrs } from "./resolve-crs.js";

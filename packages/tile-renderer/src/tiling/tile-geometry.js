@@ -1,0 +1,29 @@
+import { clipRing, measureRingArea } from "@flankline/core/geopdf";
+
+/** @typedef {{ z: number, x: number, y: number }} TileAddress `x` continues past the antimeridian. */
+
+export const TILE_SIZE_PX = 512;
+
+const TILE_AREA_PX = TILE_SIZE_PX * TILE_SIZE_PX;
+const TILE_BOX = [0, 0, TILE_SIZE_PX, TILE_SIZE_PX];
+
+/** Allocates a tile, with one RGBA pixel per element. */
+export function createTilePixels() {
+  return new Int32Array(TILE_AREA_PX);
+}
+
+/** Returns the part of a Web Mercator ring inside a tile, in the tile's pixels, or null if there is none. */
+export function clipToTile(mercatorRing, { z, x, y }) {
+  const tileCount = 2 ** z;
+  const pixelRing = mercatorRing.map(([mercatorX, mercatorY]) => [
+    (mercatorX * tileCount - x) * TILE_SIZE_PX,
+    (mercatorY * tileCount - y) * TILE_SIZE_PX,
+  ]);
+  const clippedRing = clipRing(pixelRing, TILE_BOX);
+  return measureRingArea(clippedRing) > 0 ? clippedRing : null;
+}
+
+/** Tests whether a result of `clipToTile` leaves less than one pixel uncovered. */
+export function isFullTile(clippedRing) {
+  return measureRingArea(clippedRing) > TILE_AREA_PX - 1;
+}

@@ -1,0 +1,116 @@
+import { buildFootprint } from "../tiling/footprint.js";
+import { planTiles } from "../tiling/plan-tiles.js";
+import {
+  addToPyramid,
+  listBaseTiles,
+  listCompleteSubtrees,
+} from "../tiling/pyramid.js";
+import { createRaster } from "../tiling/raster.js";
+import { scheduleTiles } from "../tiling/schedule-tiles.js";
+import { createTilePixels } from "../tiling/tile-geometry.js";
+import { warpTile } from "../tiling/warp-tile.js";
+import { openPdfDocument } from "./pdf-document.js";
+import { createRowWindow } from "./row-window.js";
+import { createTileEncoder } from "./tile-encoder.js";
+
+/** The app writes a batch synchronously, so this bounds how long its UI thread is blocked. */
+const BATCH_TILE_COUNT = 16;
+
+/** Yields each step of a schedule with its pixels, which the next step overwrites. */
+function* warpScheduledTiles({ pdfDocument, pdfPage }, raster, steps) {
+  const minRowCount = Math.max(
+    ...steps.map((step) => step.stopRow - step.startRow),
+  );
+  const endRow = steps.at(-1).stopRow;
+  const rowWindow = createRowWindow({
+    pdfDocument,
+    pdfPage,
+    raster,
+    minRowCount,
+    endRow,
+  });
+  const pixels = createTilePixels();
+
+  for (const step of steps) {
+    warpTile(
+      rowWindow.readBand(step.startRow, step.stopRow),
+      step.mesh,
+      pixels,
+    );
+    yield { ...step, pixels };
+  }
+  rowWindow.close();
+}
+
+/** Unfinished lower zooms need the area before the checkpoint, which is cheap to render at their scale. */
+function restorePyramid(sheet, completedTiles) {
+  const subtreeRoots = listCompleteSubtrees(completedTiles);
+
+  for (const zoom of new Set(subtreeRoots.map(({ z }) => z))) {
+    const raster = createRaster({ ...sheet, zoom });
+    const steps = scheduleTiles(
+      raster,
+      subtreeRoots.filter(({ z }) => z === zoom),
+    );
+    for (const { tile, pixels } of warpScheduledTiles(sheet, raster, steps))
+      addToPyramid(tile, pixels);
+  }
+}
+
+/**
+ * Outputs the tile pyramid of a viewport in batches. `checkpoint` is a raster row: every tile that
+ * ends above it has been output.
+ *
+ * @param {import("./main.js").JobContext} context
+ */
+export async function renderTiles(
+  { source, page, viewport, detail, checkpoint },
+  context,
+) {
+  const { minZoom, maxZoom } = planTiles({ page, viewport, detail });
+  const pdfDocument = await openPdfDocument(source, context);
+  const pdfPage = pdfDocument.loadPage(page.index);
+  pdfPage.clearRotation();
+
+  const sheet = {
+    pdfDocument,
+    pdfPage,
+    pageBox: pdfPage.box,
+    viewport,
+    detail,
+  };
+  const footprint = buildFootprint(page, viewport);
+  const raster = createRaster({ ...sheet, zoom: maxZoom });
+  const steps = scheduleTiles(raster, listBaseTiles(footprint.page, maxZoom));
+
+  let completedCount = Math.max(
+    0,
+    steps.findIndex((step) => step.stopRow >= checkpoint),
+  );
+  restorePyramid(
+    sheet,
+    steps.slice(0, completedCount).map((step) => step.tile),
+  );
+
+  const encodeTile = createTileEncoder(footprint);
+  let tiles = [];
+  for (const step of warpScheduledTiles(
+    sheet,
+    raster,
+    steps.slice(completedCount),
+  )) {
+    for (const { tile, pixels } of [
+      step,
+      ...addToPyramid(step.tile, step.pixels),
+    ]) {
+      tiles.push(...(await encodeTile(tile, pixels)));
+    }
+
+    const progress = ++completedCount / steps.length;
+    if (tiles.length >= BATCH_TILE_COUNT || progress === 1) {
+      await context.sendOutput({ tiles, checkpoint: step.stopRow, progress });
+      tiles = [];
+    }
+  }
+  return { minZoom, maxZoom };
+}

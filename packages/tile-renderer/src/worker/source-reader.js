@@ -1,0 +1,72 @@
+import { PDF_CHUNK_SIZE_BYTES, RendererError } from "../protocol.js";
+
+const MAX_CACHED_CHUNK_COUNT = 4;
+
+/** PDFium reads synchronously, and Android's WebView refuses `fetch` on file URLs. */
+function requestBytes(url) {
+  const request = new XMLHttpRequest();
+  try {
+    request.open("GET", url, false);
+    request.responseType = "arraybuffer";
+    request.send();
+  } catch (error) {
+    throw new RendererError(
+      "source_unreadable",
+      `request for ${url} failed: ${error.message}`,
+    );
+  }
+  return new Uint8Array(request.response);
+}
+
+function loadChunk({ chunkUrls, sizeBytes }, index) {
+  const chunk = requestBytes(chunkUrls[index]);
+  const expectedLength = Math.min(
+    PDF_CHUNK_SIZE_BYTES,
+    sizeBytes - index * PDF_CHUNK_SIZE_BYTES,
+  );
+  if (chunk.length !== expectedLength) {
+    throw new RendererError(
+      "source_unreadable",
+      `chunk ${index} must have ${expectedLength} bytes, got ${chunk.length}`,
+    );
+  }
+  return chunk;
+}
+
+/**
+ * @param {import("../protocol.js").PdfSource} source
+ * @returns {(offset: number, target: Uint8Array) => void} Fills `target` with the bytes at `offset`.
+ */
+export function createSourceReader(source) {
+  const cachedChunks = new Map();
+
+  function getChunk(index) {
+    const chunk = cachedChunks.get(index) ?? loadChunk(source, index);
+
+    // A Map iterates in insertion order, so its first key is the least recently used.
+    cachedChunks.delete(index);
+    cachedChunks.set(index, chunk);
+    if (cachedChunks.size > MAX_CACHED_CHUNK_COUNT)
+      cachedChunks.delete(cachedChunks.keys().next().value);
+    return chunk;
+  }
+
+  return function readRange(offset, target) {
+    const endOffset = offset + target.length;
+    const firstIndex = Math.floor(offset / PDF_CHUNK_SIZE_BYTES);
+
+    for (
+      let index = firstIndex;
+      index * PDF_CHUNK_SIZE_BYTES < endOffset;
+      index++
+    ) {
+      const chunkOffset = index * PDF_CHUNK_SIZE_BYTES;
+      const startOffset = Math.max(offset, chunkOffset);
+      const part = getChunk(index).subarray(
+        startOffset - chunkOffset,
+        endOffset - chunkOffset,
+      );
+      target.set(part, startOffset - offset);
+    }
+  };
+}
