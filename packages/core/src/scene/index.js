@@ -1,0 +1,11 @@
+export { buildScene } from "./build-scene.js";
+export { findItemsAt } from "./hit-test.js";
+export { getItemBounds, getItemCentre } from "./item-geometry.js";
+export {
+  buildItemIcon,
+  listLegendEntries,
+  renderItemIconSvg,
+} from "./item-icons.js";
+export { buildPillLabel, buildTextLabel } from "./labels.js";
+export { createSceneIndex } from "./scene-index.js";
+export { renderSceneSvg } from "./scene-svg.js";

@@ -1,0 +1,81 @@
+import { darkColors, lightColors } from "../design/index.js";
+import { unprojectFromMercator, wrapLongitude } from "../measurement/index.js";
+import {
+  getItemMarkerId,
+  getItemMarkerRotationDeg,
+  getMarkerDrawing,
+  SELECTION_MARKER_ID,
+} from "../symbols/index.js";
+import { buildPillLabel } from "./labels.js";
+import { getWorldOffset } from "./viewport.js";
+
+const CLUSTER_HEIGHT_PT = 30;
+const CLUSTER_STYLES = {
+  light: {
+    colour: lightColors.colorOnReadout,
+    backgroundColour: lightColors.colorReadout,
+  },
+  dark: {
+    colour: darkColors.colorOnReadout,
+    backgroundColour: darkColors.colorKey,
+    haloColour: darkColors.colorTextSecondary,
+  },
+};
+
+function buildMarker(key, { x, y, entries }, markerId, rotationDeg) {
+  const { sizePt } = getMarkerDrawing(markerId);
+  return {
+    key,
+    itemId: entries[0].item.id,
+    coordinate: [x, y],
+    markerId,
+    sizePt,
+    rotationDeg,
+  };
+}
+
+/** Returns the marker of a Group of one item. */
+export function drawItemMarker(group) {
+  const { item } = group.entries[0];
+  return buildMarker(
+    item.id,
+    group,
+    getItemMarkerId(item),
+    getItemMarkerRotationDeg(item),
+  );
+}
+
+/** Returns the hi-vis disc behind a Group of one item. */
+export function drawSelectionMarker(group) {
+  return buildMarker(SELECTION_MARKER_ID, group, SELECTION_MARKER_ID);
+}
+
+function measureEntryBounds(entries, viewport) {
+  let [minX, minY, maxX, maxY] = [Infinity, Infinity, -Infinity, -Infinity];
+  entries.forEach((entry) => {
+    const offsetX = getWorldOffset(entry, viewport);
+    if (entry.minX + offsetX < minX) minX = entry.minX + offsetX;
+    if (entry.maxX + offsetX > maxX) maxX = entry.maxX + offsetX;
+    if (entry.minY < minY) minY = entry.minY;
+    if (entry.maxY > maxY) maxY = entry.maxY;
+  });
+
+  const [west, south] = unprojectFromMercator([minX, maxY]);
+  const [east, north] = unprojectFromMercator([maxX, minY]);
+  return [wrapLongitude(west), south, wrapLongitude(east), north];
+}
+
+/** Returns the pill that counts a Group's items. */
+export function drawClusterLabel({ x, y, entries }, viewport, tone) {
+  return buildPillLabel({
+    key: `${entries[0].item.id}/cluster`,
+    coordinate: [x, y],
+    text: String(entries.length),
+    heightPt: CLUSTER_HEIGHT_PT,
+    cluster: {
+      itemIds: entries.map((entry) => entry.item.id),
+      bounds: measureEntryBounds(entries, viewport),
+    },
+    ...CLUSTER_STYLES[tone],
+  });
+}

@@ -1,0 +1,110 @@
+import {
+  buildCirclePolygon,
+  getMetresPerPoint,
+  projectToMercator,
+  TILE_SIZE_PT,
+} from "../measurement/index.js";
+import { buildCentredBox, measureBox } from "./boxes.js";
+
+/**
+ * @typedef {object} IndexedPath
+ * @property {number[][]} points Web Mercator, continuous across the antimeridian.
+ * @property {import("./boxes.js").Box[]} chunkBoxes One per CHUNK_SIZE segments.
+ *
+ * @typedef {import("./boxes.js").Box & { item: object, x: number, y: number, size: number, isShape: boolean }} Entry
+ *   An item with its extent in Web Mercator units. `x`, `y` is the centre and `size` the longer side.
+ */
+
+/** A long path is culled in runs of this many segments. */
+export const CHUNK_SIZE = 64;
+
+// An edit replaces one item object, so the other items are never projected again.
+const entriesByItem = new WeakMap();
+
+function projectPath(coordinates, originX) {
+  return coordinates.map((coordinate) => {
+    const point = projectToMercator(coordinate);
+    point[0] -= Math.round(point[0] - originX);
+    return point;
+  });
+}
+
+function indexPath(points) {
+  const chunkBoxes = [];
+  for (let start = 0; start < points.length - 1; start += CHUNK_SIZE) {
+    chunkBoxes.push(
+      measureBox(
+        points,
+        start,
+        Math.min(start + CHUNK_SIZE, points.length - 1),
+      ),
+    );
+  }
+  return { points, chunkBoxes };
+}
+
+function indexGeometry({ type, coordinates }) {
+  const rings = type === "Polygon" ? coordinates : [coordinates];
+  const originX = projectToMercator(rings[0][0])[0];
+  return rings.map((ring) => indexPath(projectPath(ring, originX)));
+}
+
+function buildEntry(item, box, paths) {
+  const { minX, minY, maxX, maxY } = box;
+  return {
+    item,
+    paths,
+    minX,
+    minY,
+    maxX,
+    maxY,
+    x: (minX + maxX) / 2,
+    y: (minY + maxY) / 2,
+    size: Math.max(maxX - minX, maxY - minY),
+    isShape: item.type !== "point" && item.type !== "label",
+  };
+}
+
+function createEntry(item) {
+  const { geometry } = item;
+  if (geometry.type !== "Point") {
+    const paths = indexGeometry(geometry);
+    return buildEntry(item, measureBox(paths[0].points), paths);
+  }
+
+  const centre = projectToMercator(geometry.coordinates);
+  const diameter =
+    item.type === "circle"
+      ? (2 * item.radiusM) /
+        (getMetresPerPoint(geometry.coordinates[1], 0) * TILE_SIZE_PT)
+      : 0;
+  return buildEntry(
+    item,
+    buildCentredBox(centre[0], centre[1], diameter),
+    null,
+  );
+}
+
+/** Returns the Entry of an item, projecting it on first use. */
+export function indexItem(item) {
+  let entry = entriesByItem.get(item);
+  if (!entry) {
+    entry = createEntry(item);
+    entriesByItem.set(item, entry);
+  }
+  return entry;
+}
+
+/** Returns the IndexedPaths of a shape. A circle's ring is computed only once it is drawn. */
+export function getEntryPaths(entry) {
+  const { geometry, radiusM } = entry.item;
+  entry.paths ??= indexGeometry(
+    buildCirclePolygon(geometry.coordinates, radiusM),
+  );
+  return entry.paths;
+}
+
+/** Prepares items for `buildScene` and `findItemsAt`. Item objects must not be mutated afterwards. */
+export function createSceneIndex(items) {
+  return { entries: items.map(indexItem) };
+}
