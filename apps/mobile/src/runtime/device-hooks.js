@@ -13,15 +13,21 @@ export function useIsAppActive() {
   return useSyncExternalStore(appState.subscribe, appState.isActive);
 }
 
-/** Returns the time in epoch milliseconds, refreshed every `intervalMs`. */
+/** Returns the time in epoch milliseconds, refreshed every `intervalMs` and when the app resumes. */
 export function useNow(intervalMs) {
-  const { clock } = useServices();
+  const { clock, appState } = useServices();
   const [nowMs, setNowMs] = useState(clock.now);
 
   useEffect(() => {
-    const timer = setInterval(() => setNowMs(clock.now()), intervalMs);
-    return () => clearInterval(timer);
-  }, [clock, intervalMs]);
+    const refreshTime = () => setNowMs(clock.now());
+    const timer = setInterval(refreshTime, intervalMs);
+    const unsubscribe = appState.subscribe(refreshTime);
+
+    return () => {
+      clearInterval(timer);
+      unsubscribe();
+    };
+  }, [clock, appState, intervalMs]);
 
   return nowMs;
 }

@@ -8,3 +8,4 @@ export {
   useInstanceState,
   useServices,
 } from "./services-context.js";
+export { getQueryClient } from "./query-client.js";

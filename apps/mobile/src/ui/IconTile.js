@@ -1,0 +1,48 @@
+import { radii } from "@flankline/core/design";
+import { StyleSheet, View } from "react-native";
+import { Icon } from "./Icon.js";
+import { useTheme } from "./theme.js";
+
+/** An icon, or any children, on a muted square. */
+export function IconTile({
+  icon,
+  size = 40,
+  color,
+  fill = "colorSurfaceMuted",
+  round,
+  children,
+}) {
+  const theme = useTheme();
+  const shape = {
+    width: size,
+    height: size,
+    borderRadius: round ? radii.full : radii.md,
+  };
+
+  return (
+    <View style={[styles.tile, shape, { backgroundColor: theme[fill] }]}>
+      {icon ? (
+        <Icon icon={icon} size={Math.round(size * 0.54)} color={color} />
+      ) : (
+        children
+      )}
+    </View>
+  );
+}
+
+/** An icon on a primary disc, for a person or vehicle. */
+export function Avatar({ icon, size }) {
+  return (
+    <IconTile
+      icon={icon}
+      size={size}
+      round
+      fill="colorPrimary"
+      color="colorIconOnPrimary"
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { alignItems: "center", justifyContent: "center", overflow: "hidden" },
+});

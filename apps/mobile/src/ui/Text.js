@@ -1,0 +1,40 @@
+import { typeScale } from "@flankline/core/design";
+import { Text as NativeText, StyleSheet } from "react-native";
+import { useTheme } from "./theme.js";
+import { getFontStyle } from "./typography.js";
+
+const MAX_FONT_SCALE = 2;
+
+/** Text in a type scale `variant`. `color` is a token name; `weight` is 400, 500 or 600. */
+export function Text({
+  variant = "body",
+  color = "colorText",
+  weight,
+  tabular,
+  align,
+  style,
+  ...props
+}) {
+  const theme = useTheme();
+
+  return (
+    <NativeText
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      style={[
+        getFontStyle(variant, weight),
+        {
+          color: theme[color],
+          lineHeight: typeScale[variant].lineHeight,
+          textAlign: align,
+        },
+        tabular && styles.tabular,
+        style,
+      ]}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  tabular: { fontVariant: ["tabular-nums"] },
+});
