@@ -159,10 +159,6 @@ export function createFakeFileSystem({
       return [...new Set(names)].filter(Boolean).map(decodeURIComponent);
     },
     getSizeBytes,
-    async computeChecksum(path) {
-      const digest = await crypto.subtle.digest("SHA-1", await readBytes(path));
-      return base64Codec.fromByteArray(new Uint8Array(digest));
-    },
     getFreeBytes: async () => freeBytes,
 
     setFreeBytes(byteCount) {

@@ -1,20 +1,9 @@
 import * as Location from "expo-location";
 import * as TaskManager from "expo-task-manager";
+import { convertLocationToFix } from "./location.js";
 
 const TASK_NAME = "flankline-background-location";
 const UPDATE_INTERVAL_MS = 1_000;
-
-function convertLocation({ coords, timestamp }) {
-  return {
-    lat: coords.latitude,
-    lon: coords.longitude,
-    alt: coords.altitude,
-    acc: coords.accuracy,
-    t: Math.round(timestamp),
-    headingDeg: coords.heading >= 0 ? coords.heading : null,
-    speed: coords.speed >= 0 ? coords.speed : null,
-  };
-}
 
 function convertPermission({ granted, canAskAgain }) {
   return { isGranted: granted, canAskAgain };
@@ -30,7 +19,7 @@ export function defineBackgroundLocationTask(receiveFixes) {
     // iOS runs the task with an error and no data when it has no fix, and continues afterwards.
     if (!data?.locations) return;
 
-    const fixes = data.locations.map(convertLocation);
+    const fixes = data.locations.map(convertLocationToFix);
     await receiveFixes(fixes.sort((first, second) => first.t - second.t));
   });
 }

@@ -130,7 +130,6 @@ export function createFileSystem() {
         : [];
     },
     getSizeBytes: async (source) => findEntry(source)?.size ?? 0,
-    computeChecksum: async (path) => openFile(path).md5,
     getFreeBytes: async () => Paths.availableDiskSpace,
   };
 }

@@ -1,0 +1,74 @@
+import { useEffect, useState } from "react";
+import { useServices } from "../../runtime/index.js";
+import { EnlargedTiles } from "./EnlargedTiles.js";
+
+/** Long enough for the mount to reach the native view before the change does. */
+const Z_INDEX_DELAY_MS = 100;
+
+/**
+ * Draws the extensionless `z/x/y` files under `directoryPath`, enlarged beyond `maxZoom`.
+ *
+ * @param {object} props
+ * @param {number} props.zIndex Negative for a basemap, because iOS enlarges tiles at a zIndex of 0.
+ * @param {number} [props.opacity] Android only.
+ */
+export function LocalTileLayer({ directoryPath, ...props }) {
+  const { fileSystem, platform } = useServices();
+  const PlatformLayer = platform === "ios" ? IosTileLayer : AndroidTileLayer;
+
+  // iOS ignores a changed `urlTemplate`, and Android a changed `maximumNativeZ`.
+  return (
+    <PlatformLayer
+      key={`${directoryPath}@${props.maxZoom}`}
+      directoryUri={fileSystem.getUri(directoryPath)}
+      {...props}
+    />
+  );
+}
+
+// `minimumZ` is not set: with `maximumNativeZ`, Android dereferences a null URL below it.
+function AndroidTileLayer({
+  directoryUri,
+  maxZoom,
+  tileSizePx,
+  zIndex,
+  opacity = 1,
+}) {
+  const { UrlTile } = useServices().mapComponents;
+  return (
+    <UrlTile
+      urlTemplate={`${directoryUri}/{z}/{x}/{y}`}
+      tileSize={tileSizePx}
+      maximumNativeZ={maxZoom}
+      zIndex={zIndex}
+      opacity={opacity}
+    />
+  );
+}
+
+function IosTileLayer({ directoryUri, bounds, maxZoom, zIndex }) {
+  const { UrlTile } = useServices().mapComponents;
+  const [isMounted, setIsMounted] = useState(false);
+
+  // Setting `urlTemplate` replaces the native layer, which loses a zIndex set before it.
+  useEffect(() => {
+    const timer = setTimeout(() => setIsMounted(true), Z_INDEX_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
+  return (
+    <>
+      <UrlTile
+        urlTemplate={`${directoryUri}/{z}/{x}/{y}`}
+        maximumZ={maxZoom}
+        zIndex={isMounted ? zIndex : undefined}
+      />
+      <EnlargedTiles
+        directoryUri={directoryUri}
+        bounds={bounds}
+        maxZoom={maxZoom}
+        isBasemap={zIndex < 0}
+      />
+    </>
+  );
+}

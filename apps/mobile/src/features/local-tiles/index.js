@@ -1,0 +1,1 @@
+export { LocalTileLayer } from "./LocalTileLayer.js";
