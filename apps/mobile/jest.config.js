@@ -2,6 +2,15 @@ const ESM_PACKAGES = [
   "lucide-react-native",
   "@shopify/flash-list",
   "@exodus/bytes",
+  "saxen",
+  "htmlparser2",
+  "entities",
+  "domhandler",
+  "domutils",
+  "domelementtype",
+  "dom-serializer",
+  "color-string",
+  "color-name",
 ];
 
 function buildProject(platform) {

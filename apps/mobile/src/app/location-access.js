@@ -1,0 +1,1 @@
+export { LocationAccessScreen as default } from "../features/position/index.js";

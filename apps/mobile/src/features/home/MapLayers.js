@@ -1,0 +1,4 @@
+/** Every child of the home map. */
+export function MapLayers() {
+  return null;
+}

@@ -1,0 +1,105 @@
+import { useEffect, useRef, useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { useReducedMotion } from "react-native-reanimated";
+import {
+  useInstance,
+  useInstanceState,
+  useServices,
+} from "../../runtime/index.js";
+import { useTheme } from "../../ui/index.js";
+import { useBasemap } from "./basemap-store.js";
+import { DARK_MAP_STYLE, LIGHT_MAP_STYLE } from "./google-map-styles.js";
+import { convertLatLngToPosition } from "./lat-lng.js";
+import { getMapCamera, useMapCamera } from "./map-camera-hooks.js";
+import { convertToNativeCamera } from "./map-camera.js";
+import { getPressHandlers } from "./map-presses.js";
+
+const MAP_TYPES = {
+  terrain: "terrain",
+  street: "standard",
+  satellite: "hybrid",
+};
+
+/** The home map. Its children mount once it is ready, because iOS loses a marker icon set earlier. */
+export function MapCanvas({ hidesGoogleTiles, children }) {
+  const { MapView } = useServices().mapComponents;
+  const theme = useTheme();
+  const basemap = useBasemap();
+  const camera = useMapCamera();
+  const pressHandlers = useInstance(getPressHandlers);
+  const padding = useInstanceState(getMapCamera, (state) => state.padding);
+  const widthPt = useInstanceState(getMapCamera, (state) => state.view.widthPt);
+  const isMotionReduced = useReducedMotion();
+  const mapRef = useRef(null);
+  const isReadingCameraRef = useRef(false);
+  const [initialCamera] = useState(() =>
+    convertToNativeCamera(camera.getView()),
+  );
+  const [isReady, setIsReady] = useState(false);
+
+  useEffect(() => {
+    if (!isReady) return;
+    camera.attachMap(mapRef.current, { isMotionReduced });
+    return () => camera.attachMap(null);
+  }, [camera, isReady, isMotionReduced]);
+
+  useEffect(() => {
+    // Android runs view commands before the prop updates of the same frame.
+    const frame = requestAnimationFrame(camera.applyRequest);
+    return () => cancelAnimationFrame(frame);
+  }, [camera, padding, widthPt]);
+
+  function handleLayout({ nativeEvent: { layout } }) {
+    if (layout.width > 0)
+      camera.updateViewport({ widthPt: layout.width, heightPt: layout.height });
+  }
+
+  async function handleRegionChange(region, { isGesture }) {
+    if (isGesture) camera.handleGesture();
+    if (isReadingCameraRef.current) return;
+
+    isReadingCameraRef.current = true;
+    await camera.readCamera();
+    isReadingCameraRef.current = false;
+  }
+
+  function dispatchPress(kind, { nativeEvent }) {
+    const press = {
+      position: convertLatLngToPosition(nativeEvent.coordinate),
+      markerId: nativeEvent.id,
+    };
+    pressHandlers[kind].some((handler) => handler(press));
+  }
+  const handlePress = (pressEvent) => dispatchPress("press", pressEvent);
+
+  return (
+    <View style={StyleSheet.absoluteFill} onLayout={handleLayout}>
+      <MapView
+        ref={mapRef}
+        testID="map"
+        provider="google"
+        style={StyleSheet.absoluteFill}
+        mapType={hidesGoogleTiles ? "none" : MAP_TYPES[basemap.style]}
+        customMapStyle={theme.isDark ? DARK_MAP_STYLE : LIGHT_MAP_STYLE}
+        userInterfaceStyle="light"
+        initialCamera={initialCamera}
+        // Android dereferences its map without a null check when padding is set after layout.
+        mapPadding={isReady ? { ...padding, left: 0, right: 0 } : undefined}
+        pitchEnabled={false}
+        showsCompass={false}
+        showsIndoors={false}
+        toolbarEnabled={false}
+        moveOnMarkerPress={false}
+        onMapReady={() => setIsReady(true)}
+        onRegionChange={handleRegionChange}
+        onRegionChangeComplete={camera.handleIdle}
+        onPress={handlePress}
+        onPoiClick={handlePress}
+        onMarkerPress={handlePress}
+        onLongPress={(pressEvent) => dispatchPress("longPress", pressEvent)}
+      >
+        {isReady && children}
+      </MapView>
+    </View>
+  );
+}

@@ -1,0 +1,18 @@
+export { getBasemapStore, useBasemap, useMapTone } from "./basemap-store.js";
+export {
+  convertCoordinateToLatLng,
+  convertLatLngToPosition,
+  convertPositionToLatLng,
+} from "./lat-lng.js";
+export {
+  getMapCamera,
+  useLiveCamera,
+  useMapCamera,
+  useMapView,
+} from "./map-camera-hooks.js";
+export { useMapLongPress, useMapPress } from "./map-presses.js";
+export { MapCanvas } from "./MapCanvas.js";
+export { MapControlsContext, MapOverlay, MapSheet } from "./MapOverlay.js";
+export { MapHeader } from "./MapHeader.js";
+export { getPanelStore, useActivePanel, usePanels } from "./panel-store.js";
+export { Z_INDEX } from "./z-index.js";

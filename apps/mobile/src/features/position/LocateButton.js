@@ -1,0 +1,76 @@
+import { useRouter } from "expo-router";
+import LocateFixed from "lucide-react-native/icons/locate-fixed";
+import { useEffect } from "react";
+import {
+  useInstance,
+  useInstanceState,
+  useServices,
+} from "../../runtime/index.js";
+import { IconButton, useSnackbar, useTheme } from "../../ui/index.js";
+import { getMapCamera, useMapCamera } from "../map/index.js";
+import { useStrings } from "./strings.js";
+import { getPositionTracker, usePosition } from "./use-position.js";
+
+const LOCATE_ZOOM = 14;
+
+const useIsFollowing = () =>
+  useInstanceState(getMapCamera, (state) => state.isFollowing);
+
+/** Centres the map on the user, and follows them until the map is moved. */
+export function LocateButton() {
+  const t = useStrings();
+  const theme = useTheme();
+  const router = useRouter();
+  const camera = useMapCamera();
+  const showSnackbar = useSnackbar();
+  const isFollowing = useIsFollowing();
+  const { status, lastFix } = usePosition();
+
+  function handlePress() {
+    if (status === "denied") return router.push("/location-access");
+    if (!lastFix)
+      return showSnackbar({ message: t("noPositionYet"), tone: "warning" });
+    camera.followTo({
+      centre: lastFix,
+      zoom: Math.max(camera.getView().zoom, LOCATE_ZOOM),
+    });
+  }
+
+  return (
+    <IconButton
+      icon={LocateFixed}
+      label={t(isFollowing ? "following" : "locate")}
+      variant="floating"
+      size={56}
+      round
+      color={isFollowing ? "colorSurface" : "colorLocation"}
+      style={isFollowing && { backgroundColor: theme.colorLocation }}
+      onPress={handlePress}
+    />
+  );
+}
+
+/** Asks for location on first run, moves the camera to the first fix, follows, and signals a lost fix. */
+export function PositionFollower() {
+  const { haptics } = useServices();
+  const tracker = useInstance(getPositionTracker);
+  const camera = useMapCamera();
+  const { status, fix, access } = usePosition();
+
+  useEffect(() => {
+    if (access === "undetermined") tracker.requestAccess();
+  }, [tracker, access]);
+
+  useEffect(() => {
+    if (status === "stale") haptics.playHaptic("warning");
+  }, [haptics, status]);
+
+  useEffect(() => {
+    if (!fix) return;
+    if (!camera.isPositioned())
+      camera.moveTo({ centre: fix, zoom: LOCATE_ZOOM });
+    if (camera.store.getState().isFollowing) camera.followTo({ centre: fix });
+  }, [camera, fix]);
+
+  return null;
+}

@@ -1,0 +1,34 @@
+import { defineStrings } from "../../runtime/index.js";
+
+export const useStrings = defineStrings("position", {
+  searching: "Finding your position",
+  noFix: "No fix",
+  denied: "Location is off",
+  turnOn: "Turn on",
+  age: "{{age}} old",
+  accuracy: "±{{distance}}",
+  approximate: "Precise location is off",
+  readoutLabel: "Your position: {{position}}, {{quality}}",
+  locate: "Show my position",
+  following: "Following my position",
+  noPositionYet: "No position yet. Move into the open.",
+  notification: {
+    title: "Flankline is using your location",
+    body: "A track is recording or your position is being shared.",
+  },
+  access: {
+    title: "Location access",
+    message:
+      "Flankline needs your precise position to show you on the map. Maps, drawing and search still work.",
+    allow: "Allow location",
+    device: "Turn on *Location* in your phone’s settings",
+    settings: "Open *Settings*, then *Location*",
+    whileUsing: "Choose *While Using the App*",
+    precise: "Turn on *Precise Location*",
+    grantedTitle: "Location is on",
+    alwaysMessage:
+      "Tracks and position sharing keep working while the phone is locked.",
+    whileOpenMessage:
+      "Tracks and position sharing work only while Flankline is open. Choose Always in Settings to keep them going with the phone locked.",
+  },
+});

@@ -1,0 +1,6 @@
+export {
+  getPreferencesStore,
+  usePreferences,
+  useThemeName,
+} from "./preferences-store.js";
+export { useFormatters } from "./use-formatters.js";

@@ -1,0 +1,34 @@
+import { formatCoordinate } from "@flankline/core/coordinates";
+import {
+  measureBearingDeg,
+  measureDistanceM,
+} from "@flankline/core/measurement";
+import {
+  formatArea,
+  formatDistance,
+  formatElevation,
+  getCompassPoint,
+} from "@flankline/core/units";
+import { useMemo } from "react";
+import { usePreferences } from "./preferences-store.js";
+
+/** Returns formatters bound to the user's units and coordinate format. */
+export function useFormatters() {
+  const { units, coordinateFormat, gridSystem } = usePreferences();
+
+  return useMemo(
+    () => ({
+      formatDistance: (distanceM) => formatDistance(distanceM, units),
+      formatArea: (areaM2) => formatArea(areaM2, units),
+      formatElevation: (elevationM) => formatElevation(elevationM, units),
+      formatPosition: (position) =>
+        formatCoordinate(position, coordinateFormat, { gridSystem }),
+      /** Distance and direction: "1.10 km SE". */
+      formatOffset(from, to) {
+        const distance = formatDistance(measureDistanceM(from, to), units);
+        return `${distance} ${getCompassPoint(measureBearingDeg(from, to))}`;
+      },
+    }),
+    [units, coordinateFormat, gridSystem],
+  );
+}
