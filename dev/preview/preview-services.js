@@ -1,0 +1,69 @@
+import { version } from "@flankline/mobile/package.json";
+import { createDatabase } from "@flankline/mobile/src/database/index.js";
+import { createRendererPage } from "@flankline/mobile/src/device/renderer-page.js";
+import { openSqliteConnection } from "@flankline/mobile/src/device/sqlite.js";
+import { createBrowserDocumentPicker } from "../fakes/browser-document-picker.js";
+import { createBrowserFileSystem } from "../fakes/browser-file-system.js";
+import { BrowserWebView } from "../fakes/BrowserWebView.js";
+import * as mapComponents from "../fakes/map/index.js";
+import { startWalkingSimulation } from "../fakes/location.js";
+import { createFakeNetworkServices } from "../fakes/network.js";
+import { createFakeServices } from "../fakes/services.js";
+import { createSavedSimulator } from "./saved-simulator.js";
+
+const SAMPLE_FILE_NAMES = [
+  "kestrel-ridge-operations.pdf",
+  "currawong-gap-topo.pdf",
+  "sector-sketch-scan.pdf",
+  "items.geojson",
+  "crew-tracks.gpx",
+  "own-walk.gpx",
+];
+
+const describeSample = (name) => ({
+  name,
+  url: `${window.location.origin}/generated/samples/${name}`,
+});
+
+const secureStore = {
+  getItem: async (key) => localStorage.getItem(`secure:${key}`),
+  setItem: async (key, value) => localStorage.setItem(`secure:${key}`, value),
+  deleteItem: async (key) => localStorage.removeItem(`secure:${key}`),
+};
+
+/** Builds the `services` object from stand-ins that run in a browser. */
+export async function createPreviewServices() {
+  const simulator = createSavedSimulator();
+  const networkServices = createFakeNetworkServices({
+    simulator,
+    httpAdapter: "xhr",
+    WebSocket,
+  });
+  const fileSystem = await createBrowserFileSystem({
+    network: networkServices.network,
+  });
+  startWalkingSimulation(simulator);
+
+  return {
+    ...createFakeServices({
+      simulator,
+      clock: { now: () => Date.now() },
+      idGenerator: { createId: () => crypto.randomUUID() },
+    }),
+    ...networkServices,
+    config: {
+      apiUrl: simulator.getState().apiUrl ?? process.env.EXPO_PUBLIC_API_URL,
+      version,
+    },
+    database: createDatabase(openSqliteConnection),
+    documentPicker: createBrowserDocumentPicker({
+      samples: SAMPLE_FILE_NAMES.map(describeSample),
+    }),
+    errorReporter: { reportError: (error) => console.error(error) },
+    fileSystem,
+    mapComponents,
+    rendererPage: createRendererPage(),
+    secureStore,
+    WebView: BrowserWebView,
+  };
+}
