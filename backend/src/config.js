@@ -22,6 +22,7 @@ const configSchema = z
     TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
     CORS_ORIGINS: commaSeparatedList.default([]),
     DASHBOARD_DIRECTORY: z.string().optional(),
+    LAYERS_CONFIG_FILE: z.string().optional(),
 
     SMTP_URL: z.url({ protocol: /^smtps?$/ }),
     MAIL_FROM: z.string().min(3),

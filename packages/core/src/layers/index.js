@@ -1,0 +1,5 @@
+export {
+  buildTileUrl,
+  buildTileUrlTemplate,
+  selectBasemapSource,
+} from "./tile-sources.js";
