@@ -1,0 +1,58 @@
+import { create as createAxios, isAxiosError } from "axios";
+import { ApiError, convertAxiosError } from "./api-error.js";
+
+const DEFAULT_TIMEOUT_MS = 20_000;
+
+/** For bodies of several megabytes on one bar of signal. */
+export const TRANSFER_TIMEOUT_MS = 120_000;
+
+/** Sends authenticated requests, and converts every failure to an ApiError. */
+export function createTransport({
+  baseUrl,
+  adapter,
+  getToken,
+  onUnauthenticated,
+}) {
+  const http = createAxios({
+    baseURL: baseUrl,
+    adapter,
+    timeout: DEFAULT_TIMEOUT_MS,
+  });
+
+  async function sendRequest(options) {
+    const token = await getToken?.();
+    const authorization = token ? { Authorization: `Bearer ${token}` } : {};
+
+    try {
+      return await http.request({
+        ...options,
+        headers: { ...authorization, ...options.headers },
+      });
+    } catch (error) {
+      if (!isAxiosError(error)) throw error;
+
+      const apiError = convertAxiosError(error);
+      if (token && apiError.status === 401) onUnauthenticated?.(token);
+      throw apiError;
+    }
+  }
+
+  return {
+    /** Takes axios request options and resolves with the response body. */
+    async request(options) {
+      const { status, data } = await sendRequest(options);
+
+      const expectsJson = !options.responseType && status !== 204;
+      if (expectsJson && typeof data !== "object") {
+        throw new ApiError({
+          code: "network_error",
+          message: `The response with status ${status} is not JSON`,
+        });
+      }
+      return status === 204 ? undefined : data;
+    },
+
+    /** The absolute URL of `path` with the query `params`. */
+    buildUrl: (path, params) => http.getUri({ url: path, params }),
+  };
+}
