@@ -41,3 +41,13 @@ export function intersectsBox(box, offsetX, other) {
     box.maxX + offsetX >= other.minX
   );
 }
+
+/** Returns the Box around two others. */
+export function uniteBoxes(first, second) {
+  return {
+    minX: Math.min(first.minX, second.minX),
+    minY: Math.min(first.minY, second.minY),
+    maxX: Math.max(first.maxX, second.maxX),
+    maxY: Math.max(first.maxY, second.maxY),
+  };
+}

@@ -8,7 +8,7 @@ import {
 import {
   drawClusterLabel,
   drawItemMarker,
-  drawSelectionMarker,
+  drawSelectedMarkers,
 } from "./point-layer.js";
 import { mapSceneCoordinates } from "./scene-coordinates.js";
 import { drawShapeLayer, thinStamps } from "./shape-layer.js";
@@ -108,6 +108,7 @@ function placeNames(sources, listOptions, labelPlacer, maxCount) {
  * @param {number} [view.headingDeg] The bearing at the top of the screen.
  * @param {"light" | "dark"} [view.tone] The brightness of the basemap.
  * @param {string} [view.selectedItemId] Highlighted, and never clustered.
+ * @param {boolean} [view.showsNames]
  * @param {number} [view.maxPrimitiveCount]
  */
 export function buildScene(
@@ -118,6 +119,7 @@ export function buildScene(
     headingDeg = 0,
     tone = "light",
     selectedItemId = null,
+    showsNames = true,
     maxPrimitiveCount = DEFAULT_MAX_PRIMITIVE_COUNT,
   },
 ) {
@@ -144,10 +146,7 @@ export function buildScene(
     getBudget(SHARE_AFTER_SHAPES),
     style,
   );
-  const selectedMarkers = selectedGroups.flatMap((group) => [
-    drawSelectionMarker(group),
-    drawItemMarker(group),
-  ]);
+  const selectedMarkers = selectedGroups.flatMap(drawSelectedMarkers);
   labelPlacer.reserve(selectedMarkers);
   spentCount += primitiveCount + selectedMarkers.length;
 
@@ -164,18 +163,19 @@ export function buildScene(
   );
   spentCount += groups.length;
 
+  const getNameBudget = () => (showsNames ? getBudget(SHARE_AFTER_NAMES) : 0);
   const markerNames = placeNames(
     [...selectedGroups, ...markerGroups],
     (group) => listMarkerNameOptions(group, style),
     labelPlacer,
-    getBudget(SHARE_AFTER_NAMES),
+    getNameBudget(),
   );
   spentCount += markerNames.length;
   const shapeNames = placeNames(
     drawings,
     (drawing) => listShapeNameOptions(drawing, viewport, tone),
     labelPlacer,
-    getBudget(SHARE_AFTER_NAMES),
+    getNameBudget(),
   );
   spentCount += shapeNames.length;
 

@@ -1,21 +1,13 @@
 import { booleanPointInPolygon } from "@turf/boolean-point-in-polygon";
 import { locateEntry } from "./clustering.js";
 import { drawLabelItem } from "./label-layer.js";
+import { measureSegmentDistance } from "./segments.js";
 import { createViewport, cullEntries, getWorldPaths } from "./viewport.js";
 
 /** Half of a gloved touch target. */
 const HIT_RADIUS_PT = 24;
 /** Half of the widest label item. */
 const SEARCH_RADIUS_PT = 200;
-
-function measureSegmentDistance(x, y, from, to) {
-  const dx = to[0] - from[0];
-  const dy = to[1] - from[1];
-  const projection =
-    ((x - from[0]) * dx + (y - from[1]) * dy) / (dx * dx + dy * dy || 1);
-  const fraction = Math.max(0, Math.min(1, projection));
-  return Math.hypot(from[0] + dx * fraction - x, from[1] + dy * fraction - y);
-}
 
 function testShape(entry, viewport, x, y) {
   const paths = getWorldPaths(entry, viewport);

@@ -7,5 +7,6 @@ export {
   renderItemIconSvg,
 } from "./item-icons.js";
 export { buildPillLabel, buildTextLabel } from "./labels.js";
-export { createSceneIndex } from "./scene-index.js";
+export { createSceneIndex, createSceneIndexInSteps } from "./scene-index.js";
+export { findNearestSegment, findSelfCrossing } from "./segments.js";
 export { renderSceneSvg } from "./scene-svg.js";

@@ -56,6 +56,6 @@ export function getItemBounds({ type, geometry, radiusM }) {
     );
   if (geometry.type === "Point") return getCoordinateBounds([coordinates]);
   return getCoordinateBounds(
-    geometry.type === "Polygon" ? coordinates[0] : coordinates,
+    geometry.type === "LineString" ? coordinates : coordinates.flat(),
   );
 }

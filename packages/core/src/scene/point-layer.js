@@ -1,6 +1,7 @@
 import { darkColors, lightColors } from "../design/index.js";
 import { unprojectFromMercator, wrapLongitude } from "../measurement/index.js";
 import {
+  describeItemSymbol,
   getItemMarkerId,
   getItemMarkerRotationDeg,
   getMarkerDrawing,
@@ -22,7 +23,10 @@ const CLUSTER_STYLES = {
   },
 };
 
-function buildMarker(key, { x, y, entries }, markerId, rotationDeg) {
+// Stamps are at 0.
+const Z_INDEX = { item: 2, selectionDisc: 4, selectedItem: 5 };
+
+function buildMarker(key, { x, y, entries }, markerId, zIndex) {
   const { sizePt } = getMarkerDrawing(markerId);
   return {
     key,
@@ -30,24 +34,31 @@ function buildMarker(key, { x, y, entries }, markerId, rotationDeg) {
     coordinate: [x, y],
     markerId,
     sizePt,
-    rotationDeg,
+    zIndex,
   };
 }
 
 /** Returns the marker of a Group of one item. */
 export function drawItemMarker(group) {
   const { item } = group.entries[0];
-  return buildMarker(
-    item.id,
-    group,
-    getItemMarkerId(item),
-    getItemMarkerRotationDeg(item),
-  );
+  return {
+    ...buildMarker(item.id, group, getItemMarkerId(item), Z_INDEX.item),
+    rotationDeg: getItemMarkerRotationDeg(item),
+    description: describeItemSymbol(item),
+  };
 }
 
-/** Returns the hi-vis disc behind a Group of one item. */
-export function drawSelectionMarker(group) {
-  return buildMarker(SELECTION_MARKER_ID, group, SELECTION_MARKER_ID);
+/** Returns the marker of a Group of one item on a hi-vis disc, above all other markers. */
+export function drawSelectedMarkers(group) {
+  return [
+    buildMarker(
+      SELECTION_MARKER_ID,
+      group,
+      SELECTION_MARKER_ID,
+      Z_INDEX.selectionDisc,
+    ),
+    { ...drawItemMarker(group), zIndex: Z_INDEX.selectedItem },
+  ];
 }
 
 function measureEntryBounds(entries, viewport) {

@@ -4,7 +4,7 @@ import {
   projectToMercator,
   TILE_SIZE_PT,
 } from "../measurement/index.js";
-import { buildCentredBox, measureBox } from "./boxes.js";
+import { buildCentredBox, measureBox, uniteBoxes } from "./boxes.js";
 
 /**
  * @typedef {object} IndexedPath
@@ -17,6 +17,9 @@ import { buildCentredBox, measureBox } from "./boxes.js";
 
 /** A long path is culled in runs of this many segments. */
 export const CHUNK_SIZE = 64;
+
+/** About one frame of work on an interpreted engine. */
+const ITEMS_PER_STEP = 500;
 
 // An edit replaces one item object, so the other items are never projected again.
 const entriesByItem = new WeakMap();
@@ -44,9 +47,9 @@ function indexPath(points) {
 }
 
 function indexGeometry({ type, coordinates }) {
-  const rings = type === "Polygon" ? coordinates : [coordinates];
-  const originX = projectToMercator(rings[0][0])[0];
-  return rings.map((ring) => indexPath(projectPath(ring, originX)));
+  const paths = type === "LineString" ? [coordinates] : coordinates;
+  const originX = projectToMercator(paths[0][0])[0];
+  return paths.map((path) => indexPath(projectPath(path, originX)));
 }
 
 function buildEntry(item, box, paths) {
@@ -69,7 +72,11 @@ function createEntry(item) {
   const { geometry } = item;
   if (geometry.type !== "Point") {
     const paths = indexGeometry(geometry);
-    return buildEntry(item, measureBox(paths[0].points), paths);
+    return buildEntry(
+      item,
+      paths.flatMap(({ chunkBoxes }) => chunkBoxes).reduce(uniteBoxes),
+      paths,
+    );
   }
 
   const centre = projectToMercator(geometry.coordinates);
@@ -107,4 +114,15 @@ export function getEntryPaths(entry) {
 /** Prepares items for `buildScene` and `findItemsAt`. Item objects must not be mutated afterwards. */
 export function createSceneIndex(items) {
   return { entries: items.map(indexItem) };
+}
+
+/** As `createSceneIndex`, but awaits `yieldToEventLoop` between steps while there are new items to project. */
+export async function createSceneIndexInSteps(items, yieldToEventLoop) {
+  const newItems = items.filter((item) => !entriesByItem.has(item));
+
+  for (let end = ITEMS_PER_STEP; end < newItems.length; end += ITEMS_PER_STEP) {
+    newItems.slice(end - ITEMS_PER_STEP, end).forEach(indexItem);
+    await yieldToEventLoop();
+  }
+  return createSceneIndex(items);
 }

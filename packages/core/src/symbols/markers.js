@@ -36,9 +36,10 @@ function buildDrawing(sizePt, canvasUnits, shapes) {
 }
 
 function addHalo(shapes, haloWidth, haloColour) {
-  const halos = shapes.map(({ d, strokeWidth = 0 }) =>
-    strokePath(d, strokeWidth + haloWidth, haloColour),
-  );
+  const halos = shapes.map(({ d, strokeWidth = 0, lineCap = "round" }) => ({
+    ...strokePath(d, strokeWidth + haloWidth, haloColour),
+    lineCap,
+  }));
   return [...halos, ...shapes];
 }
 

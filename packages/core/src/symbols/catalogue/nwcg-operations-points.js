@@ -136,7 +136,7 @@ const AIR_OPERATIONS = defineCategory("NWCG", "Air Ops", [
   definePoint("nwcg-uas-launch-and-recovery", "UAS Launch and Recovery", [
     PURPLE_RING,
     strokePath(
-      repeatRadially("M0 0L9 -17C13 -18 18 -13 17 -9Z", 4),
+      repeatRadially("M0 0C5 -9 8 -19 13.5 -13.5C19 -8 9 -5 0 0Z", 4),
       2.6,
       PURPLE,
     ),

@@ -1,0 +1,127 @@
+import { memo, useEffect, useState } from "react";
+import { View } from "react-native";
+import Svg, { Rect, Text as SvgText } from "react-native-svg";
+import { useServices } from "../../runtime/index.js";
+import { getFontStyle } from "../../ui/index.js";
+import { convertCoordinateToLatLng } from "../map/index.js";
+import { getLabelIdentifier } from "./marker-identifiers.js";
+import { comparePrimitiveProp } from "./primitive-equality.js";
+
+const TRACKING_DURATION_MS = 500;
+const TEXT_HALO_WIDTH_PT = 3;
+const PILL_BORDER_WIDTH_PT = 1.5;
+const BASELINE_OFFSET_EM = 0.35;
+
+/** The SDK redraws a tracked marker on every frame, so tracking lasts only until a change is drawn. */
+function useTracksViewChanges(appearanceKey) {
+  const [drawnKey, setDrawnKey] = useState(null);
+
+  useEffect(() => {
+    const timer = setTimeout(
+      () => setDrawnKey(appearanceKey),
+      TRACKING_DURATION_MS,
+    );
+    return () => clearTimeout(timer);
+  }, [appearanceKey]);
+
+  return drawnKey !== appearanceKey;
+}
+
+function LabelFace({ label }) {
+  const {
+    text,
+    fontSizePt,
+    colour,
+    haloColour,
+    backgroundColour,
+    widthPt,
+    heightPt,
+  } = label;
+  const textProps = {
+    x: widthPt / 2,
+    y: heightPt / 2 + fontSizePt * BASELINE_OFFSET_EM,
+    fontFamily: getFontStyle("caption").fontFamily,
+    fontSize: fontSizePt,
+    textAnchor: "middle",
+  };
+
+  return (
+    <Svg width={widthPt} height={heightPt}>
+      {backgroundColour ? (
+        <Rect
+          x={1}
+          y={1}
+          width={widthPt - 2}
+          height={heightPt - 2}
+          rx={heightPt / 2 - 1}
+          fill={backgroundColour}
+          stroke={haloColour}
+          strokeWidth={PILL_BORDER_WIDTH_PT}
+        />
+      ) : (
+        <SvgText
+          {...textProps}
+          fill={haloColour}
+          stroke={haloColour}
+          strokeWidth={TEXT_HALO_WIDTH_PT}
+          strokeLinejoin="round"
+        >
+          {text}
+        </SvgText>
+      )}
+      <SvgText {...textProps} fill={colour}>
+        {text}
+      </SvgText>
+    </Svg>
+  );
+}
+
+/** Draws a label primitive. Other props go to react-native-maps' Marker. */
+export const LabelMarker = memo(function LabelMarker({
+  label,
+  ...markerProps
+}) {
+  const { Marker } = useServices().mapComponents;
+  const {
+    text,
+    colour,
+    haloColour,
+    backgroundColour,
+    widthPt,
+    heightPt,
+    offsetYPt,
+  } = label;
+  const appearanceKey = [
+    text,
+    colour,
+    haloColour,
+    backgroundColour,
+    offsetYPt,
+  ].join();
+  const tracksViewChanges = useTracksViewChanges(appearanceKey);
+
+  // An anchor must lie within its marker, so the view is padded to reach the coordinate.
+  const paddingTop = Math.max(0, offsetYPt - heightPt / 2);
+  const paddingBottom = Math.max(0, -offsetYPt - heightPt / 2);
+  const height = paddingTop + heightPt + paddingBottom;
+
+  return (
+    <Marker
+      identifier={getLabelIdentifier(label)}
+      accessibilityLabel={text}
+      coordinate={convertCoordinateToLatLng(label.coordinate)}
+      anchor={{ x: 0.5, y: (paddingTop + heightPt / 2 - offsetYPt) / height }}
+      tracksViewChanges={tracksViewChanges}
+      {...markerProps}
+    >
+      {/* Android takes a new snapshot when a child is added, but not when SVG content changes. */}
+      <View
+        key={appearanceKey}
+        collapsable={false}
+        style={{ width: widthPt, height, paddingTop }}
+      >
+        <LabelFace label={label} />
+      </View>
+    </Marker>
+  );
+}, comparePrimitiveProp("label"));

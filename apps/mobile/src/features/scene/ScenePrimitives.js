@@ -1,0 +1,61 @@
+import { Z_INDEX } from "../map/index.js";
+import { MARKER_IMAGES } from "./generated/marker-images.js";
+import { ImageMarker } from "./ImageMarker.js";
+import { LabelMarker } from "./LabelMarker.js";
+import { ScenePolygon, ScenePolyline } from "./SceneShapes.js";
+
+// Text sits under the symbols, so that a tap on both goes to the symbol.
+const TEXT_Z_INDEX = 1;
+const PILL_Z_INDEX = 3;
+
+/**
+ * Draws scene primitives as children of the map, one native child each. `onPress` receives the
+ * marker or label that was tapped.
+ */
+export function ScenePrimitives({ scene, zIndex = Z_INDEX.item, onPress }) {
+  const { polygons = [], polylines = [], markers = [], labels = [] } = scene;
+
+  // iOS never clears a polygon's holes, and neither platform a dash pattern, so both are in the keys.
+  return (
+    <>
+      {polygons.map((polygon) => (
+        <ScenePolygon
+          key={`${polygon.key}/${polygon.rings.length}`}
+          polygon={polygon}
+          zIndex={zIndex}
+        />
+      ))}
+      {polylines.map((polyline) => (
+        <ScenePolyline
+          key={`${polyline.key}/${Boolean(polyline.dashPt)}`}
+          polyline={polyline}
+          zIndex={zIndex}
+        />
+      ))}
+      {markers.map((marker) => (
+        <ImageMarker
+          key={marker.key}
+          identifier={marker.key}
+          accessibilityLabel={marker.description}
+          image={MARKER_IMAGES[marker.markerId]}
+          lat={marker.coordinate[1]}
+          lon={marker.coordinate[0]}
+          rotationDeg={marker.rotationDeg}
+          tappable={!marker.isStamp}
+          zIndex={zIndex + (marker.zIndex ?? 0)}
+          onPress={onPress && (() => onPress(marker))}
+        />
+      ))}
+      {labels.map((label) => (
+        <LabelMarker
+          key={label.key}
+          label={label}
+          zIndex={
+            zIndex + (label.backgroundColour ? PILL_Z_INDEX : TEXT_Z_INDEX)
+          }
+          onPress={onPress && (() => onPress(label))}
+        />
+      ))}
+    </>
+  );
+}

@@ -1,0 +1,13 @@
+export { ImageMarker } from "./ImageMarker.js";
+export { LabelMarker } from "./LabelMarker.js";
+export { findPressedPrimitive, isLabelPress } from "./marker-identifiers.js";
+export { ScenePrimitives } from "./ScenePrimitives.js";
+export { SymbolIcon } from "./SymbolIcon.js";
+export { SymbolPicker } from "./SymbolPicker.js";
+export {
+  GridTile,
+  SymbolSetControl,
+  SymbolTile,
+  TileGrid,
+} from "./SymbolTiles.js";
+export { useItemScene } from "./use-item-scene.js";
