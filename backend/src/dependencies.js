@@ -1,3 +1,4 @@
+import { createReceiptVerifiers } from "./billing/receipt-verifiers.js";
 import { createDatabase } from "./database/database.js";
 import { createLogger } from "./logger.js";
 import { createSmtpMailer } from "./mail/smtp-mailer.js";
@@ -17,5 +18,6 @@ export function createDependencies(config) {
     eventBus: createEventBus({ config, logger }),
     mailer: createSmtpMailer(config),
     objectStore: createObjectStore(config),
+    receiptVerifiers: createReceiptVerifiers({ config, clock }),
   };
 }

@@ -1,6 +1,8 @@
 import { once } from "node:events";
 import { serve } from "@hono/node-server";
 import { createApp } from "./app.js";
+import { startExpiredRowCleanup } from "./database/expired-rows.js";
+import { startSocketServer } from "./realtime/socket-server.js";
 
 const SHUTDOWN_GRACE_MS = 10_000;
 const IDLE_CHECK_INTERVAL_MS = 20;
@@ -37,11 +39,15 @@ export async function startServer(dependencies) {
   });
   await once(httpServer, "listening");
   await eventBus.start();
+  const stopSocketServer = startSocketServer(httpServer, dependencies);
+  const stopCleanup = startExpiredRowCleanup(dependencies);
 
   return {
     app,
     port: httpServer.address().port,
     async stop() {
+      stopCleanup();
+      stopSocketServer();
       await closeHttpServer(httpServer);
       await eventBus.stop();
       await database.$client.end();

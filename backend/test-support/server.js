@@ -20,6 +20,7 @@ export const TEST_ENV = {
   SECRET_KEY: "a-secret-key-that-only-the-tests-use",
   SMTP_URL: "smtp://mail.invalid",
   MAIL_FROM: "sign-in@flankline.test",
+  LAYERS_CONFIG_FILE: join(import.meta.dirname, "no-layers.json"),
   PORT: "0",
   LOG_LEVEL: process.env.LOG_LEVEL ?? "silent",
   DATABASE_POOL_SIZE: "4",

@@ -4,10 +4,12 @@ const MAX_TIMESTAMP = Date.UTC(3000, 0, 1);
 
 export const idSchema = z.guid().toLowerCase();
 
+/** Fractions are rounded, because iOS reports the time of a fix to below a millisecond. */
 export const timestampSchema = z
-  .int()
+  .number()
   .min(0)
   .max(MAX_TIMESTAMP)
+  .overwrite(Math.round)
   .openapi({ description: "Epoch milliseconds" });
 
 export const timestampParameterSchema = z.coerce

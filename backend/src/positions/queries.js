@@ -1,0 +1,68 @@
+import { and, eq, lt, sql } from "drizzle-orm";
+import { effectiveRoles } from "../members/tables.js";
+import { personColumns, selectPersonName } from "../users/queries.js";
+import { users } from "../users/tables.js";
+import { livePositions, positionHistory } from "./tables.js";
+
+const isSharing = sql`coalesce(${livePositions.stoppedAt} < ${livePositions.at}, true)`;
+
+const positionColumns = {
+  mapId: livePositions.mapId,
+  lat: livePositions.lat,
+  lon: livePositions.lon,
+  at: livePositions.at,
+  headingDeg: livePositions.headingDeg,
+  speed: livePositions.speed,
+  accuracyM: livePositions.accuracyM,
+  isSharing,
+};
+
+/** Adds fixes, each with `mapId` and `userId`, to the history. Repeated fixes are ignored. */
+export async function insertHistory(database, fixes) {
+  await database.insert(positionHistory).values(fixes).onConflictDoNothing();
+}
+
+/** Makes a fix the live position and returns it, or returns undefined if the stored one is as new. */
+export async function upsertLivePosition(database, fix) {
+  const row = { headingDeg: null, speed: null, accuracyM: null, ...fix };
+
+  const [position] = await database
+    .insert(livePositions)
+    .values(row)
+    .onConflictDoUpdate({
+      target: [livePositions.mapId, livePositions.userId],
+      set: row,
+      setWhere: lt(livePositions.at, fix.at),
+    })
+    .returning(positionColumns);
+  return position;
+}
+
+/** Ends sharing for a map, a user or both, and returns the positions that were being shared. */
+export function markPositionsStopped(database, { mapId, userId, now }) {
+  return database
+    .update(livePositions)
+    .set({ stoppedAt: now })
+    .where(
+      and(
+        isSharing,
+        mapId && eq(livePositions.mapId, mapId),
+        userId && eq(livePositions.userId, userId),
+      ),
+    )
+    .returning(positionColumns);
+}
+
+/** The last position of each current member of a map, by name. */
+export function listLivePositions(database, mapId) {
+  return database
+    .select({ ...personColumns, ...positionColumns })
+    .from(livePositions)
+    .innerJoin(users, eq(users.id, livePositions.userId))
+    .innerJoin(
+      effectiveRoles,
+      and(eq(effectiveRoles.mapId, mapId), eq(effectiveRoles.userId, users.id)),
+    )
+    .where(eq(livePositions.mapId, mapId))
+    .orderBy(selectPersonName());
+}
