@@ -11,3 +11,16 @@ export {
   GRID_SYSTEMS,
   listGridSystemsAt,
 } from "./grids/grid-systems.js";
+export { findSheetGrid } from "./grids/sheet-grid.js";
+export { buildLineLabels, buildSquareLabels } from "./overlay/grid-labels.js";
+export { buildGridLines, getGridIntervalM } from "./overlay/grid-lines.js";
+export {
+  MAX_QUERY_LENGTH,
+  parseCoordinateQuery,
+} from "./parse-coordinate-query.js";
+export { getCellCorners } from "./resolve/cells.js";
+export {
+  describeCandidateFormat,
+  formatGridDistance,
+} from "./text/describe-candidate.js";
+export { describeQueryError } from "./text/describe-query-error.js";

@@ -1,3 +1,4 @@
+import { hasDatumShift } from "../grids/datums.js";
 import { getSquareName, getZoneName } from "../grids/grid-names.js";
 import { DEFAULT_GRID_SYSTEM, getGridSystem } from "../grids/grid-systems.js";
 import {
@@ -17,9 +18,9 @@ const ROUND_TRIP_ERROR_M = 1e-6;
 const SHIFTED_ROUND_TRIP_ERROR_M = 0.01;
 
 function projectToWholeMetres(grid, position) {
-  const isShifted =
-    getGridSystem(grid.gridSystem).isLegacy || grid.projection === "bng";
-  const errorM = isShifted ? SHIFTED_ROUND_TRIP_ERROR_M : ROUND_TRIP_ERROR_M;
+  const errorM = hasDatumShift(grid.gridSystem)
+    ? SHIFTED_ROUND_TRIP_ERROR_M
+    : ROUND_TRIP_ERROR_M;
   const { easting, northing } = projectToGrid(grid, position);
   return {
     easting: Math.floor(easting + errorM),
@@ -70,22 +71,19 @@ export function buildGridReferenceParts(
   });
 }
 
-/** Returns the parts of "56H 254351 6273208" or "NZTM 1565669 5171195". */
-export function buildEastingNorthingParts(position, { gridSystem }) {
-  const grid = getGridAt(position, gridSystem);
-  const point = projectToWholeMetres(grid, position);
-
+/** Returns the parts of the full easting and northing of `point`. */
+export function buildPointParts({ grid, point, lat }) {
   const prefixWords = [];
   if (grid.gridSystem !== DEFAULT_GRID_SYSTEM)
     prefixWords.push(getGridSystem(grid.gridSystem).name);
   if (grid.projection === "ups") prefixWords.push("UPS");
   if (["utm", "ups"].includes(grid.projection))
-    prefixWords.push(getZoneName(grid, point, position.lat));
+    prefixWords.push(getZoneName(grid, point, lat));
 
   const minNorthingLength = grid.projection === "bng" ? 6 : 7;
   const digitGroups = [
-    String(point.easting).padStart(6, "0"),
-    String(point.northing).padStart(minNorthingLength, "0"),
+    String(Math.floor(point.easting)).padStart(6, "0"),
+    String(Math.floor(point.northing)).padStart(minNorthingLength, "0"),
   ];
   return [
     createPart(prefixWords.join(" "), { isPrefix: true }),
@@ -93,4 +91,14 @@ export function buildEastingNorthingParts(position, { gridSystem }) {
       buildDigitParts(digits, digits.length - SQUARE_DIGIT_COUNT),
     ),
   ];
+}
+
+/** Returns the parts of "56H 254351 6273208" or "NZTM 1565669 5171195". */
+export function buildEastingNorthingParts(position, { gridSystem }) {
+  const grid = getGridAt(position, gridSystem);
+  return buildPointParts({
+    grid,
+    point: projectToWholeMetres(grid, position),
+    lat: position.lat,
+  });
 }

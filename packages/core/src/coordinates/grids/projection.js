@@ -1,4 +1,5 @@
 import proj4 from "proj4";
+import { getDatumDefinition } from "./datums.js";
 import {
   DEFAULT_GRID_SYSTEM,
   getApplicableGridSystem,
@@ -18,6 +19,7 @@ import { getZoneAndBand, isPolarPosition } from "./utm-zones.js";
 /** @typedef {{ easting: number, northing: number }} GridPoint Metres. */
 
 export const SQUARE_SIZE_M = 100_000;
+export const SOUTHERN_FALSE_NORTHING_M = 10_000_000;
 export const NZTM_GRID = { projection: "nztm", gridSystem: "nztm" };
 export const BRITISH_GRID = { projection: "bng", gridSystem: "bng" };
 
@@ -66,18 +68,6 @@ function getProjectionDefinition({ projection, zone, isSouth }) {
     return `+proj=stere +lat_0=${isSouth ? -90 : 90} +lon_0=0 +k=0.994 +x_0=2000000 +y_0=2000000`;
   }
   return NATIONAL_DEFINITIONS[projection];
-}
-
-function getDatumDefinition(gridSystem, position) {
-  if (gridSystem === "amg66")
-    return "+ellps=aust_SA +towgs84=-127.8,-52.3,152.9";
-  if (gridSystem === "bng")
-    return "+ellps=airy +towgs84=446.448,-125.157,542.06,0.15,0.247,0.842,-20.489";
-  if (gridSystem !== "nad27-utm") return "+datum=WGS84";
-  if (position && (position.lon < -141 || position.lon > 0))
-    return "+ellps=clrk66 +towgs84=-5,135,172";
-  if (position?.lat > 49) return "+ellps=clrk66 +towgs84=-10,158,187";
-  return "+ellps=clrk66 +towgs84=-8,160,176";
 }
 
 function getConverter(grid, position) {

@@ -31,6 +31,11 @@ export function isValidZone(zone, band) {
   return zone >= 1 && zone <= ZONE_COUNT;
 }
 
+/** Tests whether `easting` is in one of the eight 100 km columns of a zone. */
+export function isUtmEasting(easting) {
+  return easting >= 100_000 && easting < 900_000;
+}
+
 /** Returns the zone that is `offset` zones east of `zone`, across the antimeridian. */
 export function offsetZone(zone, offset) {
   return ((zone - 1 + offset + ZONE_COUNT) % ZONE_COUNT) + 1;

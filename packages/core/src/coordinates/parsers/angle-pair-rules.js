@@ -1,0 +1,158 @@
+import { getAngleAxis, isJoiner, UNIT_MARKS } from "./angle.js";
+import { getToken } from "./tokens.js";
+
+const RADIO_FREQUENCY = /\.\d\d(?:00?|25|50?|75)$/;
+
+// Weather readings and prices have one or two decimals.
+const MIN_MESSAGE_DECIMAL_COUNT = 2;
+const DISTINCTIVE_DECIMAL_COUNT = 3;
+
+const countDecimals = ({ numbers }) =>
+  numbers.at(-1).split(".")[1]?.length ?? 0;
+const isFullyMarked = ({ numbers, markCount }) => markCount === numbers.length;
+const isDelimited = (angle) =>
+  angle.markCount > 0 || getAngleAxis(angle) !== undefined;
+
+/** Counts the angles of a pair whose axis the text fixes. */
+export function countAxes({ first, second }) {
+  return (getAngleAxis(first) ? 1 : 0) + (getAngleAxis(second) ? 1 : 0);
+}
+
+/** Tests whether two angles are written alike, so that neither has taken in an unrelated number. */
+export function areWrittenAlike(first, second, isWhole) {
+  // X is a label only opposite Y. Otherwise it separates the angles.
+  if (
+    (first.label === "X" || second.label === "X") !==
+    (first.label === "Y" || second.label === "Y")
+  )
+    return false;
+  if (first.isCompact || second.isCompact)
+    return first.isCompact === second.isCompact;
+  if (first.numbers.length === second.numbers.length)
+    return first.joiner === second.joiner;
+  if (isFullyMarked(first) && isFullyMarked(second)) return true;
+  if (!isDelimited(first) || !isDelimited(second)) return false;
+
+  const [shorter, longer] =
+    first.numbers.length < second.numbers.length
+      ? [first, second]
+      : [second, first];
+  return isFullyMarked(longer) || (isWhole && countDecimals(shorter) === 0);
+}
+
+/** Tests that the pair does not begin in the middle of a number, a word or a longer angle. */
+export function hasClearStart(tokens, { first }) {
+  const token = tokens[first.startIndex];
+  const previous = getToken(tokens, first.startIndex - 1);
+  const beforePrevious = getToken(tokens, first.startIndex - 2);
+
+  if (token.text === "-") {
+    const isDashInSentence =
+      !getToken(tokens, first.startIndex + 1).isAttached &&
+      !["", ":"].includes(previous.text);
+    return (
+      !isDashInSentence && !(token.isAttached && previous.type === "number")
+    );
+  }
+  if (token.type !== "number") return true;
+
+  if (token.isAttached && (previous.type === "word" || previous.text === "-"))
+    return false;
+  if (
+    token.isAttached &&
+    [":", "."].includes(previous.text) &&
+    beforePrevious.type === "number"
+  )
+    return false;
+  if (first.markCount > 0 || first.isCompact) return true;
+  if (UNIT_MARKS.includes(previous.text))
+    return beforePrevious.type !== "number";
+
+  // The number before is a callsign in "Tanker 2 33.512S", but the degrees in "33 42 45 S".
+  const couldBeDegrees =
+    previous.type === "number" && /^\d{1,3}$/.test(previous.text);
+  const isTimeOrDate =
+    previous.isAttached && [":", "/"].includes(beforePrevious.text);
+  const isComplete =
+    countDecimals(first) > 0 || first.numbers.length === UNIT_MARKS.length;
+  return (
+    !couldBeDegrees ||
+    isTimeOrDate ||
+    (beforePrevious.type === "word" && isComplete)
+  );
+}
+
+/** Tests that the pair does not end in the middle of a number, a word or a longer angle. */
+export function hasClearEnd(tokens, { second }) {
+  const last = tokens[second.endIndex - 1];
+  const next = getToken(tokens, second.endIndex);
+  if (last.type === "word") return true;
+  if (next.isAttached && next.type !== "symbol") return false;
+  if (countDecimals(second) > 0) return true;
+
+  const hasCommaFraction =
+    next.text === "," && getToken(tokens, second.endIndex + 1).isAttached;
+  const isComplete = last.text === UNIT_MARKS.at(-1);
+  return (
+    isComplete ||
+    !(
+      next.type === "number" ||
+      hasCommaFraction ||
+      isJoiner(tokens, second.endIndex)
+    )
+  );
+}
+
+/**
+ * Judges a pair inside a message.
+ *
+ * @returns {"certain" | "probable" | "possible" | undefined} A probable pair counts if it is in
+ *   range, and a possible one only near the reference.
+ */
+export function rateMessagePair(pair) {
+  const angles = [pair.first, pair.second];
+  const isDetailed = (angle) =>
+    angle.numbers.length > 1 || countDecimals(angle) > 0;
+  if (countAxes(pair) === 2) {
+    // "200 N 300 W" is a street address.
+    return angles.every(
+      (angle) => isDetailed(angle) || angle.markCount > 0 || angle.label,
+    )
+      ? "certain"
+      : undefined;
+  }
+  if (angles.every((angle) => angle.markCount > 0 && angle.numbers.length > 1))
+    return "certain";
+
+  const hasMinus = angles.some(({ minus }) => minus === "certain");
+  const decimalCount = Math.min(...angles.map(countDecimals));
+  if (pair.first.numbers.length > 1) {
+    if (decimalCount === 0 && (pair.first.numbers.length === 2 || !hasMinus))
+      return undefined;
+    return hasMinus ? "probable" : "possible";
+  }
+
+  if (decimalCount < MIN_MESSAGE_DECIMAL_COUNT)
+    return decimalCount > 0 && hasMinus ? "possible" : undefined;
+  if (hasMinus)
+    return decimalCount >= DISTINCTIVE_DECIMAL_COUNT ? "certain" : "probable";
+  if (angles.every(({ numbers }) => RADIO_FREQUENCY.test(numbers[0])))
+    return "possible";
+
+  const minDecimalCount =
+    pair.hasSeparator || countAxes(pair) > 0
+      ? DISTINCTIVE_DECIMAL_COUNT
+      : DISTINCTIVE_DECIMAL_COUNT + 1;
+  return decimalCount >= minDecimalCount ? "probable" : "possible";
+}
+
+/** Scores how much a pair looks like one position, to choose between pairs that overlap. */
+export function scorePair(pair) {
+  const { first, second } = pair;
+  const isLatitudeFirst =
+    getAngleAxis(first) !== "lon" && getAngleAxis(second) !== "lat";
+  const hasEqualDecimals = countDecimals(first) === countDecimals(second);
+  return (
+    3 * countAxes(pair) + Number(isLatitudeFirst) + Number(hasEqualDecimals)
+  );
+}

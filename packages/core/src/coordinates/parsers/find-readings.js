@@ -1,0 +1,83 @@
+import { normalizeCharacters } from "../normalize/characters.js";
+import { createQuery } from "../normalize/create-query.js";
+import { findNameForMatch } from "../normalize/grid-system-names.js";
+import { findEastingNorthingMatches } from "./easting-northing.js";
+import { findLatitudeLongitudeMatches } from "./latitude-longitude.js";
+import { findLetteredSquareMatches } from "./lettered-square.js";
+import { extractLinks } from "./links.js";
+import {
+  findContinuationMatches,
+  findLocalReferenceMatches,
+} from "./local-reference.js";
+import { findMgrsMatches } from "./mgrs.js";
+import { findPlusCodeMatches } from "./plus-code.js";
+import { findTopo50Matches } from "./topo50.js";
+
+// When two parsers match the same span, the earlier one wins.
+const PARSERS = [
+  findPlusCodeMatches,
+  findMgrsMatches,
+  findTopo50Matches,
+  findLetteredSquareMatches,
+  findLocalReferenceMatches,
+  findLatitudeLongitudeMatches,
+  findEastingNorthingMatches,
+];
+
+const isTentative = ({ readings }) =>
+  readings.every(({ maxDistanceM }) => maxDistanceM !== undefined);
+
+/** Drops each match that overlaps a longer certain one. A tentative match displaces nothing. */
+function selectMatches(matches) {
+  const rankedMatches = [...matches].sort(
+    (first, second) =>
+      isTentative(first) - isTentative(second) ||
+      second.end - second.start - (first.end - first.start),
+  );
+
+  const selectedMatches = [];
+  for (const match of rankedMatches) {
+    const overlaps = selectedMatches.some(
+      (selected) =>
+        match.start < selected.end &&
+        selected.start < match.end &&
+        !isTentative(selected),
+    );
+    if (!overlaps) selectedMatches.push(match);
+  }
+  return selectedMatches.sort((first, second) => first.start - second.start);
+}
+
+function findMatches(query, options) {
+  const matches = selectMatches(
+    PARSERS.flatMap((findFormatMatches) => findFormatMatches(query, options)),
+  );
+  return matches.flatMap((match) =>
+    isTentative(match)
+      ? [match]
+      : [match, ...findContinuationMatches(query, match)],
+  );
+}
+
+/** A link's value counts only if all of it is a position that is the same for every reader. */
+function findLinkValueReadings(value) {
+  const query = createQuery(normalizeCharacters(value));
+  const isAbsolute = ({ kind, code }) =>
+    kind === "angles" || kind === "mgrs" || code?.indexOf("+") === 8;
+  return findMatches(query, {})
+    .filter(({ start, end }) => query.isWhole(start, end))
+    .flatMap(({ readings }) => readings.filter(isAbsolute));
+}
+
+/** Returns the `Reading`s of every position in `text`, each with the grid name that applies to it. */
+export function findReadings(text, options) {
+  const links = extractLinks(normalizeCharacters(text), findLinkValueReadings);
+  const query = createQuery(links.remainingText);
+  const matches = findMatches(query, options);
+
+  const textReadings = matches.flatMap((match) => {
+    const gridName = findNameForMatch(query.names, match, matches);
+    return match.readings.map((reading) => ({ ...reading, gridName }));
+  });
+  return [...textReadings, ...links.readings];
+}

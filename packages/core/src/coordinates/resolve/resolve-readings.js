@@ -1,0 +1,171 @@
+import { measureDistanceM } from "../../measurement/index.js";
+import { getGridSystem } from "../grids/grid-systems.js";
+import { LOCAL_DISTANCE_M } from "../parsers/readings.js";
+import { resolveAngles, resolveLink } from "./angles.js";
+import {
+  resolveEastingNorthing,
+  resolvePolarPoint,
+} from "./eastings-northings.js";
+import {
+  resolveBritishSquare,
+  resolveMgrs,
+  resolvePolarMgrs,
+  resolveTopo50,
+} from "./named-squares.js";
+import { resolvePlusCode } from "./plus-codes.js";
+import { QueryError } from "./query-error.js";
+import {
+  resolveLocalReference,
+  resolveTruncatedMgrs,
+} from "./truncated-references.js";
+
+const GRID_RESOLVERS = {
+  mgrs: resolveMgrs,
+  "polar-mgrs": resolvePolarMgrs,
+  "truncated-mgrs": resolveTruncatedMgrs,
+  british: resolveBritishSquare,
+  topo50: resolveTopo50,
+  local: resolveLocalReference,
+  "easting-northing": resolveEastingNorthing,
+  ups: resolvePolarPoint,
+};
+const WGS84_RESOLVERS = {
+  angles: resolveAngles,
+  link: resolveLink,
+  "plus-code": resolvePlusCode,
+};
+
+/** Resolving stops after this many positions, which bounds the time for a pasted list. */
+export const MAX_POSITION_COUNT = 8;
+
+// These mean that part of a message could not be used, not that a position in it is mistyped.
+const MINOR_REASONS = ["link_without_coordinates", "reference_required"];
+
+// A shared position is often given twice, in two formats with different rounding.
+const DUPLICATE_DISTANCE_M = 3;
+
+function resolveReading(reading, options) {
+  const { kind, gridName } = reading;
+  if (kind === "invalid")
+    throw new QueryError(reading.reason, { text: reading.faultText });
+
+  if (kind in GRID_RESOLVERS) {
+    if (gridName?.gridSystem === null)
+      throw new QueryError("unsupported_datum", { text: gridName.text });
+    return GRID_RESOLVERS[kind](reading, options);
+  }
+
+  const candidates = WGS84_RESOLVERS[kind](reading, options);
+  const namesOtherDatum =
+    gridName &&
+    (gridName.gridSystem === null ||
+      getGridSystem(gridName.gridSystem).isLegacy);
+  return namesOtherDatum
+    ? candidates.map((candidate) => ({
+        ...candidate,
+        ignoredDatumName: gridName.text,
+      }))
+    : candidates;
+}
+
+/** Returns `{ candidates }`, with an `error` if the reading is invalid. */
+function attemptReading(reading, options) {
+  const { reference } = options;
+  const addDistance = (candidate) =>
+    reference
+      ? { ...candidate, distanceM: measureDistanceM(reference, candidate) }
+      : candidate;
+
+  try {
+    return { candidates: resolveReading(reading, options).map(addDistance) };
+  } catch (error) {
+    if (!(error instanceof QueryError)) throw error;
+
+    const { reason, fault } = error;
+    // A suggestion replaces the whole query, so it must keep the datum.
+    if (fault.suggestion && reading.gridName)
+      fault.suggestion = `${reading.gridName.text} ${fault.suggestion}`;
+    return { candidates: [], error: { reason, fault } };
+  }
+}
+
+function hasCandidateWithin({ candidates }, maxDistanceM) {
+  return candidates.some(
+    ({ distanceM = Infinity }) => distanceM <= maxDistanceM,
+  );
+}
+
+function attemptTentativeReading(reading, options) {
+  const outcome = attemptReading(reading, options);
+  if (hasCandidateWithin(outcome, reading.maxDistanceM)) return outcome;
+
+  // Faulty figures after the letters of a nearby square are a mistyped reference, not a word.
+  const isMistyped =
+    outcome.error &&
+    reading.groups?.length === 2 &&
+    hasCandidateWithin(
+      attemptReading({ ...reading, groups: [] }, options),
+      LOCAL_DISTANCE_M,
+    );
+  return isMistyped ? outcome : { candidates: [] };
+}
+
+function removeDuplicates(candidates) {
+  return candidates.filter((candidate, index) =>
+    candidates
+      .slice(0, index)
+      .every(
+        (earlier) =>
+          measureDistanceM(earlier, candidate) > DUPLICATE_DISTANCE_M,
+      ),
+  );
+}
+
+/** Returns the result for a query that gives no position. */
+export function buildInvalidResult({ reason, fault = {} }) {
+  return { status: "invalid", candidates: [], alternatives: [], reason, fault };
+}
+
+/** Resolves the `Reading`s of one query to its result. */
+export function resolveReadings(readings, options) {
+  const resolvedPositions = [];
+  let minorError;
+  let hasMorePositions = false;
+
+  for (const reading of readings) {
+    const attempt =
+      reading.maxDistanceM === undefined
+        ? attemptReading
+        : attemptTentativeReading;
+    const { candidates, error } = attempt(reading, options);
+
+    // One mistyped position fails the whole message: the valid one beside it may be the wrong place.
+    if (error && !MINOR_REASONS.includes(error.reason))
+      return buildInvalidResult(error);
+    minorError ??= error;
+    if (candidates.length === 0) continue;
+
+    hasMorePositions = resolvedPositions.length === MAX_POSITION_COUNT;
+    if (hasMorePositions) break;
+    resolvedPositions.push(candidates);
+  }
+  if (resolvedPositions.length === 0)
+    return buildInvalidResult(minorError ?? { reason: "no_coordinate" });
+
+  const candidates = removeDuplicates(
+    resolvedPositions.flat().filter(({ isAlternative }) => !isAlternative),
+  );
+  if (options.reference)
+    candidates.sort((first, second) => first.distanceM - second.distanceM);
+
+  return {
+    status: candidates.length === 1 && !hasMorePositions ? "ok" : "ambiguous",
+    candidates,
+    alternatives:
+      resolvedPositions.length === 1
+        ? resolvedPositions[0].filter(({ isAlternative }) => isAlternative)
+        : [],
+    positionCount: resolvedPositions.length,
+    hasMorePositions,
+  };
+}

@@ -1,0 +1,34 @@
+import { DEFAULT_GRID_SYSTEM, getGridSystem } from "../grids/grid-systems.js";
+
+const FORMAT_NAMES = {
+  dd: "Decimal degrees",
+  ddm: "Degrees and minutes",
+  dms: "Degrees, minutes, seconds",
+  mgrs: "MGRS",
+  british: "British grid",
+  topo50: "Topo50",
+  link: "Map link",
+  "link-viewport": "Centre of a linked map",
+  "plus-code": "Plus code",
+};
+
+function getFormatName({ format, grid }) {
+  if (format === "local") return getGridSystem(grid.gridSystem).name;
+  if (format !== "utm") return FORMAT_NAMES[format];
+
+  const isWorldwide = grid.gridSystem === DEFAULT_GRID_SYSTEM;
+  return `${isWorldwide ? grid.projection.toUpperCase() : getGridSystem(grid.gridSystem).name} coordinates`;
+}
+
+/** Names the format in which a candidate was written: "MGRS, 6 figures" or "Decimal degrees". */
+export function describeCandidateFormat(candidate) {
+  const name = getFormatName(candidate);
+  return candidate.figureCount
+    ? `${name}, ${candidate.figureCount} figures`
+    : name;
+}
+
+/** Formats the side of a grid square: "100 m" or "1 km". Grids are metric whatever the units. */
+export function formatGridDistance(distanceM) {
+  return distanceM >= 1000 ? `${distanceM / 1000} km` : `${distanceM} m`;
+}
