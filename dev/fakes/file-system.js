@@ -159,6 +159,12 @@ export function createFakeFileSystem({
       return [...new Set(names)].filter(Boolean).map(decodeURIComponent);
     },
     getSizeBytes,
+    async computeChecksum(path) {
+      const digest = await crypto.subtle.digest("SHA-1", await readBytes(path));
+      return Array.from(new Uint8Array(digest), (byte) =>
+        byte.toString(16).padStart(2, "0"),
+      ).join("");
+    },
     getFreeBytes: async () => freeBytes,
 
     setFreeBytes(byteCount) {

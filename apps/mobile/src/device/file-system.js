@@ -130,6 +130,7 @@ export function createFileSystem() {
         : [];
     },
     getSizeBytes: async (source) => findEntry(source)?.size ?? 0,
+    computeChecksum: async (path) => openFile(path).md5,
     getFreeBytes: async () => Paths.availableDiskSpace,
   };
 }

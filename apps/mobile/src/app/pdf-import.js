@@ -1,0 +1,1 @@
+export { PdfImportScreen as default } from "../features/pdf-maps/index.js";

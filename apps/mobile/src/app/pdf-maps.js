@@ -1,0 +1,1 @@
+export { PdfMapsScreen as default } from "../features/pdf-maps/index.js";

@@ -1,0 +1,1 @@
+export { PdfPageScreen as default } from "../features/pdf-maps/index.js";

@@ -1,0 +1,1 @@
+export { PdfProgressScreen as default } from "../features/pdf-maps/index.js";

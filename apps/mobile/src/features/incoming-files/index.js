@@ -1,0 +1,2 @@
+export { redirectSystemPath } from "./incoming-route.js";
+export { OpenFileScreen } from "./OpenFileScreen.js";

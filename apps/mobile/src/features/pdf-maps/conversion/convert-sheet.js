@@ -1,0 +1,86 @@
+import { planTiles } from "@flankline/tile-renderer";
+import { assertFreeSpace } from "../pdf-map-error.js";
+import {
+  getDocumentPath,
+  getThumbnailPath,
+  getTileDirectory,
+} from "../storage-paths.js";
+
+/** The long edge of a page's thumbnail. */
+export const THUMBNAIL_SIZE_PX = 560;
+
+/**
+ * Renders the tiles that `pdfMap.conversion` asks for, from its checkpoint. They go to their own
+ * directory, and the sheet switches to it only when the last one is written.
+ *
+ * @param {object} dependencies
+ * @param {object} options
+ * @param {(step: "drawing" | "saving", progress: number) => void} options.onProgress
+ */
+export async function convertSheet(
+  { library, tileRenderer, fileSystem },
+  { pdfMap, signal, onProgress },
+) {
+  const { id, page, viewport } = pdfMap;
+  const { detail } = pdfMap.conversion;
+  const tileDirectory = getTileDirectory(pdfMap, detail);
+  let { conversion } = pdfMap;
+
+  async function saveThumbnail({ base64 }) {
+    await fileSystem.writeBase64(getThumbnailPath(pdfMap), base64);
+    await library.updatePdfMap(id, { hasThumbnail: true });
+  }
+
+  async function saveTiles({ tiles, checkpoint, progress }) {
+    await Promise.all(
+      tiles.map(({ tileSet, z, x, y, base64 }) =>
+        fileSystem.writeBase64(
+          `${tileDirectory}/${tileSet}/${z}/${x}/${y}`,
+          base64,
+        ),
+      ),
+    );
+    conversion = {
+      ...conversion,
+      checkpoint,
+      progress,
+      tileCount: conversion.tileCount + tiles.length,
+    };
+    await library.updatePdfMap(id, { conversion });
+    onProgress("drawing", progress);
+  }
+
+  // The renderer reads a second copy of the PDF, in chunks.
+  const { estimatedBytes } = planTiles({ page, viewport, detail });
+  await assertFreeSpace(
+    fileSystem,
+    estimatedBytes * (1 - conversion.progress) + pdfMap.fileSizeBytes,
+  );
+
+  const { maxZoom } = await tileRenderer.runPdfJob(
+    { pdfPath: getDocumentPath(pdfMap), signal },
+    async (client, source) => {
+      if (!pdfMap.hasThumbnail) {
+        await client.renderPages(
+          { source, pageIndexes: [page.index], longEdgePx: THUMBNAIL_SIZE_PX },
+          { signal, onPage: saveThumbnail },
+        );
+      }
+      return client.renderTiles(
+        { source, page, viewport, detail, checkpoint: conversion.checkpoint },
+        { signal, onTiles: saveTiles },
+      );
+    },
+  );
+
+  onProgress("saving", 1);
+  const tilesSizeBytes = await fileSystem.getSizeBytes(tileDirectory);
+  await library.updatePdfMap(id, {
+    detail,
+    maxZoom,
+    tilesSizeBytes,
+    conversion: null,
+  });
+  if (detail === "full")
+    await fileSystem.deletePath(getTileDirectory(pdfMap, "overview"));
+}

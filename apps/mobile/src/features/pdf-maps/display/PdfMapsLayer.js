@@ -1,0 +1,71 @@
+import { getBoundsCentre } from "@flankline/core/measurement";
+import { TILE_SIZE_PX } from "@flankline/tile-renderer";
+import { memo } from "react";
+import { LocalTileLayer } from "../../local-tiles/index.js";
+import { useMapView, Z_INDEX } from "../../map/index.js";
+import { ImageMarker } from "../../scene/index.js";
+import { MARKER_IMAGES } from "../generated/marker-images.js";
+import {
+  getSheetBounds,
+  isNearView,
+  measureWidthPt,
+} from "../sheet-geometry.js";
+import { getTileDirectory } from "../storage-paths.js";
+import { useShownSheets } from "./shown-sheets.js";
+
+const MIN_NOTICEABLE_WIDTH_PT = 14;
+
+/** Each sheet costs two native tile layers, so with more than this only those near the view are mounted. */
+const MAX_UNCULLED_SHEET_COUNT = 8;
+
+/** The PDF maps that are switched on. */
+export function PdfMapsLayer() {
+  const sheets = useShownSheets();
+  const view = useMapView();
+
+  return sheets.map((pdfMap, index) => {
+    const bounds = getSheetBounds(pdfMap);
+    if (sheets.length > MAX_UNCULLED_SHEET_COUNT && !isNearView(bounds, view))
+      return null;
+
+    const isTiny = measureWidthPt(bounds, view.zoom) < MIN_NOTICEABLE_WIDTH_PT;
+    return (
+      <SheetLayer
+        key={pdfMap.id}
+        pdfMap={pdfMap}
+        isTiny={isTiny}
+        zIndex={Z_INDEX.pdfSheet + index}
+      />
+    );
+  });
+}
+
+// A tile layer cannot be clipped, so the tiles around the neatline exist both with and without margins.
+const SheetLayer = memo(function SheetLayer({ pdfMap, isTiny, zIndex }) {
+  const bounds = getSheetBounds(pdfMap);
+  const tileSets = ["interior", pdfMap.hasMargins ? "margin" : "edge"];
+
+  return (
+    <>
+      {tileSets.map((tileSet) => (
+        <LocalTileLayer
+          key={tileSet}
+          directoryPath={`${getTileDirectory(pdfMap, pdfMap.detail)}/${tileSet}`}
+          bounds={bounds}
+          maxZoom={pdfMap.maxZoom}
+          tileSizePx={TILE_SIZE_PX}
+          opacity={pdfMap.opacity}
+          zIndex={zIndex}
+        />
+      ))}
+      {isTiny && (
+        <ImageMarker
+          image={MARKER_IMAGES.sheet}
+          {...getBoundsCentre(bounds)}
+          zIndex={zIndex}
+          accessibilityLabel={pdfMap.name}
+        />
+      )}
+    </>
+  );
+});

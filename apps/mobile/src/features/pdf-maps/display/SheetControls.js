@@ -1,0 +1,121 @@
+import { spacing } from "@flankline/core/design";
+import Check from "lucide-react-native/icons/check";
+import Crop from "lucide-react-native/icons/crop";
+import Scan from "lucide-react-native/icons/scan";
+import { View } from "react-native";
+import { useServices } from "../../../runtime/index.js";
+import {
+  Button,
+  ButtonRow,
+  createThemedStyles,
+  Slider,
+  SwitchRow,
+  Text,
+} from "../../../ui/index.js";
+import { useDisplayChange } from "../pdf-map-instances.js";
+import { useStrings } from "../strings.js";
+
+// Above zero, so that a sheet that is switched on can always be seen.
+const MIN_OPACITY_PERCENT = 20;
+const OPACITY_STEP_PERCENT = 5;
+
+/** The dock of an opened sheet. iOS's tile layer has no opacity, so there it is shown or hidden. */
+export function SheetControls({ pdfMap, onFit, onDone }) {
+  const t = useStrings();
+  const styles = useStyles();
+  const { platform } = useServices();
+  const changeDisplay = useDisplayChange();
+  const { id, hasMargins, isVisible, opacity } = pdfMap;
+
+  // What surrounds an inset is another map, which its georeferencing would misplace.
+  const canShowMargins =
+    pdfMap.viewport.index === pdfMap.page.mainViewportIndex;
+
+  return (
+    <>
+      {platform === "ios" ? (
+        <SwitchRow
+          title={t("sheet.show")}
+          value={isVisible}
+          onValueChange={(value) => changeDisplay(id, { isVisible: value })}
+          style={styles.row}
+        />
+      ) : (
+        <OpacityRow
+          percent={Math.round(opacity * 100)}
+          onChange={(percent) => changeDisplay(id, { opacity: percent / 100 })}
+        />
+      )}
+      <ButtonRow>
+        {canShowMargins && (
+          <Button
+            grow
+            variant={hasMargins ? "secondary" : "accent"}
+            role="switch"
+            aria-checked={hasMargins}
+            haptic="selection"
+            icon={Crop}
+            label={t("sheet.margins")}
+            style={[styles.button, !hasMargins && styles.cropped]}
+            onPress={() => changeDisplay(id, { hasMargins: !hasMargins })}
+          />
+        )}
+        <Button
+          grow
+          variant="secondary"
+          icon={Scan}
+          label={t("sheet.fit")}
+          style={styles.button}
+          onPress={onFit}
+        />
+        <Button
+          grow
+          icon={Check}
+          label={t("sheet.done")}
+          style={styles.button}
+          onPress={onDone}
+        />
+      </ButtonRow>
+    </>
+  );
+}
+
+function OpacityRow({ percent, onChange }) {
+  const t = useStrings();
+  const styles = useStyles();
+
+  return (
+    <View style={styles.row}>
+      <Text weight={500}>{t("sheet.opacity")}</Text>
+      <Slider
+        label={t("sheet.opacity")}
+        value={percent}
+        minimumValue={MIN_OPACITY_PERCENT}
+        maximumValue={100}
+        step={OPACITY_STEP_PERCENT}
+        onValueChange={onChange}
+        style={styles.slider}
+      />
+      <Text weight={500} tabular align="right" style={styles.percent}>
+        {t("percent", { percent })}
+      </Text>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((theme) => ({
+  row: {
+    paddingHorizontal: 6,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.md,
+  },
+  slider: { flex: 1 },
+  percent: { minWidth: 44 },
+  button: {
+    paddingHorizontal: spacing.sm,
+    borderWidth: 2,
+    borderColor: "transparent",
+  },
+  cropped: { borderColor: theme.colorPrimary },
+}));

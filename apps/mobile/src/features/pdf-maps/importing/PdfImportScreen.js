@@ -1,0 +1,112 @@
+import { formatByteSize } from "@flankline/core/units";
+import { useLocalSearchParams } from "expo-router";
+import FileUp from "lucide-react-native/icons/file-up";
+import { useEffect, useState } from "react";
+import { useInstance } from "../../../runtime/index.js";
+import {
+  Button,
+  EmptyState,
+  ProgressBar,
+  ProgressSteps,
+  Screen,
+  useGoBack,
+} from "../../../ui/index.js";
+import { PageStage } from "../PageStage.js";
+import { joinDetails } from "../sheet-text.js";
+import { useStrings } from "../strings.js";
+import { ImportButtons } from "./ImportButtons.js";
+import { ImportFailure } from "./ImportFailure.js";
+import { ImportReview } from "./ImportReview.js";
+import { getPendingImportStore } from "./pending-import.js";
+import { usePdfImport } from "./use-pdf-import.js";
+
+/** Reads the file that was just chosen, or the link in `url`, and shows its review or its failure. */
+export function PdfImportScreen() {
+  const t = useStrings();
+  const { url } = useLocalSearchParams();
+  const pendingStore = useInstance(getPendingImportStore);
+  const [origin, setOrigin] = useState(() =>
+    url ? { link: String(url) } : pendingStore.getState().origin,
+  );
+
+  useEffect(() => pendingStore.setState({ origin: null }), [pendingStore]);
+
+  if (origin) return <ImportAttempt origin={origin} onChoose={setOrigin} />;
+  return (
+    <Screen
+      surface
+      closeIcon
+      title={t("import.title")}
+      footer={
+        <ImportButtons label={t("import.chooseFile")} onChoose={setOrigin} />
+      }
+    >
+      <EmptyState
+        icon={FileUp}
+        title={t("import.startTitle")}
+        message={t("import.startMessage")}
+      />
+    </Screen>
+  );
+}
+
+function ImportAttempt({ origin, onChoose }) {
+  const { state, addFrames } = usePdfImport(origin);
+
+  if (state.status === "review")
+    return <ImportReview review={state} onAddFrames={addFrames} />;
+  if (state.status === "failed")
+    return <ImportFailure state={state} origin={origin} onChoose={onChoose} />;
+  return <ImportReading state={state} isLink={Boolean(origin.link)} />;
+}
+
+function ImportReading({
+  state: { status, fileName, fileSizeBytes, download },
+  isLink,
+}) {
+  const t = useStrings();
+  const goBack = useGoBack();
+  const isDownloading = status === "downloading";
+  const hasTotal = download?.totalBytes > 0;
+  const written = download && formatByteSize(download.bytesWritten);
+
+  const downloadStep = {
+    label: t("import.downloading"),
+    detail: hasTotal
+      ? t("import.downloadedOf", {
+          written,
+          total: formatByteSize(download.totalBytes),
+        })
+      : written,
+    status: isDownloading ? "active" : "done",
+  };
+  const readStep = {
+    label: t("import.reading"),
+    status: isDownloading ? "pending" : "active",
+  };
+
+  return (
+    <Screen
+      surface
+      closeIcon
+      title={t("import.title")}
+      footer={
+        <Button variant="text" label={t("import.cancel")} onPress={goBack} />
+      }
+    >
+      <PageStage
+        caption={joinDetails(
+          fileName,
+          fileSizeBytes && formatByteSize(fileSizeBytes),
+        )}
+      />
+      {hasTotal && (
+        <ProgressBar
+          label={t("import.downloading")}
+          progress={download.bytesWritten / download.totalBytes}
+        />
+      )}
+      <ProgressSteps steps={isLink ? [downloadStep, readStep] : [readStep]} />
+    </Screen>
+  );
+}

@@ -1,0 +1,127 @@
+import { createStore } from "zustand/vanilla";
+import { THUMBNAIL_SIZE_PX } from "../conversion/convert-sheet.js";
+import { convertErrorToFailure } from "../pdf-map-error.js";
+import { addSheets } from "./add-sheets.js";
+import { sanitizeFileName } from "./file-names.js";
+import { getLinkFileName } from "./pdf-link.js";
+import { copyPdf, downloadPdf } from "./stage-pdf.js";
+
+/**
+ * One attempt to import a PDF. Until `addFrames`, it writes only to a temporary directory of its own.
+ * `store`'s `status` goes from `downloading` or `reading` to `review` or `failed`.
+ *
+ * @param {object} dependencies
+ * @param {{ source: string, fileName: string } | { link: string }} origin
+ */
+export function createPdfImport(dependencies, origin) {
+  const {
+    fileSystem,
+    tileRenderer,
+    conversionQueue,
+    idGenerator,
+    errorReporter,
+  } = dependencies;
+  const directory = `temporary/pdf-import/${idGenerator.createId()}`;
+  const fileName = sanitizeFileName(
+    origin.fileName ?? getLinkFileName(origin.link),
+  );
+  const pdfPath = `${directory}/${fileName}`;
+  const controller = new AbortController();
+  const { signal } = controller;
+  let reading = Promise.resolve();
+
+  const store = createStore(() => ({
+    status: origin.link ? "downloading" : "reading",
+    fileName,
+    pdfPath,
+    fileSizeBytes: null,
+    download: null,
+    pages: [],
+    thumbnailPaths: {},
+    failure: null,
+  }));
+
+  async function stagePdf() {
+    if (origin.link) {
+      const onProgress = (download) => store.setState({ download });
+      await downloadPdf(dependencies, {
+        link: origin.link,
+        pdfPath,
+        signal,
+        onProgress,
+      });
+    } else {
+      await copyPdf(dependencies, { source: origin.source, pdfPath });
+    }
+    store.setState({
+      status: "reading",
+      fileSizeBytes: await fileSystem.getSizeBytes(pdfPath),
+    });
+  }
+
+  async function saveThumbnail({ pageIndex, base64 }) {
+    const thumbnailPath = `${directory}/pages/${pageIndex}.jpg`;
+    await fileSystem.writeBase64(thumbnailPath, base64);
+    store.setState(({ thumbnailPaths }) => ({
+      thumbnailPaths: { ...thumbnailPaths, [pageIndex]: thumbnailPath },
+    }));
+  }
+
+  async function inspectPdf(client, source) {
+    const { title, pages } = await client.inspect({ source }, { signal });
+    const fingerprint = await fileSystem.computeChecksum(pdfPath);
+    const hasMap = pages.some((page) => page.mainViewport);
+    const outcome = hasMap
+      ? { status: "review" }
+      : { status: "failed", failure: { code: "not_georeferenced" } };
+    store.setState({ title, pages, fingerprint, ...outcome });
+
+    // A page that cannot be drawn must not block the others. If it is added, its conversion says why.
+    const pageIndexes = hasMap ? pages.map((page) => page.index) : [0];
+    await client
+      .renderPages(
+        { source, pageIndexes, longEdgePx: THUMBNAIL_SIZE_PX },
+        { signal, onPage: saveThumbnail },
+      )
+      .catch(() => {});
+  }
+
+  async function stageAndInspectPdf() {
+    try {
+      await stagePdf();
+      await tileRenderer.runPdfJob({ pdfPath, signal }, inspectPdf);
+    } catch (error) {
+      if (signal.aborted) return;
+
+      const isWebPage = origin.link && error.code === "not_pdf";
+      const failure = isWebPage
+        ? { code: "link_not_pdf" }
+        : convertErrorToFailure(error, errorReporter);
+      store.setState({ status: "failed", failure });
+    }
+  }
+
+  return {
+    store,
+
+    /** Resolves when the thumbnails are drawn or the import has failed. */
+    readPdf() {
+      reading = stageAndInspectPdf();
+      return reading;
+    },
+
+    /** @param {{ name: string, page: object, viewport: object }[]} frames */
+    async addFrames(frames) {
+      const pdfMaps = await addSheets(dependencies, store.getState(), frames);
+      conversionQueue.processQueue();
+      return pdfMaps;
+    },
+
+    /** Stops the work and deletes the temporary files. Added sheets stay. */
+    async closeImport() {
+      controller.abort();
+      await reading;
+      await fileSystem.deletePath(directory);
+    },
+  };
+}

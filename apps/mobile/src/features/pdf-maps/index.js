@@ -1,0 +1,10 @@
+export { ConversionNotifier } from "./conversion/ConversionNotifier.js";
+export { PdfProgressScreen } from "./conversion/PdfProgressScreen.js";
+export { PdfMapsLayer } from "./display/PdfMapsLayer.js";
+export { PdfSheetPanel } from "./display/PdfSheetPanel.js";
+export { useOpenSheetCrs, usePdfMapLayerRows } from "./display/shown-sheets.js";
+export { PdfImportScreen } from "./importing/PdfImportScreen.js";
+export { useStartPdfImport } from "./importing/pending-import.js";
+export { PdfMapsScreen } from "./library/PdfMapsScreen.js";
+export { PdfPageScreen } from "./page-viewer/PdfPageScreen.js";
+export { startPdfMaps, usePdfMaps } from "./pdf-map-instances.js";

@@ -1,0 +1,24 @@
+/** Original files, one directory per fingerprint, shared by the sheets that came from them. */
+export const DOCUMENTS_DIRECTORY = "pdf-maps/documents";
+
+/** Thumbnails and tiles, one directory per sheet. */
+export const SHEETS_DIRECTORY = "pdf-maps/sheets";
+
+/** Returns the directory that holds a sheet's original PDF. */
+export const getDocumentDirectory = ({ fingerprint }) =>
+  `${DOCUMENTS_DIRECTORY}/${fingerprint}`;
+
+/** Returns the path of a sheet's original PDF. It keeps its name, which the share sheet shows. */
+export const getDocumentPath = (pdfMap) =>
+  `${getDocumentDirectory(pdfMap)}/${pdfMap.fileName}`;
+
+/** Returns the directory of everything made from a sheet. */
+export const getSheetDirectory = ({ id }) => `${SHEETS_DIRECTORY}/${id}`;
+
+/** Returns the path of a sheet's thumbnail. */
+export const getThumbnailPath = (pdfMap) =>
+  `${getSheetDirectory(pdfMap)}/thumbnail.jpg`;
+
+/** Returns the directory of a sheet's `"overview"` or `"full"` tiles, stored as `tileSet/z/x/y`. */
+export const getTileDirectory = (pdfMap, detail) =>
+  `${getSheetDirectory(pdfMap)}/${detail}`;
