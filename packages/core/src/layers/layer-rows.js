@@ -1,0 +1,196 @@
+import { intersectsBounds } from "../measurement/index.js";
+import { describeAge, describeFeedFreshness } from "./feed-freshness.js";
+import { EMPTY_FEED } from "./feed-loader.js";
+import { FEEDS } from "./feed-requests.js";
+import { getTileLayerId } from "./layer-settings.js";
+
+/**
+ * @typedef {object} LayerRow
+ * @property {string} id
+ * @property {string} kind A feed's kind, `overlay` or `agency`.
+ * @property {string} title
+ * @property {string} subtitle
+ * @property {boolean} [isWarning] Whether `subtitle` warns of old or missing data.
+ * @property {boolean} isOn
+ * @property {string} [lockReason]
+ * @property {boolean} [isRelevant] Whether it covers the view. Otherwise `bounds` decides.
+ * @property {number[]} [bounds]
+ * @property {string} [keywords] Further text that the filter matches.
+ */
+
+/**
+ * @typedef {object} LayerContext
+ * @property {object | null} catalogue
+ * @property {object} settings
+ * @property {Record<string, import("./feed-loader.js").FeedState>} feeds
+ * @property {number[]} bounds The view.
+ * @property {boolean} [isOffline]
+ * @property {Record<string, number>} [savedTimes] By layer id, for layers with saved data in the view.
+ */
+
+const lockRow = (row, lockReason, t) => ({
+  ...row,
+  lockReason,
+  subtitle: t(`lockReasons.${lockReason}`),
+});
+
+function describeOfflineRow(row, context) {
+  const { savedTimes, t } = context;
+  const savedAt = savedTimes?.[row.id];
+  if (savedAt)
+    return {
+      ...row,
+      subtitle: t("status.saved", { age: describeAge(savedAt, context) }),
+      isWarning: true,
+    };
+
+  // A layer that is on keeps its switch, so that it can be turned off.
+  return row.isOn
+    ? { ...row, subtitle: t("lockReasons.offline"), isWarning: true }
+    : lockRow(row, "offline", t);
+}
+
+/** Returns the catalogue's providers of one feed. */
+export function listFeedProviders(catalogue, feedId) {
+  const { kind, region } = FEEDS[feedId];
+  return (
+    catalogue?.providers.filter(
+      (provider) => provider.kind === kind && provider.region === region,
+    ) ?? []
+  );
+}
+
+function describeFreshness(feedId, context) {
+  // A close view can lie between the grid's points, so weather is judged by the centre's forecast.
+  if (feedId === "weather")
+    return describeFeedFreshness(context.feeds.forecast ?? EMPTY_FEED, {
+      ...context,
+      bounds: undefined,
+    });
+  return describeFeedFreshness(context.feeds[feedId] ?? EMPTY_FEED, context);
+}
+
+function buildFeedRow(feedId, context) {
+  const { catalogue, settings, bounds, isOffline, t } = context;
+  const providers = listFeedProviders(catalogue, feedId);
+  const coveringProviders = providers.filter((provider) =>
+    intersectsBounds(provider.bounds, bounds),
+  );
+  const description = t(`layers.${feedId}.description`);
+  const row = {
+    id: feedId,
+    kind: FEEDS[feedId].kind,
+    title: t(`layers.${feedId}.title`),
+    subtitle: description,
+    keywords: [description, ...providers.map((provider) => provider.name)].join(
+      " ",
+    ),
+    isOn: settings.enabledLayerIds.includes(feedId),
+    isRelevant: !catalogue || coveringProviders.length > 0,
+  };
+
+  const candidates =
+    coveringProviders.length > 0 ? coveringProviders : providers;
+  const isLocked =
+    candidates.length > 0 && candidates.every(({ lockReason }) => lockReason);
+  if (isLocked) return lockRow(row, candidates[0].lockReason, t);
+  if (!row.isOn) return isOffline ? describeOfflineRow(row, context) : row;
+
+  const { text, isWarning } = describeFreshness(feedId, context);
+  return { ...row, subtitle: text, isWarning };
+}
+
+/** A working feed that lacks one region's provider says so in a row of its own. */
+function listLockedProviderRows(feedRow, { catalogue, t }) {
+  if (feedRow.lockReason || !["incidents", "cameras"].includes(feedRow.kind))
+    return [];
+
+  return listFeedProviders(catalogue, feedRow.id)
+    .filter(({ lockReason }) => lockReason)
+    .map(({ id, kind, name, bounds, lockReason }) =>
+      lockRow(
+        {
+          id,
+          kind,
+          bounds,
+          title: t(`lockedProviders.${kind}`, { name }),
+          isOn: false,
+        },
+        lockReason,
+        t,
+      ),
+    );
+}
+
+function buildTileRow(source, context) {
+  const id = getTileLayerId(source);
+  const row = {
+    id,
+    kind: source.role,
+    title: source.name,
+    subtitle: context.t(`roles.${source.role}`),
+    bounds: source.bounds,
+    isOn: context.settings.enabledLayerIds.includes(id),
+  };
+  return context.isOffline ? describeOfflineRow(row, context) : row;
+}
+
+/**
+ * Lists the feeds, overlays and agency layers. Agency layers are hidden while offline.
+ *
+ * @param {LayerContext & { t: Function, nowMs: number }} context
+ * @returns {LayerRow[]}
+ */
+export function listLayerRows(context) {
+  const feedRows = Object.keys(FEEDS).map((feedId) =>
+    buildFeedRow(feedId, context),
+  );
+  const tileRows = (context.catalogue?.tileSources ?? [])
+    .filter(
+      ({ role }) =>
+        role === "overlay" || (role === "agency" && !context.isOffline),
+    )
+    .map((source) => buildTileRow(source, context));
+  return [
+    ...feedRows,
+    ...tileRows,
+    ...feedRows.flatMap((row) => listLockedProviderRows(row, context)),
+  ];
+}
+
+const normalizeText = (text) =>
+  text
+    .normalize("NFD")
+    .replace(/[\u0300-\u036f]/g, "")
+    .toLowerCase();
+
+/** Returns the rows that contain every word of `text` and, with `isRelevantOnly`, cover `bounds`. */
+export function filterLayerRows(rows, { text, isRelevantOnly, bounds }) {
+  const words = normalizeText(text).split(/\s+/);
+
+  return rows.filter((row) => {
+    const isRelevant =
+      row.isRelevant ?? (!row.bounds || intersectsBounds(row.bounds, bounds));
+    const rowText = normalizeText(
+      [row.title, row.subtitle, row.keywords].join(" "),
+    );
+    return (
+      (isRelevant || !isRelevantOnly) &&
+      words.every((word) => rowText.includes(word))
+    );
+  });
+}
+
+/** Returns the distinct credits of the enabled providers and tile sources that cover `bounds`. */
+export function listAttributions(catalogue, bounds) {
+  const entries = [
+    ...(catalogue?.providers ?? []),
+    ...(catalogue?.tileSources ?? []),
+  ];
+  const attributions = entries
+    .filter(
+      (entry) => !entry.lockReason && intersectsBounds(entry.bounds, bounds),
+    )
+    .map((entry) => entry.attribution);
+  return [...new Set(attributions)];
+}

@@ -1,0 +1,82 @@
+import { containsPosition, intersectsBounds } from "../measurement/index.js";
+import { containsBounds, FEEDS, getBoundsSizeDeg } from "./feed-requests.js";
+
+const HOUR_MS = 3_600_000;
+const MAX_MERGED_COUNT = 4;
+// A response for a far wider area has simplified perimeters and aggregated hotspots.
+const MIN_COARSE_SIZE_DEG = 3;
+const COARSE_SIZE_RATIO = 4;
+const COARSE_PENALTY_MS = HOUR_MS;
+
+/**
+ * Chooses the saved responses that stand in for a request: the newest, then older ones that add area.
+ *
+ * @param {{ bounds: number[], hours: number | null, savedAt: number }[]} candidates Of the request's feed.
+ * @param {import("./feed-requests.js").FeedRequest} request
+ */
+export function selectSavedResponses(candidates, { feedId, bounds, params }) {
+  const coarseSizeDeg = Math.max(
+    MIN_COARSE_SIZE_DEG,
+    COARSE_SIZE_RATIO * getBoundsSizeDeg(bounds),
+  );
+  const getRank = (candidate) =>
+    candidate.savedAt -
+    (getBoundsSizeDeg(candidate.bounds) > coarseSizeDeg
+      ? COARSE_PENALTY_MS
+      : 0);
+
+  const ranked = candidates
+    .filter(
+      (candidate) =>
+        intersectsBounds(candidate.bounds, bounds) &&
+        (candidate.hours ?? 0) >= (params.hours ?? 0),
+    )
+    .sort((first, second) => getRank(second) - getRank(first));
+  if (feedId === "forecast") return ranked.slice(0, 1);
+
+  const partial = [];
+  for (const candidate of ranked) {
+    if (containsBounds(candidate.bounds, bounds))
+      return [...partial.slice(0, MAX_MERGED_COUNT - 1), candidate];
+    if (
+      !partial.some((newer) => containsBounds(newer.bounds, candidate.bounds))
+    )
+      partial.push(candidate);
+  }
+  return partial.slice(0, MAX_MERGED_COUNT);
+}
+
+function listRecords(body, { feedId, params }) {
+  const records = body[FEEDS[feedId]?.listKey ?? "forecasts"];
+  if (!params.hours) return records;
+
+  const sinceMs = body.statuses[0]?.fetchedAt - params.hours * HOUR_MS;
+  return records.filter(({ detectedAt }) => detectedAt >= sinceMs);
+}
+
+/**
+ * Combines the result of `selectSavedResponses` into one body. An older response supplies only what
+ * lies outside the newer ones, so a fire that has since left the feed does not return.
+ *
+ * @param {{ bounds: number[], body: object }[]} responses
+ * @returns {{ body: object, areas: number[][] }}
+ */
+export function mergeSavedResponses(responses, request) {
+  const records = [];
+  const areas = [];
+  for (const { bounds, body } of responses) {
+    const knownIds = new Set(records.map(({ id }) => id).filter(Boolean));
+    const isNew = (record) =>
+      !knownIds.has(record.id) &&
+      !areas.some((area) => containsPosition(area, record));
+    records.push(...listRecords(body, request).filter(isNew));
+    areas.push(bounds);
+  }
+
+  const listKey = FEEDS[request.feedId]?.listKey ?? "forecasts";
+  const statuses = responses.flatMap(({ body }) => body.statuses);
+  return {
+    body: { ...responses[0].body, [listKey]: records, statuses },
+    areas,
+  };
+}
