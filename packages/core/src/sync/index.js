@@ -24,3 +24,4 @@ export {
 export { mergeEdit } from "./merge-edit.js";
 export { getPositionFreshness } from "./position-freshness.js";
 export { buildTrackChunks, joinTrackChunks } from "./track-chunks.js";
+export { splitHistoryAtGaps } from "./position-history.js";

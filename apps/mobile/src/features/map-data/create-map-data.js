@@ -42,6 +42,22 @@ export function createMapData({
     );
   }
 
+  /** Location sharing must not resume by itself when an account signs in again. */
+  function endSignedOutSharing({ user }) {
+    const sharingMaps = storage.store
+      .getState()
+      .maps.filter(
+        (map) => map.accountId !== user?.id && map.settings.isSharingLocation,
+      );
+    for (const { key } of sharingMaps) {
+      storage
+        .updateMapFields(key, ({ settings }) => ({
+          settings: { ...settings, isSharingLocation: false },
+        }))
+        .catch(errorReporter.reportError);
+    }
+  }
+
   /** Loads the list of maps, and resolves with the function that stops following the session. */
   async function start() {
     await storage.load();
@@ -52,6 +68,7 @@ export function createMapData({
       storage.store.subscribe(updateViews),
       session.store.subscribe(updateViews),
       selectionStore.subscribe(updateViews),
+      session.store.subscribe(endSignedOutSharing),
       session.subscribeToAccountDeletion(deleteAccountData),
     ];
     await catalog.updateViews();

@@ -110,18 +110,18 @@ export function createEditQueue({ storage, noticeLog, idGenerator }) {
     );
   }
 
-  /** Resolves with a map's pending edits in queue order, each with its entity's current `fields`. */
-  async function listPendingEdits(mapKey) {
+  /** Resolves with a map's first `limit` pending edits, each with its entity's current `fields`. */
+  async function listPendingEdits(mapKey, limit) {
     const replica = await storage.readReplica(mapKey);
     return replica
       .listPendingRecords()
-      .flatMap((record) =>
-        record.edits.map((edit) => ({
-          ...edit,
-          fields: resolveRecord(record),
-        })),
-      )
-      .sort((first, second) => first.queueIndex - second.queueIndex);
+      .flatMap((record) => record.edits)
+      .sort((first, second) => first.queueIndex - second.queueIndex)
+      .slice(0, limit)
+      .map((edit) => ({
+        ...edit,
+        fields: resolveRecord(replica.getRecord(edit.entity, edit.entityId)),
+      }));
   }
 
   return {

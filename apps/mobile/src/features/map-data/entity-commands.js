@@ -1,10 +1,7 @@
 import { buildTrackChunks } from "@flankline/core/sync";
+import { createTask } from "@flankline/core/tasks";
 import { createChangeBuilder } from "./change-builder.js";
 import { assertWithinLimit, MapDataError } from "./map-data-error.js";
-
-const ITEMS_PER_FRAME = 500;
-
-const yieldToEventLoop = () => new Promise((resolve) => setTimeout(resolve, 0));
 
 /** Returns the author fields that the server will give an entity created by `user`. */
 export function buildAuthor(user) {
@@ -82,18 +79,19 @@ export function createEntityCommands({
     assertWithinLimit("item_limit", itemCount + addedCount, limits.itemsPerMap);
   }
 
-  async function importItems(mapId, fieldsList, { onProgress } = {}) {
+  async function importItems(mapId, fieldsList, { onProgress, signal } = {}) {
     assertCanAddItems(mapId, fieldsList.length);
 
+    const task = createTask({ onProgress, signal });
     const itemIds = [];
-    async function addItems(builder) {
-      for (const fields of fieldsList) {
+    const addItems = (builder) =>
+      task.createSubtask(0, 0.5).forEach(fieldsList, (fields) => {
         // An imported file can carry the ids of the map that it was exported from.
         itemIds.push(addItem(builder, { ...fields, id: null, trackId: null }));
-        if (itemIds.length % ITEMS_PER_FRAME === 0) await yieldToEventLoop();
-      }
-    }
-    await editMap(mapId, addItems, { onProgress });
+      });
+    await editMap(mapId, addItems, {
+      onProgress: task.createSubtask(0.5, 1).reportProgress,
+    });
     return { itemIds, undo: () => changeItems(mapId, { remove: itemIds }) };
   }
 

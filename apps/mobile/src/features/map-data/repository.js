@@ -10,7 +10,7 @@ async function runForRows(queries, buildSql, rows, onProgress) {
       buildSql(group.map(() => rowPlaceholder).join(",")),
       group.flat(),
     );
-    onProgress?.((start + group.length) / rows.length);
+    await onProgress?.((start + group.length) / rows.length);
   }
 }
 

@@ -3,8 +3,8 @@ import { resolvePlan } from "./plan.js";
 import { createPurchases } from "./purchases.js";
 
 const CREDENTIALS_KEY = "session-credentials";
-// A smaller difference is network latency, and is not worth a database write.
-const CLOCK_TOLERANCE_MS = 1_000;
+// A smaller error is not worth a database write.
+const CLOCK_TOLERANCE_MS = 250;
 
 /** The persisted state of a phone on which nobody has signed in. */
 export const INITIAL_SESSION_STATE = {
@@ -126,6 +126,13 @@ export function createSession({
   const getServerTimeMs = () =>
     Math.round(clock.now() + store.getState().clockOffsetMs);
 
+  /** Corrects the clock by a response's `serverTimeMs`, which may be as old as its round trip. */
+  function setServerTime(serverTimeMs, roundTripMs) {
+    const errorMs = Math.abs(serverTimeMs - getServerTimeMs());
+    if (errorMs > roundTripMs + CLOCK_TOLERANCE_MS)
+      store.setState({ clockOffsetMs: serverTimeMs - clock.now() });
+  }
+
   return {
     ...purchases,
     store,
@@ -142,10 +149,6 @@ export function createSession({
     subscribeToAccountDeletion,
     getPlan: () => resolvePlan(store.getState(), getServerTimeMs()),
     getServerTimeMs,
-    setServerTime: (serverTimeMs) => {
-      const clockOffsetMs = serverTimeMs - clock.now();
-      const driftMs = Math.abs(clockOffsetMs - store.getState().clockOffsetMs);
-      if (driftMs > CLOCK_TOLERANCE_MS) store.setState({ clockOffsetMs });
-    },
+    setServerTime,
   };
 }

@@ -1,0 +1,100 @@
+import { formatClockTime } from "@flankline/core/units";
+import { useRouter } from "expo-router";
+import CloudCheck from "lucide-react-native/icons/cloud-check";
+import LogIn from "lucide-react-native/icons/log-in";
+import MapIcon from "lucide-react-native/icons/map";
+import RefreshCw from "lucide-react-native/icons/refresh-cw";
+import { useInstance } from "../../runtime/index.js";
+import {
+  Banner,
+  Button,
+  EmptyState,
+  Screen,
+  useAction,
+} from "../../ui/index.js";
+import { useNotices } from "../map-data/index.js";
+import { NoticeSection } from "./NoticeSection.js";
+import { QueueSection } from "./QueueSection.js";
+import { useStrings } from "./strings.js";
+import { getSyncEngine } from "./sync-instance.js";
+import { CONDITION_STYLES } from "./SyncStatus.js";
+import { UnsentSection } from "./UnsentSection.js";
+import { useSyncSummary } from "./use-sync-summary.js";
+
+/**
+ * What has not been sent, and why.
+ *
+ * @param {object} props
+ * @param {import("react").ReactNode} [props.uploadRows] Rows for the `uploadCount` waiting uploads.
+ * @param {() => void} [props.onRetry] Called with "Try now", for the upload queue.
+ */
+export function SyncScreen({ uploadRows, uploadCount = 0, onRetry }) {
+  const t = useStrings();
+  const router = useRouter();
+  const syncEngine = useInstance(getSyncEngine);
+  const { condition, failure, lastSyncedAt, pendingCount } = useSyncSummary();
+  const notices = useNotices();
+  const retry = useAction(async () => {
+    onRetry?.();
+    await syncEngine.syncNow();
+  });
+
+  const newNotices = notices.filter((notice) => !notice.isDismissed);
+  const unsentNotices = notices.filter((notice) => notice.unsentEdit);
+  const hasQueue = pendingCount + uploadCount > 0;
+  const { icon, tone } = CONDITION_STYLES[condition];
+  const time = formatClockTime(failure?.since ?? lastSyncedAt);
+
+  const footer = ["signedOut", "expired"].includes(condition) ? (
+    <Button
+      icon={LogIn}
+      label={t("signIn")}
+      onPress={() => router.push("/sign-in")}
+    />
+  ) : (
+    <Button
+      icon={RefreshCw}
+      label={t("tryNow")}
+      busy={retry.isRunning}
+      onPress={retry.runAction}
+    />
+  );
+
+  return (
+    <Screen
+      title={t("title")}
+      actions={
+        <Button
+          variant="text"
+          icon={MapIcon}
+          label={t("maps")}
+          onPress={() => router.dismissTo("/maps")}
+        />
+      }
+      footer={footer}
+    >
+      <Banner
+        icon={icon}
+        tone={tone}
+        title={t(`banner.${condition}.title`, { time })}
+        message={t(`banner.${condition}.message`)}
+      />
+      {hasQueue && (
+        <QueueSection
+          pendingCount={pendingCount}
+          retryAt={failure?.retryAt}
+          uploadRows={uploadCount > 0 && uploadRows}
+        />
+      )}
+      {newNotices.length > 0 && <NoticeSection notices={newNotices} />}
+      {unsentNotices.length > 0 && <UnsentSection notices={unsentNotices} />}
+      {!hasQueue && notices.length === 0 && (
+        <EmptyState
+          icon={CloudCheck}
+          title={t("empty.title")}
+          message={t("empty.message")}
+        />
+      )}
+    </Screen>
+  );
+}

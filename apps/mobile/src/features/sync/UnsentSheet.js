@@ -1,0 +1,128 @@
+import Copy from "lucide-react-native/icons/copy";
+import Send from "lucide-react-native/icons/send";
+import Trash2 from "lucide-react-native/icons/trash-2";
+import { useState } from "react";
+import {
+  Banner,
+  BottomSheet,
+  Button,
+  Card,
+  ConfirmSheet,
+  ListGroup,
+  Section,
+  Text,
+  useAction,
+  useSnackbar,
+  ValueRow,
+} from "../../ui/index.js";
+import {
+  describeMapDataError,
+  useMapData,
+  useMaps,
+} from "../map-data/index.js";
+import { CopyUnsentSheet } from "./CopyUnsentSheet.js";
+import {
+  describeChange,
+  describeEntity,
+  describeNotices,
+} from "./edit-descriptions.js";
+import { useStrings } from "./strings.js";
+
+function UnsentDetail({ notice }) {
+  const t = useStrings();
+  const noteText =
+    notice.unsentEdit.payload.notes ?? notice.unsentEdit.payload.note;
+
+  return (
+    <>
+      <ListGroup>
+        <ValueRow label={t("unsent.map")} value={notice.mapName} />
+        <ValueRow
+          label={t("unsent.reason")}
+          value={describeNotices([notice], "summary")}
+        />
+      </ListGroup>
+      {Boolean(noteText) && (
+        <Section title={t("unsent.yourNote")}>
+          <Card padded>
+            <Text selectable>{noteText}</Text>
+          </Card>
+        </Section>
+      )}
+    </>
+  );
+}
+
+/** Offers to send again, copy or discard the edits of `notices`. */
+export function UnsentSheet({ notices, onClose }) {
+  const t = useStrings();
+  const mapData = useMapData();
+  const maps = useMaps();
+  const showSnackbar = useSnackbar();
+  const [step, setStep] = useState("choose");
+
+  const count = notices.length;
+  const entityName = describeEntity(notices[0]);
+  const sendableNotices = notices.filter(({ mapId }) =>
+    maps.some((map) => map.id === mapId && map.canEdit),
+  );
+  const sending = useAction(async () => {
+    await mapData.sendAgain(sendableNotices);
+    showSnackbar({ message: t("unsent.queued") });
+    onClose();
+  });
+
+  if (step === "copy")
+    return <CopyUnsentSheet notices={notices} onClose={onClose} />;
+
+  if (step === "discard") {
+    return (
+      <ConfirmSheet
+        title={t("unsent.discardTitle", { count, name: entityName })}
+        message={t("unsent.discardMessage")}
+        confirmIcon={Trash2}
+        confirmLabel={t("unsent.discard")}
+        cancelLabel={t("unsent.keep")}
+        onConfirm={() => mapData.discardNotices(notices)}
+        onClose={onClose}
+      />
+    );
+  }
+
+  return (
+    <BottomSheet
+      title={count > 1 ? t("unsent.all", { count }) : entityName}
+      subtitle={
+        count > 1 ? t("unsent.title") : describeChange(notices[0].unsentEdit)
+      }
+      onClose={onClose}
+      footer={
+        <>
+          <Button
+            variant="danger"
+            icon={Trash2}
+            label={t("unsent.discard")}
+            onPress={() => setStep("discard")}
+          />
+          <Button
+            variant={sendableNotices.length > 0 ? "secondary" : "primary"}
+            icon={Copy}
+            label={t("unsent.copy")}
+            onPress={() => setStep("copy")}
+          />
+          {sendableNotices.length > 0 && (
+            <Button
+              icon={Send}
+              label={t("unsent.sendAgain")}
+              busy={sending.isRunning}
+              onPress={sending.runAction}
+            />
+          )}
+        </>
+      }
+    >
+      {count === 1 && <UnsentDetail notice={notices[0]} />}
+      {sending.error && <Banner title={describeMapDataError(sending.error)} />}
+    </BottomSheet>
+  );
+}

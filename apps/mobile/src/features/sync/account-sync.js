@@ -1,0 +1,151 @@
+import { createEditPusher } from "./edit-pusher.js";
+
+const ACCESS_LOST_CODES = ["map_not_found", "not_a_member"];
+
+/** Such a failure will recur for every other map. */
+const isConnectionFailure = (error) => [0, 401, 429].includes(error.status);
+
+/**
+ * The requests that bring one account's maps up to date. They run one at a time, chosen afresh
+ * after each, so that a new edit never waits for a long download.
+ */
+export function createAccountSync({ user, session, mapData, clock }) {
+  const { replication } = mapData;
+  const apiClient = session.createAccountClient();
+  const pushBatch = createEditPusher({
+    apiClient,
+    replication,
+    clock,
+    runTransfer,
+  });
+  // Holds "user", "mapList" and map ids.
+  const outdatedResources = new Set();
+  let isStopped = false;
+  let transfer = null;
+
+  /** Sends a push or a pull, and corrects the clock by its response. */
+  async function runTransfer(sendRequest) {
+    const startedAt = clock.now();
+    transfer = new AbortController();
+    const response = await sendRequest(transfer.signal);
+    session.setServerTime(response.serverTime, clock.now() - startedAt);
+    return response;
+  }
+
+  /** Returns the account's maps, the current one first. */
+  function listMaps() {
+    const isCurrent = (map) => map.id === mapData.store.getState().currentMapId;
+    return replication
+      .listAccountMaps(user.id)
+      .sort((first, second) => isCurrent(second) - isCurrent(first));
+  }
+
+  /** Marks a map for a pull, unless the phone has already reached `sequence`. */
+  function invalidateMap(mapId, sequence) {
+    const map = listMaps().find(({ id }) => id === mapId);
+    if (map && map.cursor !== sequence) outdatedResources.add(mapId);
+  }
+
+  function invalidateAccount() {
+    outdatedResources.add("mapList").add("user");
+    invalidateMap(mapData.store.getState().currentMapId);
+  }
+
+  async function pushMap(map) {
+    const { sequence, isFullyApplied } = await pushBatch(map);
+    // A rejection can mean a new role, state or limit, which a pull brings.
+    invalidateMap(map.id, isFullyApplied ? sequence : undefined);
+  }
+
+  async function pullMap(map) {
+    try {
+      const page = await runTransfer((signal) =>
+        apiClient.getChanges(map.id, map.cursor, { signal }),
+      );
+      await replication.saveChanges(map.key, page);
+      if (page.hasMore) outdatedResources.add(map.id);
+    } catch (error) {
+      if (error.code !== "cursor_ahead") throw error;
+      await replication.resetReplica(map.key, user);
+      outdatedResources.add(map.id);
+    }
+  }
+
+  async function pullMapList() {
+    for (const { id, sequence } of await replication.pullMapList(
+      apiClient,
+      user,
+    ))
+      invalidateMap(id, sequence);
+  }
+
+  async function runForMap(map, syncMap) {
+    try {
+      await syncMap(map);
+    } catch (error) {
+      if (ACCESS_LOST_CODES.includes(error.code))
+        await replication.removeSharedMap(map.key);
+      else if (listMaps().some(({ key }) => key === map.key)) throw error;
+    }
+  }
+
+  /** Returns the outstanding tasks, most urgent first. */
+  function listTasks() {
+    const maps = listMaps();
+    const pushTasks = maps
+      .filter((map) => map.pendingCount > 0)
+      .map((map) => ({
+        id: `push:${map.id}`,
+        run: () => runForMap(map, pushMap),
+      }));
+    const pullTasks = [
+      ...maps.map((map) => ({
+        id: map.id,
+        run: () => runForMap(map, pullMap),
+      })),
+      { id: "mapList", run: pullMapList },
+      { id: "user", run: session.refreshUser },
+    ];
+    return [
+      ...pushTasks,
+      ...pullTasks.filter(({ id }) => outdatedResources.has(id)),
+    ];
+  }
+
+  /** Runs tasks until none is left. One map's failure does not stop the others; it is thrown last. */
+  async function runTasks() {
+    const errorsByTaskId = new Map();
+    while (!isStopped) {
+      const task = listTasks().find(({ id }) => !errorsByTaskId.has(id));
+      if (!task) break;
+
+      // Cleared first, because an event during the request must cause another one.
+      const wasOutdated = outdatedResources.delete(task.id);
+      try {
+        await task.run();
+      } catch (error) {
+        if (wasOutdated) outdatedResources.add(task.id);
+        if (isConnectionFailure(error)) throw error;
+        errorsByTaskId.set(task.id, error);
+      }
+    }
+    const [firstError] = errorsByTaskId.values();
+    if (firstError) throw firstError;
+  }
+
+  const abortTransfer = () => transfer?.abort();
+
+  function stop() {
+    isStopped = true;
+    abortTransfer();
+  }
+
+  return {
+    invalidateMap,
+    invalidateAccount,
+    hasTasks: () => listTasks().length > 0,
+    runTasks,
+    abortTransfer,
+    stop,
+  };
+}

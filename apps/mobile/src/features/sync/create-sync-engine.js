@@ -1,0 +1,151 @@
+import { createStore } from "zustand/vanilla";
+import { createAccountSync } from "./account-sync.js";
+import { createMapSocket } from "./map-socket.js";
+import { createSyncScheduler, INITIAL_SYNC_STATE } from "./sync-scheduler.js";
+
+/** Returns the number of edits that `maps` have still to send. */
+export const countPendingEdits = (maps) =>
+  maps.reduce((total, map) => total + map.pendingCount, 0);
+
+/** Connects everything that prompts a sync to one signed-in account's scheduler. */
+function startAccount({
+  store,
+  onEvent,
+  session,
+  mapData,
+  network,
+  appState,
+  clock,
+  WebSocket,
+  errorReporter,
+}) {
+  const accountSync = createAccountSync({
+    user: session.store.getState().user,
+    session,
+    mapData,
+    clock,
+  });
+  const hasPendingEdits = () =>
+    countPendingEdits(mapData.store.getState().maps) > 0;
+  const scheduler = createSyncScheduler({
+    accountSync,
+    store,
+    hasPendingEdits,
+    appState,
+    clock,
+    errorReporter,
+  });
+  const socket = createMapSocket({
+    apiClient: session.createAccountClient(),
+    WebSocket,
+    onEvent: handleEvent,
+  });
+
+  function handleEvent(socketEvent) {
+    onEvent(socketEvent);
+    if (["position", "error"].includes(socketEvent.type)) return;
+
+    accountSync.invalidateMap(socketEvent.mapId, socketEvent.sequence);
+    scheduler.requestRun();
+  }
+
+  function updateSocket() {
+    const { id, kind } = mapData.getCurrentMap();
+    socket.connectTo(kind === "shared" && appState.isActive() ? id : null);
+  }
+
+  function handleMapsChange({ maps, currentMapId }, previousState) {
+    const isNewlyShared = (map) =>
+      map.kind === "shared" &&
+      !previousState.maps.some(
+        ({ id, kind }) => id === map.id && kind === "shared",
+      );
+    const outdatedMapIds = maps.filter(isNewlyShared).map(({ id }) => id);
+    if (currentMapId !== previousState.currentMapId)
+      outdatedMapIds.push(currentMapId);
+
+    const hasNewEdits =
+      countPendingEdits(maps) > countPendingEdits(previousState.maps);
+    if (outdatedMapIds.length === 0 && !hasNewEdits) return;
+
+    for (const mapId of outdatedMapIds) accountSync.invalidateMap(mapId);
+    updateSocket();
+    scheduler.requestRun();
+  }
+
+  function syncNow() {
+    socket.reconnect();
+    updateSocket();
+    return scheduler.syncNow();
+  }
+
+  function handleNetworkChange() {
+    // A transfer on the previous connection would hold up the queue until its long timeout.
+    accountSync.abortTransfer();
+    // Also on losing the network: the failed attempt records since when the phone is offline.
+    syncNow();
+  }
+
+  const unsubscribers = [
+    mapData.store.subscribe(handleMapsChange),
+    network.subscribe(handleNetworkChange),
+    appState.subscribe(() =>
+      appState.isActive() ? syncNow() : updateSocket(),
+    ),
+  ];
+  syncNow();
+
+  function stop() {
+    unsubscribers.forEach((unsubscribe) => unsubscribe());
+    socket.connectTo(null);
+    scheduler.stop();
+  }
+
+  return { syncNow, stop };
+}
+
+/** Sends pending edits and pulls changes for whichever account is signed in. */
+export function createSyncEngine(dependencies) {
+  const { session } = dependencies;
+  const store = createStore(() => INITIAL_SYNC_STATE);
+  const eventListeners = new Set();
+  let account = null;
+
+  const emitEvent = (socketEvent) =>
+    eventListeners.forEach((listener) => listener(socketEvent));
+
+  function setAccount(accountId) {
+    if (accountId === (account?.id ?? null)) return;
+
+    account?.stop();
+    account = accountId && {
+      id: accountId,
+      ...startAccount({ ...dependencies, store, onEvent: emitEvent }),
+    };
+  }
+
+  /** Returns the function that stops the engine. */
+  function start() {
+    const followSession = ({ status, user }) =>
+      setAccount(status === "signedIn" ? user.id : null);
+    const unsubscribe = session.store.subscribe(followSession);
+    followSession(session.store.getState());
+
+    return () => {
+      unsubscribe();
+      setAccount(null);
+    };
+  }
+
+  /** Resolves when the attempt ends, and never rejects: `store` has the outcome. */
+  async function syncNow() {
+    await account?.syncNow();
+  }
+
+  function subscribeToEvents(listener) {
+    eventListeners.add(listener);
+    return () => void eventListeners.delete(listener);
+  }
+
+  return { store, start, syncNow, subscribeToEvents };
+}

@@ -1,0 +1,16 @@
+import { defineInstance } from "../../runtime/index.js";
+import { getMapData } from "../map-data/index.js";
+import { getSession } from "../session/index.js";
+import { createSyncEngine } from "./create-sync-engine.js";
+
+/** Returns the sync engine of a phone. */
+export const getSyncEngine = defineInstance((services) =>
+  createSyncEngine({
+    ...services,
+    session: getSession(services),
+    mapData: getMapData(services),
+  }),
+);
+
+/** Starts syncing, after `startMapData`. Resolves with the function that stops it. */
+export const startSync = async (services) => getSyncEngine(services).start();

@@ -1,0 +1,105 @@
+import { ApiError } from "@flankline/api-client";
+import { computeBackoffMs } from "@flankline/core/sync";
+
+const PROBE_INTERVAL_MS = 15_000;
+const POLL_INTERVAL_MS = 60_000;
+
+/** The engine's state before its first attempt. */
+export const INITIAL_SYNC_STATE = {
+  isSyncing: false,
+  lastSyncedAt: null,
+  failure: null,
+};
+
+/** Decides when `accountSync` runs, and publishes the outcome in `store`. */
+export function createSyncScheduler({
+  accountSync,
+  store,
+  hasPendingEdits,
+  appState,
+  clock,
+  errorReporter,
+}) {
+  let currentRun = null;
+  let isRerunRequested = false;
+  let isStopped = false;
+  let failureCount = 0;
+  let timer;
+
+  function getRetryDelayMs(error) {
+    const backoffMs = computeBackoffMs(failureCount);
+    // The OS reports nothing when a connection that carried no data starts to work.
+    const shouldProbe = appState.isActive() && hasPendingEdits();
+    return Math.max(
+      error.retryAfterMs ?? 0,
+      shouldProbe ? Math.min(backoffMs, PROBE_INTERVAL_MS) : backoffMs,
+    );
+  }
+
+  function handleSuccess() {
+    failureCount = 0;
+    store.setState({
+      isSyncing: false,
+      lastSyncedAt: clock.now(),
+      failure: null,
+    });
+    // Only the current map has a socket. The poll finds changes to the others, and new grants.
+    if (appState.isActive()) timer = setTimeout(syncNow, POLL_INTERVAL_MS);
+  }
+
+  function handleFailure(error) {
+    if (!(error instanceof ApiError)) errorReporter.reportError(error);
+
+    failureCount += 1;
+    const delayMs = getRetryDelayMs(error);
+    const since = store.getState().failure?.since ?? clock.now();
+    const failure = {
+      isOffline: error.status === 0,
+      since,
+      retryAt: clock.now() + delayMs,
+    };
+    store.setState({ isSyncing: false, failure });
+    timer = setTimeout(requestRun, delayMs);
+  }
+
+  async function runUntilIdle() {
+    let error;
+    do {
+      isRerunRequested = false;
+      error = await accountSync.runTasks().catch((taskError) => taskError);
+    } while (isRerunRequested);
+
+    currentRun = null;
+    if (isStopped) return;
+    if (error) handleFailure(error);
+    else handleSuccess();
+  }
+
+  /** Runs the outstanding tasks. Resolves when they have succeeded or failed; never rejects. */
+  async function requestRun() {
+    if (currentRun) {
+      isRerunRequested = true;
+    } else if (!isStopped && (accountSync.hasTasks() || failureCount > 0)) {
+      clearTimeout(timer);
+      currentRun = runUntilIdle();
+      store.setState({ isSyncing: true });
+    }
+    await currentRun;
+  }
+
+  /** Resets the backoff and checks everything with the server. */
+  function syncNow() {
+    failureCount = 0;
+    accountSync.invalidateAccount();
+    return requestRun();
+  }
+
+  function stop() {
+    isStopped = true;
+    clearTimeout(timer);
+    accountSync.stop();
+    store.setState(INITIAL_SYNC_STATE);
+  }
+
+  return { requestRun, syncNow, stop };
+}

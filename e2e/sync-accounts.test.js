@@ -1,0 +1,130 @@
+import assert from "node:assert/strict";
+import { after, test } from "node:test";
+import { PROTOCOL_LIMITS } from "@flankline/api-client";
+import * as coreSync from "@flankline/core/sync";
+import { startDevServer } from "@flankline/dev/server/index.js";
+import { PLAN_LIMITS } from "../apps/mobile/src/features/session/index.js";
+import { openCrew, openTestPhone, syncPhones } from "./sync/crew-fixture.js";
+
+const server = await startDevServer({ seed: false });
+after(() => server.stop());
+
+for (const plan of ["free", "pro"]) {
+  test(`the phone's ${plan} limits equal the server's`, async () => {
+    const { user } = await server.createUser({ plan });
+
+    assert.deepEqual(PLAN_LIMITS[plan], user.limits);
+  });
+}
+
+test("the phone's entity limits equal the protocol's", () => {
+  const { nameLength, notesLength, verticesPerItem, pointsPerChunk } =
+    PROTOCOL_LIMITS;
+
+  assert.deepEqual(
+    [
+      coreSync.MAX_NAME_LENGTH,
+      coreSync.MAX_NOTES_LENGTH,
+      coreSync.MAX_VERTEX_COUNT,
+      coreSync.MAX_CHUNK_POINT_COUNT,
+    ],
+    [nameLength, notesLength, verticesPerItem, pointsPerChunk],
+  );
+});
+
+test("signing out hides the account's shared maps", async (t) => {
+  const { editor } = await openCrew(t, server);
+
+  await editor.session.signOut();
+
+  assert.deepEqual(
+    editor.mapData.store.getState().maps.map(({ name }) => name),
+    ["My map"],
+  );
+});
+
+test("another member on the same phone neither sees nor sends the first one's queued edit", async (t) => {
+  const { mapId, itemId, owner, editor, listValues } = await openCrew(
+    t,
+    server,
+  );
+  await editor.mapData.updateItem(mapId, itemId, { name: "Unsent" });
+  await editor.session.signOut();
+
+  await editor.session.signIn(
+    await server.signIn(owner.session.store.getState().user.email),
+  );
+  await syncPhones(editor, owner);
+
+  assert.deepEqual(await listValues(editor, "name"), ["Staging"]);
+  assert.deepEqual(await listValues(owner, "name"), ["Staging"]);
+});
+
+test("an edit queued before signing out is sent when its account returns", async (t) => {
+  const { mapId, itemId, owner, editor, editorUser, listValues } =
+    await openCrew(t, server);
+  await editor.mapData.updateItem(mapId, itemId, { name: "Kept" });
+  await editor.session.signOut();
+  await editor.restartApp();
+
+  await editor.session.signIn(await server.signIn(editorUser.email));
+  await syncPhones(editor, owner);
+
+  assert.deepEqual(await listValues(owner, "name"), ["Kept"]);
+});
+
+test("work done while the session is expired is sent after signing in again", async (t) => {
+  const { mapId, itemId, owner, editor, editorUser, listValues } =
+    await openCrew(t, server);
+  await syncPhones(editor);
+  await editor.session.apiClient.signOut();
+  await syncPhones(editor);
+  assert.equal(editor.session.store.getState().status, "expired");
+  await editor.mapData.updateItem(mapId, itemId, { name: "Kept" });
+
+  await editor.session.signIn(await server.signIn(editorUser.email));
+  await syncPhones(editor, owner);
+
+  assert.deepEqual(await listValues(owner, "name"), ["Kept"]);
+});
+
+test("a purchase made signed out is verified after signing in", async (t) => {
+  const phone = await openTestPhone(t, server);
+  await phone.session.purchasePlan("flankline_pro_annual");
+
+  await phone.session.signIn(await server.createUser({}));
+  await syncPhones(phone);
+
+  assert.equal((await phone.session.apiClient.getMe()).plan, "pro");
+});
+
+test("a purchase bound to one account gives no Pro to the next", async (t) => {
+  const phone = await openTestPhone(t, server, {
+    account: await server.createUser({}),
+  });
+  await phone.session.purchasePlan("flankline_pro_annual");
+  await phone.session.signOut();
+
+  await phone.session.signIn(await server.createUser({}));
+  await syncPhones(phone);
+
+  assert.equal(phone.session.getPlan().plan, "free");
+});
+
+test("a free Editor has the item limit of the map's Pro Owner", async (t) => {
+  const { mapId, editor } = await openCrew(t, server);
+
+  assert.equal(editor.mapData.getMap(mapId).limits.itemsPerMap, 10_000);
+});
+
+test("deleting an account removes its maps from the phone's database", async (t) => {
+  const { editor } = await openCrew(t, server);
+  await syncPhones(editor);
+
+  await editor.session.deleteAccount();
+
+  assert.deepEqual(
+    await editor.services.database.all("SELECT id FROM map_entities"),
+    [],
+  );
+});
