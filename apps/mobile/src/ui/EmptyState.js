@@ -4,10 +4,10 @@ import { Illustration } from "./Illustration.js";
 import { Text } from "./Text.js";
 
 /** Says what belongs in an empty list. Its one action goes in the screen's footer. */
-export function EmptyState({ icon, warning, title, message }) {
+export function EmptyState({ title, message, ...illustrationProps }) {
   return (
     <View style={styles.container}>
-      <Illustration icon={icon} warning={warning} />
+      <Illustration {...illustrationProps} />
       <View style={styles.text}>
         <Text role="heading" variant="titleLarge" align="center">
           {title}

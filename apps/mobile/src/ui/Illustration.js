@@ -7,6 +7,12 @@ import { createThemedStyles, useTheme } from "./theme.js";
 
 const MAX_HEIGHT_PT = 256;
 const MAX_WINDOW_FRACTION = 0.3;
+const SATELLITE_POSITIONS = [
+  { left: "11%", top: "14%" },
+  { right: "9%", top: "18%" },
+  { left: "14%", bottom: "14%" },
+  { right: "14%", bottom: "10%" },
+];
 
 /** Fictional terrain as the ground behind its children. */
 export function TerrainBackdrop({ style, children }) {
@@ -25,8 +31,8 @@ export function TerrainBackdrop({ style, children }) {
   );
 }
 
-/** An icon in a dotted ring on terrain, for empty and blocked states. `warning` makes it amber. */
-export function Illustration({ icon, warning }) {
+/** An icon in a dotted ring on terrain, for empty and blocked states. `warning` makes it amber; up to four `satelliteIcons` surround it. */
+export function Illustration({ icon, warning, satelliteIcons = [] }) {
   const styles = useStyles();
   const windowHeight = useWindowDimensions().height;
   const height = Math.min(MAX_HEIGHT_PT, windowHeight * MAX_WINDOW_FRACTION);
@@ -44,6 +50,21 @@ export function Illustration({ icon, warning }) {
           />
         </View>
       </View>
+      {satelliteIcons
+        .slice(0, SATELLITE_POSITIONS.length)
+        .map((satelliteIcon, index) => (
+          <View
+            key={index}
+            style={[styles.satellite, SATELLITE_POSITIONS[index]]}
+          >
+            <IconTile
+              icon={satelliteIcon}
+              size={44}
+              round
+              fill="colorSurface"
+            />
+          </View>
+        ))}
     </TerrainBackdrop>
   );
 }
@@ -74,6 +95,12 @@ const useStyles = createThemedStyles((theme) => ({
     borderRadius: radii.full,
     borderWidth: 2.5,
     borderColor: theme.colorSurface,
+  },
+  satellite: {
+    position: "absolute",
+    borderRadius: radii.full,
+    borderWidth: 2,
+    borderColor: theme.colorPrimary,
   },
   warningBorder: { borderColor: theme.colorWarning },
 }));

@@ -14,6 +14,7 @@ export function PromptSheet({
   subtitle,
   initialValue = "",
   optional,
+  validate,
   submitLabel,
   describeError,
   onSubmit,
@@ -29,7 +30,8 @@ export function PromptSheet({
     control,
     name: "text",
     rules: {
-      validate: (text) => optional || text.trim() !== "" || t("required"),
+      validate:
+        validate ?? ((text) => optional || text.trim() !== "" || t("required")),
     },
   });
 

@@ -1,0 +1,1 @@
+export { MapSettingsScreen as default } from "../features/sharing/index.js";

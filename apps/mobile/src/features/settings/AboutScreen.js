@@ -1,0 +1,66 @@
+import ExternalLink from "lucide-react-native/icons/external-link";
+import Info from "lucide-react-native/icons/info";
+import { useServices } from "../../runtime/index.js";
+import {
+  Banner,
+  Button,
+  ListGroup,
+  ListRow,
+  Logo,
+  Screen,
+  Section,
+  Subtitle,
+  ValueRow,
+} from "../../ui/index.js";
+import { CREDITS } from "./credits.js";
+import { useStrings } from "./strings.js";
+
+/** The version, the limits of use, and third-party credits. */
+export function AboutScreen() {
+  const t = useStrings();
+  const { config, linking } = useServices();
+
+  return (
+    <Screen title={t("about.title")}>
+      <ListRow
+        leading={<Logo />}
+        title={t("about.appName")}
+        subtitle={t("about.version", { version: config.version })}
+      />
+      <Banner
+        tone="neutral"
+        icon={Info}
+        title={t("about.cautionTitle")}
+        message={t("about.caution")}
+      />
+      {Boolean(config.termsUrl) && (
+        <Button
+          variant="outline"
+          label={t("about.terms")}
+          onPress={() => linking.openUrl(config.termsUrl)}
+        />
+      )}
+      {Boolean(config.privacyUrl) && (
+        <Button
+          variant="outline"
+          label={t("about.privacy")}
+          onPress={() => linking.openUrl(config.privacyUrl)}
+        />
+      )}
+      <Section title={t("about.libraries")}>
+        <ListGroup>
+          {CREDITS.map(({ name, licence, url }) => (
+            <ValueRow
+              key={name}
+              label={name}
+              value={licence}
+              icon={ExternalLink}
+              onPress={() => linking.openUrl(url)}
+            />
+          ))}
+        </ListGroup>
+        <Subtitle>{t("about.attribution")}</Subtitle>
+      </Section>
+    </Screen>
+  );
+}

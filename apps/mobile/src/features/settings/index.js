@@ -1,0 +1,2 @@
+export { AboutScreen } from "./AboutScreen.js";
+export { SettingsScreen } from "./SettingsScreen.js";

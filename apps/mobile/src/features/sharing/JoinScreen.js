@@ -1,0 +1,153 @@
+import { ROLE_NAMES } from "@flankline/core/people";
+import { useLocalSearchParams, useRouter } from "expo-router";
+import Check from "lucide-react-native/icons/check";
+import CircleCheck from "lucide-react-native/icons/circle-check";
+import Eye from "lucide-react-native/icons/eye";
+import MapIcon from "lucide-react-native/icons/map";
+import ScanLine from "lucide-react-native/icons/scan-line";
+import { useState } from "react";
+import { Keyboard } from "react-native";
+import { useServices } from "../../runtime/index.js";
+import {
+  Badge,
+  Banner,
+  Button,
+  CODE_LENGTH,
+  CodeInput,
+  IconTile,
+  ListRow,
+  Screen,
+  Text,
+  useAction,
+} from "../../ui/index.js";
+import {
+  QueryStatus,
+  SignInRequired,
+  useServerQuery,
+} from "../account/index.js";
+import { describeMapDataError, useMapData } from "../map-data/index.js";
+import { useStrings } from "./strings.js";
+
+/** Accepts a code as it is typed, or a pasted invite link, which ends in the code. */
+function normalizeInviteCode(text) {
+  const codeText = text.match(/join(?:\/|\?code=)(\w+)/)?.[1] ?? text;
+  return codeText
+    .toUpperCase()
+    .replace(/[^A-Z0-9]/g, "")
+    .slice(0, CODE_LENGTH);
+}
+
+/** Joins a shared map by a typed code, or by the `code` of a link or QR code, after showing what it is. */
+export function JoinScreen() {
+  const t = useStrings();
+  const { code = "" } = useLocalSearchParams();
+
+  return (
+    <SignInRequired title={t("join.title")} reason={t("join.signInReason")}>
+      <JoinForm key={code} initialCode={normalizeInviteCode(String(code))} />
+    </SignInRequired>
+  );
+}
+
+function JoinForm({ initialCode }) {
+  const t = useStrings();
+  const router = useRouter();
+  const mapData = useMapData();
+  const { haptics } = useServices();
+  const [code, setCode] = useState(initialCode);
+  const isComplete = code.length === CODE_LENGTH;
+  const query = useServerQuery(
+    ["invitePreview", code],
+    (apiClient) => apiClient.previewInvite(code),
+    { enabled: isComplete },
+  );
+  const invite = query.isSuccess ? query.data : null;
+  const isInvalid = query.error?.code === "invite_invalid";
+
+  const {
+    runAction: joinMap,
+    isRunning,
+    error,
+  } = useAction(async () => {
+    const map = await mapData.joinMap(code);
+    await mapData.switchMap(map.id);
+    haptics.playHaptic("success");
+    router.dismissTo("/");
+  });
+
+  function handleChangeText(text) {
+    const newCode = normalizeInviteCode(text);
+    setCode(newCode);
+    if (newCode.length === CODE_LENGTH) Keyboard.dismiss();
+  }
+
+  const footer = invite ? (
+    <Button
+      icon={Check}
+      label={t(invite.role ? "join.open" : "join.join")}
+      busy={isRunning}
+      onPress={joinMap}
+    />
+  ) : (
+    <Button
+      variant="outline"
+      icon={ScanLine}
+      label={t("join.scan")}
+      onPress={() => router.replace("/scanner")}
+    />
+  );
+
+  return (
+    <Screen surface closeIcon title={t("join.title")} footer={footer}>
+      {!isComplete && (
+        <Text color="colorTextSecondary">{t("join.message")}</Text>
+      )}
+      <CodeInput
+        label={t("join.label")}
+        value={code}
+        invalid={isInvalid}
+        autoFocus={initialCode === ""}
+        autoCapitalize="characters"
+        onChangeText={handleChangeText}
+      />
+      {isInvalid && (
+        <Banner title={t("join.invalid")} message={t("join.invalidMessage")} />
+      )}
+      {isComplete && !isInvalid && <QueryStatus query={query} />}
+      {invite && <InviteSummary invite={invite} />}
+      {error && <Banner title={describeMapDataError(error)} />}
+    </Screen>
+  );
+}
+
+function InviteSummary({ invite: { mapName, ownerName, memberCount, role } }) {
+  const t = useStrings();
+  const textKey = role ? "join.alreadyMember" : "join.asViewer";
+
+  return (
+    <>
+      <Badge tone="success" icon={CircleCheck} label={t("join.found")} />
+      <ListRow
+        leading={
+          <IconTile
+            icon={MapIcon}
+            size={64}
+            fill="colorReadout"
+            color="colorAccent"
+          />
+        }
+        title={mapName}
+        subtitle={t("join.sharedBy", {
+          name: ownerName,
+          people: t("people", { count: memberCount }),
+        })}
+      />
+      <Banner
+        tone="neutral"
+        icon={Eye}
+        title={t(textKey)}
+        message={t(`${textKey}Message`, { role: ROLE_NAMES[role] })}
+      />
+    </>
+  );
+}

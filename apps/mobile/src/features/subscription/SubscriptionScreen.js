@@ -1,0 +1,170 @@
+import { spacing } from "@flankline/core/design";
+import { formatDate } from "@flankline/core/units";
+import { useQuery } from "@tanstack/react-query";
+import { useLocalSearchParams } from "expo-router";
+import BadgeCheck from "lucide-react-native/icons/badge-check";
+import Info from "lucide-react-native/icons/info";
+import { ScrollView, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useInstance, useServices } from "../../runtime/index.js";
+import {
+  Banner,
+  Button,
+  ButtonRow,
+  CONTENT_COLUMN,
+  createThemedStyles,
+  Text,
+  ThemeProvider,
+  useAction,
+  useGoBack,
+} from "../../ui/index.js";
+import { getSession, usePlan, useSession } from "../session/index.js";
+import { PlanTable } from "./PlanTable.js";
+import { useStrings } from "./strings.js";
+import { SubscriptionHeader } from "./SubscriptionHeader.js";
+
+/** The plans, with purchase and restore. The `reason` parameter names what led here. */
+export function SubscriptionScreen() {
+  const styles = useStyles();
+  const t = useStrings();
+  const insets = useSafeAreaInsets();
+  const { reason } = useLocalSearchParams();
+  const { billing } = useServices();
+  const session = useInstance(getSession);
+  const { isPro } = usePlan();
+  const plansQuery = useQuery({
+    queryKey: ["storePlans"],
+    queryFn: () => billing.getPlans(),
+  });
+  const storePlan = plansQuery.data?.[0];
+  const { runAction, isRunning, error } = useAction((callStore) => callStore());
+
+  async function restorePurchases() {
+    if (await session.restorePurchases()) return;
+    throw Object.assign(new Error("billing.restore returned no purchase"), {
+      code: "nothing_to_restore",
+    });
+  }
+
+  return (
+    <View style={styles.screen}>
+      <ScrollView bounces={false}>
+        <ThemeProvider themeName="dark">
+          <SubscriptionHeader
+            reasonText={t(`reasons.${reason}`, { defaultValue: "" })}
+            onRestore={storePlan && (() => runAction(restorePurchases))}
+          />
+        </ThemeProvider>
+        <View style={styles.table}>
+          <PlanTable />
+        </View>
+      </ScrollView>
+      <View
+        style={[
+          styles.footer,
+          { paddingBottom: Math.max(insets.bottom, spacing.md) },
+        ]}
+      >
+        {error && error.code !== "purchase_cancelled" && (
+          <Banner
+            title={t("failed")}
+            message={t([`errors.${error.code}`, "errors.unknown"])}
+          />
+        )}
+        {isPro && <ActivePlan />}
+        {!isPro && storePlan && (
+          <Offer
+            storePlan={storePlan}
+            isBusy={isRunning}
+            onPurchase={() =>
+              runAction(() => session.purchasePlan(storePlan.id))
+            }
+          />
+        )}
+        {!isPro && !storePlan && !plansQuery.isPending && (
+          <Banner
+            tone="neutral"
+            icon={Info}
+            title={t("unavailable")}
+            message={t("unavailableMessage")}
+          />
+        )}
+      </View>
+    </View>
+  );
+}
+
+function ActivePlan() {
+  const t = useStrings();
+  const goBack = useGoBack();
+  const { clock } = useServices();
+  const expiresAt = useSession().user?.planExpiresAt;
+
+  return (
+    <>
+      <Banner
+        tone="success"
+        icon={BadgeCheck}
+        title={t("active")}
+        message={
+          expiresAt &&
+          t("activeUntil", { date: formatDate(expiresAt, clock.now()) })
+        }
+      />
+      <Button label={t("continue")} onPress={goBack} />
+    </>
+  );
+}
+
+function Offer({ storePlan, isBusy, onPurchase }) {
+  const t = useStrings();
+  const { config, linking } = useServices();
+
+  return (
+    <>
+      <Button
+        label={t("subscribe", { price: storePlan.priceText })}
+        busy={isBusy}
+        onPress={onPurchase}
+      />
+      <Text variant="label" color="colorTextSecondary" align="center">
+        {t("renewal")}
+      </Text>
+      <ButtonRow>
+        {Boolean(config.termsUrl) && (
+          <Button
+            small
+            grow
+            variant="text"
+            label={t("terms")}
+            onPress={() => linking.openUrl(config.termsUrl)}
+          />
+        )}
+        {Boolean(config.privacyUrl) && (
+          <Button
+            small
+            grow
+            variant="text"
+            label={t("privacy")}
+            onPress={() => linking.openUrl(config.privacyUrl)}
+          />
+        )}
+      </ButtonRow>
+    </>
+  );
+}
+
+const useStyles = createThemedStyles((theme) => ({
+  screen: { flex: 1, backgroundColor: theme.colorSurface },
+  table: {
+    ...CONTENT_COLUMN,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
+  footer: {
+    ...CONTENT_COLUMN,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.sm,
+    gap: spacing.sm,
+  },
+}));

@@ -1,0 +1,2 @@
+export { AdBanner } from "./AdBanner.js";
+export { SubscriptionScreen } from "./SubscriptionScreen.js";

@@ -1,0 +1,70 @@
+import { useLocalSearchParams } from "expo-router";
+import UserPlus from "lucide-react-native/icons/user-plus";
+import { useState } from "react";
+import { Button, Screen } from "../../ui/index.js";
+import {
+  EmailPromptSheet,
+  QueryStatus,
+  SignInRequired,
+  useServerAction,
+  useServerQuery,
+} from "../account/index.js";
+import { useSession } from "../session/index.js";
+import { useStrings } from "./strings.js";
+import { TeamMaps } from "./TeamMaps.js";
+import { TeamMembers } from "./TeamMembers.js";
+import { TeamMenu } from "./TeamMenu.js";
+
+/** The maps and members of the team `teamId`. */
+export function TeamScreen() {
+  const t = useStrings();
+  const { teamId } = useLocalSearchParams();
+  return (
+    <SignInRequired title={t("team")} reason={t("signInReason")}>
+      <TeamDetail teamId={teamId} />
+    </SignInRequired>
+  );
+}
+
+function TeamDetail({ teamId }) {
+  const t = useStrings();
+  const { user } = useSession();
+  const { applyChange } = useServerAction();
+  const query = useServerQuery(["team", teamId], (apiClient) =>
+    apiClient.getTeam(teamId),
+  );
+  const [isAdding, setIsAdding] = useState(false);
+  const team = query.data;
+  const isManager = team?.ownerId === user.id;
+
+  return (
+    <Screen
+      title={team?.name ?? t("team")}
+      actions={team && <TeamMenu team={team} isManager={isManager} />}
+      footer={
+        isManager && (
+          <Button
+            icon={UserPlus}
+            label={t("members.add")}
+            onPress={() => setIsAdding(true)}
+          />
+        )
+      }
+    >
+      <QueryStatus query={query} />
+      {team && <TeamMaps team={team} />}
+      {team && <TeamMembers team={team} isManager={isManager} />}
+      {isAdding && (
+        <EmailPromptSheet
+          title={t("members.add")}
+          hint={t("members.addHint")}
+          submitLabel={t("members.addSubmit")}
+          onSubmit={(email) =>
+            applyChange((apiClient) => apiClient.addTeamMember(teamId, email))
+          }
+          onClose={() => setIsAdding(false)}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,2 @@
+export { TeamScreen } from "./TeamScreen.js";
+export { TeamsScreen } from "./TeamsScreen.js";
