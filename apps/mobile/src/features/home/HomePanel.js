@@ -1,8 +1,59 @@
-import { Dock } from "../../ui/index.js";
-import { MapOverlay } from "../map/index.js";
-import { PositionReadout } from "../position/index.js";
+import { useRouter } from "expo-router";
+import ChevronsUpDown from "lucide-react-native/icons/chevrons-up-down";
+import Menu from "lucide-react-native/icons/menu";
+import { useState } from "react";
+import { SharingIndicator, useLiveCrewSummary } from "../crews/index.js";
+import { useCurrentMap } from "../map-data/index.js";
+import { MapHeader, MapOverlay } from "../map/index.js";
+import { ReadOnlyBanner } from "../maps/index.js";
+import { SyncStatus, useSyncSummary } from "../sync/index.js";
+import { FirstRunCard } from "./FirstRunCard.js";
+import { MapDock } from "./MapDock.js";
+import { MenuSheet } from "./MenuSheet.js";
+import { useStrings } from "./strings.js";
 
-/** The header and dock shown while no other panel is open. */
+/** The header, notices and dock shown while no other panel is open. */
 export function HomePanel() {
-  return <MapOverlay footer={<Dock readout={<PositionReadout />} />} />;
+  return (
+    <MapOverlay
+      header={<HomeHeader />}
+      notices={<Notices />}
+      footer={<MapDock />}
+    >
+      <FirstRunCard />
+    </MapOverlay>
+  );
+}
+
+function HomeHeader() {
+  const t = useStrings();
+  const router = useRouter();
+  const map = useCurrentMap();
+  const { needsAttention } = useSyncSummary();
+  const liveCrewSummary = useLiveCrewSummary();
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+
+  return (
+    <>
+      <MapHeader
+        title={map.name}
+        subtitle={<SyncStatus detail={liveCrewSummary} />}
+        titleIcon={ChevronsUpDown}
+        onTitlePress={() => router.push(needsAttention ? "/sync" : "/maps")}
+        buttonIcon={Menu}
+        buttonLabel={t("menu.open")}
+        onButtonPress={() => setIsMenuOpen(true)}
+      />
+      {isMenuOpen && <MenuSheet onClose={() => setIsMenuOpen(false)} />}
+    </>
+  );
+}
+
+function Notices() {
+  return (
+    <>
+      <SharingIndicator />
+      <ReadOnlyBanner floating />
+    </>
+  );
 }

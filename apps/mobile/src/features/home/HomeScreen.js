@@ -6,6 +6,7 @@ import {
   useActivePanel,
   usePanels,
 } from "../map/index.js";
+import { CurrentMapFitter } from "../maps/index.js";
 import { LocateButton, PositionFollower } from "../position/index.js";
 import { usePreferences } from "../preferences/index.js";
 import { HomePanel } from "./HomePanel.js";
@@ -27,6 +28,7 @@ export function HomeScreen() {
         <MapLayers />
       </MapCanvas>
       <PositionFollower />
+      <CurrentMapFitter />
       <StatusBarShade />
       <MapControlsContext value={mapControls}>
         <ActivePanel />

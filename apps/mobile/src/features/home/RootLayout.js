@@ -10,7 +10,9 @@ import {
   useServices,
 } from "../../runtime/index.js";
 import { FONT_ASSETS, ThemeProvider, useTheme } from "../../ui/index.js";
+import { ConversionNotifier } from "../pdf-maps/index.js";
 import { usePreferences, useThemeName } from "../preferences/index.js";
+import { TileRendererHost } from "../tile-renderer/index.js";
 import { startApp } from "./start-app.js";
 
 const KEEP_AWAKE_TAG = "preference";
@@ -76,6 +78,8 @@ function Navigation() {
           contentStyle: { backgroundColor: theme.colorBackground },
         }}
       />
+      <TileRendererHost />
+      <ConversionNotifier />
     </>
   );
 }

@@ -1,8 +1,18 @@
 import { defineInstance, openStorage } from "../../runtime/index.js";
+import { startCrews } from "../crews/index.js";
+import { startMapData } from "../map-data/index.js";
+import { startPdfMaps } from "../pdf-maps/index.js";
 import { getPositionTracker } from "../position/index.js";
+import { startSession } from "../session/index.js";
+import { startSync } from "../sync/index.js";
 
 // In dependency order. GPS is last, so that it is not stopped before a recording is recovered.
 const START_FUNCTIONS = [
+  startSession,
+  startMapData,
+  startSync,
+  startPdfMaps,
+  startCrews,
   (services) => getPositionTracker(services).startTracking(),
 ];
 

@@ -1,0 +1,35 @@
+import { defineScreens } from "../harness/index.js";
+
+defineScreens(
+  "home",
+  async ({ openPhone }) => {
+    const phone = await openPhone({ device: { hasFix: false } });
+    await phone.map.moveTo({
+      centre: { lat: -33.64458, lon: 150.34947 },
+      zoom: 14,
+    });
+    await phone.capture("first-run-no-fix");
+
+    await phone.setDevice({ hasFix: true });
+    await phone.press("Dismiss");
+    await phone.waitForText("±4 m");
+    await phone.capture("position");
+
+    await phone.press("Menu");
+    await phone.capture("menu");
+    await phone.press("Settings");
+    await phone.capture("settings");
+    await phone.page.getByText("Format").click();
+    await phone.capture("settings-format");
+    await phone.press("Close");
+    await phone.press("About and licences");
+    await phone.capture("about");
+
+    await phone.setDevice({ locationAccess: "denied", isOnline: false });
+    await phone.restartApp();
+    await phone.capture("denied-offline");
+    await phone.page.getByText("Turn on").click();
+    await phone.capture("location-access");
+  },
+  { includesTablet: true },
+);
