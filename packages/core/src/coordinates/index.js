@@ -11,6 +11,7 @@ export {
   GRID_SYSTEMS,
   listGridSystemsAt,
 } from "./grids/grid-systems.js";
+export { listCoordinateFormats } from "./format/list-formats.js";
 export { findSheetGrid } from "./grids/sheet-grid.js";
 export { buildLineLabels, buildSquareLabels } from "./overlay/grid-labels.js";
 export { buildGridLines, getGridIntervalM } from "./overlay/grid-lines.js";

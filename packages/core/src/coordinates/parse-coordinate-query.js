@@ -16,6 +16,7 @@ export const MAX_QUERY_LENGTH = 2000;
  * @property {string} text The position in full, in the format in which it was written.
  * @property {number} [distanceM] From the reference.
  * @property {boolean} [usesReference] The reference supplied its zone, square or prefix.
+ * @property {boolean} [usesChosenGrid] Another `gridSystem` could put it elsewhere.
  * @property {boolean} [isCorrection] It adds a minus sign to the text, or swaps its axes.
  * @property {string} [ignoredDatumName] A datum that the text names but that was not applied.
  * @property {import("./grids/projection.js").Grid} [grid] The grid on which it was read.

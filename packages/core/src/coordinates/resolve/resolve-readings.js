@@ -52,7 +52,13 @@ function resolveReading(reading, options) {
   if (kind in GRID_RESOLVERS) {
     if (gridName?.gridSystem === null)
       throw new QueryError("unsupported_datum", { text: gridName.text });
-    return GRID_RESOLVERS[kind](reading, options);
+
+    const usesChosenGrid =
+      !gridName && ["local", "easting-northing"].includes(kind);
+    return GRID_RESOLVERS[kind](reading, options).map((candidate) => ({
+      ...candidate,
+      usesChosenGrid,
+    }));
   }
 
   const candidates = WGS84_RESOLVERS[kind](reading, options);

@@ -1,0 +1,6 @@
+export { DirectionsSheet } from "./DirectionsSheet.js";
+export {
+  DirectionsButton,
+  NavigateButton,
+  NavigationButtons,
+} from "./NavigationButtons.js";

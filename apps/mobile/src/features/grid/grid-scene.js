@@ -1,0 +1,125 @@
+import {
+  buildGridLines,
+  buildLineLabels,
+  buildSquareLabels,
+  getGridIntervalM,
+} from "@flankline/core/coordinates";
+import { darkColors, lightColors } from "@flankline/core/design";
+import {
+  getLongitudeSpan,
+  getMetresPerPoint,
+  projectToMercator,
+  TILE_SIZE_PT,
+  unprojectFromMercator,
+  wrapLongitude,
+} from "@flankline/core/measurement";
+import { buildTextLabel } from "@flankline/core/scene";
+
+const SQUARE_INTERVAL_M = 100_000;
+const MIN_NAMED_SQUARE_SIZE_PT = 72;
+
+// Lines reach past the screen, so that a short pan does not uncover their ends.
+const OVERSCAN_PT = 96;
+const LABEL_INSET_PT = 20;
+
+const LINE_COLOURS = {
+  light: lightColors.colorLocation,
+  dark: darkColors.colorLocation,
+};
+
+/** Returns the line interval for a map view, or null when it is zoomed too far out for a grid. */
+export function getViewIntervalM({ centre, zoom }) {
+  return getGridIntervalM(getMetresPerPoint(centre.lat, zoom));
+}
+
+function offsetCoordinate(coordinate, [rightPt, downPt], zoom) {
+  const worldSizePt = TILE_SIZE_PT * 2 ** zoom;
+  const [x, y] = projectToMercator(coordinate);
+  return unprojectFromMercator([
+    x + rightPt / worldSizePt,
+    y + downPt / worldSizePt,
+  ]);
+}
+
+function expandBounds({ bounds: [west, south, east, north], zoom, padding }) {
+  const southWest = offsetCoordinate(
+    [west, south],
+    [-OVERSCAN_PT, OVERSCAN_PT + padding.bottom],
+    zoom,
+  );
+  const northEast = offsetCoordinate(
+    [east, north],
+    [OVERSCAN_PT, -OVERSCAN_PT - padding.top],
+    zoom,
+  );
+  return [
+    wrapLongitude(southWest[0]),
+    southWest[1],
+    wrapLongitude(northEast[0]),
+    northEast[1],
+  ];
+}
+
+/** Labels run along the top and sides like a sheet's margin, or through the centre of a rotated map. */
+function locateLabelRows(
+  { centre, zoom, headingDeg, widthPt, heightPt, padding },
+  west,
+) {
+  const centreCoordinate = [
+    west + getLongitudeSpan(west, wrapLongitude(centre.lon)),
+    centre.lat,
+  ];
+  const halfWidthPt = widthPt / 2 - LABEL_INSET_PT;
+  const halfHeightPt =
+    (heightPt - padding.top - padding.bottom) / 2 - LABEL_INSET_PT;
+  const [leftLon, topLat] = offsetCoordinate(
+    centreCoordinate,
+    [-halfWidthPt, -halfHeightPt],
+    zoom,
+  );
+  const [rightLon] = offsetCoordinate(centreCoordinate, [halfWidthPt, 0], zoom);
+
+  const isRotated = Math.round(headingDeg) % 360 !== 0;
+  return isRotated
+    ? { lat: centre.lat, lons: [centreCoordinate[0], leftLon, rightLon] }
+    : { lat: topLat, lons: [leftLon, rightLon] };
+}
+
+function getLineWidthPt({ axis, isMajor }, intervalM) {
+  if (axis === "zone") return 3;
+  return isMajor && intervalM < SQUARE_INTERVAL_M ? 2 : 1;
+}
+
+/** Returns the scene primitives of the grid for a map view. */
+export function buildGridScene({ view, gridSystem, tone }) {
+  const intervalM = getViewIntervalM(view);
+  if (!intervalM || view.widthPt === 0) return {};
+
+  const bounds = expandBounds(view);
+  const lines = buildGridLines({ bounds, gridSystem, intervalM });
+  const colour = LINE_COLOURS[tone];
+
+  function listLabels() {
+    if (intervalM < SQUARE_INTERVAL_M)
+      return buildLineLabels(lines, locateLabelRows(view, bounds[0]));
+    const squareSizePt =
+      intervalM / getMetresPerPoint(view.centre.lat, view.zoom);
+    return squareSizePt >= MIN_NAMED_SQUARE_SIZE_PT
+      ? buildSquareLabels({ bounds: view.bounds, gridSystem })
+      : [];
+  }
+
+  return {
+    polylines: lines.map((line) => ({
+      key: `grid/${line.id}`,
+      coordinates: line.coordinates,
+      colour,
+      opacity: 0.7,
+      widthPt: getLineWidthPt(line, intervalM),
+      zIndex: 0,
+    })),
+    labels: listLabels().map(({ id, text, coordinate }) =>
+      buildTextLabel({ key: `grid/${id}`, text, coordinate, tone }),
+    ),
+  };
+}

@@ -1,0 +1,112 @@
+import { createHeadingFilter } from "@flankline/core/heading";
+import { normalizeBearingDeg } from "@flankline/core/measurement";
+import { createStore } from "zustand/vanilla";
+
+// A sensor that stops reporting must not leave its last heading on screen.
+const SAMPLE_TIMEOUT_MS = 3000;
+
+const NO_HEADINGS = {
+  magneticHeadingDeg: null,
+  headingDeg: null,
+  lensHeadingDeg: null,
+};
+
+function addDeclination(magneticDeg, declinationDeg) {
+  if (magneticDeg === null || declinationDeg === undefined) return null;
+  return normalizeBearingDeg(Math.round(magneticDeg + declinationDeg));
+}
+
+/**
+ * Runs the sensors while a heading is in use and the app is in the foreground. `headingDeg` and
+ * `lensHeadingDeg` are from true north, so they are null until a position gives the declination.
+ *
+ * @param {{ sensors: object, appState: object, errorReporter: object, getEarthField: () => object | null }} dependencies
+ */
+export function createHeadingTracker({
+  sensors,
+  appState,
+  errorReporter,
+  getEarthField,
+}) {
+  const store = createStore(() => ({ status: "starting", ...NO_HEADINGS }));
+  const markUnavailable = () =>
+    store.setState({ status: "unavailable", ...NO_HEADINGS });
+  let userCount = 0;
+  let stopSensors = null;
+
+  function publishHeadings(
+    { headingDeg, lensHeadingDeg, hasInterference },
+    earthField,
+  ) {
+    store.setState({
+      status: hasInterference ? "interference" : "ok",
+      magneticHeadingDeg: addDeclination(headingDeg, 0),
+      headingDeg: addDeclination(headingDeg, earthField?.declinationDeg),
+      lensHeadingDeg: addDeclination(
+        lensHeadingDeg,
+        earthField?.declinationDeg,
+      ),
+    });
+  }
+
+  function startSensors() {
+    const filter = createHeadingFilter();
+    let isStopped = false;
+    let unsubscribe;
+    let timer;
+
+    function restartTimeout() {
+      clearTimeout(timer);
+      timer = setTimeout(markUnavailable, SAMPLE_TIMEOUT_MS);
+    }
+
+    async function subscribe() {
+      const hasCompass = await sensors.hasCompass();
+      if (isStopped) return;
+      if (!hasCompass) return markUnavailable();
+
+      restartTimeout();
+      unsubscribe = sensors.subscribeToOrientation((sample) => {
+        const earthField = getEarthField();
+        publishHeadings(filter.addSample(sample, earthField), earthField);
+        restartTimeout();
+      });
+    }
+
+    subscribe().catch((error) => {
+      errorReporter.reportError(error);
+      markUnavailable();
+    });
+
+    return () => {
+      isStopped = true;
+      clearTimeout(timer);
+      unsubscribe?.();
+      store.setState({ status: "starting", ...NO_HEADINGS });
+    };
+  }
+
+  function updateSensors() {
+    if (userCount > 0 && appState.isActive()) {
+      stopSensors ??= startSensors();
+    } else {
+      stopSensors?.();
+      stopSensors = null;
+    }
+  }
+
+  appState.subscribe(updateSensors);
+
+  return {
+    store,
+    /** Keeps the sensors on until the returned function is called. */
+    acquireSensors() {
+      userCount++;
+      updateSensors();
+      return () => {
+        userCount--;
+        updateSensors();
+      };
+    },
+  };
+}

@@ -1,0 +1,6 @@
+export {
+  useHeading,
+  useLensHeading,
+  useMagneticHeadingDeg,
+} from "./use-heading.js";
+export { useNorthReference } from "./use-north-reference.js";

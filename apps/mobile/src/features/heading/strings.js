@@ -1,0 +1,6 @@
+import { defineStrings } from "../../runtime/index.js";
+
+export const useStrings = defineStrings("heading", {
+  true: "{{bearing}} true",
+  magnetic: "{{bearing}} mag",
+});
