@@ -1,0 +1,130 @@
+import { MAX_NAME_LENGTH } from "@flankline/core/sync";
+import { formatDuration } from "@flankline/core/units";
+import { useRouter } from "expo-router";
+import Check from "lucide-react-native/icons/check";
+import Spline from "lucide-react-native/icons/spline";
+import { useServices } from "../../../runtime/index.js";
+import {
+  Banner,
+  BottomSheet,
+  Button,
+  Section,
+  Select,
+  TextField,
+  useAction,
+  useSnackbar,
+} from "../../../ui/index.js";
+import { describeMapDataError, isLimitError } from "../../map-data/index.js";
+import { useFormatters } from "../../preferences/index.js";
+import { useRefreshTracks } from "../history/track-queries.js";
+import { useStrings } from "../strings.js";
+import { LineSymbolField } from "./LineSymbolField.js";
+import { PLAIN_LINE_COLOUR, useSaveForm } from "./use-save-form.js";
+
+/** Asks for a track's name, symbol and map, and passes them to `onSave`. `otherActions` go under its button. */
+export function SaveTrackSheet({ track, otherActions, onSave, onClose }) {
+  const t = useStrings();
+  const router = useRouter();
+  const { haptics } = useServices();
+  const { formatDistance } = useFormatters();
+  const showSnackbar = useSnackbar();
+  const refreshTracks = useRefreshTracks();
+  const form = useSaveForm(track);
+  const { map } = form;
+  const { lengthM, segmentCount } = track.summary;
+
+  const saving = useAction(async () => {
+    try {
+      await onSave(form.buildSaveOptions());
+    } catch (error) {
+      if (isLimitError(error))
+        router.push(`/subscription?reason=${error.code}`);
+      throw error;
+    }
+    haptics.playHaptic("success");
+    showSnackbar({ message: t("save.done", { map: map.name }) });
+    refreshTracks();
+    onClose();
+  });
+
+  const footer = (
+    <>
+      {saving.error && <Banner title={describeMapDataError(saving.error)} />}
+      {map ? (
+        <Button
+          icon={Check}
+          label={t("save.submit", { map: map.name })}
+          busy={saving.isRunning}
+          onPress={saving.runAction}
+        />
+      ) : (
+        <Button
+          label={t("save.openMaps")}
+          onPress={() => router.push("/maps")}
+        />
+      )}
+      {otherActions}
+    </>
+  );
+
+  return (
+    <BottomSheet
+      title={t("save.title")}
+      subtitle={`${formatDistance(lengthM)} · ${formatDuration(track.durationMs)}`}
+      footer={footer}
+      onClose={onClose}
+    >
+      {map ? (
+        <SaveFields form={form} />
+      ) : (
+        <Banner title={t("save.noMapTitle")} message={t("save.noMapMessage")} />
+      )}
+      {segmentCount > 1 && (
+        <Banner
+          tone="neutral"
+          icon={Spline}
+          title={t("save.joinedTitle", { count: segmentCount })}
+          message={t("save.joinedMessage")}
+        />
+      )}
+    </BottomSheet>
+  );
+}
+
+function SaveFields({
+  form: { draft, defaultName, map, editableMaps, changeDraft },
+}) {
+  const t = useStrings();
+  const mapOptions = editableMaps.map((option) => ({
+    value: option.id,
+    label: option.name,
+    description: t(`save.${option.kind}`),
+  }));
+
+  return (
+    <>
+      <TextField
+        label={t("save.name")}
+        placeholder={defaultName}
+        maxLength={MAX_NAME_LENGTH}
+        returnKeyType="done"
+        value={draft.name}
+        onChangeText={(text) => changeDraft({ name: text })}
+      />
+      <LineSymbolField
+        symbolSet={map.settings.symbolSet}
+        colour={PLAIN_LINE_COLOUR}
+        value={{ symbolCode: draft.symbolCode, status: draft.status }}
+        onChange={changeDraft}
+      />
+      <Section title={t("save.map")} detail={t(`save.${map.kind}`)}>
+        <Select
+          label={t("save.map")}
+          options={mapOptions}
+          value={map.id}
+          onChange={(mapId) => changeDraft({ mapId })}
+        />
+      </Section>
+    </>
+  );
+}

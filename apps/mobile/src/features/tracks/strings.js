@@ -1,0 +1,98 @@
+import { defineStrings } from "../../runtime/index.js";
+
+export const useStrings = defineStrings("tracks", {
+  title: "Tracks",
+  record: "Record",
+  stop: "Stop",
+  start: "Start recording",
+  pause: "Pause",
+  resume: "Resume",
+  stopAndSave: "Stop and save",
+  state: { recording: "Recording", paused: "Paused", noGps: "Weak GPS" },
+  time: "Time",
+  distance: "Distance",
+  gps: "GPS",
+  noFix: "None",
+  accuracy: "±{{distance}}",
+  points: "Points",
+  profile: "Height from {{min}} to {{max}}",
+  keepsRecording: "Keeps recording when the phone is locked",
+  pausedHint: "Nothing is recorded until you resume",
+  emptyTitle: "No tracks yet",
+  emptyMessage:
+    "Walk or drive a fire edge or a trail, then save it to the map as a line.",
+  saved: "Saved tracks",
+  today: "today {{time}}",
+  foreground: {
+    title: "Recording only while the app is open",
+    message:
+      "Allow location all the time to keep recording with the phone locked.",
+    action: "Settings",
+  },
+  storage: {
+    title: "The track is not being stored",
+    message:
+      "Free some space on this phone, and don’t close Flankline until this message goes.",
+  },
+  always: {
+    title: "Keep recording when locked",
+    message:
+      "Your track has started. To keep it going with the phone in your pocket, Flankline needs your location while the app is closed or not in use.",
+    ios: "Choose Change to Always Allow",
+    android: "Choose Allow all the time",
+    choiceHint: "On the next screen",
+    useTitle: "Only while you record or share",
+    useHint: "Background GPS stops when you do",
+    allow: "Continue",
+    refuse: "Record only while open",
+  },
+  save: {
+    title: "Save track",
+    name: "Name",
+    defaultName: "Track {{date}} {{time}}",
+    symbol: "Symbol",
+    plain: "Plain line",
+    allSymbols: "See all",
+    status: "Status",
+    map: "Map",
+    shared: "Shared: members see the line and its times",
+    private: "Private: stays on this phone",
+    submit: "Save to {{map}}",
+    done: "Saved to {{map}}",
+    joinedTitle: "Recorded in {{count}} parts",
+    joinedMessage:
+      "The line joins them with straight stretches, which you can edit after saving.",
+    noMapTitle: "No map to save to",
+    noMapMessage:
+      "You can’t edit any of your maps. The track is kept while you create one.",
+    openMaps: "Open Maps",
+    tooShortTitle: "Nothing to save yet",
+    tooShortMessage:
+      "You haven’t moved far enough to draw a line. Resume and keep going, or discard the track.",
+  },
+  discard: {
+    action: "Discard track",
+    title: "Discard this track?",
+    message:
+      "The {{distance}} that you recorded is deleted from this phone. This can’t be undone.",
+    keep: "Keep track",
+  },
+  detail: {
+    started: "Started",
+    finished: "Finished",
+    parts: "Parts",
+    map: "Saved to",
+    show: "Show on the map",
+    export: "Export track",
+    missingTitle: "This track is not on a map",
+    missingMessage:
+      "Its line or its map was removed. The recording is still here.",
+    saveAgain: "Save to a map",
+    delete: "Delete track",
+    deleteTitle: "Delete {{name}}?",
+    deleteMessage:
+      "The recording is removed from this list. Its line stays on the map.",
+    deleteLastCopy:
+      "The recording is removed from this phone, and it is on no map. This can’t be undone.",
+  },
+});
