@@ -35,8 +35,12 @@ module.exports = {
       monochromeImage: getAssetPath("mark.png"),
       backgroundColor: BRAND_COLOR,
     },
-    // expo-task-manager schedules persisted jobs, and Android rejects them without this permission.
-    permissions: ["android.permission.RECEIVE_BOOT_COMPLETED"],
+    permissions: [
+      // expo-task-manager schedules persisted jobs, and Android rejects them without this.
+      "android.permission.RECEIVE_BOOT_COMPLETED",
+      // Without this, Android removes the GPS position from a picked photo.
+      "android.permission.ACCESS_MEDIA_LOCATION",
+    ],
     blockedPermissions: [
       "android.permission.SYSTEM_ALERT_WINDOW",
       "android.permission.ACTIVITY_RECOGNITION",

@@ -3,6 +3,7 @@ import {
   createFakeBackgroundLocation,
   createFakeLocation,
 } from "./location.js";
+import { createFakeSensors } from "./sensors.js";
 import { subscribeToField } from "./simulator.js";
 
 /**
@@ -49,6 +50,7 @@ export function createFakeServices({ simulator, clock, idGenerator }) {
       openSettings: async () => void deviceLog.openedUrls.push("app-settings:"),
     },
     location: createFakeLocation({ simulator, clock }),
+    sensors: createFakeSensors({ simulator, clock }),
     sharing: {
       shareFile: async (uri, { mimeType }) =>
         void deviceLog.sharedFiles.push({ uri, mimeType }),

@@ -8,6 +8,7 @@ export const DEFAULT_SIMULATOR_STATE = {
   hasFix: true,
   isWalking: false,
   headingDeg: 125,
+  compass: "working",
   isOnline: true,
   isAppActive: true,
   locationAccess: "granted",

@@ -1,4 +1,4 @@
-import initSqlJs from "sql.js/dist/sql-asm-memory-growth.js";
+import initSqlJs from "sql.js/dist/sql-wasm-inline.js";
 
 /** Opens an in-memory sql.js database behind the expo-sqlite methods that the app calls. */
 export async function openMemoryConnection() {

@@ -5,6 +5,11 @@ const CONTROL_GROUPS = {
     { field: "hasFix", label: "GPS fix" },
     { field: "isWalking", label: "Walking" },
     { field: "headingDeg", label: "Heading (°)", max: 359 },
+    {
+      field: "compass",
+      label: "Compass",
+      options: ["working", "interference", "missing"],
+    },
     { field: "accuracyM", label: "Accuracy (m)", max: 120 },
   ],
   Phone: [

@@ -9,7 +9,7 @@ after(async () => (await browserPromise)?.close());
 
 /** Opens a page with its own storage, for the duration of test `t`. Its errors go to the test's output. */
 export async function openPage(t, contextOptions) {
-  browserPromise ??= launchChromium();
+  browserPromise ??= launchChromium({ args: ["--font-render-hinting=none"] });
   const context = await (
     await browserPromise
   ).newContext({

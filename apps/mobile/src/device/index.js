@@ -24,6 +24,7 @@ import { foregroundLocation } from "./location.js";
 import { createNetwork } from "./network.js";
 import { createRendererPage } from "./renderer-page.js";
 import { secureStore } from "./secure-store.js";
+import { createSensors } from "./sensors.js";
 import { openSqliteConnection } from "./sqlite.js";
 
 /** Builds the `services` object from the phone's native libraries. */
@@ -61,6 +62,7 @@ export function createDeviceServices() {
     platform: Platform.OS,
     rendererPage: createRendererPage(),
     secureStore,
+    sensors: createSensors(),
     sharing,
     WebSocket,
     WebView,

@@ -69,6 +69,14 @@ export function buildCirclePolygon(centre, radiusM) {
 export function measureGeometry({ geometry, radiusM }) {
   const { type, coordinates } = geometry;
   if (type === "LineString") return { lengthM: measureLengthM(coordinates) };
+  if (type === "MultiLineString") {
+    return {
+      lengthM: coordinates.reduce(
+        (sumM, part) => sumM + measureLengthM(part),
+        0,
+      ),
+    };
+  }
   if (type === "Polygon") {
     return {
       perimeterM: measureLengthM(coordinates[0]),

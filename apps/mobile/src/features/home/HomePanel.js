@@ -7,6 +7,7 @@ import { useCurrentMap } from "../map-data/index.js";
 import { MapHeader, MapOverlay } from "../map/index.js";
 import { ReadOnlyBanner } from "../maps/index.js";
 import { SyncStatus, useSyncSummary } from "../sync/index.js";
+import { RecordingBar } from "../tracks/index.js";
 import { FirstRunCard } from "./FirstRunCard.js";
 import { MapDock } from "./MapDock.js";
 import { MenuSheet } from "./MenuSheet.js";
@@ -52,6 +53,7 @@ function HomeHeader() {
 function Notices() {
   return (
     <>
+      <RecordingBar />
       <SharingIndicator />
       <ReadOnlyBanner floating />
     </>

@@ -20,6 +20,7 @@ import {
 import { useCurrentMap } from "../map-data/index.js";
 import { usePanels } from "../map/index.js";
 import { PositionReadout } from "../position/index.js";
+import { RecordToolButton } from "../tracks/index.js";
 import { useStrings } from "./strings.js";
 
 /** The position, search and the tools. Tools that edit are absent on a read-only map. */
@@ -74,6 +75,7 @@ export function MapDock() {
             onPress={() => openPanel("draw")}
           />
         )}
+        <RecordToolButton />
         {canEdit && (
           <ToolButton
             icon={Camera}

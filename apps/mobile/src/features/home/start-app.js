@@ -5,6 +5,7 @@ import { startPdfMaps } from "../pdf-maps/index.js";
 import { getPositionTracker } from "../position/index.js";
 import { startSession } from "../session/index.js";
 import { startSync } from "../sync/index.js";
+import { startTracks } from "../tracks/index.js";
 
 // In dependency order. GPS is last, so that it is not stopped before a recording is recovered.
 const START_FUNCTIONS = [
@@ -13,6 +14,7 @@ const START_FUNCTIONS = [
   startSync,
   startPdfMaps,
   startCrews,
+  startTracks,
   (services) => getPositionTracker(services).startTracking(),
 ];
 

@@ -12,7 +12,7 @@ export const useStrings = defineStrings("home", {
   menu: {
     open: "Menu",
     appName: "Flankline",
-    signedOut: "Private maps work without an account",
+    signedOut: "Not signed in",
     signIn: "Sign in",
     signInReason: "Share a map with your crew",
     signInAgain: "Sign in again",

@@ -7,6 +7,7 @@ import {
   View,
 } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useInstanceState } from "../../runtime/index.js";
 import {
   CONTENT_COLUMN,
   Sheet,
@@ -14,7 +15,7 @@ import {
   useBackHandler,
 } from "../../ui/index.js";
 import { Crosshair } from "./Crosshair.js";
-import { useMapCamera } from "./map-camera-hooks.js";
+import { getMapCamera, useMapCamera } from "./map-camera-hooks.js";
 import { NorthButton } from "./NorthButton.js";
 import { useActivePanel, usePanels } from "./panel-store.js";
 import { ScaleBar } from "./ScaleBar.js";
@@ -29,14 +30,29 @@ export const MapControlsContext = createContext({
   locateButton: null,
 });
 
-function useLayoutHeight() {
-  const [heightPt, setHeightPt] = useState(null);
+/** Pads the map down to the area that the header, the footer and the keyboard leave uncovered. */
+function useMapAreaLayout() {
+  const camera = useMapCamera();
+  const mapHeightPt = useInstanceState(
+    getMapCamera,
+    (state) => state.view.heightPt,
+  );
+  const [area, setArea] = useState(null);
+
+  useEffect(() => {
+    if (!area || mapHeightPt === 0) return;
+    const bottom = Math.max(0, Math.round(mapHeightPt - area.y - area.height));
+    camera.updateViewport({ padding: { top: Math.round(area.y), bottom } });
+  }, [camera, area, mapHeightPt]);
 
   function handleLayout({ nativeEvent: { layout } }) {
     // A screen that is covered by another can report an empty layout.
-    if (layout.width > 0) setHeightPt(Math.round(layout.height));
+    if (layout.width > 0) setArea(layout);
   }
-  return [heightPt, handleLayout];
+  return {
+    hasRoomForControls: area?.height >= MIN_HEIGHT_FOR_CONTROLS_PT,
+    handleLayout,
+  };
 }
 
 /**
@@ -58,33 +74,20 @@ export function MapOverlay({
   children,
 }) {
   const insets = useSafeAreaInsets();
-  const windowHeightPt = useWindowDimensions().height;
-  const camera = useMapCamera();
   const activePanel = useActivePanel();
   const { closePanel } = usePanels();
   const { units, locateButton } = useContext(MapControlsContext);
-  const [top, handleHeaderLayout] = useLayoutHeight();
-  const [bottom, handleFooterLayout] = useLayoutHeight();
-  const hasRoomForControls =
-    windowHeightPt - top - bottom >= MIN_HEIGHT_FOR_CONTROLS_PT;
+  const { hasRoomForControls, handleLayout } = useMapAreaLayout();
 
   useBackHandler(onBack ?? (activePanel && closePanel));
-
-  useEffect(() => {
-    if (top !== null && bottom !== null)
-      camera.updateViewport({ padding: { top, bottom } });
-  }, [camera, top, bottom]);
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.overlay}>
       {crosshair && <Crosshair />}
-      <View
-        onLayout={handleHeaderLayout}
-        style={[styles.header, { paddingTop: insets.top + spacing.sm }]}
-      >
+      <View style={[styles.header, { paddingTop: insets.top + spacing.sm }]}>
         {header}
       </View>
-      <View style={styles.mapArea}>
+      <View onLayout={handleLayout} style={styles.mapArea}>
         <View style={styles.topRow}>
           <View style={styles.notices}>{notices}</View>
           {hasRoomForControls && <NorthButton isAlwaysShown={!activePanel} />}
@@ -105,9 +108,7 @@ export function MapOverlay({
         </View>
         <SnackbarHost />
       </View>
-      <View onLayout={handleFooterLayout} style={styles.footer}>
-        {footer}
-      </View>
+      <View style={styles.footer}>{footer}</View>
     </KeyboardAvoidingView>
   );
 }
