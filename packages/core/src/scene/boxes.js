@@ -51,3 +51,13 @@ export function uniteBoxes(first, second) {
     maxY: Math.max(first.maxY, second.maxY),
   };
 }
+
+/** Tests whether `inner` lies wholly within `outer`. */
+export function containsBox(outer, inner) {
+  return (
+    inner.minX >= outer.minX &&
+    inner.maxX <= outer.maxX &&
+    inner.minY >= outer.minY &&
+    inner.maxY <= outer.maxY
+  );
+}

@@ -44,20 +44,40 @@ function absorbGroup(group, other) {
     other.entries.length / (group.entries.length + other.entries.length);
   group.x += (other.x - group.x) * weight;
   group.y += (other.y - group.y) * weight;
-  for (let index = 0; index < other.entries.length; index++)
-    group.entries.push(other.entries[index]);
+  group.entries = group.entries.concat(other.entries);
+}
+
+/** Only the low bits of the column and the row are needed to tell apart the cells of one view. */
+function getCellKey(x, y, cellSizePt) {
+  return (((x / cellSizePt) & 0x3fff) << 14) | ((y / cellSizePt) & 0x3fff);
 }
 
 /** The grid is fixed to the world, so a pan does not regroup the cells that stay in view. */
+function groupByCell(entries, viewport, cellSizePt) {
+  const groupsByCell = new Map();
+
+  entries.forEach((entry) => {
+    const { x, y } = locateEntry(entry, viewport);
+    const cellKey = getCellKey(x, y, cellSizePt);
+    const group = groupsByCell.get(cellKey);
+    if (group) {
+      const entryCount = group.entries.push(entry);
+      group.x += (x - group.x) / entryCount;
+      group.y += (y - group.y) / entryCount;
+    } else {
+      groupsByCell.set(cellKey, { x, y, entries: [entry] });
+    }
+  });
+  return [...groupsByCell.values()];
+}
+
 function mergeByCell(groups, cellSizePt) {
   const groupsByCell = new Map();
+
   for (const group of groups) {
-    // Only the low bits of the column and the row are needed to tell apart the cells of one view.
-    const cellKey =
-      ((Math.floor(group.x / cellSizePt) & 0x3fff) << 14) |
-      (Math.floor(group.y / cellSizePt) & 0x3fff);
-    const cellGroup = groupsByCell.get(cellKey);
-    if (cellGroup) absorbGroup(cellGroup, group);
+    const cellKey = getCellKey(group.x, group.y, cellSizePt);
+    if (groupsByCell.has(cellKey))
+      absorbGroup(groupsByCell.get(cellKey), group);
     else groupsByCell.set(cellKey, group);
   }
   return [...groupsByCell.values()];
@@ -92,16 +112,13 @@ function mergeOverlapping(groups) {
  * @returns {Group[]}
  */
 export function clusterEntries(entries, viewport, maxGroupCount) {
-  let groups = entries.map((entry) => {
-    const { x, y } = locateEntry(entry, viewport);
-    return { x, y, entries: [entry] };
-  });
-
-  const isDense = groups.length > maxGroupCount * DENSE_ENTRIES_PER_GROUP;
+  const isDense = entries.length > maxGroupCount * DENSE_ENTRIES_PER_GROUP;
   let cellSizePt = isDense ? DENSE_CELL_SIZE_PT : MIN_MARKER_SPACING_PT;
+  let groups = groupByCell(entries, viewport, cellSizePt);
+
   while (groups.length > maxGroupCount) {
-    groups = mergeByCell(groups, cellSizePt);
     cellSizePt *= CELL_GROWTH;
+    groups = mergeByCell(groups, cellSizePt);
   }
   return mergeOverlapping(groups);
 }

@@ -83,9 +83,14 @@ export function drawClusterLabel({ x, y, entries }, viewport, tone) {
     coordinate: [x, y],
     text: String(entries.length),
     heightPt: CLUSTER_HEIGHT_PT,
+    // Both are read only after a tap, so a pan does not pay for them.
     cluster: {
-      itemIds: entries.map((entry) => entry.item.id),
-      bounds: measureEntryBounds(entries, viewport),
+      get itemIds() {
+        return entries.map((entry) => entry.item.id);
+      },
+      get bounds() {
+        return measureEntryBounds(entries, viewport);
+      },
     },
     ...CLUSTER_STYLES[tone],
   });

@@ -9,14 +9,14 @@ import { buildCentredBox, measureBox, uniteBoxes } from "./boxes.js";
 /**
  * @typedef {object} IndexedPath
  * @property {number[][]} points Web Mercator, continuous across the antimeridian.
- * @property {import("./boxes.js").Box[]} chunkBoxes One per CHUNK_SIZE segments.
+ * @property {object[]} chunks The index range, Box and longest segment of each run of CHUNK_SIZE segments.
  *
  * @typedef {import("./boxes.js").Box & { item: object, x: number, y: number, size: number, isShape: boolean }} Entry
  *   An item with its extent in Web Mercator units. `x`, `y` is the centre and `size` the longer side.
  */
 
 /** A long path is culled in runs of this many segments. */
-export const CHUNK_SIZE = 64;
+const CHUNK_SIZE = 64;
 
 /** About one frame of work on an interpreted engine. */
 const ITEMS_PER_STEP = 500;
@@ -32,18 +32,29 @@ function projectPath(coordinates, originX) {
   });
 }
 
-function indexPath(points) {
-  const chunkBoxes = [];
-  for (let start = 0; start < points.length - 1; start += CHUNK_SIZE) {
-    chunkBoxes.push(
-      measureBox(
-        points,
-        start,
-        Math.min(start + CHUNK_SIZE, points.length - 1),
-      ),
+function indexChunk(points, startIndex) {
+  const endIndex = Math.min(startIndex + CHUNK_SIZE, points.length - 1);
+  let maxSegmentLength = 0;
+  for (let index = startIndex; index < endIndex; index++) {
+    const length = Math.hypot(
+      points[index + 1][0] - points[index][0],
+      points[index + 1][1] - points[index][1],
     );
+    if (length > maxSegmentLength) maxSegmentLength = length;
   }
-  return { points, chunkBoxes };
+  return {
+    startIndex,
+    endIndex,
+    maxSegmentLength,
+    box: measureBox(points, startIndex, endIndex),
+  };
+}
+
+function indexPath(points) {
+  const chunks = [];
+  for (let index = 0; index < points.length - 1; index += CHUNK_SIZE)
+    chunks.push(indexChunk(points, index));
+  return { points, chunks };
 }
 
 function indexGeometry({ type, coordinates }) {
@@ -74,7 +85,9 @@ function createEntry(item) {
     const paths = indexGeometry(geometry);
     return buildEntry(
       item,
-      paths.flatMap(({ chunkBoxes }) => chunkBoxes).reduce(uniteBoxes),
+      paths
+        .flatMap(({ chunks }) => chunks.map(({ box }) => box))
+        .reduce(uniteBoxes),
       paths,
     );
   }

@@ -1,4 +1,5 @@
 import { bboxClip } from "@turf/bbox-clip";
+import { containsBox } from "./boxes.js";
 import { getWorldPaths } from "./viewport.js";
 
 /** Parts this close together are joined along the clip edge, which is off screen. */
@@ -43,6 +44,11 @@ export function clipShape(entry, viewport) {
     (edge) => edge * viewport.scale,
   );
   const paths = getWorldPaths(entry, viewport);
+  // Simplification can collapse a tiny hole, which Android would reject.
+  const rings =
+    item.type === "line" ? [] : paths.filter((path) => path.length >= 4);
+  if (containsBox(viewport.box, entry))
+    return { item, paths, outlines: paths, fillRings: rings };
 
   return {
     item,
@@ -50,6 +56,6 @@ export function clipShape(entry, viewport) {
     outlines: paths
       .flatMap((path) => clipPath(path, clipBounds))
       .filter((outline) => outline.length > 1),
-    fillRings: item.type === "line" ? [] : clipRings(paths, clipBounds),
+    fillRings: clipRings(rings, clipBounds),
   };
 }

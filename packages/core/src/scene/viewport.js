@@ -5,7 +5,7 @@ import {
   unprojectFromMercator,
 } from "../measurement/index.js";
 import { intersectsBox } from "./boxes.js";
-import { CHUNK_SIZE, getEntryPaths } from "./scene-index.js";
+import { getEntryPaths } from "./scene-index.js";
 
 /**
  * @typedef {object} Viewport Relates Web Mercator units to world points: points from the top left
@@ -44,7 +44,9 @@ export function createViewport(bounds, zoom, marginPt) {
 
 /** Returns the number of world widths that brings an entry nearest to the viewport. */
 export function getWorldOffset(entry, viewport) {
-  return Math.round(viewport.centreX - entry.x);
+  const distance = viewport.centreX - entry.x;
+  // This runs for every item on every pan, and the comparison is far cheaper than the call.
+  return distance > -0.5 && distance < 0.5 ? 0 : Math.round(distance);
 }
 
 /** Lists the entries whose extent reaches the viewport. */
@@ -59,33 +61,40 @@ export function unprojectWorldPoint(point, { scale }) {
   return unprojectFromMercator([point[0] / scale, point[1] / scale]);
 }
 
-function simplifyPath({ points, chunkBoxes }, offsetX, { scale, box }) {
-  const minSpacing = MIN_VERTEX_SPACING_PT / scale;
-  const lastIndex = points.length - 1;
+/** Returns how many vertices of a chunk can be passed at once without moving the line visibly. */
+function getChunkStride(chunk, offsetX, { scale, box }) {
+  // A hidden chunk's chord stays within its box, so it is hidden too.
+  if (!intersectsBox(chunk.box, offsetX, box)) return Infinity;
+  return Math.max(
+    1,
+    Math.floor(MIN_VERTEX_SPACING_PT / (chunk.maxSegmentLength * scale)),
+  );
+}
+
+function simplifyPath({ points, chunks }, offsetX, viewport) {
+  const { scale } = viewport;
+  const minSpacingSquared = (MIN_VERTEX_SPACING_PT / scale) ** 2;
   const keptPoints = [points[0]];
   let previous = points[0];
 
-  chunkBoxes.forEach((chunkBox, chunkIndex) => {
-    const endIndex = Math.min((chunkIndex + 1) * CHUNK_SIZE, lastIndex);
-    const chunkSize = Math.max(
-      chunkBox.maxX - chunkBox.minX,
-      chunkBox.maxY - chunkBox.minY,
-    );
-    // A chunk's chord stays within its box, so it can stand for a hidden or a tiny chunk.
-    const needsDetail =
-      chunkSize > minSpacing && intersectsBox(chunkBox, offsetX, box);
-    const startIndex = needsDetail ? chunkIndex * CHUNK_SIZE + 1 : endIndex;
+  for (const chunk of chunks) {
+    const stride = getChunkStride(chunk, offsetX, viewport);
+    let index = chunk.startIndex;
 
-    for (let index = startIndex; index <= endIndex; index++) {
+    while (index < chunk.endIndex) {
+      index = Math.min(index + stride, chunk.endIndex);
       const point = points[index];
       const dx = point[0] - previous[0];
       const dy = point[1] - previous[1];
-      if (dx * dx + dy * dy >= minSpacing * minSpacing || index === lastIndex) {
+      if (
+        dx * dx + dy * dy >= minSpacingSquared ||
+        index === points.length - 1
+      ) {
         keptPoints.push(point);
         previous = point;
       }
     }
-  });
+  }
   return keptPoints.map((point) => [
     (point[0] + offsetX) * scale,
     point[1] * scale,
