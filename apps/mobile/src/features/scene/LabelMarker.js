@@ -1,4 +1,4 @@
-import { memo, useEffect, useState } from "react";
+import { memo } from "react";
 import { View } from "react-native";
 import Svg, { Rect, Text as SvgText } from "react-native-svg";
 import { useServices } from "../../runtime/index.js";
@@ -6,26 +6,11 @@ import { getFontStyle } from "../../ui/index.js";
 import { convertCoordinateToLatLng } from "../map/index.js";
 import { getLabelIdentifier } from "./marker-identifiers.js";
 import { comparePrimitiveProp } from "./primitive-equality.js";
+import { useTracksViewChanges } from "./use-tracks-view-changes.js";
 
-const TRACKING_DURATION_MS = 500;
 const TEXT_HALO_WIDTH_PT = 3;
 const PILL_BORDER_WIDTH_PT = 1.5;
 const BASELINE_OFFSET_EM = 0.35;
-
-/** The SDK redraws a tracked marker on every frame, so tracking lasts only until a change is drawn. */
-function useTracksViewChanges(appearanceKey) {
-  const [drawnKey, setDrawnKey] = useState(null);
-
-  useEffect(() => {
-    const timer = setTimeout(
-      () => setDrawnKey(appearanceKey),
-      TRACKING_DURATION_MS,
-    );
-    return () => clearTimeout(timer);
-  }, [appearanceKey]);
-
-  return drawnKey !== appearanceKey;
-}
 
 function LabelFace({ label }) {
   const {

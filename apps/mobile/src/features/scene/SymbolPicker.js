@@ -18,7 +18,7 @@ import {
 import { useStrings } from "./strings.js";
 import { SymbolSetControl, SymbolTile, TileGrid } from "./SymbolTiles.js";
 
-/** A modal sheet of every symbol for `itemType`, by category. It calls `onSelect(symbol)` and closes. */
+/** A modal sheet of every symbol for `itemType`, by category. It calls `onSelect(symbol, set)` and closes. */
 export function SymbolPicker({
   itemType,
   initialSet,
@@ -40,7 +40,7 @@ export function SymbolPicker({
     const { code, name, isUnconfirmed } = symbol;
     function selectSymbol() {
       onClose();
-      onSelect(symbol);
+      onSelect(symbol, set);
     }
     return (
       <SymbolTile

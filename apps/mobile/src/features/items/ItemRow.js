@@ -1,0 +1,30 @@
+import { getItemCentre } from "@flankline/core/scene";
+import { describeItemSymbol } from "@flankline/core/symbols";
+import { IconTile, ListRow } from "../../ui/index.js";
+import { useFormatters } from "../preferences/index.js";
+import { SymbolIcon } from "../scene/index.js";
+import { getItemTitle } from "./item-search.js";
+
+/** An item's symbol on a muted square. */
+export function ItemIcon({ item, size = 44 }) {
+  return (
+    <IconTile size={size}>
+      <SymbolIcon item={item} size={size - 8} />
+    </IconTile>
+  );
+}
+
+/** An item in a list, with its distance and direction from `origin` if that is given. */
+export function ItemRow({ item, origin, onPress }) {
+  const { formatOffset } = useFormatters();
+
+  return (
+    <ListRow
+      leading={<ItemIcon item={item} />}
+      title={getItemTitle(item)}
+      subtitle={describeItemSymbol(item)}
+      value={origin && formatOffset(origin, getItemCentre(item))}
+      onPress={onPress}
+    />
+  );
+}

@@ -1,0 +1,2 @@
+export { MeasureLayer } from "./MeasureLayer.js";
+export { MeasurePanel } from "./MeasurePanel.js";

@@ -1,0 +1,155 @@
+import { radii, spacing } from "@flankline/core/design";
+import Keyboard from "lucide-react-native/icons/keyboard";
+import MapPinPlus from "lucide-react-native/icons/map-pin-plus";
+import Move from "lucide-react-native/icons/move";
+import Plus from "lucide-react-native/icons/plus";
+import Undo2 from "lucide-react-native/icons/undo-2";
+import { useState } from "react";
+import { View } from "react-native";
+import {
+  Banner,
+  Button,
+  ButtonRow,
+  createThemedStyles,
+  Dock,
+} from "../../ui/index.js";
+import { MapHeader, MapOverlay } from "../map/index.js";
+import { CoordinateSheet } from "./CoordinateSheet.js";
+import { isSketchFull, undoSketchStep } from "./sketch-model.js";
+import { findSketchCrossing } from "./sketch-preview.js";
+import { SketchReadout } from "./SketchReadout.js";
+import { useStrings } from "./strings.js";
+import { useVertexPlacement } from "./use-vertex-placement.js";
+import { VertexActions } from "./VertexActions.js";
+
+/**
+ * The header, crosshair and dock that Draw and Measure share.
+ *
+ * @param {object} props
+ * @param {(update: (sketch: object) => object) => void} props.onChange
+ * @param {import("react").ReactNode} props.tools The dock's upper row.
+ * @param {object} props.finishButton The `Button` props of the dock's last button.
+ * @param {() => void} [props.onPlace] Runs after each placement.
+ * @param {() => void} [props.onSplit] Splits a line at its selected vertex.
+ */
+export function SketchOverlay({
+  title,
+  subtitle,
+  sketch,
+  tools,
+  finishButton,
+  onChange,
+  onPlace,
+  onSplit,
+  onClose,
+}) {
+  const t = useStrings();
+  const styles = useStyles();
+  const [isTyping, setIsTyping] = useState(false);
+  const { placeAndShow, placeAtCrosshair, placeAtOwnPosition } =
+    useVertexPlacement({ onChange, onPlace });
+  const isFull = isSketchFull(sketch);
+
+  const notices = (
+    <>
+      <View style={styles.sources}>
+        <Button
+          small
+          variant="secondary"
+          icon={MapPinPlus}
+          label={t("myPosition")}
+          style={styles.source}
+          onPress={placeAtOwnPosition}
+        />
+        <Button
+          small
+          variant="secondary"
+          icon={Keyboard}
+          label={t("typeCoordinate")}
+          style={styles.source}
+          onPress={() => setIsTyping(true)}
+        />
+      </View>
+      {findSketchCrossing(sketch) && (
+        <Banner
+          floating
+          title={t("crossing.title")}
+          message={t("crossing.message")}
+        />
+      )}
+    </>
+  );
+
+  const controls =
+    sketch.selectedIndex === null ? (
+      <>
+        {tools}
+        <ButtonRow>
+          <Button
+            grow
+            variant="secondary"
+            icon={Undo2}
+            label={t("undo")}
+            haptic="impact"
+            disabled={sketch.undoSteps.length === 0}
+            onPress={() => onChange(undoSketchStep)}
+          />
+          <Button
+            grow
+            icon={isFull ? Move : Plus}
+            label={t(isFull ? "moveHere" : "addPoint")}
+            onPress={placeAtCrosshair}
+          />
+          <Button grow variant="secondary" {...finishButton} />
+        </ButtonRow>
+      </>
+    ) : (
+      <VertexActions
+        sketch={sketch}
+        onChange={onChange}
+        onMove={placeAtCrosshair}
+        onSplit={onSplit}
+      />
+    );
+
+  return (
+    <>
+      <MapOverlay
+        crosshair
+        onBack={onClose}
+        header={
+          <MapHeader
+            title={title}
+            subtitle={subtitle}
+            onButtonPress={onClose}
+          />
+        }
+        notices={notices}
+        footer={
+          <Dock readout={<SketchReadout sketch={sketch} />}>{controls}</Dock>
+        }
+      />
+      {isTyping && (
+        <CoordinateSheet
+          onSelect={placeAndShow}
+          onClose={() => setIsTyping(false)}
+        />
+      )}
+    </>
+  );
+}
+
+const useStyles = createThemedStyles((theme) => ({
+  sources: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    gap: spacing.sm,
+    pointerEvents: "box-none",
+  },
+  source: {
+    ...theme.elevationFloating,
+    paddingHorizontal: spacing.md,
+    borderRadius: radii.full,
+    backgroundColor: theme.colorSurface,
+  },
+}));
