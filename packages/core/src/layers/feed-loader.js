@@ -14,7 +14,6 @@ const PENDING_REFRESH_DELAY_MS = 5_000;
  * @property {number[][]} areas The bounds that `body` describes.
  * @property {boolean} isSaved Whether `body` is not the server's answer to the latest request.
  * @property {boolean} hasFailed Whether the latest request failed.
- * @property {boolean} isUnreachable Whether it failed with no response at all.
  */
 
 /** @type {FeedState} */
@@ -23,7 +22,6 @@ export const EMPTY_FEED = {
   areas: [],
   isSaved: false,
   hasFailed: false,
-  isUnreachable: false,
 };
 
 function getRefreshDelayMs(body) {
@@ -39,8 +37,14 @@ function getRefreshDelayMs(body) {
  * @param {object} dependencies
  * @param {{ getState: Function, setState: Function }} dependencies.store
  * @param {{ saveResponse: Function, findSavedData: Function }} [dependencies.savedFeeds] Offline storage.
+ * @param {(outcome: { isReachable: boolean }) => void} [dependencies.onRequestEnd]
  */
-export function createFeedLoader({ store, apiClient, savedFeeds }) {
+export function createFeedLoader({
+  store,
+  apiClient,
+  savedFeeds,
+  onRequestEnd,
+}) {
   const tasksByFeedId = new Map();
 
   const isCurrent = (task) => tasksByFeedId.get(task.request.feedId) === task;
@@ -75,12 +79,12 @@ export function createFeedLoader({ store, apiClient, savedFeeds }) {
       task.hasResponse = true;
       updateFeed(task, { ...EMPTY_FEED, body, areas: bounds ? [bounds] : [] });
       savedFeeds?.saveResponse(task.request, body);
+      onRequestEnd?.({ isReachable: true });
       return getRefreshDelayMs(body);
     } catch (error) {
-      updateFeed(task, {
-        isSaved: true,
-        hasFailed: true,
-        isUnreachable: !error.status,
+      updateFeed(task, { isSaved: true, hasFailed: true });
+      onRequestEnd?.({
+        isReachable: error.status >= 400 && error.status < 500,
       });
       await showSavedData(task);
       return RETRY_DELAY_MS;

@@ -1,7 +1,7 @@
 import { getLongitudeSpan, wrapLongitude } from "../measurement/index.js";
 
 // About 10 km: how far from its position a saved forecast is still used.
-const FORECAST_REACH_DEG = 0.09;
+const FORECAST_RANGE_DEG = 0.09;
 const MIN_SNAP_DEG = 1 / 256;
 
 /**
@@ -127,7 +127,7 @@ export function buildForecastRequest(position) {
     key: `forecast ${lat} ${lon}`,
     url: "/feeds/weather/point",
     params: { lat, lon },
-    bounds: padBounds([lon, lat, lon, lat], FORECAST_REACH_DEG / 2),
+    bounds: padBounds([lon, lat, lon, lat], FORECAST_RANGE_DEG / 2),
   };
 }
 
@@ -140,15 +140,33 @@ export function buildCatalogueRequest(user) {
   };
 }
 
-/** @returns {FeedRequest[]} What the enabled layers need for a view. */
+/** Returns the catalogue's providers of one feed. */
+export function listFeedProviders(catalogue, feedId) {
+  const { kind, region } = FEEDS[feedId];
+  return (
+    catalogue?.providers.filter(
+      (provider) => provider.kind === kind && provider.region === region,
+    ) ?? []
+  );
+}
+
+/** @returns {FeedRequest[]} What the enabled layers need for a view, of the feeds that the server offers. */
 export function listFeedRequests(
   { enabledLayerIds, hotspotHours },
   { bounds, centre },
+  catalogue,
 ) {
-  const requests = enabledLayerIds
-    .filter((layerId) => layerId in FEEDS)
-    .map((feedId) => buildFeedRequest(feedId, { bounds, hotspotHours }));
-  return enabledLayerIds.includes("weather")
+  const isOffered = (feedId) =>
+    !catalogue ||
+    listFeedProviders(catalogue, feedId).some(({ lockReason }) => !lockReason);
+  const feedIds = enabledLayerIds.filter(
+    (layerId) => layerId in FEEDS && isOffered(layerId),
+  );
+
+  const requests = feedIds.map((feedId) =>
+    buildFeedRequest(feedId, { bounds, hotspotHours }),
+  );
+  return feedIds.includes("weather")
     ? [...requests, buildForecastRequest(centre)]
     : requests;
 }

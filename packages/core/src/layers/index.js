@@ -35,7 +35,6 @@ export {
 export {
   filterLayerRows,
   listAttributions,
-  listFeedProviders,
   listLayerRows,
 } from "./layer-rows.js";
 export {

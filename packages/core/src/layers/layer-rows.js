@@ -1,7 +1,7 @@
 import { intersectsBounds } from "../measurement/index.js";
 import { describeAge, describeFeedFreshness } from "./feed-freshness.js";
 import { EMPTY_FEED } from "./feed-loader.js";
-import { FEEDS } from "./feed-requests.js";
+import { FEEDS, listFeedProviders } from "./feed-requests.js";
 import { getTileLayerId } from "./layer-settings.js";
 
 /**
@@ -48,16 +48,6 @@ function describeOfflineRow(row, context) {
   return row.isOn
     ? { ...row, subtitle: t("lockReasons.offline"), isWarning: true }
     : lockRow(row, "offline", t);
-}
-
-/** Returns the catalogue's providers of one feed. */
-export function listFeedProviders(catalogue, feedId) {
-  const { kind, region } = FEEDS[feedId];
-  return (
-    catalogue?.providers.filter(
-      (provider) => provider.kind === kind && provider.region === region,
-    ) ?? []
-  );
 }
 
 function describeFreshness(feedId, context) {

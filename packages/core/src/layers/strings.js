@@ -121,6 +121,8 @@ export const LAYER_STRINGS = {
     windChangeDetail: "From {{before}}, then from {{after}} at {{speed}}.",
     noWindChange: "This forecast shows no sharp wind change.",
     noForecast: "No forecast for this place",
+    noForecastAdvice:
+      "It will load by itself when the forecast can be reached.",
     caution: "A model forecast. Terrain and the fire make their own wind.",
   },
   cameras: {

@@ -1,0 +1,50 @@
+import { spacing } from "@flankline/core/design";
+import { listHotspotLegend, listHotspots } from "@flankline/core/layers";
+import { StyleSheet, View } from "react-native";
+import { Card, Text } from "../../ui/index.js";
+import {
+  FeedIcon,
+  useFeedContext,
+  useFeeds,
+  useLayerSettings,
+} from "../feeds/index.js";
+
+/** The key to hotspot ages, floating over the map while there are hotspots. */
+export function HotspotLegend() {
+  const context = useFeedContext();
+  const hotspots = listHotspots(useFeeds());
+  const { hotspotHours } = useLayerSettings();
+  if (hotspots.length === 0) return null;
+
+  return (
+    <Card floating style={styles.legend}>
+      <Text variant="caption" style={styles.title}>
+        {context.t("hotspots.legend")}
+      </Text>
+      {listHotspotLegend({ hotspots, hours: hotspotHours }, context).map(
+        ({ markerId, label }) => (
+          <View key={markerId} style={styles.entry}>
+            <FeedIcon markerId={markerId} size={22} />
+            <Text variant="caption" color="colorTextSecondary">
+              {label}
+            </Text>
+          </View>
+        ),
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  legend: {
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    columnGap: spacing.xs,
+    pointerEvents: "none",
+  },
+  title: { flexGrow: 1 },
+  entry: { flexDirection: "row", alignItems: "center" },
+});

@@ -1,0 +1,3 @@
+export { HotspotLegend } from "./HotspotLegend.js";
+export { HotspotPanel } from "./HotspotPanel.js";
+export { IncidentPanel } from "./IncidentPanel.js";

@@ -1,0 +1,91 @@
+import { radii, spacing } from "@flankline/core/design";
+import {
+  describeForecastStep,
+  findCurrentStep,
+  findWindChanges,
+  listUpcomingSteps,
+} from "@flankline/core/layers";
+import { formatClockTime } from "@flankline/core/units";
+import TriangleAlert from "lucide-react-native/icons/triangle-alert";
+import { StyleSheet, View } from "react-native";
+import { Card, StatusLine, Subtitle, Text, Touchable } from "../../ui/index.js";
+import { useFeedContext, useFeeds } from "../feeds/index.js";
+import { useLiveCamera, usePanels } from "../map/index.js";
+import { WindArrow } from "./WindArrow.js";
+
+const WIND_CHANGE_NOTICE_HOURS = 6;
+
+/** The weather at the map's centre, while that layer is on. It opens the hourly forecast. */
+export function WeatherSummary() {
+  const context = useFeedContext();
+  const { openPanel } = usePanels();
+  const { t, nowMs } = context;
+  const steps = listUpcomingSteps(
+    useFeeds().forecast?.body?.forecasts[0]?.steps ?? [],
+    nowMs,
+  );
+  const step = findCurrentStep(steps, nowMs);
+  if (!step) return null;
+
+  const texts = describeForecastStep(step, context);
+  const [windChange] = findWindChanges(
+    steps.slice(0, WIND_CHANGE_NOTICE_HOURS + 1),
+  );
+
+  return (
+    <Card floating>
+      <Touchable
+        accessibilityHint={t("weather.forecast")}
+        onPress={() => openPanel("forecast")}
+        style={styles.summary}
+      >
+        <LiveWindArrow step={step} />
+        <View style={styles.text}>
+          <View style={styles.line}>
+            <Text variant="headline">{texts.wind}</Text>
+            <Text variant="headline" weight={600} tabular>
+              {texts.temperature}
+            </Text>
+          </View>
+          <View style={styles.line}>
+            <Subtitle>{`${t("weather.mapCentre")} · ${formatClockTime(step.time)}`}</Subtitle>
+            <Subtitle>{texts.humidityAndRain}</Subtitle>
+          </View>
+          {windChange && (
+            <StatusLine
+              icon={TriangleAlert}
+              color="colorWarning"
+              weight={500}
+              text={t("weather.windChangeAt", {
+                time: formatClockTime(windChange.after.time),
+              })}
+            />
+          )}
+        </View>
+      </Touchable>
+    </Card>
+  );
+}
+
+function LiveWindArrow({ step }) {
+  return <WindArrow step={step} headingDeg={useLiveCamera().headingDeg} />;
+}
+
+const styles = StyleSheet.create({
+  summary: {
+    minHeight: 56,
+    padding: spacing.sm,
+    paddingRight: spacing.md,
+    borderRadius: radii.lg,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.sm,
+  },
+  text: { flex: 1 },
+  line: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    justifyContent: "space-between",
+    columnGap: spacing.sm,
+  },
+});
