@@ -20,6 +20,7 @@ function buildProject(platform) {
 
   return {
     ...preset,
+    displayName: platform,
     setupFiles: [...preset.setupFiles, "<rootDir>/test/setup.js"],
     transform: {
       ...preset.transform,

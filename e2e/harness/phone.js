@@ -19,10 +19,11 @@ async function loadApp(page, route) {
   );
   await page.goto(PREVIEW_URL + route);
   const response = await bundleResponse;
-  if (response.status() >= 400)
-    throw new Error(
-      `preview bundle failed: ${(await response.text()).slice(0, 900)}`,
-    );
+  if (response.status() >= 400) {
+    // Chromium discards the body of a failed script.
+    const { message } = await (await fetch(response.url())).json();
+    throw new Error(`preview bundle failed: ${message.slice(0, 900)}`);
+  }
 
   await page.waitForFunction(() => window.preview);
   await page.evaluate(() => window.preview.waitUntilStarted());

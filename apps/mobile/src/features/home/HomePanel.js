@@ -3,6 +3,8 @@ import ChevronsUpDown from "lucide-react-native/icons/chevrons-up-down";
 import Menu from "lucide-react-native/icons/menu";
 import { useState } from "react";
 import { SharingIndicator, useLiveCrewSummary } from "../crews/index.js";
+import { DraftBanner } from "../draw/index.js";
+import { LayerNotices, TileAttribution } from "../layers/index.js";
 import { useCurrentMap } from "../map-data/index.js";
 import { MapHeader, MapOverlay } from "../map/index.js";
 import { ReadOnlyBanner } from "../maps/index.js";
@@ -22,6 +24,7 @@ export function HomePanel() {
       footer={<MapDock />}
     >
       <FirstRunCard />
+      <TileAttribution />
     </MapOverlay>
   );
 }
@@ -55,7 +58,9 @@ function Notices() {
     <>
       <RecordingBar />
       <SharingIndicator />
+      <DraftBanner />
       <ReadOnlyBanner floating />
+      <LayerNotices />
     </>
   );
 }

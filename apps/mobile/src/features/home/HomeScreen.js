@@ -1,5 +1,6 @@
 import { useEffect, useMemo } from "react";
 import { StyleSheet, View } from "react-native";
+import { useHidesGoogleTiles } from "../layers/index.js";
 import {
   MapCanvas,
   MapControlsContext,
@@ -24,9 +25,9 @@ export function HomeScreen() {
 
   return (
     <View style={styles.screen}>
-      <MapCanvas>
+      <HomeMap>
         <MapLayers />
-      </MapCanvas>
+      </HomeMap>
       <PositionFollower />
       <CurrentMapFitter />
       <StatusBarShade />
@@ -34,6 +35,12 @@ export function HomeScreen() {
         <ActivePanel />
       </MapControlsContext>
     </View>
+  );
+}
+
+function HomeMap({ children }) {
+  return (
+    <MapCanvas hidesGoogleTiles={useHidesGoogleTiles()}>{children}</MapCanvas>
   );
 }
 

@@ -1,8 +1,40 @@
-import { CrewTrackPanel } from "../crews/index.js";
-import { PdfSheetPanel } from "../pdf-maps/index.js";
+import { CrewTrackPanel, useCrewLayerRows } from "../crews/index.js";
+import { DrawPanel } from "../draw/index.js";
+import { useGridLayerRows } from "../grid/index.js";
+import { HotspotPanel, IncidentPanel } from "../incidents/index.js";
+import { ItemChooserPanel, ItemPanel } from "../items/index.js";
+import { LayersPanel, LegendPanel } from "../layers/index.js";
+import { MeasurePanel } from "../measure/index.js";
+import { OfflineAreaPanel } from "../offline-packs/index.js";
+import { PdfSheetPanel, usePdfMapLayerRows } from "../pdf-maps/index.js";
+import { RingsPanel, useRingsLayerRows } from "../rings/index.js";
+import { CamerasPanel } from "../traffic-cameras/index.js";
+import { ForecastPanel } from "../weather/index.js";
+
+function AllLayersPanel() {
+  const rows = [
+    ...usePdfMapLayerRows(),
+    ...useGridLayerRows(),
+    ...useRingsLayerRows(),
+    ...useCrewLayerRows(),
+  ];
+  return <LayersPanel extraRows={rows} />;
+}
 
 /** The component of each panel name that `openPanel` accepts. It receives the parameters as props. */
 export const PANELS = {
+  cameras: CamerasPanel,
   crewTrack: CrewTrackPanel,
+  draw: DrawPanel,
+  forecast: ForecastPanel,
+  hotspot: HotspotPanel,
+  incident: IncidentPanel,
+  item: ItemPanel,
+  itemChooser: ItemChooserPanel,
+  layers: AllLayersPanel,
+  legend: LegendPanel,
+  measure: MeasurePanel,
+  "offline-area": OfflineAreaPanel,
   "pdf-sheet": PdfSheetPanel,
+  rings: RingsPanel,
 };

@@ -1,6 +1,8 @@
 import { defineInstance, openStorage } from "../../runtime/index.js";
 import { startCrews } from "../crews/index.js";
+import { startFeeds } from "../feeds/index.js";
 import { startMapData } from "../map-data/index.js";
+import { startOfflinePacks } from "../offline-packs/index.js";
 import { startPdfMaps } from "../pdf-maps/index.js";
 import { getPositionTracker } from "../position/index.js";
 import { startSession } from "../session/index.js";
@@ -15,6 +17,8 @@ const START_FUNCTIONS = [
   startPdfMaps,
   startCrews,
   startTracks,
+  startFeeds,
+  startOfflinePacks,
   (services) => getPositionTracker(services).startTracking(),
 ];
 

@@ -16,6 +16,6 @@ export { MapControlsContext, MapOverlay, MapSheet } from "./MapOverlay.js";
 export { MapHeader } from "./MapHeader.js";
 export { getPanelStore, useActivePanel, usePanels } from "./panel-store.js";
 export { Z_INDEX } from "./z-index.js";
-export { computeFitCamera } from "./viewport-geometry.js";
+export { computeFitCamera, computeViewBounds } from "./viewport-geometry.js";
 export { convertToNativeCamera } from "./map-camera.js";
 export { DARK_MAP_STYLE, LIGHT_MAP_STYLE } from "./google-map-styles.js";

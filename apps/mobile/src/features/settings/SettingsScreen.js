@@ -4,6 +4,7 @@ import {
   GRID_SYSTEMS,
 } from "@flankline/core/coordinates";
 import { getPersonName, VEHICLE_NAMES } from "@flankline/core/people";
+import { formatByteSize } from "@flankline/core/units";
 import { useRouter } from "expo-router";
 import Compass from "lucide-react-native/icons/compass";
 import Crosshair from "lucide-react-native/icons/crosshair";
@@ -28,6 +29,7 @@ import {
   Text,
 } from "../../ui/index.js";
 import { useMapCamera } from "../map/index.js";
+import { usePackBytes } from "../offline-packs/index.js";
 import { getPositionTracker } from "../position/index.js";
 import { getPreferencesStore, usePreferences } from "../preferences/index.js";
 import { useSession } from "../session/index.js";
@@ -143,6 +145,7 @@ function PhoneRows() {
   const t = useStrings();
   const router = useRouter();
   const store = useInstance(getPreferencesStore);
+  const packBytes = usePackBytes();
   const { keepsScreenOn } = usePreferences();
   const access = useInstanceState(getPositionTracker, (state) =>
     state.access === "granted" && state.hasBackgroundAccess
@@ -168,6 +171,7 @@ function PhoneRows() {
       <ListRow
         icon={HardDrive}
         title={t("offlineStorage")}
+        value={packBytes > 0 && formatByteSize(packBytes)}
         chevron
         onPress={() => router.push("/offline-storage")}
       />
