@@ -1,0 +1,1 @@
+export { useCameraAccess } from "./use-camera-access.js";

@@ -1,0 +1,33 @@
+import {
+  containsPosition,
+  projectToMercator,
+  TILE_SIZE_PT,
+} from "../measurement/index.js";
+
+const MARKER_SPACING_PT = 44;
+
+/**
+ * Groups the photos inside `bounds` whose markers would overlap at `zoom`. A group is drawn at its
+ * first photo, and earlier photos start groups first.
+ *
+ * @template {{ lat: number, lon: number }} Photo
+ * @param {Photo[]} photos
+ * @returns {Photo[][]}
+ */
+export function groupPhotos(photos, { bounds, zoom }) {
+  const spacing = MARKER_SPACING_PT / (TILE_SIZE_PT * 2 ** zoom);
+  const groups = [];
+
+  for (const photo of photos.filter((position) =>
+    containsPosition(bounds, position),
+  )) {
+    const [x, y] = projectToMercator([photo.lon, photo.lat]);
+    const group = groups.find(
+      (other) =>
+        Math.abs(other.x - x) < spacing && Math.abs(other.y - y) < spacing,
+    );
+    if (group) group.photos.push(photo);
+    else groups.push({ x, y, photos: [photo] });
+  }
+  return groups.map((group) => group.photos);
+}
