@@ -1,3 +1,4 @@
+import { once } from "node:events";
 import { mkdtempSync, rmSync, writeFileSync } from "node:fs";
 import { tmpdir } from "node:os";
 import path from "node:path";
@@ -6,30 +7,57 @@ import {
   createRendererClient,
   PDF_CHUNK_SIZE_BYTES,
 } from "@flankline/tile-renderer";
+import { WebSocketServer } from "ws";
+import { launchChromium } from "../harness/browser.js";
 
-/** The equivalent of the WebView's `allowFileAccessFromFileURLs`. */
-export const FILE_ACCESS_ARGUMENT = "--allow-file-access-from-files";
+/** Runs in the page. A socket stands in for the WebView's bridge, since DevTools bindings are slow. */
+function installBridge(socketUrl) {
+  const socket = new WebSocket(socketUrl);
+  const opening = new Promise((resolve) =>
+    socket.addEventListener("open", resolve),
+  );
+
+  socket.onmessage = ({ data }) =>
+    window.dispatchEvent(new MessageEvent("message", { data }));
+  window.ReactNativeWebView = {
+    postMessage: (text) => void opening.then(() => socket.send(text)),
+  };
+}
 
 /**
- * Loads the shipped renderer.html from a file URL, as the phone's WebView does.
+ * Loads the shipped renderer.html from a file URL in its own Chromium, as the phone's WebView does.
  *
- * @param {import("playwright-core").Browser} browser Launched with `FILE_ACCESS_ARGUMENT`.
  * @param {{ initScript?: () => void }} [options] `initScript` runs in the page before the renderer.
  */
-export async function openRenderer(browser, { initScript } = {}) {
+export async function openRenderer({ initScript } = {}) {
   const chunkDirectory = mkdtempSync(
     path.join(tmpdir(), "flankline-renderer-"),
   );
-  const page = await browser.newPage();
-  const session = await page.context().newCDPSession(page);
   let chunkCount = 0;
 
-  function postMessage(text) {
-    const expression = `window.dispatchEvent(new MessageEvent("message", { data: ${JSON.stringify(text)} }))`;
-    session
-      .send("Runtime.evaluate", { expression })
-      .catch(() => client.close());
-  }
+  const server = new WebSocketServer({ host: "127.0.0.1", port: 0 });
+  const client = createRendererClient({
+    postMessage: (text) =>
+      server.clients.forEach((socket) => socket.send(text)),
+  });
+  server.on("connection", (socket) =>
+    socket.on("message", (data) => client.receiveMessage(String(data))),
+  );
+  await once(server, "listening");
+
+  // The argument is the equivalent of the WebView's `allowFileAccessFromFileURLs`.
+  const browser = await launchChromium({
+    args: ["--allow-file-access-from-files"],
+  });
+  const page = await browser.newPage();
+  await page.addInitScript(
+    installBridge,
+    `ws://127.0.0.1:${server.address().port}`,
+  );
+  if (initScript) await page.addInitScript(initScript);
+  await page.goto(
+    import.meta.resolve("@flankline/tile-renderer/renderer.html"),
+  );
 
   function createSource(bytes) {
     const chunkUrls = [];
@@ -50,23 +78,10 @@ export async function openRenderer(browser, { initScript } = {}) {
 
   async function close() {
     client.close();
-    await page.close();
+    await browser.close();
+    server.close();
     rmSync(chunkDirectory, { recursive: true });
   }
 
-  const client = createRendererClient({ postMessage });
-  session.on("Runtime.bindingCalled", ({ payload }) =>
-    client.receiveMessage(payload),
-  );
-  await session.send("Runtime.enable");
-  await session.send("Runtime.addBinding", { name: "postToHost" });
-  await page.addInitScript(
-    "window.ReactNativeWebView = { postMessage: (text) => postToHost(text) }",
-  );
-  if (initScript) await page.addInitScript(initScript);
-  await page.goto(
-    import.meta.resolve("@flankline/tile-renderer/renderer.html"),
-  );
-
-  return { client, page, createSource, close };
+  return { browser, client, page, createSource, close };
 }

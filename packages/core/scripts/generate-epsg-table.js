@@ -50,25 +50,22 @@ function findProj4Shift(entry) {
   );
 }
 
-/** epsg-index mixes the signs and units of rotations, so only its pure translations are used. */
-function findIndexShift(entry) {
-  const indexShift = entry.proj4
-    .match(/towgs84=(\S+)/)?.[1]
-    .split(",")
-    .map(Number);
-  const isTranslation = indexShift?.slice(3).every((value) => value === 0);
-  if (isTranslation) return indexShift.slice(0, 3);
-
-  const isGeocentric =
-    !indexShift && /=(GRS80|WGS84|NAD83)\b/.test(entry.proj4);
-  return isGeocentric ? [0, 0, 0] : null;
-}
-
-/** Modern datums stay at zero, although proj4 has sub-metre shifts for some. */
+/**
+ * epsg-index mixes the signs and units of rotations, and has zeros for some unknown shifts, so only
+ * its pure translations are used.
+ */
 function findShift(entry) {
-  const indexShift = findIndexShift(entry);
-  if (indexShift?.every((value) => value === 0)) return indexShift;
-  return findProj4Shift(entry) ?? indexShift;
+  const indexShift =
+    entry.proj4
+      .match(/towgs84=(\S+)/)?.[1]
+      .split(",")
+      .map(Number) ?? [];
+  const hasShift = indexShift.some(Boolean);
+  if (hasShift && !indexShift.slice(3).some(Boolean))
+    return indexShift.slice(0, 3);
+
+  const isGeocentric = !hasShift && /=(GRS80|WGS84|NAD83)\b/.test(entry.proj4);
+  return isGeocentric ? [0, 0, 0] : findProj4Shift(entry);
 }
 
 function buildDatumRow(entry, datumNames) {

@@ -1,4 +1,7 @@
 export { createRendererClient } from "./client.js";
-export { PDF_CHUNK_SIZE_BYTES, RendererError } from "./protocol.js";
+export {
+  PDF_CHUNK_SIZE_BYTES,
+  RendererError,
+  TILE_SIZE_PX,
+} from "./protocol.js";
 export { planTiles } from "./tiling/plan-tiles.js";
-export { TILE_SIZE_PX } from "./tiling/tile-geometry.js";

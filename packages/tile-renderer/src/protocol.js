@@ -19,6 +19,9 @@
 /** WebKit ignores `Range` on file URLs, so a PDF is read as separate files of this size. */
 export const PDF_CHUNK_SIZE_BYTES = 1024 * 1024;
 
+/** The width and height of every tile image. */
+export const TILE_SIZE_PX = 512;
+
 /** A job failure with a stable `code`. docs/GEOPDF.md lists the codes. */
 export class RendererError extends Error {
   constructor(code, message, { crsName } = {}) {

@@ -12,8 +12,8 @@ import { normalizeName } from "./normalize-name.js";
 const SHIFTS_BY_DATUM_NAME = {
   NAD27: [-8, 160, 176], // EPSG:1173
   AGD66: [-127.8, -52.3, 152.9], // EPSG:15788
-  ED50: [-87, -98, -121], // EPSG:1133
   OSGB36: [446.448, -125.157, 542.06, 0.15, 0.247, 0.842, -20.489], // EPSG:1314
+  "MGI (Ferro)": [577.326, 90.129, 463.919, 5.137, 1.474, 5.297, 2.4232], // EPSG:3896
 };
 
 const NAD27_ALASKA_SHIFT = [-5, 135, 172]; // EPSG:1176

@@ -19,9 +19,9 @@ function readCommonParameters(node, projectionId) {
     lat_1: convertToDegrees(node.lat1),
     lat_2: convertToDegrees(node.lat2),
     lat_ts: convertToDegrees(node.lat_ts),
-    lon_0: convertToDegrees(node.long0) ?? node.longitude_of_origin,
+    lon_0: convertToDegrees(node.long0) ?? node.Longitude_Of_Origin,
     alpha: convertToDegrees(node.alpha ?? node.azimuth_of_initial_line),
-    k: node.k0,
+    k: node.k0 ?? node.scale_factor_on_initial_line,
     x_0: node.x0,
     y_0: node.y0,
     to_meter: node.to_meter,
@@ -44,7 +44,7 @@ function adjustObliqueMercator({ alpha, lon_0 }, node) {
   return {
     lonc: lon_0,
     gamma:
-      node.xy_plane_rotation ??
+      node.XY_Plane_Rotation ??
       convertToDegrees(node.rectified_grid_angle) ??
       alpha,
     no_uoff: NATURAL_ORIGIN_NAME_PATTERN.test(node.projName) || undefined,
@@ -55,8 +55,9 @@ function adjustStereographic({ lat_1 }, node) {
   return /north_pole/i.test(node.projName) ? { lat_0: 90, lat_ts: lat_1 } : {};
 }
 
+/** The axes point south and west, unless Esri WKT turns them with a negative `X_Scale`. */
 function adjustKrovak(_parameters, node) {
-  return node.axis === "swu" || node.x_scale < 0 ? { axis: "swu" } : {};
+  return node.axis === "swu" || node.X_Scale > 0 ? { axis: "swu" } : {};
 }
 
 const ADJUSTMENTS_BY_PROJECTION_ID = {

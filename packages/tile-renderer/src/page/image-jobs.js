@@ -1,11 +1,11 @@
-import { createCanvasContext, encodeCanvas } from "../encode-canvas.js";
 import { decodeBase64 } from "./base64.js";
+import { drawAndEncode } from "./canvas.js";
 
+/** `image.decode()` waits for a frame, which a covered WebView may never draw. */
 async function loadImage(blob) {
   const image = new Image();
   image.src = URL.createObjectURL(blob);
   try {
-    // `image.decode()` waits for a frame, which a covered WebView may never draw.
     await new Promise((resolve, reject) => {
       image.onload = resolve;
       image.onerror = () =>
@@ -21,44 +21,32 @@ async function loadImage(blob) {
 export async function rasterizeSvg({ svg, widthPx, heightPx }) {
   const image = await loadImage(new Blob([svg], { type: "image/svg+xml" }));
 
-  const context = createCanvasContext(widthPx, heightPx);
-  context.drawImage(image, 0, 0, widthPx, heightPx);
-  return { base64: await encodeCanvas(context.canvas, "image/png") };
+  const base64 = drawAndEncode(
+    { widthPx, heightPx, mimeType: "image/png" },
+    (context) => context.drawImage(image, 0, 0, widthPx, heightPx),
+  );
+  return { base64 };
 }
 
 /** Re-encodes a PNG, JPEG or WebP image as `mimeType`, optionally cropped and resized. */
-export async function transcodeImage({
-  base64,
-  mimeType,
-  crop,
-  widthPx,
-  heightPx,
-}) {
+export async function transcodeImage({ base64, mimeType, crop, ...size }) {
   const image = await loadImage(new Blob([decodeBase64(base64)]));
-  const { x, y, width, height } = crop ?? {
-    x: 0,
-    y: 0,
-    width: image.width,
-    height: image.height,
-  };
+  const {
+    x = 0,
+    y = 0,
+    width = image.width,
+    height = image.height,
+  } = crop ?? {};
+  const { widthPx = width, heightPx = height } = size;
 
-  const context = createCanvasContext(widthPx ?? width, heightPx ?? height);
-  const { canvas } = context;
-  if (mimeType === "image/jpeg") {
-    // JPEG would turn transparent pixels black.
-    context.fillStyle = "white";
-    context.fillRect(0, 0, canvas.width, canvas.height);
+  function drawImage(context) {
+    if (mimeType === "image/jpeg") {
+      // JPEG would turn transparent pixels black.
+      context.fillStyle = "white";
+      context.fillRect(0, 0, widthPx, heightPx);
+    }
+    context.drawImage(image, x, y, width, height, 0, 0, widthPx, heightPx);
   }
-  context.drawImage(
-    image,
-    x,
-    y,
-    width,
-    height,
-    0,
-    0,
-    canvas.width,
-    canvas.height,
-  );
-  return { base64: await encodeCanvas(canvas, mimeType) };
+
+  return { base64: drawAndEncode({ widthPx, heightPx, mimeType }, drawImage) };
 }

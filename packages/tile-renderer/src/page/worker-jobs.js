@@ -1,5 +1,6 @@
 import { RendererError } from "../protocol.js";
 import { decodeBase64 } from "./base64.js";
+import { OUTPUT_ENCODER_FACTORIES } from "./output-encoders.js";
 
 /** Removing the element frees megabytes of text. */
 function takeEmbeddedText(elementId) {
@@ -29,48 +30,71 @@ export function createWorkerJobRunner(sendMessage) {
     type: "text/javascript",
   });
   const workerUrl = URL.createObjectURL(workerSource);
-  const workersByJobId = new Map();
+  const jobs = new Map();
   let wasmModulePromise;
 
   function stopJob(jobId) {
-    workersByJobId.get(jobId)?.terminate();
-    workersByJobId.delete(jobId);
+    jobs.get(jobId)?.worker.terminate();
+    jobs.delete(jobId);
   }
 
-  async function runJob({ jobId, jobName, parameters }) {
-    const worker = new Worker(workerUrl);
-    workersByJobId.set(jobId, worker);
-    wasmModulePromise ??= compilePdfium();
+  /** Resolves once the app has handled `output`. */
+  function sendOutput(job, output) {
+    return new Promise((resolve) => {
+      job.acknowledge = resolve;
+      sendMessage({ type: "output", jobId: job.jobId, output });
+    });
+  }
 
-    try {
-      return await new Promise((resolve, reject) => {
-        worker.onerror = (event) =>
-          reject(new Error(`Worker failed: ${event.message}`));
-        worker.onmessage = ({ data: message }) => {
-          if (message.type === "result") resolve(message.result);
-          else if (message.type === "error") reject(message.error);
-          else sendMessage({ ...message, jobId });
-        };
-        wasmModulePromise
-          .then((wasmModule) =>
-            worker.postMessage({
-              type: "start",
-              jobName,
-              parameters,
-              wasmModule,
-            }),
-          )
-          .catch(reject);
-      });
-    } finally {
-      stopJob(jobId);
-    }
+  async function handleWorkerMessage(job, message) {
+    if (message.type === "heartbeat")
+      return sendMessage({ type: "heartbeat", jobId: job.jobId });
+    if (message.type === "result") return job.resolve(message.result);
+    if (message.type === "error") throw message.error;
+
+    const output = job.encodeImage(message.image);
+    const { pixels } = message.image;
+    job.worker.postMessage({ type: "release", pixels }, [pixels.buffer]);
+    if (output) await sendOutput(job, output);
+  }
+
+  function runJob({ jobId, jobName, parameters }) {
+    return new Promise((resolve, reject) => {
+      const worker = new Worker(workerUrl);
+      const job = {
+        jobId,
+        worker,
+        resolve,
+        encodeImage: OUTPUT_ENCODER_FACTORIES[jobName]?.(),
+      };
+      jobs.set(jobId, job);
+
+      // Messages are handled in order, so a slow app makes the Worker wait.
+      let queue = Promise.resolve();
+      worker.onmessage = ({ data }) => {
+        queue = queue.then(() => handleWorkerMessage(job, data));
+        queue.catch(reject);
+      };
+      worker.onerror = (event) =>
+        reject(new Error(`Worker failed: ${event.message}`));
+
+      wasmModulePromise ??= compilePdfium();
+      wasmModulePromise
+        .then((wasmModule) =>
+          worker.postMessage({
+            type: "start",
+            jobName,
+            parameters,
+            wasmModule,
+          }),
+        )
+        .catch(reject);
+    }).finally(() => stopJob(jobId));
   }
 
   return {
     runJob,
     stopJob,
-    acknowledgeOutput: (jobId) =>
-      workersByJobId.get(jobId)?.postMessage({ type: "acknowledge" }),
+    acknowledgeOutput: (jobId) => jobs.get(jobId)?.acknowledge(),
   };
 }

@@ -1,5 +1,5 @@
 import { MAX_LONG_EDGE_PX_BY_DETAIL, measureSizeAtZoomZero } from "./raster.js";
-import { TILE_SIZE_PX } from "./tile-geometry.js";
+import { TILE_SIZE_PX } from "../protocol.js";
 
 const FULL_DETAIL_DPI = 300;
 const POINTS_PER_INCH = 72;

@@ -1,4 +1,5 @@
-import { clipToTile, createTilePixels, TILE_SIZE_PX } from "./tile-geometry.js";
+import { TILE_SIZE_PX } from "../protocol.js";
+import { clipToTile, createTilePixels } from "./tile-geometry.js";
 
 /**
  * @typedef {import("./tile-geometry.js").TileAddress & {

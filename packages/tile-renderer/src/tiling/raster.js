@@ -8,7 +8,7 @@ import {
   projectToMercator,
   unprojectFromMercator,
 } from "@flankline/core/measurement";
-import { TILE_SIZE_PX } from "./tile-geometry.js";
+import { TILE_SIZE_PX } from "../protocol.js";
 
 /**
  * @typedef {object} Raster The unrotated page as an image, at about the resolution of one zoom.

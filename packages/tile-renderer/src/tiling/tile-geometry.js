@@ -1,8 +1,7 @@
 import { clipRing, measureRingArea } from "@flankline/core/geopdf";
+import { TILE_SIZE_PX } from "../protocol.js";
 
 /** @typedef {{ z: number, x: number, y: number }} TileAddress `x` continues past the antimeridian. */
-
-export const TILE_SIZE_PX = 512;
 
 const TILE_AREA_PX = TILE_SIZE_PX * TILE_SIZE_PX;
 const TILE_BOX = [0, 0, TILE_SIZE_PX, TILE_SIZE_PX];

@@ -1,4 +1,4 @@
-import { TILE_SIZE_PX } from "./tile-geometry.js";
+import { TILE_SIZE_PX } from "../protocol.js";
 
 /** @typedef {{ pixels: Int32Array, widthPx: number, firstRow: number, rowCount: number }} Band Rows of a raster. */
 

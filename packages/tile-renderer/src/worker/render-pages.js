@@ -1,38 +1,13 @@
-import { createCanvasContext, encodeCanvas } from "../encode-canvas.js";
 import { openPdfDocument } from "./pdf-document.js";
 
 /** A square of this size is the largest canvas that iOS allows. */
 const MAX_LONG_EDGE_PX = 4096;
 
-async function renderPageImage(pdfDocument, pageIndex, longEdgePx) {
-  const page = pdfDocument.loadPage(pageIndex);
-  const widthPx = Math.ceil(longEdgePx * Math.min(1, page.aspectRatio));
-  const heightPx = Math.ceil(longEdgePx / Math.max(1, page.aspectRatio));
-
-  const buffer = pdfDocument.allocateWords(widthPx * heightPx);
-  page.renderRows(buffer.pointer, {
-    widthPx,
-    heightPx,
-    firstRow: 0,
-    rowCount: heightPx,
-  });
-  page.close();
-
-  const context = createCanvasContext(widthPx, heightPx);
-  const imageData = context.createImageData(widthPx, heightPx);
-  new Int32Array(imageData.data.buffer).set(buffer.getView());
-  buffer.free();
-
-  context.putImageData(imageData, 0, 0);
-  return {
-    pageIndex,
-    widthPx,
-    heightPx,
-    base64: await encodeCanvas(context.canvas, "image/jpeg"),
-  };
-}
-
-/** Outputs a JPEG of each page, as a PDF viewer displays it. */
+/**
+ * Sends an image of each page, as a PDF viewer displays it.
+ *
+ * @param {import("./main.js").JobContext} context
+ */
 export async function renderPages(
   { source, pageIndexes, longEdgePx },
   context,
@@ -45,8 +20,25 @@ export async function renderPages(
 
   const pdfDocument = await openPdfDocument(source, context);
   for (const pageIndex of pageIndexes) {
-    await context.sendOutput(
-      await renderPageImage(pdfDocument, pageIndex, longEdgePx),
-    );
+    const page = pdfDocument.loadPage(pageIndex);
+    const widthPx = Math.ceil(longEdgePx * Math.min(1, page.aspectRatio));
+    const heightPx = Math.ceil(longEdgePx / Math.max(1, page.aspectRatio));
+
+    const buffer = pdfDocument.allocateWords(widthPx * heightPx);
+    page.renderRows(buffer.pointer, {
+      widthPx,
+      heightPx,
+      firstRow: 0,
+      rowCount: heightPx,
+    });
+    page.close();
+
+    await context.sendImage({
+      pageIndex,
+      widthPx,
+      heightPx,
+      pixels: buffer.getView(),
+    });
+    buffer.free();
   }
 }

@@ -8,13 +8,10 @@ import {
 import { createRaster } from "../tiling/raster.js";
 import { scheduleTiles } from "../tiling/schedule-tiles.js";
 import { createTilePixels } from "../tiling/tile-geometry.js";
+import { listTileRegions } from "../tiling/tile-regions.js";
 import { warpTile } from "../tiling/warp-tile.js";
 import { openPdfDocument } from "./pdf-document.js";
 import { createRowWindow } from "./row-window.js";
-import { createTileEncoder } from "./tile-encoder.js";
-
-/** The app writes a batch synchronously, so this bounds how long its UI thread is blocked. */
-const BATCH_TILE_COUNT = 16;
 
 /** Yields each step of a schedule with its pixels, which the next step overwrites. */
 function* warpScheduledTiles({ pdfDocument, pdfPage }, raster, steps) {
@@ -58,8 +55,8 @@ function restorePyramid(sheet, completedTiles) {
 }
 
 /**
- * Outputs the tile pyramid of a viewport in batches. `checkpoint` is a raster row: every tile that
- * ends above it has been output.
+ * Sends the tile pyramid of a viewport. `checkpoint` is a raster row: every tile that
+ * ends above it has been sent.
  *
  * @param {import("./main.js").JobContext} context
  */
@@ -92,24 +89,20 @@ export async function renderTiles(
     steps.slice(0, completedCount).map((step) => step.tile),
   );
 
-  const encodeTile = createTileEncoder(footprint);
-  let tiles = [];
   for (const step of warpScheduledTiles(
     sheet,
     raster,
     steps.slice(completedCount),
   )) {
-    for (const { tile, pixels } of [
-      step,
-      ...addToPyramid(step.tile, step.pixels),
-    ]) {
-      tiles.push(...(await encodeTile(tile, pixels)));
-    }
-
-    const progress = ++completedCount / steps.length;
-    if (tiles.length >= BATCH_TILE_COUNT || progress === 1) {
-      await context.sendOutput({ tiles, checkpoint: step.stopRow, progress });
-      tiles = [];
+    const images = [step, ...addToPyramid(step.tile, step.pixels)];
+    for (const image of images) {
+      if (image === images.at(-1)) completedCount++;
+      await context.sendImage({
+        pixels: image.pixels,
+        regions: listTileRegions(footprint, image.tile),
+        checkpoint: step.stopRow,
+        progress: completedCount / steps.length,
+      });
     }
   }
   return { minZoom, maxZoom };
