@@ -41,15 +41,15 @@ function offsetCoordinate(coordinate, [rightPt, downPt], zoom) {
   ]);
 }
 
-function expandBounds({ bounds: [west, south, east, north], zoom, padding }) {
+function expandBounds({ bounds: [west, south, east, north], zoom }) {
   const southWest = offsetCoordinate(
     [west, south],
-    [-OVERSCAN_PT, OVERSCAN_PT + padding.bottom],
+    [-OVERSCAN_PT, OVERSCAN_PT],
     zoom,
   );
   const northEast = offsetCoordinate(
     [east, north],
-    [OVERSCAN_PT, -OVERSCAN_PT - padding.top],
+    [OVERSCAN_PT, -OVERSCAN_PT],
     zoom,
   );
   return [

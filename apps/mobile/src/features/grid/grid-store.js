@@ -1,7 +1,6 @@
 import { definePersistedStore } from "../../runtime/index.js";
 
-/** Whether the overlay is on, and each map's `{ gridSystem, sheetName }` choice. */
+/** Whether the grid overlay is on. */
 export const getGridStore = definePersistedStore("grid", {
   isOverlayOn: false,
-  choicesByMapId: {},
 });

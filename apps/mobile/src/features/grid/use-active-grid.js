@@ -1,12 +1,11 @@
 import { findSheetGrid } from "@flankline/core/coordinates";
 import { useMemo } from "react";
-import { useInstance, useInstanceState } from "../../runtime/index.js";
-import { useCurrentMap } from "../map-data/index.js";
+import { useServices } from "../../runtime/index.js";
+import { useCurrentMap, useMapData } from "../map-data/index.js";
 import { useMapCamera } from "../map/index.js";
 import { useOpenSheetCrs } from "../pdf-maps/index.js";
 import { usePreferences } from "../preferences/index.js";
 import { selectGridSystem } from "./active-grid.js";
-import { getGridStore } from "./grid-store.js";
 
 /**
  * Returns `{ name, gridSystem, zone }` of the PDF sheet under the map's centre, or null if there is
@@ -26,29 +25,25 @@ export function useOpenSheetGrid() {
   );
 }
 
-/** Returns the current map's `gridSystem` with `openSheet` open, and `chooseGridSystem` to change it. */
-export function useActiveGrid(openSheet) {
-  const store = useInstance(getGridStore);
-  const mapId = useCurrentMap().id;
-  const choice = useInstanceState(
-    getGridStore,
-    (state) => state.choicesByMapId[mapId],
-  );
+/** Returns the current map's `gridSystem` with `sheet` open, and `chooseGridSystem` to change it. */
+export function useActiveGrid(sheet) {
+  const { errorReporter } = useServices();
+  const mapData = useMapData();
+  const { id: mapId, settings: mapSettings } = useCurrentMap();
   const preferredSystem = usePreferences().gridSystem;
-  const sheet = openSheet?.gridSystem ? openSheet : null;
 
   function chooseGridSystem(gridSystem) {
-    store.setState(({ choicesByMapId }) => ({
-      choicesByMapId: {
-        ...choicesByMapId,
-        [mapId]: { gridSystem, sheetName: sheet?.name },
-      },
-    }));
+    mapData
+      .updateMapSettings(mapId, {
+        gridSystem,
+        gridSheetName: sheet?.name ?? null,
+      })
+      .catch(errorReporter.reportError);
   }
 
   return {
-    gridSystem: selectGridSystem({ sheet, choice, preferredSystem }),
-    sheet: openSheet,
+    gridSystem: selectGridSystem({ sheet, mapSettings, preferredSystem }),
+    sheet,
     chooseGridSystem,
   };
 }

@@ -1,0 +1,83 @@
+import { formatCoordinate } from "@flankline/core/coordinates";
+import { formatAge, formatDateTime } from "@flankline/core/units";
+import Clock from "lucide-react-native/icons/clock";
+import { useEffect, useMemo } from "react";
+import { useServices } from "../../runtime/index.js";
+import { StatusLine } from "../../ui/index.js";
+import { useGridSystem } from "../grid/index.js";
+import { MapSheet, useMapCamera } from "../map/index.js";
+import { usePosition } from "../position/index.js";
+import { useFormatters, usePreferences } from "../preferences/index.js";
+import { FormatList } from "./result/FormatList.js";
+import { PinSheet } from "./result/PinSheet.js";
+import { OwnPositionActions } from "./result/PositionActions.js";
+import { useStrings } from "./strings.js";
+
+/** The "position" panel: a `{ lat, lon, name }` in every format, or with `isOwnPosition` the user's. */
+export function PositionPanel({ isOwnPosition, ...spot }) {
+  return isOwnPosition ? <OwnPositionSheet /> : <SpotSheet {...spot} />;
+}
+
+function SpotSheet({ lat, lon, name: spotName }) {
+  const camera = useMapCamera();
+  const gridSystem = useGridSystem();
+  const text = formatCoordinate(
+    { lat, lon },
+    usePreferences().coordinateFormat,
+    { gridSystem },
+  );
+  const position = useMemo(
+    () => ({ lat, lon, name: spotName, text }),
+    [lat, lon, spotName, text],
+  );
+
+  useEffect(() => camera.moveTo({ centre: { lat, lon } }), [camera, lat, lon]);
+
+  return <PinSheet position={position} gridSystem={gridSystem} />;
+}
+
+function OwnPositionSheet() {
+  const t = useStrings();
+  const { clock } = useServices();
+  const gridSystem = useGridSystem();
+  const { formatElevation } = useFormatters();
+  const { status, fix, lastFix, ageMs } = usePosition();
+  if (!lastFix) {
+    return (
+      <MapSheet
+        title={t("result.ownPosition")}
+        subtitle={t(
+          status === "denied" ? "result.locationOff" : "result.noFix",
+        )}
+      />
+    );
+  }
+
+  const accuracy = t("result.accuracy", {
+    distance: formatElevation(lastFix.acc),
+  });
+  const staleStatus = (
+    <StatusLine
+      icon={Clock}
+      color="colorWarning"
+      text={t("result.staleFix", { age: formatAge(ageMs) })}
+      detail={accuracy}
+    />
+  );
+  const shareHeading = t("result.ownShareHeading", {
+    time: formatDateTime(lastFix.t, clock.now()),
+    accuracy,
+  });
+
+  return (
+    <MapSheet
+      title={t("result.ownPosition")}
+      subtitle={fix ? accuracy : staleStatus}
+      footer={
+        <OwnPositionActions position={lastFix} shareHeading={shareHeading} />
+      }
+    >
+      <FormatList position={lastFix} gridSystem={gridSystem} />
+    </MapSheet>
+  );
+}

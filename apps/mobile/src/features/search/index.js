@@ -1,0 +1,3 @@
+export { PositionPanel } from "./PositionPanel.js";
+export { SearchLayer } from "./SearchLayer.js";
+export { SearchPanel } from "./SearchPanel.js";

@@ -1,0 +1,85 @@
+import {
+  DEFAULT_GRID_SYSTEM,
+  getGridSystem,
+} from "@flankline/core/coordinates";
+import { measureDistanceM } from "@flankline/core/measurement";
+
+// Beyond a day's work, a mistyped letter or sign is likelier than the position.
+const DISTANT_M = 300_000;
+
+/** @typedef {{ key: string, values?: object, isWarning?: boolean }} Note `key` is of the strings. */
+
+/** Tests whether the same figures can be about 200 m apart on two grid systems. */
+function areDifferentDatums(firstSystem, secondSystem) {
+  return (
+    firstSystem !== secondSystem &&
+    [firstSystem, secondSystem].some((id) => getGridSystem(id).isLegacy)
+  );
+}
+
+function getGridName(gridSystem) {
+  const { name: systemName, datumName } = getGridSystem(gridSystem);
+  return gridSystem === DEFAULT_GRID_SYSTEM ? datumName : systemName;
+}
+
+function buildGridNote(
+  { grid, usesChosenGrid },
+  { gridSystem: chosenSystem, sheet },
+) {
+  const values = {
+    gridName: getGridName(grid.gridSystem),
+    sheetName: sheet?.name,
+  };
+
+  if (sheet?.gridSystem === grid.gridSystem)
+    return { key: "notes.sheetGrid", values };
+  if (
+    sheet?.gridSystem &&
+    areDifferentDatums(sheet.gridSystem, grid.gridSystem)
+  ) {
+    return {
+      key: "notes.otherSheetGrid",
+      values: { ...values, sheetGridName: getGridName(sheet.gridSystem) },
+      isWarning: true,
+    };
+  }
+  if (
+    areDifferentDatums(chosenSystem, grid.gridSystem) &&
+    getGridSystem(chosenSystem).isLegacy
+  ) {
+    return {
+      key: "notes.otherChosenGrid",
+      values: { ...values, chosenGridName: getGridName(chosenSystem) },
+      isWarning: true,
+    };
+  }
+  if (!usesChosenGrid) return null;
+  return sheet && !sheet.gridSystem
+    ? { key: "notes.unsupportedSheetGrid", values, isWarning: true }
+    : { key: "notes.grid", values };
+}
+
+/**
+ * Lists every assumption behind a pin that its text does not state, and any reason to doubt it.
+ *
+ * @returns {Note[]}
+ */
+export function listReadingNotes(candidate, { origin, activeGrid }) {
+  return [
+    candidate.grid && buildGridNote(candidate, activeGrid),
+    candidate.usesReference && { key: `nearest.${origin.source}` },
+    candidate.ignoredDatumName && {
+      key: "notes.ignoredDatum",
+      values: { datumName: candidate.ignoredDatumName },
+      isWarning: true,
+    },
+    candidate.format === "link-viewport" && {
+      key: "notes.viewport",
+      isWarning: true,
+    },
+    measureDistanceM(origin, candidate) > DISTANT_M && {
+      key: "notes.distant",
+      isWarning: true,
+    },
+  ].filter(Boolean);
+}
