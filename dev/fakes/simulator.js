@@ -14,6 +14,8 @@ export const DEFAULT_SIMULATOR_STATE = {
   locationAccess: "granted",
   hasBackgroundLocationAccess: true,
   hasCameraAccess: true,
+  isCameraBusy: false,
+  barcodeText: null,
   plan: "free",
   billingResult: "success",
 };

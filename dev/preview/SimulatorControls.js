@@ -14,6 +14,7 @@ const CONTROL_GROUPS = {
   ],
   Phone: [
     { field: "isOnline", label: "Online" },
+    { field: "barcodeText", label: "QR code in view", isText: true },
     { field: "isAppActive", label: "App in the foreground" },
     {
       field: "platform",
@@ -104,7 +105,7 @@ export function SimulatorControls({ simulator }) {
   );
 }
 
-function FieldInput({ options, max, value, onChange }) {
+function FieldInput({ options, max, isText, value, onChange }) {
   if (options) {
     return (
       <select value={value} onChange={({ target }) => onChange(target.value)}>
@@ -112,6 +113,15 @@ function FieldInput({ options, max, value, onChange }) {
           <option key={option}>{option}</option>
         ))}
       </select>
+    );
+  }
+  if (isText) {
+    return (
+      <input
+        type="text"
+        value={value ?? ""}
+        onChange={({ target }) => onChange(target.value || null)}
+      />
     );
   }
   if (max)

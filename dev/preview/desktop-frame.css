@@ -54,6 +54,7 @@
   justify-content: space-between;
 }
 .controls select,
+.controls input[type="text"],
 .controls input[type="number"] {
   box-sizing: border-box;
   width: 140px;

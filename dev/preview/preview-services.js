@@ -4,9 +4,10 @@ import { createRendererPage } from "@flankline/mobile/src/device/renderer-page.j
 import { openSqliteConnection } from "@flankline/mobile/src/device/sqlite.js";
 import { createBrowserDocumentPicker } from "../fakes/browser-document-picker.js";
 import { createBrowserFileSystem } from "../fakes/browser-file-system.js";
+import { createBrowserPhotoServices } from "../fakes/browser-photo-services.js";
 import { BrowserWebView } from "../fakes/BrowserWebView.js";
-import * as mapComponents from "../fakes/map/index.js";
 import { startWalkingSimulation } from "../fakes/location.js";
+import * as mapComponents from "../fakes/map/index.js";
 import { createFakeNetworkServices } from "../fakes/network.js";
 import { createFakeServices } from "../fakes/services.js";
 import { createSavedSimulator } from "./saved-simulator.js";
@@ -51,6 +52,7 @@ export async function createPreviewServices() {
       idGenerator: { createId: () => crypto.randomUUID() },
     }),
     ...networkServices,
+    ...createBrowserPhotoServices({ simulator, fileSystem, describeSample }),
     config: {
       apiUrl: simulator.getState().apiUrl ?? process.env.EXPO_PUBLIC_API_URL,
       version,

@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { createFakeDocumentPicker } from "@flankline/dev/fakes/document-picker.js";
 import { createMemoryFileSystem } from "@flankline/dev/fakes/file-system.js";
+import { createFakePhotoServices } from "@flankline/dev/fakes/photo-services.js";
 import { createFakeServices } from "@flankline/dev/fakes/services.js";
 import {
   createSimulator,
@@ -52,6 +53,7 @@ export async function createTestServices({ device, ...overrides } = {}) {
       clock,
       idGenerator: { createId: randomUUID },
     }),
+    ...createFakePhotoServices({ simulator, fileSystem }),
     config: { apiUrl: "http://localhost", version: "1.0.0" },
     database: createDatabase(openMemoryConnection),
     documentPicker: createFakeDocumentPicker({ fileSystem }),

@@ -14,14 +14,18 @@ import { createDatabase } from "../database/index.js";
 import { appState } from "./app-state.js";
 import { createBackgroundLocation } from "./background-location.js";
 import { billing } from "./billing.js";
+import { camera } from "./camera.js";
 import { createDocumentPicker } from "./document-picker.js";
 import { createErrorReporter } from "./error-reporter.js";
 import { createFileSystem } from "./file-system.js";
 import { haptics } from "./haptics.js";
+import { imageManipulator } from "./image-manipulator.js";
 import { clipboard, linking, sharing } from "./inter-app.js";
 import { keepAwake } from "./keep-awake.js";
 import { foregroundLocation } from "./location.js";
+import { multipart } from "./multipart.js";
 import { createNetwork } from "./network.js";
+import { photoLibrary } from "./photo-library.js";
 import { createRendererPage } from "./renderer-page.js";
 import { secureStore } from "./secure-store.js";
 import { createSensors } from "./sensors.js";
@@ -37,6 +41,7 @@ export function createDeviceServices() {
     appState,
     backgroundLocation: createBackgroundLocation(),
     billing,
+    camera,
     clipboard,
     clock: { now: Date.now },
     config: { apiUrl, termsUrl, privacyUrl, version },
@@ -46,6 +51,7 @@ export function createDeviceServices() {
     haptics,
     httpAdapter: "xhr",
     idGenerator: { createId: randomUUID },
+    imageManipulator,
     keepAwake,
     linking,
     location: foregroundLocation,
@@ -58,7 +64,9 @@ export function createDeviceServices() {
       Polyline,
       UrlTile,
     },
+    multipart,
     network: createNetwork(),
+    photoLibrary,
     platform: Platform.OS,
     rendererPage: createRendererPage(),
     secureStore,

@@ -1,0 +1,66 @@
+import { defineScreens, startServer } from "../harness/index.js";
+
+defineScreens("account", async ({ t, openPhone }) => {
+  const server = await startServer(t);
+  const phone = await openPhone({ server, route: "/teams" });
+  await phone.capture("sign-in-required");
+
+  await phone.openRoute("/subscription?reason=pdf_export");
+  await phone.waitForText("Subscribe for");
+  await phone.capture("subscription");
+  await phone.press("Restore");
+  await phone.waitForText("Pro was not added");
+  await phone.capture("subscription-failure");
+  await phone.press("Close");
+
+  await phone.press("Sign in");
+  await phone.setDevice({ isOnline: false });
+  await phone.page.getByLabel("Email").fill("ridge1@example.org");
+  await phone.press("Send me a code");
+  await phone.waitForText("Could not send code");
+  await phone.capture("sign-in-failure");
+
+  await phone.setDevice({ isOnline: true });
+  await phone.page.getByLabel("Email").fill("owner@example.org");
+  await phone.press("Send me a code");
+  await phone.page.getByLabel("Sign-in code").fill("48207");
+  await phone.capture("sign-in-code");
+  await phone.page
+    .getByLabel("Sign-in code")
+    .fill(await server.readSignInCode("owner@example.org"));
+
+  await phone.page.getByText("Kestrel Brigade").click();
+  await phone.waitForText("Members");
+  await phone.capture("team");
+
+  await phone.openSharedMap(server.exerciseMapId);
+  await phone.openRoute("/map-settings");
+  await phone.waitForText("(you)");
+  const inviteCode = await phone.page
+    .getByText(/^[A-Z\d]{4} [A-Z\d]{4}$/)
+    .innerText();
+  await phone.capture("map-settings");
+  await phone.press("Add people or a team");
+  await phone.capture("add-access");
+  await phone.press("Close");
+  await phone.page.getByLabel(/Role of Air 4/).click();
+  await phone.capture("role");
+
+  await phone.openRoute("/account");
+  await phone.press("Delete account");
+  await phone.capture("delete-account");
+
+  const newPhone = await openPhone({
+    server,
+    account: await server.createUser(),
+    route: "/teams",
+  });
+  await newPhone.waitForText("No teams yet");
+  await newPhone.capture("teams-empty");
+  await newPhone.openRoute("/join?code=K7RD4MXQ");
+  await newPhone.waitForText("Invite no longer valid");
+  await newPhone.capture("join-invalid");
+  await newPhone.page.getByLabel("Invite code").fill(inviteCode);
+  await newPhone.waitForText("Invite found");
+  await newPhone.capture("join");
+});
