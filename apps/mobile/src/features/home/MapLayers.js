@@ -9,6 +9,7 @@ import { MeasureLayer } from "../measure/index.js";
 import { PdfMapsLayer } from "../pdf-maps/index.js";
 import { OwnPositionLayer } from "../position/index.js";
 import { RingsLayer } from "../rings/index.js";
+import { SearchLayer } from "../search/index.js";
 import { TrackLayer } from "../tracks/index.js";
 
 /** Every child of the home map. Each layer subscribes to its own data, so a GPS fix re-renders no item. */
@@ -23,6 +24,7 @@ export function MapLayers() {
       <TrackLayer />
       <CrewLayer />
       <OwnPositionWithHeading />
+      <SearchLayer />
       <DrawLayer />
       <MeasureLayer />
     </>

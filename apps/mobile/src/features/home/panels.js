@@ -8,8 +8,10 @@ import { MeasurePanel } from "../measure/index.js";
 import { OfflineAreaPanel } from "../offline-packs/index.js";
 import { PdfSheetPanel, usePdfMapLayerRows } from "../pdf-maps/index.js";
 import { RingsPanel, useRingsLayerRows } from "../rings/index.js";
+import { PositionPanel, SearchPanel } from "../search/index.js";
 import { CamerasPanel } from "../traffic-cameras/index.js";
 import { ForecastPanel } from "../weather/index.js";
+import { useNameEntries } from "./use-name-entries.js";
 
 function AllLayersPanel() {
   const rows = [
@@ -19,6 +21,10 @@ function AllLayersPanel() {
     ...useCrewLayerRows(),
   ];
   return <LayersPanel extraRows={rows} />;
+}
+
+function SearchPanelWithNames(props) {
+  return <SearchPanel {...props} nameEntries={useNameEntries()} />;
 }
 
 /** The component of each panel name that `openPanel` accepts. It receives the parameters as props. */
@@ -36,5 +42,7 @@ export const PANELS = {
   measure: MeasurePanel,
   "offline-area": OfflineAreaPanel,
   "pdf-sheet": PdfSheetPanel,
+  position: PositionPanel,
   rings: RingsPanel,
+  search: SearchPanelWithNames,
 };
