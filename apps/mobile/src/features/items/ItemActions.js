@@ -1,11 +1,8 @@
 import { useRouter } from "expo-router";
 import Camera from "lucide-react-native/icons/camera";
-import CornerUpRight from "lucide-react-native/icons/corner-up-right";
-import Navigation from "lucide-react-native/icons/navigation";
 import PencilLine from "lucide-react-native/icons/pencil-line";
 import Share from "lucide-react-native/icons/share";
 import Trash2 from "lucide-react-native/icons/trash-2";
-import { useState } from "react";
 import { StyleSheet } from "react-native";
 import {
   Button,
@@ -15,7 +12,11 @@ import {
   useAction,
   useSnackbar,
 } from "../../ui/index.js";
-import { DirectionsSheet } from "../directions/index.js";
+import {
+  DirectionsButton,
+  NavigateButton,
+  NavigationButtons,
+} from "../directions/index.js";
 import { describeMapDataError, useMapData } from "../map-data/index.js";
 import { usePanels } from "../map/index.js";
 import { getItemTitle } from "./item-search.js";
@@ -42,76 +43,64 @@ function useDeleteItem(item) {
   ).runAction;
 }
 
+function ExportButton({ item, filled }) {
+  const t = useStrings();
+  const router = useRouter();
+  const params = { mapId: item.mapId, itemId: item.id };
+
+  return (
+    <ToolButton
+      filled={filled}
+      icon={Share}
+      label={t("actions.export")}
+      onPress={() => router.push({ pathname: "/export", params })}
+    />
+  );
+}
+
 /** What can be done with an item. Without `canEdit`, the actions that change it are absent. */
 export function ItemActions({ item, centre, canEdit }) {
   const t = useStrings();
   const router = useRouter();
   const { openPanel } = usePanels();
   const deleteItem = useDeleteItem(item);
-  const [isChoosingApp, setIsChoosingApp] = useState(false);
-  const { id: itemId, mapId } = item;
-  const target = { ...centre, name: getItemTitle(item) };
+  const itemId = item.id;
+  const target = { ...centre, name: getItemTitle(item), itemId };
 
-  const directionsProps = {
-    icon: CornerUpRight,
-    label: t("actions.directions"),
-    onPress: () => setIsChoosingApp(true),
-  };
-  const exportProps = {
-    icon: Share,
-    label: t("actions.export"),
-    onPress: () =>
-      router.push({ pathname: "/export", params: { mapId, itemId } }),
-  };
-  const navigateProps = {
-    icon: Navigation,
-    label: t("actions.navigate"),
-    onPress: () => router.push({ pathname: "/compass", params: target }),
-  };
+  if (!canEdit) {
+    return (
+      <ButtonRow>
+        <DirectionsButton component={ToolButton} filled target={target} />
+        <ExportButton filled item={item} />
+        <NavigateButton target={target} style={styles.wideButton} />
+      </ButtonRow>
+    );
+  }
 
   return (
     <>
-      {canEdit ? (
-        <>
-          <ToolRow>
-            <ToolButton
-              icon={PencilLine}
-              label={t("actions.edit")}
-              onPress={() => openPanel("draw", { itemId })}
-            />
-            <ToolButton
-              icon={Camera}
-              label={t("actions.addPhoto")}
-              onPress={() =>
-                router.push({ pathname: "/camera", params: { itemId } })
-              }
-            />
-            <ToolButton {...exportProps} />
-            <ToolButton
-              icon={Trash2}
-              label={t("actions.delete")}
-              color="colorDanger"
-              onPress={deleteItem}
-            />
-          </ToolRow>
-          <ButtonRow>
-            <Button grow variant="secondary" {...directionsProps} />
-            <Button grow {...navigateProps} />
-          </ButtonRow>
-        </>
-      ) : (
-        <ButtonRow>
-          <ToolButton filled {...directionsProps} />
-          <ToolButton filled {...exportProps} />
-          <Button grow style={styles.wideButton} {...navigateProps} />
-        </ButtonRow>
-      )}
-      {isChoosingApp && (
-        <DirectionsSheet
-          target={target}
-          onClose={() => setIsChoosingApp(false)}
+      <ToolRow>
+        <ToolButton
+          icon={PencilLine}
+          label={t("actions.edit")}
+          onPress={() => openPanel("draw", { itemId })}
         />
-      )}
+        <ToolButton
+          icon={Camera}
+          label={t("actions.addPhoto")}
+          onPress={() =>
+            router.push({ pathname: "/camera", params: { itemId } })
+          }
+        />
+        <ExportButton item={item} />
+        <ToolButton
+          icon={Trash2}
+          label={t("actions.delete")}
+          color="colorDanger"
+          onPress={deleteItem}
+        />
+      </ToolRow>
+      <NavigationButtons target={target} />
     </>
   );
 }

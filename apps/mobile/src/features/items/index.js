@@ -5,4 +5,3 @@ export { ItemPanel } from "./ItemPanel.js";
 export { ItemRow } from "./ItemRow.js";
 export { ItemsLayer } from "./ItemsLayer.js";
 export { ItemsScreen } from "./ItemsScreen.js";
-export { useItemMatches } from "./use-item-matches.js";

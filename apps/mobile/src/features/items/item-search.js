@@ -18,22 +18,16 @@ function normalizeText(text) {
     .toLowerCase();
 }
 
-function getSearchTexts(item) {
+function getSearchText(item) {
   if (!searchTextsByItem.has(item)) {
-    const all = `${item.name}\n${describeItemSymbol(item)}\n${item.notes}`;
-    searchTextsByItem.set(item, {
-      name: normalizeText(item.name),
-      all: normalizeText(all),
-    });
+    searchTextsByItem.set(
+      item,
+      normalizeText(
+        [item.name, describeItemSymbol(item), item.notes].join(" "),
+      ),
+    );
   }
   return searchTextsByItem.get(item);
-}
-
-function filterByText(items, textName, query) {
-  const words = normalizeText(query).split(/\s+/);
-  return items.filter((item) =>
-    words.every((word) => getSearchTexts(item)[textName].includes(word)),
-  );
 }
 
 /** Returns the name to show for an item, which an imported one may lack. */
@@ -43,21 +37,10 @@ export function getItemTitle(item) {
 
 /** Lists the items whose name, symbol or notes have every word of `query`. */
 export function filterItems(items, query) {
-  return query.trim() === "" ? items : filterByText(items, "all", query);
-}
-
-/** Lists up to `maxCount` items whose name has every word of `query`, those that start with it first. */
-export function matchItemNames(items, query, maxCount) {
-  const prefix = normalizeText(query).trim();
-  if (prefix === "") return [];
-
-  const matches = filterByText(items, "name", query);
-  const startsWithQuery = (item) =>
-    getSearchTexts(item).name.startsWith(prefix);
-  return [
-    ...matches.filter(startsWithQuery),
-    ...matches.filter((item) => !startsWithQuery(item)),
-  ].slice(0, maxCount);
+  const words = normalizeText(query).split(/\s+/).filter(Boolean);
+  return items.filter((item) =>
+    words.every((word) => getSearchText(item).includes(word)),
+  );
 }
 
 /** Returns items sorted by `order`: "distance" from `origin`, "recent" or "name". */

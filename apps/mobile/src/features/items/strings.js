@@ -25,8 +25,6 @@ export const useStrings = defineStrings("items", {
     addPhoto: "Add photo",
     export: "Export",
     delete: "Delete",
-    directions: "Directions",
-    navigate: "Navigate",
   },
   deleted: "Deleted {{name}}",
   undo: "Undo",
