@@ -1,0 +1,1 @@
+export { CompassScreen as default } from "../features/compass/index.js";

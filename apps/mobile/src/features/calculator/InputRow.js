@@ -1,0 +1,66 @@
+import { spacing } from "@flankline/core/design";
+import { INPUT_RANGES } from "@flankline/core/fire-behaviour";
+import { useController } from "react-hook-form";
+import { StyleSheet, View } from "react-native";
+import { useServices } from "../../runtime/index.js";
+import { Banner, ListRow, Stepper } from "../../ui/index.js";
+import { stepInputText } from "./calculation.js";
+import { useStrings } from "./strings.js";
+
+// The decimal pad has no minus sign.
+const SIGNED_KEYBOARD_TYPES = {
+  ios: "numbers-and-punctuation",
+  android: "numeric",
+};
+
+/** One numeric input, with its valid range beneath it while it is out of range. */
+export function InputRow({ control, inputName, isInvalid }) {
+  const t = useStrings();
+  const { platform } = useServices();
+  const { value, onChange, onBlur } = useController({
+    control,
+    name: inputName,
+  }).field;
+  const { min, max } = INPUT_RANGES[inputName];
+  const label = t(`inputs.${inputName}.label`);
+
+  return (
+    <View>
+      <ListRow
+        title={label}
+        subtitle={t(`inputs.${inputName}.hint`)}
+        action={
+          <Stepper
+            label={label}
+            value={value}
+            invalid={isInvalid}
+            keyboardType={
+              min < 0 ? SIGNED_KEYBOARD_TYPES[platform] : "decimal-pad"
+            }
+            enterKeyHint="done"
+            onChangeText={onChange}
+            onBlur={onBlur}
+            onStep={(direction) =>
+              onChange(stepInputText(inputName, value, direction))
+            }
+          />
+        }
+      />
+      {isInvalid && (
+        <InputError
+          title={t("range", { min, max, unit: t(`inputs.${inputName}.unit`) })}
+          message={inputName === "fuelMoisturePercent" && t("moistureLimit")}
+        />
+      )}
+    </View>
+  );
+}
+
+/** A warning under the row that caused it. */
+export function InputError(props) {
+  return <Banner style={styles.error} {...props} />;
+}
+
+const styles = StyleSheet.create({
+  error: { marginHorizontal: spacing.sm, marginBottom: spacing.sm },
+});

@@ -1,0 +1,128 @@
+import { spacing } from "@flankline/core/design";
+import MapIcon from "lucide-react-native/icons/map";
+import X from "lucide-react-native/icons/x";
+import { useEffect } from "react";
+import { ScrollView, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useServices } from "../../runtime/index.js";
+import {
+  AppBar,
+  Button,
+  ButtonRow,
+  CONTENT_COLUMN,
+  createThemedStyles,
+  Dock,
+  OpenSettingsButton,
+  Screen,
+  useGoBack,
+} from "../../ui/index.js";
+import { usePanels } from "../map/index.js";
+import {
+  LocationDenied,
+  PositionReadout,
+  usePosition,
+} from "../position/index.js";
+import { CompassInstrument } from "./CompassInstrument.js";
+import { useStrings } from "./strings.js";
+import { TargetCard } from "./TargetCard.js";
+import { useTarget } from "./use-target.js";
+
+const KEEP_AWAKE_TAG = "compass";
+
+function useKeepAwake() {
+  const { keepAwake } = useServices();
+
+  useEffect(() => {
+    keepAwake.activate(KEEP_AWAKE_TAG);
+    return () => void keepAwake.deactivate(KEEP_AWAKE_TAG);
+  }, [keepAwake]);
+}
+
+/** Bearing, distance and bearing error to the route's target, or a plain compass without one. */
+export function CompassScreen() {
+  const styles = useStyles();
+  const t = useStrings();
+  const insets = useSafeAreaInsets();
+  const goBack = useGoBack();
+  const { openPanel } = usePanels();
+  const position = usePosition();
+  const target = useTarget();
+
+  useKeepAwake();
+
+  function showTargetOnMap() {
+    if (target.item) openPanel("item", { itemId: target.item.id });
+    else
+      openPanel("position", {
+        lat: target.lat,
+        lon: target.lon,
+        name: target.name,
+      });
+  }
+
+  if (position.status === "denied") {
+    const footer = (
+      <>
+        <OpenSettingsButton />
+        {target && (
+          <Button
+            variant="text"
+            label={t("showNamedOnMap", { name: target.name })}
+            onPress={showTargetOnMap}
+          />
+        )}
+      </>
+    );
+    return (
+      <Screen surface title={t("title")} footer={footer}>
+        <LocationDenied message={t("denied")} />
+      </Screen>
+    );
+  }
+
+  return (
+    <View style={[styles.screen, { paddingTop: insets.top }]}>
+      <View style={styles.column}>
+        <AppBar title={t("title")} />
+        <ScrollView contentContainerStyle={styles.content}>
+          <TargetCard target={target} />
+          <CompassInstrument target={target} position={position} />
+        </ScrollView>
+      </View>
+      <Dock readout={<PositionReadout />}>
+        <ButtonRow>
+          <Button
+            grow
+            variant="secondary"
+            icon={X}
+            label={t(target ? "stop" : "close")}
+            onPress={goBack}
+          />
+          {target && (
+            <Button
+              grow
+              icon={MapIcon}
+              label={t("showOnMap")}
+              onPress={showTargetOnMap}
+            />
+          )}
+        </ButtonRow>
+      </Dock>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((theme) => ({
+  screen: {
+    flex: 1,
+    backgroundColor: theme.isDark ? theme.colorBackground : theme.colorSurface,
+  },
+  column: { ...CONTENT_COLUMN, flex: 1 },
+  content: {
+    flexGrow: 1,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.md,
+    gap: spacing.sm,
+  },
+}));

@@ -1,0 +1,48 @@
+import Crosshair from "lucide-react-native/icons/crosshair";
+import { useState } from "react";
+import { IconTile, ListGroup, ListRow } from "../../ui/index.js";
+import { CrewStatus } from "../crews/index.js";
+import { useFormatters } from "../preferences/index.js";
+import { useStrings } from "./strings.js";
+import { TargetIcon } from "./TargetIcon.js";
+import { TargetPicker } from "./TargetPicker.js";
+
+/** Names the target, with the age of a crew's position. Tapping it chooses another. */
+export function TargetCard({ target }) {
+  const t = useStrings();
+  const { formatPosition } = useFormatters();
+  const [isPicking, setIsPicking] = useState(false);
+
+  function getRowProps() {
+    if (!target)
+      return {
+        leading: <IconTile icon={Crosshair} />,
+        title: t("noTarget.title"),
+        subtitle: t("noTarget.subtitle"),
+      };
+
+    const positionText = formatPosition(target);
+    return {
+      leading: <TargetIcon target={target} />,
+      title: target.name,
+      subtitle: target.crew ? (
+        <CrewStatus crew={target.crew} detail={positionText} />
+      ) : (
+        positionText
+      ),
+    };
+  }
+
+  return (
+    <>
+      <ListGroup>
+        <ListRow
+          {...getRowProps()}
+          chevron
+          onPress={() => setIsPicking(true)}
+        />
+      </ListGroup>
+      {isPicking && <TargetPicker onClose={() => setIsPicking(false)} />}
+    </>
+  );
+}

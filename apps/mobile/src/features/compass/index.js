@@ -1,0 +1,1 @@
+export { CompassScreen } from "./CompassScreen.js";
