@@ -1,0 +1,91 @@
+import { MAX_NAME_LENGTH, MAX_NOTES_LENGTH } from "../../sync/index.js";
+import { convertHtmlToText } from "./html-to-text.js";
+
+// In order of preference. The last pattern finds fields such as FIRE_NAME and IncidentName.
+const NAME_FIELD_PATTERNS = [/^name$/i, /^(?:title|label)$/i, /name$/i];
+const NOTES_FIELD =
+  /^(?:notes?|description|descriptio|desc|comments?|remarks?)$/i;
+const STYLE_FIELD = /^(?:marker-|stroke|fill|icon|colou?r$)/i;
+// XML cannot hold control characters, and PostgreSQL stores neither NUL nor an unpaired surrogate.
+// eslint-disable-next-line no-control-regex
+const UNSTORABLE_CHARACTER = /[\x00-\x08\x0E-\x1F\uD800-\uDFFF]/gu;
+
+/** Returns an attribute value as trimmed text with LF line endings. Objects and null give "". */
+export function formatAttribute(value) {
+  if (value === undefined || typeof value === "object") return "";
+  return String(value)
+    .replace(UNSTORABLE_CHARACTER, "")
+    .replace(/\r\n?/g, "\n")
+    .trim();
+}
+
+/** Shortens text to `maxLength` UTF-16 code units, ending with an ellipsis, without splitting a character. */
+function shortenText(text, maxLength) {
+  if (text.length <= maxLength) return text;
+  return `${text.slice(0, maxLength - 1).replace(UNSTORABLE_CHARACTER, "")}…`;
+}
+
+/** Converts any attribute value to an item name. */
+export function formatItemName(value) {
+  return shortenText(
+    formatAttribute(value).replace(/[\n\t]\s*/g, " "),
+    MAX_NAME_LENGTH,
+  );
+}
+
+function findNameField(attributes, fieldNames) {
+  for (const pattern of NAME_FIELD_PATTERNS) {
+    const match = fieldNames.find(
+      (field) => pattern.test(field) && formatAttribute(attributes[field]),
+    );
+    if (match) return match;
+  }
+  return undefined;
+}
+
+function describeAttributes(attributes, fieldNames) {
+  return fieldNames
+    .filter((field) => !STYLE_FIELD.test(field))
+    .map((field) => [
+      formatAttribute(field),
+      convertHtmlToText(formatAttribute(attributes[field])),
+    ])
+    .filter(([, text]) => text !== "")
+    .map(([field, text]) => `${field}: ${text}`)
+    .join("\n");
+}
+
+/**
+ * Chooses the name and notes of a feature written by another program. A feature with no description
+ * keeps its other attributes as notes.
+ */
+export function readForeignText({ name, description, attributes }) {
+  const fieldNames = Object.keys(attributes);
+  const nameField = findNameField(attributes, fieldNames);
+  const fullName =
+    formatAttribute(name) || formatAttribute(attributes[nameField]);
+
+  const notesField = fieldNames.find(
+    (field) => NOTES_FIELD.test(field) && formatAttribute(attributes[field]),
+  );
+  const otherFields = fieldNames.filter(
+    (field) => formatAttribute(attributes[field]) !== fullName,
+  );
+  const notes =
+    convertHtmlToText(formatAttribute(description)) ||
+    convertHtmlToText(formatAttribute(attributes[notesField])) ||
+    describeAttributes(attributes, otherFields);
+
+  return { name: fullName, notes };
+}
+
+/** Fits text to an item's limits. A name that is too long is kept in full at the start of the notes. */
+export function fitItemText({ name, notes }) {
+  const fullNotes =
+    name.length > MAX_NAME_LENGTH ? `${name}\n\n${notes}`.trim() : notes;
+  return {
+    name: formatItemName(name),
+    notes: shortenText(fullNotes, MAX_NOTES_LENGTH),
+    isShortened: fullNotes.length > MAX_NOTES_LENGTH,
+  };
+}

@@ -1,0 +1,120 @@
+import {
+  buildCirclePolygon,
+  measureDistanceM,
+  wrapLongitude,
+} from "../measurement/index.js";
+import {
+  describeItemSymbol,
+  getItemSymbol,
+  SYMBOL_SETS,
+} from "../symbols/index.js";
+
+const ITEM_TYPES = new Set(["point", "label", "line", "polygon", "circle"]);
+const HEX_COLOUR = /^#[\da-f]{6}$/i;
+const SYMBOL_CODE = /^[\w.:-]{1,64}$/;
+const STATUS = /^[\w -]{1,32}$/;
+// Eight decimal places resolve about 1 mm.
+const CIRCLE_VERTEX_SCALE = 1e8;
+const CIRCLE_TOLERANCE_M = 0.5;
+
+const roundDegrees = (value) =>
+  Math.round(value * CIRCLE_VERTEX_SCALE) / CIRCLE_VERTEX_SCALE;
+const matchText = (value, pattern) =>
+  typeof value === "string" && pattern.test(value) ? value : null;
+
+/** Returns the geometry that files hold for an item: a circle becomes a 64-segment polygon. */
+export function buildExportGeometry(item) {
+  if (item.type !== "circle") return item.geometry;
+
+  const [ring] = buildCirclePolygon(
+    item.geometry.coordinates,
+    item.radiusM,
+  ).coordinates;
+  const roundedRing = ring.map((vertex) => [
+    roundDegrees(wrapLongitude(vertex[0])),
+    roundDegrees(vertex[1]),
+  ]);
+  return { type: "Polygon", coordinates: [roundedRing] };
+}
+
+/** Returns the attributes that every format stores with an item. Null means that one does not apply. */
+export function buildItemAttributes(item) {
+  const isCircle = item.type === "circle";
+  return {
+    name: item.name ?? "",
+    notes: item.notes ?? "",
+    type: item.type,
+    symbolName: describeItemSymbol(item),
+    symbolSet: item.symbolSet ?? null,
+    symbolCode: item.symbolCode ?? null,
+    status: item.status ?? null,
+    colour: item.colour ?? null,
+    rotationDeg: item.rotationDeg ?? null,
+    radiusM: isCircle ? item.radiusM : null,
+    centreLon: isCircle ? item.geometry.coordinates[0] : null,
+    centreLat: isCircle ? item.geometry.coordinates[1] : null,
+    // The field by which the GIS staff of a US incident symbolise their data.
+    FeatureCategory:
+      item.symbolSet === "NWCG" ? (getItemSymbol(item)?.name ?? null) : null,
+    author: item.authorName ?? null,
+    updatedAt: item.updatedAt ? new Date(item.updatedAt).toISOString() : null,
+  };
+}
+
+/** Tests whether attributes were written by `buildItemAttributes`. */
+export function isFlanklineFeature(attributes) {
+  return (
+    ITEM_TYPES.has(attributes.type) &&
+    ("symbolName" in attributes || "symbolCode" in attributes)
+  );
+}
+
+/** Restores the symbol and colour from attributes, which another program may have edited. */
+export function restoreItemStyle(attributes) {
+  const rotationDeg = Number.parseFloat(attributes.rotationDeg);
+  return {
+    symbolSet: SYMBOL_SETS.includes(attributes.symbolSet)
+      ? attributes.symbolSet
+      : null,
+    symbolCode: matchText(attributes.symbolCode, SYMBOL_CODE),
+    status: matchText(attributes.status, STATUS),
+    rotationDeg: rotationDeg >= 0 && rotationDeg < 360 ? rotationDeg : null,
+    colour: matchText(attributes.colour, HEX_COLOUR),
+  };
+}
+
+function isUneditedCircle([ring, ...holes], centre, radiusM) {
+  const isOnCircle = ([lon, lat]) =>
+    Math.abs(measureDistanceM(centre, { lat, lon }) - radiusM) <=
+    CIRCLE_TOLERANCE_M;
+  return holes.length === 0 && ring.every(isOnCircle);
+}
+
+/**
+ * Restores the item types that GIS formats lack. A circle that was moved or reshaped in another
+ * program no longer matches its stored centre, and stays the polygon that the file holds.
+ *
+ * @returns {{ type: string, geometry?: object, radiusM?: number } | null}
+ */
+export function restoreItemShape(attributes, geometry) {
+  if (attributes.type === "label" && geometry.type === "Point")
+    return { type: "label" };
+
+  const radiusM = Number(attributes.radiusM);
+  if (attributes.type !== "circle" || !Number.isFinite(radiusM) || radiusM <= 0)
+    return null;
+  if (geometry.type === "Point") return { type: "circle", radiusM };
+
+  const centre = {
+    lat: Number(attributes.centreLat),
+    lon: Number(attributes.centreLon),
+  };
+  const hasCentre = Math.abs(centre.lat) <= 90 && Math.abs(centre.lon) <= 180;
+  if (geometry.type !== "Polygon" || !hasCentre) return null;
+  if (!isUneditedCircle(geometry.coordinates, centre, radiusM)) return null;
+  return {
+    type: "circle",
+    radiusM,
+    geometry: { type: "Point", coordinates: [centre.lon, centre.lat] },
+  };
+}

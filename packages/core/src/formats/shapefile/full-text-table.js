@@ -1,0 +1,51 @@
+import Papa from "papaparse";
+
+/** A .dbf text field holds at most this many bytes. */
+export const MAX_FIELD_BYTES = 254;
+/** Follows a layer's name, to name the file that holds the values that its .dbf file cannot. */
+export const FULL_TEXT_SUFFIX = "-full-text.csv";
+
+const ELLIPSIS = "…";
+const ELLIPSIS_BYTES = [0xe2, 0x80, 0xa6];
+
+const isContinuationByte = (byte) => (byte & 0xc0) === 0x80;
+
+/** Cuts UTF-8 text between characters, so that it fits a field together with a closing ellipsis. */
+export function truncateFieldBytes(bytes) {
+  let end = MAX_FIELD_BYTES - ELLIPSIS_BYTES.length;
+  while (isContinuationByte(bytes[end])) end--;
+  return Uint8Array.of(...bytes.subarray(0, end), ...ELLIPSIS_BYTES);
+}
+
+/**
+ * Creates a function that puts the full text back into a record. A value that no longer matches,
+ * because the layer was edited or reordered in another program, is left as it is.
+ *
+ * @param {string} csv Rows of `row` (from 1), `field` and `text`.
+ */
+export function createFullTextRestorer(csv) {
+  const entriesByRow = new Map();
+  for (const entry of Papa.parse(csv, {
+    header: true,
+    delimiter: ",",
+    skipEmptyLines: true,
+  }).data) {
+    entriesByRow.set(Number(entry.row), [
+      ...(entriesByRow.get(Number(entry.row)) ?? []),
+      entry,
+    ]);
+  }
+
+  return function restoreFullText(record, row) {
+    for (const { field, text = "" } of entriesByRow.get(row) ?? []) {
+      const value = record[field];
+      if (typeof value !== "string" || !value.endsWith(ELLIPSIS)) continue;
+
+      // `writeCsv` puts an apostrophe before text that a spreadsheet would run as a formula.
+      const fullText = [text, text.slice(1)].find((candidate) =>
+        candidate.startsWith(value.slice(0, -1)),
+      );
+      record[field] = fullText ?? value;
+    }
+  };
+}

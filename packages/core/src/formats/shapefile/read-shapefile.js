@@ -1,0 +1,107 @@
+import { legacyHookDecode } from "@exodus/bytes/encoding.js";
+import { normalizeGeometryPart } from "../import/geometry-parts.js";
+import { ImportError } from "../import/import-error.js";
+import { createReprojector } from "../import/reproject.js";
+import { isFlanklineFeature } from "../item-attributes.js";
+import { createFullTextRestorer, FULL_TEXT_SUFFIX } from "./full-text-table.js";
+import { openDbf } from "./read-dbf.js";
+import { listShapeRecords, readShape } from "./read-shp.js";
+
+const WGS84_EPSG_CODE = 4326;
+
+async function readLayerFiles(archive, shpPath, task) {
+  const basePath = shpPath.slice(0, -".shp".length).toLowerCase();
+
+  async function readBytes(suffix) {
+    const path = archive.paths.find(
+      (candidate) => candidate.toLowerCase() === basePath + suffix,
+    );
+    return path && archive.readEntry(path, task);
+  }
+  async function readText(suffix) {
+    const bytes = await readBytes(suffix);
+    return bytes ? legacyHookDecode(bytes).trim() : "";
+  }
+
+  const dbfBytes = await readBytes(".dbf");
+  return {
+    wkt: await readText(".prj"),
+    fullTextCsv: await readText(FULL_TEXT_SUFFIX),
+    table: dbfBytes && openDbf(dbfBytes, await readText(".cpg")),
+    records: listShapeRecords(
+      await archive.readEntry(shpPath, task),
+      await readBytes(".shx"),
+    ),
+  };
+}
+
+/** Without a .prj file, only coordinates that can be degrees are usable, and the user is warned. */
+function assertDegrees(parts, layerName) {
+  if (
+    parts.every(
+      (part) => normalizeGeometryPart(part).skipReason !== "out_of_range",
+    )
+  )
+    return;
+  throw new ImportError(
+    "missing_projection",
+    `layer "${layerName}" is projected and has no .prj file`,
+    { layerName },
+  );
+}
+
+/**
+ * Reads one layer of a zipped Shapefile and reprojects it from its .prj file.
+ *
+ * @param {Awaited<ReturnType<import("../import/open-archive.js").openArchive>>} archive
+ * @param {string} shpPath
+ */
+export async function readShapefile(archive, shpPath, { layerName, task }) {
+  const { wkt, fullTextCsv, table, records } = await readLayerFiles(
+    archive,
+    shpPath,
+    task,
+  );
+  if (table && table.recordCount !== records.length) {
+    throw new ImportError(
+      "damaged",
+      `.dbf has ${table.recordCount} records, but .shp has ${records.length}`,
+    );
+  }
+
+  const { crsName, reprojectPart } = createReprojector(
+    wkt ? { wkt } : { epsg: WGS84_EPSG_CODE },
+  );
+  const restoreFullText = createFullTextRestorer(fullTextCsv);
+  const features = [];
+
+  await task.forEach(records, (record, index) => {
+    const attributes = table ? table.readRecord(index) : {};
+    if (!attributes) return;
+
+    if (isFlanklineFeature(attributes)) {
+      restoreFullText(attributes, index + 1);
+      attributes.rotationDeg = attributes.rotation;
+    }
+
+    const { parts, skipReason } = readShape(record);
+    if (!wkt) assertDegrees(parts, layerName);
+    features.push({
+      layerName,
+      attributes,
+      parts: parts.map(reprojectPart),
+      skipReason,
+    });
+  });
+
+  const warningCodes = [
+    !wkt && "assumed_wgs84",
+    !table && "missing_attributes",
+  ].filter(Boolean);
+  const warnings = warningCodes.map((code) => ({
+    layerName,
+    name: layerName,
+    code,
+  }));
+  return { format: "shapefile", crsName, features, warnings };
+}

@@ -1,0 +1,96 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+import { unzipSync } from "fflate";
+import { exportItems, importArchive, importText } from "../test-files.js";
+import { groupRings } from "./group-rings.js";
+
+const AMG66_ZONE_56_WKT =
+  'PROJCS["AGD_1966_AMG_Zone_56",GEOGCS["GCS_Australian_1966",DATUM["D_Australian_1966",SPHEROID["Australian",6378160.0,298.25]],PRIMEM["Greenwich",0.0],UNIT["Degree",0.0174532925199433]],PROJECTION["Transverse_Mercator"],PARAMETER["False_Easting",500000.0],PARAMETER["False_Northing",10000000.0],PARAMETER["Central_Meridian",153.0],PARAMETER["Scale_Factor",0.9996],PARAMETER["Latitude_Of_Origin",0.0],UNIT["Meter",1.0]]';
+const PROJECTED_POINT = {
+  geometry: { type: "Point", coordinates: [254_351, 6_273_208] },
+};
+
+async function buildLayerFiles(items, omittedExtension) {
+  const files = unzipSync((await exportItems("shapefile", items)).bytes);
+  delete files[`points.${omittedExtension}`];
+  return files;
+}
+
+test("applies the datum shift of the .prj file", async () => {
+  const files = await buildLayerFiles([PROJECTED_POINT]);
+
+  const { items } = await importArchive({
+    ...files,
+    "points.prj": AMG66_ZONE_56_WKT,
+  });
+
+  assert.deepEqual(
+    items[0].geometry.coordinates.map((value) => value.toFixed(4)),
+    ["150.3522", "-33.6510"],
+  );
+});
+
+test("refuses projected coordinates with no .prj file", async () => {
+  await assert.rejects(
+    importArchive(await buildLayerFiles([PROJECTED_POINT], "prj")),
+    { code: "missing_projection" },
+  );
+});
+
+test("warns about degrees with no .prj file", async () => {
+  const { warnings } = await importArchive(await buildLayerFiles([{}], "prj"));
+
+  assert.equal(warnings[0].code, "assumed_wgs84");
+});
+
+test("reads a layer with no .shx file", async () => {
+  const { items } = await importArchive(
+    await buildLayerFiles([{ name: "A" }, { name: "B" }], "shx"),
+  );
+
+  assert.deepEqual(
+    items.map((item) => item.name),
+    ["A", "B"],
+  );
+});
+
+test("decodes text in the code page of the .cpg file", async () => {
+  const files = await buildLayerFiles([{ name: "Caf?" }]);
+  files["points.dbf"][files["points.dbf"].lastIndexOf("?".charCodeAt(0))] =
+    0xe9;
+
+  const { items } = await importArchive({
+    ...files,
+    "points.cpg": "ANSI 1252",
+  });
+
+  assert.equal(items[0].name, "Café");
+});
+
+test("explains that a single file of a Shapefile must be zipped", () =>
+  assert.rejects(importText("x", "roads.DBF"), { code: "unzipped_shapefile" }));
+
+test("a hole belongs to the smallest outer ring that contains it", () => {
+  const traceClockwise = (size) => [
+    [-size, -size],
+    [-size, size],
+    [size, size],
+    [size, -size],
+    [-size, -size],
+  ];
+
+  const polygons = groupRings([
+    traceClockwise(9),
+    traceClockwise(5),
+    traceClockwise(3).reverse(),
+    traceClockwise(7).reverse(),
+  ]);
+
+  assert.deepEqual(
+    polygons.map((rings) => rings.map((ring) => -ring[0][0])),
+    [
+      [9, 7],
+      [5, 3],
+    ],
+  );
+});
