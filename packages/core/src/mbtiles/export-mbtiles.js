@@ -1,0 +1,90 @@
+import { TILE_SIZE_PT, unprojectFromMercator } from "../measurement/index.js";
+import {
+  buildScene,
+  createSceneIndexInSteps,
+  getItemBounds,
+  renderSceneSvg,
+} from "../scene/index.js";
+import { createTask } from "../tasks/index.js";
+import { planItemTiles } from "./plan-item-tiles.js";
+import { writeTileSet } from "./write-tile-set.js";
+
+// Every MBTiles reader takes 256 px tiles.
+const TILE_SIZE = { widthPx: TILE_SIZE_PT, heightPx: TILE_SIZE_PT };
+
+function getTileBounds({ z, x, y }) {
+  const [west, north] = unprojectFromMercator([x / 2 ** z, y / 2 ** z]);
+  const [east, south] = unprojectFromMercator([
+    (x + 1) / 2 ** z,
+    (y + 1) / 2 ** z,
+  ]);
+  return [west, south, east, north];
+}
+
+/**
+ * Draws map items as transparent PNG tiles into an MBTiles database. Empty tiles are left out.
+ *
+ * @param {object} options
+ * @param {import("./write-tile-set.js").TileDatabase} options.database
+ * @param {string} options.name
+ * @param {object[]} options.items
+ * @param {(image: { svg: string, widthPx: number, heightPx: number }) => Promise<Uint8Array>} options.rasterizeSvg
+ * @param {AbortSignal} [options.signal]
+ * @param {(fraction: number) => void} [options.onProgress]
+ */
+export async function writeItemMbtiles({
+  database,
+  name,
+  items,
+  rasterizeSvg,
+  signal,
+  onProgress,
+}) {
+  if (items.length === 0) throw new RangeError("items must not be empty");
+
+  const task = createTask({ signal, onProgress });
+  const index = await createSceneIndexInSteps(items, () =>
+    task.reportProgress(0),
+  );
+  const { bounds, tiles } = planItemTiles(items.map(getItemBounds));
+
+  // One scene serves a whole zoom, so that patterns and names continue across tile edges.
+  let current = null;
+  async function loadTile(tile) {
+    const zoom = tile.z;
+    if (current?.zoom !== zoom)
+      current = {
+        zoom,
+        scene: buildScene(index, { bounds, zoom, maxPrimitiveCount: Infinity }),
+      };
+
+    const svg = renderSceneSvg(current.scene, {
+      bounds: getTileBounds(tile),
+      zoom,
+      ...TILE_SIZE,
+    });
+    return svg ? rasterizeSvg({ svg, ...TILE_SIZE }) : null;
+  }
+
+  await writeTileSet({ database, name, bounds, tiles, loadTile, task });
+}
+
+/** Copies existing tiles, such as those of a converted PDF sheet, into an MBTiles database. */
+export function writeRasterMbtiles({
+  database,
+  name,
+  bounds,
+  tiles,
+  loadTile,
+  signal,
+  onProgress,
+}) {
+  return writeTileSet({
+    database,
+    name,
+    bounds,
+    tiles,
+    loadTile,
+    task: createTask({ signal, onProgress }),
+  });
+}

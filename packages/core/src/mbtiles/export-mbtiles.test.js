@@ -1,0 +1,67 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+import initializeSqlJs from "sql.js";
+import { writeItemMbtiles } from "./export-mbtiles.js";
+import { planItemTiles } from "./plan-item-tiles.js";
+
+const { Database } = await initializeSqlJs();
+
+async function writePointOverlay(options) {
+  const database = new Database();
+  const items = [
+    {
+      id: "a",
+      type: "point",
+      name: "",
+      geometry: { type: "Point", coordinates: [150.3, -33.6] },
+    },
+  ];
+  await writeItemMbtiles({
+    database,
+    name: "O'Brien",
+    items,
+    rasterizeSvg: async () => Uint8Array.of(1),
+    ...options,
+  });
+  return (sql) => database.exec(sql)[0].values;
+}
+
+test("stores only the tiles with something drawn, with rows counted from the south", async () => {
+  const selectRows = await writePointOverlay();
+
+  assert.deepEqual(
+    selectRows("SELECT tile_column, tile_row FROM tiles WHERE zoom_level = 10"),
+    [[939, 410]],
+  );
+});
+
+test("describes the tiles as a PNG overlay", async () => {
+  const selectRows = await writePointOverlay();
+
+  const { name, format, type, minzoom, maxzoom } = Object.fromEntries(
+    selectRows("SELECT * FROM metadata"),
+  );
+
+  assert.deepEqual(
+    [name, format, type, minzoom, maxzoom],
+    ["O'Brien", "png", "overlay", "10", "17"],
+  );
+});
+
+test("stops when its signal is aborted", () =>
+  assert.rejects(writePointOverlay({ signal: AbortSignal.abort() }), {
+    code: "cancelled",
+  }));
+
+test("a one-degree area stops at zoom 13", () => {
+  assert.equal(planItemTiles([[150, -34, 151, -33]]).tiles.at(-1).z, 13);
+});
+
+test("an item across the antimeridian has tiles on both sides", () => {
+  const { tiles } = planItemTiles([[179.99, -16.8, -179.99, -16.8]]);
+
+  assert.deepEqual(
+    [...new Set(tiles.filter(({ z }) => z === 10).map(({ x }) => x))],
+    [1023, 0],
+  );
+});

@@ -1,0 +1,1 @@
+export { writeItemMbtiles, writeRasterMbtiles } from "./export-mbtiles.js";

@@ -1,0 +1,76 @@
+import {
+  getLongitudeSpan,
+  getMetresPerPoint,
+  projectToMercator,
+  TILE_SIZE_PT,
+  unprojectFromMercator,
+} from "../measurement/index.js";
+
+// A finer zoom would be sharper, but would shrink the basemap's own labels below a legible size.
+const MIN_RESOLUTION_DPI = 120;
+const MAX_TILE_COUNT = 600;
+// Viewers anti-alias each image's edge, which would show as a seam unless neighbours overlap.
+const TILE_OVERLAP_PT = 0.35;
+
+function listTiles([west, south, east, north], z) {
+  const getTileIndexes = (lonLat) =>
+    projectToMercator(lonLat).map((value) => Math.floor(value * 2 ** z));
+  const [minX, minY] = getTileIndexes([west, north]);
+  const [maxX, maxY] = getTileIndexes([
+    west + getLongitudeSpan(west, east),
+    south,
+  ]);
+
+  const tiles = [];
+  for (let y = Math.max(0, minY); y <= Math.min(2 ** z - 1, maxY); y++) {
+    for (let x = minX; x <= maxX; x++) tiles.push({ z, x: x % 2 ** z, y });
+  }
+  return tiles;
+}
+
+function selectTiles(frame, { tileSizePx, maxZoom }) {
+  const metresPerPixel =
+    ((frame.metresPerUnit / frame.page.unitPt) * 72) / MIN_RESOLUTION_DPI;
+  const worldWidthM = getMetresPerPoint(frame.centre.lat, 0) * TILE_SIZE_PT;
+  let zoom = Math.min(
+    maxZoom,
+    Math.ceil(Math.log2(worldWidthM / (metresPerPixel * tileSizePx))),
+  );
+
+  while (listTiles(frame.bounds, zoom).length > MAX_TILE_COUNT) zoom--;
+  return listTiles(frame.bounds, zoom);
+}
+
+/** Fits an affine transform through the midpoints of a Web Mercator tile's edges. */
+function computeTileTransform({ z, x, y }, frame) {
+  const project = (u, v) =>
+    frame.toPagePoint(
+      unprojectFromMercator([(x + u) / 2 ** z, (y + v) / 2 ** z]),
+    );
+
+  function measureAxis(start, end) {
+    const [dx, dy] = [end[0] - start[0], end[1] - start[1]];
+    const growth = 1 + TILE_OVERLAP_PT / frame.page.unitPt / Math.hypot(dx, dy);
+    return [dx * growth, dy * growth];
+  }
+
+  const [a, b] = measureAxis(project(0, 0.5), project(1, 0.5));
+  const [c, d] = measureAxis(project(0.5, 0), project(0.5, 1));
+  const [centreX, centreY] = project(0.5, 0.5);
+  return [a, b, c, d, centreX - (a + c) / 2, centreY - (b + d) / 2];
+}
+
+/**
+ * Places the tiles that cover the frame, each turned and scaled into the page's projection.
+ *
+ * @param {import("./map-frame.js").MapFrame} frame
+ * @param {{ tileSizePx: number, maxZoom: number }} tileSource
+ * @returns {import("./drawing.js").TileNode[]}
+ */
+export function drawBasemapLayer(frame, tileSource) {
+  return selectTiles(frame, tileSource).map((tile) => ({
+    kind: "tile",
+    tile,
+    transform: computeTileTransform(tile, frame),
+  }));
+}
