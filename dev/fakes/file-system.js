@@ -1,6 +1,7 @@
 import base64Codec from "base64-js";
 
-const URI_PATTERN = /^(?:[a-z][a-z0-9+.-]*:\/|blob:|data:)/i;
+// In the preview, the URI of a bundled asset starts with /assets/.
+const URI_PATTERN = /^(?:[a-z][a-z0-9+.-]*:\/|blob:|data:|\/assets\/)/i;
 const DEFAULT_FREE_BYTES = 16e9;
 
 function assertRelativePath(path) {

@@ -1,9 +1,6 @@
-import { useEffect, useState } from "react";
 import { useServices } from "../../runtime/index.js";
 import { EnlargedTiles } from "./EnlargedTiles.js";
-
-/** Long enough for the mount to reach the native view before the change does. */
-const Z_INDEX_DELAY_MS = 100;
+import { useTileZIndex } from "./use-tile-z-index.js";
 
 /**
  * Draws the extensionless `z/x/y` files under `directoryPath`, enlarged beyond `maxZoom`.
@@ -48,20 +45,14 @@ function AndroidTileLayer({
 
 function IosTileLayer({ directoryUri, bounds, maxZoom, zIndex }) {
   const { UrlTile } = useServices().mapComponents;
-  const [isMounted, setIsMounted] = useState(false);
-
-  // Setting `urlTemplate` replaces the native layer, which loses a zIndex set before it.
-  useEffect(() => {
-    const timer = setTimeout(() => setIsMounted(true), Z_INDEX_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, []);
+  const tileZIndex = useTileZIndex(zIndex);
 
   return (
     <>
       <UrlTile
         urlTemplate={`${directoryUri}/{z}/{x}/{y}`}
         maximumZ={maxZoom}
-        zIndex={isMounted ? zIndex : undefined}
+        zIndex={tileZIndex}
       />
       <EnlargedTiles
         directoryUri={directoryUri}

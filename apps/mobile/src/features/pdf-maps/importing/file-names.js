@@ -1,17 +1,25 @@
-// A file name is limited to 255 bytes, and a character takes up to four.
-const MAX_STEM_LENGTH = 60;
+// Both platforms limit a file name to 255 bytes.
+const MAX_STEM_SIZE_BYTES = 200;
 const DEFAULT_STEM = "map";
 
 const removeExtension = (fileName) => fileName.replace(/\.pdf$/i, "");
+
+function truncateStem(characters) {
+  const encoder = new TextEncoder();
+  let stem = "";
+  for (const character of characters) {
+    if (encoder.encode(stem + character).length > MAX_STEM_SIZE_BYTES) break;
+    stem += character;
+  }
+  return stem;
+}
 
 /** Returns a name ending in ".pdf" that is a single, visible path segment on both platforms. */
 export function sanitizeFileName(fileName) {
   const characters = [...removeExtension(fileName)].map((character) =>
     character < " " || '/\\:*?"<>|%#'.includes(character) ? " " : character,
   );
-  const stem = characters
-    .slice(0, MAX_STEM_LENGTH)
-    .join("")
+  const stem = truncateStem(characters)
     .replace(/^[.\s]+/, "")
     .trimEnd();
   return `${stem || DEFAULT_STEM}.pdf`;

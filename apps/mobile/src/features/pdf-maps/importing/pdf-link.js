@@ -25,7 +25,7 @@ export function parsePdfLink(text) {
     /^\S+/.exec(link);
   const normalizedUrl = url
     .replace(/^https?/i, (scheme) => scheme.toLowerCase())
-    .replaceAll(" ", "%20");
+    .replace(/\s/g, encodeURIComponent);
   return convertToDirectLink(normalizedUrl);
 }
 

@@ -16,6 +16,7 @@ import {
   Text,
 } from "../../../ui/index.js";
 import { usePosition } from "../../position/index.js";
+import { AdBanner } from "../../subscription/index.js";
 import { ImportButtons } from "../importing/ImportButtons.js";
 import { useStartPdfImport } from "../importing/pending-import.js";
 import { getConversionQueue, usePdfMaps } from "../pdf-map-instances.js";
@@ -38,7 +39,10 @@ export function PdfMapsScreen() {
   const pdfMaps = usePdfMaps();
   const startPdfImport = useStartPdfImport();
   const footer = (
-    <ImportButtons label={t("import.title")} onChoose={startPdfImport} />
+    <>
+      <AdBanner />
+      <ImportButtons label={t("import.title")} onChoose={startPdfImport} />
+    </>
   );
 
   if (pdfMaps.length === 0) {

@@ -14,7 +14,7 @@ import {
 } from "./repository.js";
 
 /** Holds the imported sheets, and keeps their rows and files in step. */
-export function createPdfLibrary({ database, fileSystem }) {
+export function createPdfLibrary({ database, fileSystem, errorReporter }) {
   const store = createStore(() => ({ pdfMaps: [] }));
   const listPdfMaps = () => store.getState().pdfMaps;
   const getPdfMap = (id) => listPdfMaps().find((pdfMap) => pdfMap.id === id);
@@ -55,7 +55,7 @@ export function createPdfLibrary({ database, fileSystem }) {
 
     async loadPdfMaps() {
       store.setState({ pdfMaps: await selectPdfMaps(database) });
-      await deleteOrphanedFiles();
+      await deleteOrphanedFiles().catch(errorReporter.reportError);
     },
 
     async addPdfMaps(pdfMaps) {

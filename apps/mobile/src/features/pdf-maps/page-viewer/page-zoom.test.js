@@ -1,0 +1,32 @@
+import { changePageZoom, FITTED_ZOOM } from "./page-zoom.js";
+
+const LAYOUT = {
+  frameWidth: 400,
+  frameHeight: 600,
+  pageWidth: 400,
+  pageHeight: 500,
+};
+
+test("zooming keeps the focused spot where it is", () => {
+  expect(
+    changePageZoom(
+      FITTED_ZOOM,
+      { factor: 2, focusX: 100, focusY: -50 },
+      LAYOUT,
+    ),
+  ).toEqual({ scale: 2, x: -100, y: 50 });
+});
+
+test("dragging stops at the page's edges", () => {
+  expect(
+    changePageZoom(
+      { scale: 2, x: 0, y: 0 },
+      { deltaX: 999, deltaY: -999 },
+      LAYOUT,
+    ),
+  ).toEqual({ scale: 2, x: 200, y: -200 });
+});
+
+test("the page never gets smaller than its frame", () => {
+  expect(changePageZoom(FITTED_ZOOM, { factor: 0.5 }, LAYOUT).scale).toBe(1);
+});
