@@ -1,0 +1,34 @@
+import { createBrowserRouter, Navigate } from "react-router";
+import { MapsPage } from "../features/maps/index.js";
+import { ErrorPage, MapLayout, NotFoundPage } from "../features/shell/index.js";
+import { SignInGate } from "../features/sign-in/index.js";
+import { ViewerPage } from "../features/viewer/index.js";
+
+const mapRoutes = [
+  { index: true, Component: ViewerPage },
+  {
+    path: "people",
+    lazy: {
+      Component: async () =>
+        (await import("../features/people/index.js")).PeoplePage,
+    },
+  },
+];
+
+export const router = createBrowserRouter(
+  [
+    {
+      Component: SignInGate,
+      ErrorBoundary: ErrorPage,
+      HydrateFallback: () => null,
+      children: [
+        { index: true, element: <Navigate to="/maps" replace /> },
+        { path: "maps", Component: MapsPage },
+        { path: "join/:code", Component: MapsPage },
+        { path: "maps/:mapId", Component: MapLayout, children: mapRoutes },
+        { path: "*", Component: NotFoundPage },
+      ],
+    },
+  ],
+  { basename: import.meta.env.BASE_URL.replace(/\/$/, "") },
+);

@@ -1,0 +1,104 @@
+import {
+  describeItemSymbol,
+  formatStatus,
+  getItemStatus,
+  listStatusOptions,
+} from "@flankline/core/symbols";
+import { MAX_NAME_LENGTH, MAX_NOTES_LENGTH } from "@flankline/core/sync";
+import { useMutation } from "@tanstack/react-query";
+import { useState } from "react";
+import {
+  Banner,
+  Dialog,
+  DialogActions,
+  Select,
+  TextField,
+} from "../../ui/index.js";
+import { useItemEditor, useLiveMap } from "../map-data/index.js";
+import { RequestError } from "../session/index.js";
+import { useStrings } from "./strings.js";
+
+function StatusSelect({ item, onChange }) {
+  const t = useStrings();
+  const statusOptions = listStatusOptions(item.symbolCode);
+  if (statusOptions.length < 2) return null;
+
+  return (
+    <Select
+      label={t("edit.status")}
+      options={statusOptions.map((option) => ({
+        value: option,
+        label: formatStatus(option.name),
+      }))}
+      value={statusOptions.find(
+        ({ symbolCode, status }) =>
+          symbolCode === item.symbolCode && status === getItemStatus(item),
+      )}
+      onChange={({ symbolCode, status }) => onChange({ symbolCode, status })}
+    />
+  );
+}
+
+/** Edits name, status and notes. `item` is the copy from when it opened, so only the user's own changes are sent. */
+export function EditItemDialog({ item, onClose }) {
+  const t = useStrings();
+  const { updateItem } = useItemEditor();
+  const { refresh } = useLiveMap();
+  const [changes, setChanges] = useState({});
+  const draft = { ...item, ...changes };
+  const addChanges = (newChanges) => setChanges({ ...changes, ...newChanges });
+
+  const {
+    data: loss,
+    error,
+    isPending,
+    mutate,
+  } = useMutation({
+    mutationFn: () => updateItem(item, changes),
+    onSuccess(newLoss) {
+      refresh();
+      if (!newLoss) onClose();
+    },
+  });
+
+  return (
+    <Dialog
+      title={t("edit.title")}
+      subtitle={describeItemSymbol(draft)}
+      footer={
+        <DialogActions isBusy={isPending} onCancel={onClose}>
+          {t("edit.save")}
+        </DialogActions>
+      }
+      onSubmit={mutate}
+      onClose={onClose}
+    >
+      <TextField
+        label={t("edit.name")}
+        maxLength={MAX_NAME_LENGTH}
+        data-autofocus
+        value={draft.name}
+        onChange={(name) => addChanges({ name })}
+      />
+      <StatusSelect item={draft} onChange={addChanges} />
+      <TextField
+        label={t("edit.notes")}
+        rows={4}
+        maxLength={MAX_NOTES_LENGTH}
+        value={draft.notes}
+        onChange={(notes) => addChanges({ notes })}
+      />
+      <RequestError title={t("edit.failed")} error={error} />
+      {loss && (
+        <Banner
+          tone="warning"
+          title={t(`edit.${loss.reason}.title`, {
+            actorName: loss.actorName ?? t("unknownAuthor"),
+          })}
+        >
+          {t(`edit.${loss.reason}.message`)}
+        </Banner>
+      )}
+    </Dialog>
+  );
+}

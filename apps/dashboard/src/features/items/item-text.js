@@ -1,0 +1,32 @@
+import { formatCoordinateParts } from "@flankline/core/coordinates";
+import { measureGeometry } from "@flankline/core/measurement";
+import { getItemCentre } from "@flankline/core/scene";
+import { describeItemSymbol } from "@flankline/core/symbols";
+
+const MEASUREMENT_KEYS = ["lengthM", "areaM2", "perimeterM", "radiusM"];
+
+/** An item's name, or else its symbol's. */
+export function getItemTitle(item) {
+  return item.name || describeItemSymbol(item);
+}
+
+/** The measurements that apply to an item, the main one first, as `{ key, value }`. */
+export function listItemMeasurements(item, { formatDistance, formatArea }) {
+  const measurements = measureGeometry(item);
+
+  return MEASUREMENT_KEYS.filter((key) => key in measurements).map((key) => ({
+    key,
+    value:
+      key === "areaM2"
+        ? formatArea(measurements[key])
+        : formatDistance(measurements[key]),
+  }));
+}
+
+/** The six figures of an item's grid reference that are read over the radio: "553 749". */
+export function formatShortReference(item, gridSystem) {
+  return formatCoordinateParts(getItemCentre(item), "grid", { gridSystem })
+    .filter((part) => part.emphasis)
+    .map((part) => part.text)
+    .join(" ");
+}

@@ -1,0 +1,40 @@
+import { defineStrings } from "../../runtime/index.js";
+
+export const useStrings = defineStrings("items", {
+  list: "Items",
+  order: "Newest first",
+  edited: "Edited",
+  unknownAuthor: "Former member",
+  photos_one: "1 photo",
+  photos_other: "{{count}} photos",
+  symbol: "Symbol",
+  measurements: {
+    lengthM: "Length",
+    areaM2: "Area",
+    perimeterM: "Perimeter",
+    radiusM: "Radius",
+  },
+  zoomTo: "Zoom to",
+  empty: {
+    title: "Nothing on this map yet",
+    message: "What crews draw in the phone app appears here as it syncs.",
+    action: "Import GIS data",
+  },
+  edit: {
+    open: "Edit",
+    title: "Edit item",
+    name: "Name",
+    status: "Status",
+    notes: "Notes",
+    save: "Save changes",
+    failed: "Not saved",
+    deleted: {
+      title: "{{actorName}} deleted this item",
+      message: "Your change was not applied. Copy any text that you need.",
+    },
+    superseded: {
+      title: "{{actorName}} changed this item just now",
+      message: "Their change was kept. Save again to replace it with yours.",
+    },
+  },
+});

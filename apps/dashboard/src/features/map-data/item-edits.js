@@ -1,0 +1,131 @@
+import { ApiError, PROTOCOL_LIMITS } from "@flankline/api-client";
+import {
+  computeBackoffMs,
+  diffEntityFields,
+  mergeEdit,
+  omitDefaultFields,
+  selectEditBatch,
+} from "@flankline/core/sync";
+
+const MAX_ATTEMPT_COUNT = 4;
+const BATCH_LIMITS = {
+  maxEditCount: PROTOCOL_LIMITS.editsPerBatch,
+  maxBytes: PROTOCOL_LIMITS.editsBodyBytes,
+};
+
+/**
+ * Sends edits straight to the server. The dashboard has no queue: a failure goes back to the form.
+ *
+ * @param {{ apiClient: object, mapId: string, getServerTime(): number }} dependencies
+ */
+export function createItemEditor({ apiClient, mapId, getServerTime }) {
+  function buildEdit(op, { id, version }, payload) {
+    return {
+      id: crypto.randomUUID(),
+      entity: "item",
+      entityId: id,
+      op,
+      baseVersion: version,
+      payload,
+      updatedAt: getServerTime(),
+    };
+  }
+
+  /** Resending is safe, because the server applies an edit id once. */
+  async function pushWithRetries(edits, attemptCount = 1) {
+    try {
+      return await apiClient.pushEdits(mapId, edits, {
+        omitAppliedEntities: true,
+      });
+    } catch (error) {
+      if (!error.isRetryable || attemptCount === MAX_ATTEMPT_COUNT) throw error;
+      await new Promise((resolve) =>
+        setTimeout(resolve, computeBackoffMs(attemptCount)),
+      );
+      return pushWithRetries(edits, attemptCount + 1);
+    }
+  }
+
+  async function pushInBatches(edits, { onProgress, signal } = {}) {
+    const queue = edits.map((edit, queueIndex) => ({ ...edit, queueIndex }));
+    const outcome = { itemIds: [], failures: [], error: null };
+
+    try {
+      while (queue.length > 0 && !signal?.aborted) {
+        const batch = queue.splice(
+          0,
+          selectEditBatch(queue, BATCH_LIMITS).length,
+        );
+        const { results } = await pushWithRetries(batch);
+
+        results.forEach(({ status, code = status }, index) => {
+          if (status === "applied") outcome.itemIds.push(batch[index].entityId);
+          else outcome.failures.push({ index: batch[index].queueIndex, code });
+        });
+        onProgress?.(1 - queue.length / edits.length);
+      }
+    } catch (error) {
+      outcome.error = error;
+    }
+    return outcome;
+  }
+
+  return {
+    /**
+     * Saves `changes` to the copy of an item that the user started from, merging any newer edit.
+     *
+     * @returns {Promise<{ reason: "deleted" | "superseded", actorName: string | null } | null>} Why a change was lost.
+     * @throws {ApiError} If the request fails or the edit is rejected.
+     */
+    async updateItem(item, changes) {
+      const payload = diffEntityFields("item", item, changes);
+      let edit =
+        Object.keys(payload).length > 0
+          ? buildEdit("update", item, payload)
+          : null;
+      let loss = null;
+
+      while (edit) {
+        const { results } = await apiClient.pushEdits(mapId, [edit]);
+        const [{ status, entity: serverEntity, code, message }] = results;
+        if (status === "applied") break;
+        if (status === "rejected") throw new ApiError({ code, message });
+
+        const merge = mergeEdit({ edit, serverEntity });
+        if (merge.reason)
+          loss = {
+            reason: merge.reason,
+            actorName: serverEntity.updatedByName,
+          };
+        edit = merge.edit && { ...merge.edit, id: crypto.randomUUID() };
+      }
+      return loss;
+    },
+
+    /**
+     * Adds items, under their own `id` if they have one. It never rejects, so that a partial import can be undone.
+     *
+     * @param {object[]} items
+     * @param {{ onProgress?(fraction: number): void, signal?: AbortSignal }} [options]
+     * @returns {Promise<{ itemIds: string[], failures: { index: number, code: string }[], error: ApiError | null }>}
+     */
+    createItems(items, options) {
+      const edits = items.map((item) =>
+        buildEdit(
+          "create",
+          { id: item.id ?? crypto.randomUUID(), version: 0 },
+          omitDefaultFields("item", item),
+        ),
+      );
+      return pushInBatches(edits, options);
+    },
+
+    /** Undoes `createItems`. An item that someone has edited since is kept, and reported as a failure. */
+    deleteCreatedItems(itemIds, options) {
+      return pushInBatches(
+        itemIds.map((id) => buildEdit("delete", { id, version: 1 }, {})),
+        options,
+      );
+    },
+  };
+}

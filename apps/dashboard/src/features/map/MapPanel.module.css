@@ -1,0 +1,55 @@
+.panel {
+  position: absolute;
+  top: 80px;
+  z-index: 2;
+  max-width: calc(50% - 20px);
+  max-height: calc(100% - 96px);
+  overflow-y: auto;
+}
+.left {
+  left: var(--spacing-lg);
+  width: 380px;
+}
+.right {
+  right: var(--spacing-lg);
+  width: 320px;
+}
+.header {
+  display: flex;
+  align-items: center;
+  gap: var(--spacing-md);
+  padding: var(--spacing-md) var(--spacing-xs) var(--spacing-xs)
+    var(--spacing-lg);
+}
+.titles {
+  flex: 1;
+  min-width: 0;
+}
+.body {
+  padding: var(--spacing-xs) var(--spacing-lg) var(--spacing-lg);
+}
+.valueRow {
+  display: flex;
+  align-items: center;
+  justify-content: space-between;
+  gap: var(--spacing-sm);
+  min-height: 44px;
+  border-top: 1px solid var(--color-border);
+}
+.valueRow dt {
+  flex: none;
+}
+.valueRow dd {
+  display: flex;
+  align-items: center;
+  font-weight: 500;
+  font-variant-numeric: tabular-nums;
+  text-align: right;
+}
+.copyButton {
+  margin: -2px -14px -2px -4px;
+  color: var(--color-text-secondary);
+}
+.body > dl:last-child {
+  margin-bottom: calc(-1 * var(--spacing-md));
+}

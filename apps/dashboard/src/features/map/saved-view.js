@@ -1,0 +1,48 @@
+import {
+  getBoundsCentre,
+  getCoordinateBounds,
+} from "@flankline/core/measurement";
+import { getItemBounds } from "@flankline/core/scene";
+import { useState } from "react";
+import { definePersistedStore } from "../../runtime/index.js";
+import { useCurrentMap, useMapItems } from "../map-data/index.js";
+
+const AUSTRALIA_VIEW = {
+  centre: { lat: -27, lon: 134 },
+  zoom: 4,
+  bounds: [112, -44, 154, -10],
+};
+
+const useSavedViews = definePersistedStore("views", {});
+
+/** The bounds of one or more items. */
+export function getItemsBounds(items) {
+  const corners = items
+    .map(getItemBounds)
+    .flatMap(([west, south, east, north]) => [
+      [west, south],
+      [east, north],
+    ]);
+  return getCoordinateBounds(corners);
+}
+
+function buildFittedView(items) {
+  if (items.length === 0) return AUSTRALIA_VIEW;
+
+  const bounds = getItemsBounds(items);
+  return { bounds, centre: getBoundsCentre(bounds) };
+}
+
+/** Remembers where the user left a map. */
+export function saveView(mapId, view) {
+  useSavedViews.setState({ [mapId]: view });
+}
+
+/** Where the open map was left, as `{ centre, zoom, bounds }`, or else `{ centre, bounds }` of its items. */
+export function useInitialView() {
+  const map = useCurrentMap();
+  const items = useMapItems();
+  return useState(
+    () => useSavedViews.getState()[map.id] ?? buildFittedView(items),
+  )[0];
+}

@@ -1,0 +1,2 @@
+export { useFormatters, usePreferences, useThemeName } from "./preferences.js";
+export { PreferencesDialog } from "./PreferencesDialog.jsx";

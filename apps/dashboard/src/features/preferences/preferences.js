@@ -1,0 +1,47 @@
+import {
+  DEFAULT_COORDINATE_FORMAT,
+  DEFAULT_GRID_SYSTEM,
+  formatCoordinate,
+} from "@flankline/core/coordinates";
+import { formatArea, formatDistance } from "@flankline/core/units";
+import { useMemo, useSyncExternalStore } from "react";
+import { definePersistedStore } from "../../runtime/index.js";
+
+const darkSchemeQuery = window.matchMedia("(prefers-color-scheme: dark)");
+
+/** This browser's settings. */
+export const usePreferences = definePersistedStore("preferences", {
+  theme: "auto",
+  units: "metric",
+  coordinateFormat: DEFAULT_COORDINATE_FORMAT,
+  gridSystem: DEFAULT_GRID_SYSTEM,
+});
+
+function subscribeToColorScheme(listener) {
+  darkSchemeQuery.addEventListener("change", listener);
+  return () => darkSchemeQuery.removeEventListener("change", listener);
+}
+
+/** @returns {"light" | "dark"} */
+export function useThemeName() {
+  const theme = usePreferences((preferences) => preferences.theme);
+  const systemTheme = useSyncExternalStore(subscribeToColorScheme, () =>
+    darkSchemeQuery.matches ? "dark" : "light",
+  );
+  return theme === "auto" ? systemTheme : theme;
+}
+
+/** Formatters for the chosen units, coordinate format and grid system. */
+export function useFormatters() {
+  const { units, coordinateFormat, gridSystem } = usePreferences();
+
+  return useMemo(
+    () => ({
+      formatDistance: (distanceM) => formatDistance(distanceM, units),
+      formatArea: (areaM2) => formatArea(areaM2, units),
+      formatPosition: (position) =>
+        formatCoordinate(position, coordinateFormat, { gridSystem }),
+    }),
+    [units, coordinateFormat, gridSystem],
+  );
+}

@@ -1,0 +1,2 @@
+export { SearchBox } from "./SearchBox.jsx";
+export { SearchResult } from "./SearchResult.jsx";

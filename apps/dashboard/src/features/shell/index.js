@@ -1,0 +1,3 @@
+export { AppFrame } from "./AppFrame.jsx";
+export { ErrorPage, NotFoundPage } from "./ErrorPages.jsx";
+export { MapLayout } from "./MapLayout.jsx";

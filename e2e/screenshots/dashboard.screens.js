@@ -1,0 +1,134 @@
+import { randomUUID } from "node:crypto";
+import { test } from "node:test";
+import { openDashboard, startDashboardServer } from "../harness/dashboard.js";
+
+const THEMES = new Set(
+  (process.env.VARIANTS ?? "dashboard-light,dashboard-dark")
+    .split(",")
+    .map((variant) => variant.split("-")[1]),
+);
+
+async function captureSignIn({ page, press, waitForText, capture }, server) {
+  await page.getByLabel("Email").fill("owner@example.org");
+  await capture("sign-in");
+  await press("Send code");
+  await page.getByLabel("Code", { exact: true }).fill("00000000");
+  await waitForText("That code is not right");
+  await capture("sign-in-code");
+  await page
+    .getByLabel("Code", { exact: true })
+    .fill(server.readSignInCode("owner@example.org"));
+}
+
+async function captureMaps({ page, press, waitForText, capture }) {
+  await page.locator("image").first().waitFor();
+  await page.waitForLoadState("networkidle");
+  await press("Actions for Kestrel Ridge exercise");
+  await capture("maps");
+  await press("Delete", "menuitem");
+  await capture("maps-delete");
+  await press("Keep it");
+  await press("Join by code");
+  await page.getByLabel("Invite code").fill("k7rd 4mxp");
+  await waitForText("Invite no longer valid");
+  await capture("maps-join");
+  await press("Cancel");
+}
+
+async function captureViewer({ page, press, waitForMap, capture }) {
+  await press("Kestrel Ridge exercise", "link");
+  await waitForMap();
+  await press(/^Spot fire/);
+  await page.getByRole("slider").fill("400");
+  await capture("map");
+  await press("Go live");
+  await press(/^Going edge/);
+  await press("Edit");
+  await capture("map-edit");
+  await press("Cancel");
+
+  await press(/^Crews/, "radio");
+  await press(/^Ridge 2 Live/);
+  await press("Measure");
+  await press("Area", "radio");
+  for (const [x, y] of [
+    [820, 300],
+    [1020, 260],
+    [1050, 480],
+  ])
+    await page.mouse.click(x, y);
+  await capture("map-crews-measure");
+
+  await press(/^Photos/, "radio");
+  await press(/^Smoke column/);
+  await page.getByLabel("Grid ref or coordinates").fill("553 749");
+  await page.keyboard.press("Enter");
+  await capture("map-photos-search");
+}
+
+async function capturePeople({ page, press, waitForText, capture }) {
+  await press("People and teams", "link");
+  await waitForText("Copy invite link");
+  await capture("people");
+  await press("Actions for Kestrel Brigade");
+  await press("Open team", "menuitem");
+  await waitForText("Manages this team");
+  await capture("people-team");
+  await press("Done");
+  await page.emulateMedia({ media: "print" });
+  await capture("people-invite-poster");
+  await page.emulateMedia({ media: "screen" });
+  await page.setViewportSize({ width: 1024, height: 768 });
+  await capture("people-narrow");
+}
+
+for (const theme of THEMES) {
+  test(`dashboard screens: ${theme}`, async (t) => {
+    const server = await startDashboardServer(t);
+    const { apiClient } = await server.signIn("owner@example.org");
+    const emptyMap = await apiClient.createMap({
+      id: randomUUID(),
+      name: "Banksia Spur burn",
+    });
+    const dashboard = await openDashboard(t, { server, theme });
+
+    await captureSignIn(dashboard, server);
+    await captureMaps(dashboard);
+    await captureViewer(dashboard);
+    await capturePeople(dashboard);
+    await dashboard.openPath(`/maps/${emptyMap.id}`);
+    await dashboard.waitForText("No tracks in this period");
+    await dashboard.page.waitForLoadState("networkidle");
+    await dashboard.capture("map-empty");
+  });
+
+  test(`dashboard states: ${theme}`, async (t) => {
+    const server = await startDashboardServer(t);
+    const { exerciseMapId } = server;
+    const owner = await server.signIn("owner@example.org");
+    const invite = await owner.apiClient.getInvite(exerciseMapId);
+    await owner.apiClient.archiveMap(exerciseMapId);
+    const account = await server.signIn("free@example.org");
+    const { page, waitForText, waitForMap, capture } = await openDashboard(t, {
+      server,
+      account,
+      theme,
+      path: `/maps/${exerciseMapId}?history=30d`,
+    });
+
+    await waitForText("History beyond 7 days is part of Pro");
+    await waitForMap();
+    await page.getByLabel("Grid ref or coordinates").fill("56H KH 5435 732");
+    await page.keyboard.press("Enter");
+    await page.context().setOffline(true);
+    await waitForText("Disconnected");
+    await capture("map-archived-locked-disconnected");
+
+    await page.context().setOffline(false);
+    await owner.apiClient.deleteMap(exerciseMapId);
+    await waitForText("This map is not here");
+    await capture("map-deleted");
+    await page.goto(invite.url);
+    await capture("invite-page-invalid");
+  });
+}
