@@ -82,6 +82,16 @@ export function createFakeFileSystem({
 
   const writeBytes = async (path, bytes) => writeUri(getUri(path), bytes);
 
+  async function appendBytes(path, bytes) {
+    const existingBytes = sizesByUri.has(getUri(path))
+      ? await readBytes(path)
+      : [];
+    const joinedBytes = new Uint8Array(existingBytes.length + bytes.length);
+    joinedBytes.set(existingBytes);
+    joinedBytes.set(bytes, existingBytes.length);
+    await writeBytes(path, joinedBytes);
+  }
+
   async function deletePath(path) {
     await Promise.all(listUris(getUri(path)).map(deleteUri));
   }
@@ -137,6 +147,7 @@ export function createFakeFileSystem({
     readRange: async (path, offset, length) =>
       (await readBytes(getUri(path))).slice(offset, offset + length),
     writeBytes,
+    appendBytes,
     writeBase64: async (path, base64) =>
       writeBytes(path, base64Codec.toByteArray(base64)),
     writeText: async (path, text) =>

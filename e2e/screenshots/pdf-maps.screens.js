@@ -57,6 +57,7 @@ async function visitFailures(phone) {
   await phone.press("Download");
   await phone.waitForText("Unavailable offline");
   await phone.capture("link-offline");
+  await phone.setDevice({ isOnline: true });
 }
 
 async function visitImport(phone) {
@@ -88,8 +89,8 @@ async function visitImport(phone) {
 
   await phone.press("Margins", "switch");
   await phone.map.moveTo({
-    centre: { lat: -33.645, lon: 150.373 },
-    zoom: 15.2,
+    centre: { lat: -33.645, lon: 150.385 },
+    zoom: 14.2,
   });
   await phone.capture("sheets-joined");
 }
@@ -134,7 +135,7 @@ async function visitConversion(phone) {
   await waitForOpenedSheet(phone);
   await phone.map.moveTo({
     centre: { lat: -33.652, lon: 150.351 },
-    zoom: 15.5,
+    zoom: 14.8,
   });
   await phone.capture("sheet-full-detail");
 }

@@ -101,6 +101,8 @@ export function createFileSystem() {
     readRange,
     writeBytes: (path, bytes) =>
       runWrite(() => prepareDestination(path).write(bytes)),
+    appendBytes: (path, bytes) =>
+      runWrite(() => prepareDestination(path).write(bytes, { append: true })),
     writeBase64: (path, base64) =>
       runWrite(() =>
         prepareDestination(path).write(base64, { encoding: "base64" }),

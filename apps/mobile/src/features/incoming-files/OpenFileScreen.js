@@ -23,7 +23,10 @@ function IncomingFile({ uri }) {
 
   const openImporter = useEffectEvent(({ path, fileName, isPdf }) => {
     if (isPdf)
-      startPdfImport({ source: path, fileName }, { replacesScreen: true });
+      startPdfImport(
+        { source: path, fileName, isTemporary: true },
+        { replacesScreen: true },
+      );
     else
       router.replace({ pathname: "/import", params: { path, name: fileName } });
   });

@@ -8,3 +8,6 @@ export { useStartPdfImport } from "./importing/pending-import.js";
 export { PdfMapsScreen } from "./library/PdfMapsScreen.js";
 export { PdfPageScreen } from "./page-viewer/PdfPageScreen.js";
 export { startPdfMaps, usePdfMaps } from "./pdf-map-instances.js";
+export { useOpenSheet } from "./display/use-open-sheet.js";
+export { getSheetBounds } from "./sheet-geometry.js";
+export { listShownTileDirectories } from "./storage-paths.js";

@@ -22,3 +22,15 @@ export const getThumbnailPath = (pdfMap) =>
 /** Returns the directory of a sheet's `"overview"` or `"full"` tiles, stored as `tileSet/z/x/y`. */
 export const getTileDirectory = (pdfMap, detail) =>
   `${getSheetDirectory(pdfMap)}/${detail}`;
+
+/**
+ * Returns the two `z/x/y` directories that draw a ready sheet as it is shown. No address is in both,
+ * and either may be missing. A tile layer cannot be clipped, so the tiles around the neatline are
+ * stored both with margins and without.
+ */
+export function listShownTileDirectories(pdfMap) {
+  const tileSets = ["interior", pdfMap.hasMargins ? "margin" : "edge"];
+  return tileSets.map(
+    (tileSet) => `${getTileDirectory(pdfMap, pdfMap.detail)}/${tileSet}`,
+  );
+}

@@ -9,6 +9,11 @@ import {
 /** The long edge of a page's thumbnail. */
 export const THUMBNAIL_SIZE_PX = 560;
 
+/** Returns the `conversion` field that queues a sheet for `"overview"` or `"full"` tiles. */
+export function buildConversion(detail, queuedAt) {
+  return { detail, queuedAt, progress: 0, tileCount: 0 };
+}
+
 /**
  * Renders the tiles that `pdfMap.conversion` asks for, from its checkpoint. They go to their own
  * directory, and the sheet switches to it only when the last one is written.
@@ -22,9 +27,14 @@ export async function convertSheet(
   { pdfMap, signal, onProgress },
 ) {
   const { id, page, viewport } = pdfMap;
-  const { detail } = pdfMap.conversion;
+  const { detail, queuedAt } = pdfMap.conversion;
   const tileDirectory = getTileDirectory(pdfMap, detail);
-  let { conversion } = pdfMap;
+
+  // On a full disk, partial tiles can be deleted while their checkpoint cannot be cleared.
+  const canResume = await fileSystem.hasPath(tileDirectory);
+  let conversion = canResume
+    ? pdfMap.conversion
+    : buildConversion(detail, queuedAt);
 
   async function saveThumbnail({ base64 }) {
     await fileSystem.writeBase64(getThumbnailPath(pdfMap), base64);

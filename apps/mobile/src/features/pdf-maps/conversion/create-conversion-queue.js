@@ -1,18 +1,13 @@
 import { createStore } from "zustand/vanilla";
 import { convertErrorToFailure } from "../pdf-map-error.js";
 import { getTileDirectory } from "../storage-paths.js";
-import { convertSheet } from "./convert-sheet.js";
+import { buildConversion, convertSheet } from "./convert-sheet.js";
 import { createTimeEstimator } from "./time-estimator.js";
 
 const KEEP_AWAKE_TAG = "pdf-conversion";
 
 /** A conversion fails when its WebView is killed this many times with no tile written in between. */
 const MAX_TERMINATION_COUNT = 3;
-
-/** Returns the `conversion` field that queues a sheet for `"overview"` or `"full"` tiles. */
-export function buildConversion(detail, queuedAt) {
-  return { detail, queuedAt, progress: 0, tileCount: 0 };
-}
 
 /** Overviews go first, because a sheet cannot be shown without one. */
 function compareQueued({ conversion: first }, { conversion: second }) {
@@ -61,10 +56,11 @@ export function createConversionQueue(dependencies) {
   async function discardConversion(pdfMapId) {
     const pdfMap = library.getPdfMap(pdfMapId);
     if (!pdfMap?.conversion) return;
-    if (!pdfMap.detail) return library.deletePdfMap(pdfMapId);
 
     try {
-      await library.updatePdfMap(pdfMapId, { conversion: null });
+      if (pdfMap.detail)
+        await library.updatePdfMap(pdfMapId, { conversion: null });
+      else await library.deletePdfMap(pdfMapId);
     } finally {
       await fileSystem.deletePath(
         getTileDirectory(pdfMap, pdfMap.conversion.detail),

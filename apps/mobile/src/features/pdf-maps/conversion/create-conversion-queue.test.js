@@ -128,6 +128,17 @@ test("a conversion resumes from its checkpoint after a relaunch", async () => {
   });
 });
 
+test("a checkpoint whose tiles are gone is not resumed", async () => {
+  const { id } = await startFullConversion();
+  await phone.fileSystem.deletePath(`pdf-maps/sheets/${id}/full`);
+
+  await phone.tileRenderer.closeSession();
+
+  expect(
+    (await phone.renderer.waitForJob()).parameters.checkpoint,
+  ).toBeUndefined();
+});
+
 test("a WebView that is killed in the background is mounted again in the foreground", async () => {
   await startFullConversion();
   phone.simulator.setState({ isAppActive: false });

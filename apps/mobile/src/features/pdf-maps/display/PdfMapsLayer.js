@@ -10,7 +10,7 @@ import {
   isNearView,
   measureWidthPt,
 } from "../sheet-geometry.js";
-import { getTileDirectory } from "../storage-paths.js";
+import { listShownTileDirectories } from "../storage-paths.js";
 import { useShownSheets } from "./shown-sheets.js";
 
 const MIN_NOTICEABLE_WIDTH_PT = 14;
@@ -40,17 +40,15 @@ export function PdfMapsLayer() {
   });
 }
 
-// A tile layer cannot be clipped, so the tiles around the neatline exist both with and without margins.
 const SheetLayer = memo(function SheetLayer({ pdfMap, isTiny, zIndex }) {
   const bounds = getSheetBounds(pdfMap);
-  const tileSets = ["interior", pdfMap.hasMargins ? "margin" : "edge"];
 
   return (
     <>
-      {tileSets.map((tileSet) => (
+      {listShownTileDirectories(pdfMap).map((directoryPath) => (
         <LocalTileLayer
-          key={tileSet}
-          directoryPath={`${getTileDirectory(pdfMap, pdfMap.detail)}/${tileSet}`}
+          key={directoryPath}
+          directoryPath={directoryPath}
           bounds={bounds}
           maxZoom={pdfMap.maxZoom}
           tileSizePx={TILE_SIZE_PX}

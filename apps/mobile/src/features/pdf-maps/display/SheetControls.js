@@ -55,7 +55,8 @@ export function SheetControls({ pdfMap, onFit, onDone }) {
             aria-checked={hasMargins}
             haptic="selection"
             icon={Crop}
-            label={t("sheet.margins")}
+            aria-label={t("sheet.margins")}
+            label={t(hasMargins ? "sheet.margins" : "sheet.cropped")}
             style={[styles.button, !hasMargins && styles.cropped]}
             onPress={() => changeDisplay(id, { hasMargins: !hasMargins })}
           />
@@ -113,7 +114,8 @@ const useStyles = createThemedStyles((theme) => ({
   slider: { flex: 1 },
   percent: { minWidth: 44 },
   button: {
-    paddingHorizontal: spacing.sm,
+    minWidth: "29%",
+    paddingHorizontal: spacing.xs,
     borderWidth: 2,
     borderColor: "transparent",
   },

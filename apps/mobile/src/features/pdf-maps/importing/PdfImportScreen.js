@@ -1,8 +1,6 @@
 import { formatByteSize } from "@flankline/core/units";
-import { useLocalSearchParams } from "expo-router";
 import FileUp from "lucide-react-native/icons/file-up";
-import { useEffect, useState } from "react";
-import { useInstance } from "../../../runtime/index.js";
+import { useState } from "react";
 import {
   Button,
   EmptyState,
@@ -17,19 +15,13 @@ import { useStrings } from "../strings.js";
 import { ImportButtons } from "./ImportButtons.js";
 import { ImportFailure } from "./ImportFailure.js";
 import { ImportReview } from "./ImportReview.js";
-import { getPendingImportStore } from "./pending-import.js";
+import { useInitialOrigin } from "./pending-import.js";
 import { usePdfImport } from "./use-pdf-import.js";
 
 /** Reads the file that was just chosen, or the link in `url`, and shows its review or its failure. */
 export function PdfImportScreen() {
   const t = useStrings();
-  const { url } = useLocalSearchParams();
-  const pendingStore = useInstance(getPendingImportStore);
-  const [origin, setOrigin] = useState(() =>
-    url ? { link: String(url) } : pendingStore.getState().origin,
-  );
-
-  useEffect(() => pendingStore.setState({ origin: null }), [pendingStore]);
+  const [origin, setOrigin] = useState(useInitialOrigin());
 
   if (origin) return <ImportAttempt origin={origin} onChoose={setOrigin} />;
   return (

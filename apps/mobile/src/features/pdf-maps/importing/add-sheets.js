@@ -1,5 +1,5 @@
 import { planTiles } from "@flankline/tile-renderer";
-import { buildConversion } from "../conversion/create-conversion-queue.js";
+import { buildConversion } from "../conversion/convert-sheet.js";
 import { assertFreeSpace } from "../pdf-map-error.js";
 import { getDocumentPath, getThumbnailPath } from "../storage-paths.js";
 
@@ -81,14 +81,20 @@ export async function addSheets(
     openedAt: nowMs,
   }));
 
-  for (const pdfMap of pdfMaps.filter(({ hasThumbnail }) => hasThumbnail)) {
-    await fileSystem.copyFile(
-      thumbnailPaths[pdfMap.page.index],
-      getThumbnailPath(pdfMap),
-    );
-  }
-  if (!sibling) await fileSystem.copyFile(pdfPath, getDocumentPath(pdfMaps[0]));
+  try {
+    for (const pdfMap of pdfMaps.filter(({ hasThumbnail }) => hasThumbnail)) {
+      await fileSystem.copyFile(
+        thumbnailPaths[pdfMap.page.index],
+        getThumbnailPath(pdfMap),
+      );
+    }
+    if (!sibling)
+      await fileSystem.copyFile(pdfPath, getDocumentPath(pdfMaps[0]));
 
-  await library.addPdfMaps(pdfMaps);
+    await library.addPdfMaps(pdfMaps);
+  } catch (error) {
+    await library.deleteOrphanedFiles();
+    throw error;
+  }
   return pdfMaps;
 }

@@ -1,13 +1,18 @@
-import { useRouter } from "expo-router";
+import { useLocalSearchParams, useRouter } from "expo-router";
+import { useEffect, useState } from "react";
 import { createStore } from "zustand/vanilla";
-import { defineInstance, useInstance } from "../../../runtime/index.js";
+import {
+  defineInstance,
+  useInstance,
+  useServices,
+} from "../../../runtime/index.js";
 
 /** Carries a chosen file to the import screen. A route parameter would decode an Android content URI. */
-export const getPendingImportStore = defineInstance(() =>
+const getPendingImportStore = defineInstance(() =>
   createStore(() => ({ origin: null })),
 );
 
-/** Returns a function that opens the import screen for `{ source, fileName }` or `{ link }`. */
+/** Returns a function that opens the import screen for `{ source, fileName, isTemporary }` or `{ link }`. */
 export function useStartPdfImport() {
   const router = useRouter();
   const store = useInstance(getPendingImportStore);
@@ -17,4 +22,25 @@ export function useStartPdfImport() {
     if (replacesScreen) router.replace("/pdf-import");
     else router.push("/pdf-import");
   };
+}
+
+/** Returns the origin that the import screen was opened with, if any. A temporary source is deleted on unmount. */
+export function useInitialOrigin() {
+  const { url } = useLocalSearchParams();
+  const { fileSystem, errorReporter } = useServices();
+  const store = useInstance(getPendingImportStore);
+  const [origin] = useState(() =>
+    url ? { link: String(url) } : store.getState().origin,
+  );
+
+  useEffect(() => {
+    store.setState({ origin: null });
+    if (!origin?.isTemporary) return;
+    return () =>
+      void fileSystem
+        .deletePath(origin.source)
+        .catch(errorReporter.reportError);
+  }, [store, origin, fileSystem, errorReporter]);
+
+  return origin;
 }

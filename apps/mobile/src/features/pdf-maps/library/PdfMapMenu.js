@@ -1,8 +1,9 @@
 import { MAX_NAME_LENGTH } from "@flankline/core/sync";
 import { useRouter } from "expo-router";
 import BookOpen from "lucide-react-native/icons/book-open";
+import Eye from "lucide-react-native/icons/eye";
 import EyeOff from "lucide-react-native/icons/eye-off";
-import MapIcon from "lucide-react-native/icons/map";
+import Grid2x2 from "lucide-react-native/icons/grid-2x2";
 import Pencil from "lucide-react-native/icons/pencil";
 import ScanSearch from "lucide-react-native/icons/scan-search";
 import Share from "lucide-react-native/icons/share";
@@ -16,7 +17,6 @@ import {
   PromptSheet,
 } from "../../../ui/index.js";
 import { usePlan } from "../../session/index.js";
-import { useOpenSheet } from "../display/use-open-sheet.js";
 import {
   getConversionQueue,
   getPdfLibrary,
@@ -82,11 +82,10 @@ function SheetActions({ pdfMap, isOverMap, onOpenDialog, onClose }) {
   const t = useStrings();
   const router = useRouter();
   const { isPro } = usePlan();
-  const openSheet = useOpenSheet();
   const changeDisplay = useDisplayChange();
   const sharePdf = useSharePdf();
   const { id, detail, conversion, isVisible, viewport } = pdfMap;
-  const canOpen = detail && !isOverMap;
+  const proBadge = !isPro && <Badge tone="accent" label={t("pro")} />;
   const openProgress = () => router.push(getProgressRoute(id));
 
   return (
@@ -99,16 +98,11 @@ function SheetActions({ pdfMap, isOverMap, onOpenDialog, onClose }) {
       )}
       onClose={onClose}
       actions={[
-        canOpen && {
-          icon: MapIcon,
-          title: t("menu.open"),
-          onPress: () => openSheet(id),
-        },
-        canOpen &&
-          isVisible && {
-            icon: EyeOff,
-            title: t("menu.hide"),
-            onPress: () => changeDisplay(id, { isVisible: false }),
+        detail &&
+          !isOverMap && {
+            icon: isVisible ? EyeOff : Eye,
+            title: t(isVisible ? "menu.hide" : "menu.show"),
+            onPress: () => changeDisplay(id, { isVisible: !isVisible }),
           },
         {
           icon: BookOpen,
@@ -126,7 +120,7 @@ function SheetActions({ pdfMap, isOverMap, onOpenDialog, onClose }) {
             icon: ScanSearch,
             title: t("menu.convert"),
             subtitle: t("menu.convertHint"),
-            trailing: !isPro && <Badge tone="accent" label={t("pro")} />,
+            trailing: proBadge,
             onPress: openProgress,
           },
         {
@@ -138,6 +132,13 @@ function SheetActions({ pdfMap, isOverMap, onOpenDialog, onClose }) {
           icon: Share,
           title: t("menu.share"),
           onPress: () => sharePdf(getDocumentPath(pdfMap)),
+        },
+        detail && {
+          icon: Grid2x2,
+          title: t("menu.exportTiles"),
+          trailing: proBadge,
+          onPress: () =>
+            router.push({ pathname: "/export", params: { pdfMapId: id } }),
         },
         {
           icon: Trash,

@@ -52,6 +52,7 @@ export function createPdfLibrary({ database, fileSystem, errorReporter }) {
     store,
     listPdfMaps,
     getPdfMap,
+    deleteOrphanedFiles,
 
     async loadPdfMaps() {
       store.setState({ pdfMaps: await selectPdfMaps(database) });

@@ -12,12 +12,12 @@ import {
   Spinner,
   Subtitle,
   Text,
+  ZoomableImage,
 } from "../../../ui/index.js";
 import { FailureDetails } from "../FailureDetails.js";
 import { usePdfMap } from "../pdf-map-instances.js";
 import { useStrings } from "../strings.js";
 import { usePageImage } from "./use-page-image.js";
-import { ZoomablePage } from "./ZoomablePage.js";
 
 /** A sheet's PDF as printed, so that its legend can be read without moving the map. */
 export function PdfPageScreen() {
@@ -74,7 +74,7 @@ function DocumentPages({ pdfMap }) {
       footer={pager}
     >
       {image && (
-        <ZoomablePage key={image.path} image={image} label={pageLabel} />
+        <ZoomableImage key={image.path} image={image} label={pageLabel} />
       )}
       {failure && (
         <>

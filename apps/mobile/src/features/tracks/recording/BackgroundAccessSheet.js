@@ -12,30 +12,17 @@ import {
 import { getPositionTracker } from "../../position/index.js";
 import { useStrings } from "../strings.js";
 
-/** Returns a function that shows the system's "always" prompt, or Settings once it may not be shown again. */
-export function useRequestBackgroundAccess() {
-  const { backgroundLocation, linking, errorReporter } = useServices();
-  const positionTracker = useInstance(getPositionTracker);
-
-  async function requestAccess() {
-    const { canAskAgain } = await backgroundLocation.getPermission();
-    if (!canAskAgain) return linking.openSettings();
-
-    await backgroundLocation.requestPermission();
-    await positionTracker.refreshSubscriptions();
-  }
-  return () => requestAccess().catch(errorReporter.reportError);
-}
-
 /** Gives the reason for "always" location before the system asks for it. */
 export function BackgroundAccessSheet({ onClose }) {
   const t = useStrings();
-  const { platform } = useServices();
-  const requestBackgroundAccess = useRequestBackgroundAccess();
+  const { backgroundLocation, errorReporter, platform } = useServices();
+  const positionTracker = useInstance(getPositionTracker);
 
   function handleContinue() {
     onClose();
-    requestBackgroundAccess();
+    backgroundLocation
+      .requestPermission()
+      .then(positionTracker.refreshSubscriptions, errorReporter.reportError);
   }
 
   return (

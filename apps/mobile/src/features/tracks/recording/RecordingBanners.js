@@ -1,7 +1,6 @@
-import { useInstanceState } from "../../../runtime/index.js";
+import { useInstanceState, useServices } from "../../../runtime/index.js";
 import { Banner } from "../../../ui/index.js";
 import { useStrings } from "../strings.js";
-import { useRequestBackgroundAccess } from "./BackgroundAccessSheet.js";
 import {
   getTrackRecorder,
   useHasBackgroundAccess,
@@ -15,7 +14,7 @@ export function RecordingBanners({ floating }) {
     getTrackRecorder,
     (state) => state.hasUnwrittenChanges,
   );
-  const requestBackgroundAccess = useRequestBackgroundAccess();
+  const { linking } = useServices();
 
   return (
     <>
@@ -33,7 +32,7 @@ export function RecordingBanners({ floating }) {
           message={!floating && t("foreground.message")}
           action={{
             label: t("foreground.action"),
-            onPress: requestBackgroundAccess,
+            onPress: linking.openSettings,
           }}
         />
       )}

@@ -8,15 +8,15 @@ import Animated, {
   useAnimatedStyle,
   useSharedValue,
 } from "react-native-reanimated";
-import { useServices } from "../../../runtime/index.js";
-import { IconButton } from "../../../ui/index.js";
-import { useStrings } from "../strings.js";
-import { changePageZoom, FITTED_ZOOM } from "./page-zoom.js";
+import { useServices } from "../runtime/index.js";
+import { IconButton } from "./IconButton.js";
+import { useStrings } from "./strings.js";
+import { changeImageZoom, FITTED_ZOOM } from "./image-zoom.js";
 
 const ZOOM_STEP = 2;
 
-/** A page's image. Pinch, drag, tap a spot to zoom to it, or use the buttons. */
-export function ZoomablePage({ image, label }) {
+/** A stored `image`, `{ path, widthPx, heightPx }`. Pinch, drag, tap a spot to zoom to it, or use the buttons. */
+export function ZoomableImage({ image, label }) {
   const t = useStrings();
   const { fileSystem } = useServices();
   const [frame, setFrame] = useState({ width: 0, height: 0 });
@@ -34,8 +34,8 @@ export function ZoomablePage({ image, label }) {
   const layout = {
     frameWidth: frame.width,
     frameHeight: frame.height,
-    pageWidth: size.width * fitScale,
-    pageHeight: size.height * fitScale,
+    imageWidth: size.width * fitScale,
+    imageHeight: size.height * fitScale,
   };
   const placement = {
     left: (frame.width - size.width) / 2,
@@ -43,7 +43,7 @@ export function ZoomablePage({ image, label }) {
   };
 
   const changeZoom = (change) =>
-    zoom.set(changePageZoom(zoom.get(), change, layout));
+    zoom.set(changeImageZoom(zoom.get(), change, layout));
   const getFocus = (x, y) => ({
     focusX: x - frame.width / 2,
     focusY: y - frame.height / 2,
@@ -90,7 +90,7 @@ export function ZoomablePage({ image, label }) {
           aria-label={label}
           style={styles.frame}
         >
-          <Animated.View style={[styles.page, placement, size, zoomStyle]}>
+          <Animated.View style={[styles.image, placement, size, zoomStyle]}>
             <Image
               source={{ uri: fileSystem.getUri(image.path) }}
               resizeMethod="none"
@@ -102,7 +102,7 @@ export function ZoomablePage({ image, label }) {
       <View style={styles.buttons}>
         <IconButton
           icon={Plus}
-          label={t("viewer.zoomIn")}
+          label={t("zoomIn")}
           variant="floating"
           size={56}
           round
@@ -110,7 +110,7 @@ export function ZoomablePage({ image, label }) {
         />
         <IconButton
           icon={Minus}
-          label={t("viewer.zoomOut")}
+          label={t("zoomOut")}
           variant="floating"
           size={56}
           round
@@ -123,7 +123,7 @@ export function ZoomablePage({ image, label }) {
 
 const styles = StyleSheet.create({
   frame: { flex: 1, overflow: "hidden" },
-  page: { position: "absolute", pointerEvents: "none" },
+  image: { position: "absolute", pointerEvents: "none" },
   buttons: {
     position: "absolute",
     right: spacing.md,

@@ -1,15 +1,15 @@
-import { changePageZoom, FITTED_ZOOM } from "./page-zoom.js";
+import { changeImageZoom, FITTED_ZOOM } from "./image-zoom.js";
 
 const LAYOUT = {
   frameWidth: 400,
   frameHeight: 600,
-  pageWidth: 400,
-  pageHeight: 500,
+  imageWidth: 400,
+  imageHeight: 500,
 };
 
 test("zooming keeps the focused spot where it is", () => {
   expect(
-    changePageZoom(
+    changeImageZoom(
       FITTED_ZOOM,
       { factor: 2, focusX: 100, focusY: -50 },
       LAYOUT,
@@ -17,9 +17,9 @@ test("zooming keeps the focused spot where it is", () => {
   ).toEqual({ scale: 2, x: -100, y: 50 });
 });
 
-test("dragging stops at the page's edges", () => {
+test("dragging stops at the image's edges", () => {
   expect(
-    changePageZoom(
+    changeImageZoom(
       { scale: 2, x: 0, y: 0 },
       { deltaX: 999, deltaY: -999 },
       LAYOUT,
@@ -27,6 +27,6 @@ test("dragging stops at the page's edges", () => {
   ).toEqual({ scale: 2, x: 200, y: -200 });
 });
 
-test("the page never gets smaller than its frame", () => {
-  expect(changePageZoom(FITTED_ZOOM, { factor: 0.5 }, LAYOUT).scale).toBe(1);
+test("the image never gets smaller than its frame", () => {
+  expect(changeImageZoom(FITTED_ZOOM, { factor: 0.5 }, LAYOUT).scale).toBe(1);
 });
