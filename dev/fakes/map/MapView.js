@@ -37,6 +37,9 @@ function forwardEvents(map, propsRef) {
     });
   }
 
+  map.on("movestart", (moveEvent) =>
+    reportRegion("onRegionChangeStart", moveEvent),
+  );
   map.on("move", (moveEvent) => reportRegion("onRegionChange", moveEvent));
   map.on("moveend", (moveEvent) => {
     // MapLibre also ends a move that another replaces at once. The SDK reports only a camera at rest.

@@ -48,3 +48,4 @@ export { Touchable } from "./Touchable.js";
 export { FONT_ASSETS, getFontStyle } from "./typography.js";
 export { useAction } from "./use-action.js";
 export { useBackHandler } from "./use-back-handler.js";
+export { ZoomableImage } from "./ZoomableImage.js";

@@ -9,6 +9,8 @@ export const useStrings = defineStrings("ui", {
   openSettings: "Open Settings",
   increase: "Increase {{label}}",
   decrease: "Decrease {{label}}",
+  zoomIn: "Zoom in",
+  zoomOut: "Zoom out",
   required: "This cannot be empty.",
   saveFailed: "That could not be saved. Try again.",
   actionFailed: "That did not work. Try again.",

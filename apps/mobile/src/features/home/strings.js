@@ -1,6 +1,7 @@
 import { defineStrings } from "../../runtime/index.js";
 
 export const useStrings = defineStrings("home", {
+  pdfMap: "PDF map",
   dock: {
     search: "Grid ref or coordinates",
     scan: "Scan",

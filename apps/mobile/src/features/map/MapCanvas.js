@@ -54,8 +54,11 @@ export function MapCanvas({ hidesGoogleTiles, children }) {
       camera.updateViewport({ widthPt: layout.width, heightPt: layout.height });
   }
 
-  async function handleRegionChange(region, { isGesture }) {
+  function handleRegionChangeStart(region, { isGesture }) {
     if (isGesture) camera.handleGesture();
+  }
+
+  async function handleRegionChange() {
     if (isReadingCameraRef.current) return;
 
     isReadingCameraRef.current = true;
@@ -91,6 +94,7 @@ export function MapCanvas({ hidesGoogleTiles, children }) {
         toolbarEnabled={false}
         moveOnMarkerPress={false}
         onMapReady={() => setIsReady(true)}
+        onRegionChangeStart={handleRegionChangeStart}
         onRegionChange={handleRegionChange}
         onRegionChangeComplete={camera.handleIdle}
         onPress={handlePress}

@@ -11,6 +11,9 @@ import {
 import { getMapCamera, useMapCamera } from "./map-camera-hooks.js";
 import { useStrings } from "./strings.js";
 
+// A PDF sheet is fitted grid north up, which turns the map by up to this angle.
+const MAX_GRID_CONVERGENCE_DEG = 5;
+
 /** Points to true north and turns the map north up. Unless `isAlwaysShown`, it shows only on a turned map. */
 export function NorthButton({ isAlwaysShown }) {
   const styles = useStyles();
@@ -21,7 +24,9 @@ export function NorthButton({ isAlwaysShown }) {
     getMapCamera,
     (state) => Math.round(state.liveCamera.headingDeg) % 360,
   );
-  if (headingDeg === 0 && !isAlwaysShown) return null;
+  const isTurned =
+    Math.min(headingDeg, 360 - headingDeg) > MAX_GRID_CONVERGENCE_DEG;
+  if (!isTurned && !isAlwaysShown) return null;
 
   return (
     <Touchable

@@ -49,14 +49,20 @@ export function computeViewBounds(
 }
 
 /**
- * Returns the north-up camera that fits `bounds` inside the padding.
+ * Returns the camera that fits `bounds` inside the padding. With a `headingDeg`, `bounds` must
+ * already be rotated about their centre.
  *
  * @param {Viewport} viewport
  */
 export function computeFitCamera(
   [west, south, east, north],
   { widthPt, heightPt, padding },
-  { marginPt = 24, maxZoom = 18 } = {},
+  {
+    marginPt = 24,
+    bottomMarginPt = marginPt,
+    maxZoom = 18,
+    headingDeg = 0,
+  } = {},
 ) {
   const [left, top] = projectToMercator([west, north]);
   const [right, bottom] = projectToMercator([
@@ -66,21 +72,22 @@ export function computeFitCamera(
   const fitWidthPt = Math.max(MIN_FIT_SIZE_PT, widthPt - 2 * marginPt);
   const fitHeightPt = Math.max(
     MIN_FIT_SIZE_PT,
-    heightPt - padding.top - padding.bottom - 2 * marginPt,
+    heightPt - padding.top - padding.bottom - marginPt - bottomMarginPt,
   );
 
   const worldSizePt = Math.min(
     fitWidthPt / (right - left),
     fitHeightPt / (bottom - top),
+    TILE_SIZE_PT * 2 ** maxZoom,
   );
   const [lon, lat] = unprojectFromMercator([
     (left + right) / 2,
-    (top + bottom) / 2,
+    (top + bottom + (bottomMarginPt - marginPt) / worldSizePt) / 2,
   ]);
 
   return {
     centre: { lat, lon: wrapLongitude(lon) },
-    zoom: Math.min(maxZoom, Math.log2(worldSizePt / TILE_SIZE_PT)),
-    headingDeg: 0,
+    zoom: Math.log2(worldSizePt / TILE_SIZE_PT),
+    headingDeg,
   };
 }

@@ -1,3 +1,4 @@
+import { spacing } from "@flankline/core/design";
 import { ROLE_NAMES } from "@flankline/core/people";
 import { useLocalSearchParams, useRouter } from "expo-router";
 import Check from "lucide-react-native/icons/check";
@@ -6,7 +7,7 @@ import Eye from "lucide-react-native/icons/eye";
 import MapIcon from "lucide-react-native/icons/map";
 import ScanLine from "lucide-react-native/icons/scan-line";
 import { useState } from "react";
-import { Keyboard } from "react-native";
+import { Keyboard, StyleSheet, View } from "react-native";
 import { useServices } from "../../runtime/index.js";
 import {
   Badge,
@@ -14,8 +15,7 @@ import {
   Button,
   CODE_LENGTH,
   CodeInput,
-  IconTile,
-  ListRow,
+  Illustration,
   Screen,
   Text,
   useAction,
@@ -25,6 +25,7 @@ import {
   SignInRequired,
   useServerQuery,
 } from "../account/index.js";
+import { VEHICLE_ICONS } from "../crews/index.js";
 import { describeMapDataError, useMapData } from "../map-data/index.js";
 import { useStrings } from "./strings.js";
 
@@ -126,22 +127,22 @@ function InviteSummary({ invite: { mapName, ownerName, memberCount, role } }) {
 
   return (
     <>
-      <Badge tone="success" icon={CircleCheck} label={t("join.found")} />
-      <ListRow
-        leading={
-          <IconTile
-            icon={MapIcon}
-            size={64}
-            fill="colorReadout"
-            color="colorAccent"
-          />
-        }
-        title={mapName}
-        subtitle={t("join.sharedBy", {
-          name: ownerName,
-          people: t("people", { count: memberCount }),
-        })}
+      <Illustration
+        icon={MapIcon}
+        satelliteIcons={Object.values(VEHICLE_ICONS)}
       />
+      <View style={styles.summary}>
+        <Badge tone="success" icon={CircleCheck} label={t("join.found")} />
+        <Text role="heading" variant="title">
+          {mapName}
+        </Text>
+        <Text variant="label" color="colorTextSecondary">
+          {t("join.sharedBy", {
+            name: ownerName,
+            people: t("people", { count: memberCount }),
+          })}
+        </Text>
+      </View>
       <Banner
         tone="neutral"
         icon={Eye}
@@ -151,3 +152,5 @@ function InviteSummary({ invite: { mapName, ownerName, memberCount, role } }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({ summary: { gap: spacing.xs } });
