@@ -14,6 +14,7 @@ export const MAPS_SQL = `
     PRIMARY KEY (map_key, id)
   );
   CREATE INDEX map_entities_by_map ON map_entities (map_key);
+  CREATE INDEX map_entities_photos ON map_entities (entity) WHERE entity = 'photo';
 
   CREATE TABLE sync_notices (id TEXT PRIMARY KEY, value TEXT NOT NULL);
 

@@ -1,4 +1,5 @@
 import { getCoordinateBounds } from "@flankline/core/measurement";
+import { VEHICLE_NAMES } from "@flankline/core/people";
 import { useRouter } from "expo-router";
 import CloudOff from "lucide-react-native/icons/cloud-off";
 import Navigation from "lucide-react-native/icons/navigation";
@@ -38,7 +39,12 @@ function LastPositionRow({ crew }) {
   const openCompass = () =>
     router.push({
       pathname: "/compass",
-      params: { lat: crew.lat, lon: crew.lon, name: crew.name },
+      params: {
+        lat: crew.lat,
+        lon: crew.lon,
+        name: crew.name,
+        userId: crew.userId,
+      },
     });
 
   return (
@@ -120,7 +126,7 @@ export function CrewTrackPanel({ userId }) {
     <MapSheet
       title={crew.name}
       subtitle={
-        <CrewStatus crew={crew} detail={t(`vehicles.${crew.vehicleType}`)} />
+        <CrewStatus crew={crew} detail={VEHICLE_NAMES[crew.vehicleType]} />
       }
       leading={<CrewAvatar crew={crew} size={48} />}
     >

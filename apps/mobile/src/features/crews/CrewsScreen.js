@@ -1,3 +1,4 @@
+import { VEHICLE_NAMES } from "@flankline/core/people";
 import { useRouter } from "expo-router";
 import CloudOff from "lucide-react-native/icons/cloud-off";
 import MapIcon from "lucide-react-native/icons/map";
@@ -42,7 +43,7 @@ function CrewRow({ crew, ownFix }) {
               >{` · ${formatOffset(ownFix, crew)}`}</Text>
             )}
           </Text>
-          <CrewStatus crew={crew} detail={t(`vehicles.${crew.vehicleType}`)} />
+          <CrewStatus crew={crew} detail={VEHICLE_NAMES[crew.vehicleType]} />
         </>
       }
       chevron

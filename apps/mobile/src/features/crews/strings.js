@@ -6,13 +6,6 @@ export const useStrings = defineStrings("crews", {
   liveCount_one: "{{count}} crew live",
   liveCount_other: "{{count}} crews live",
   positions: "Last positions",
-  vehicles: {
-    light_unit: "Light unit",
-    tanker: "Tanker",
-    command: "Command",
-    aircraft: "Aircraft",
-    other: "Other",
-  },
   live: "Live now",
   ago: "{{age}} ago",
   stopped: "Not sharing · {{age}} ago",

@@ -1,3 +1,4 @@
+import { getPersonName } from "@flankline/core/people";
 import { getPositionFreshness } from "@flankline/core/sync";
 import { useEffect } from "react";
 import { useInstance, useInstanceState, useNow } from "../../runtime/index.js";
@@ -12,7 +13,7 @@ function buildCrew(position, nowMs, ownUserId) {
   const freshness = getPositionFreshness(position.at, nowMs);
   return {
     ...position,
-    name: position.callsign ?? position.displayName,
+    name: getPersonName(position),
     isOwn: position.userId === ownUserId,
     ageMs: Math.max(0, nowMs - position.at),
     // The last position of someone who stopped sharing is no longer where they are.

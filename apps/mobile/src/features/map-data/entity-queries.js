@@ -1,6 +1,10 @@
 import { joinTrackChunks, resolveRecord } from "@flankline/core/sync";
 import { buildEntityView } from "./replica.js";
-import { selectNewestItemRecords } from "./repository.js";
+import {
+  selectNewestItemRecords,
+  selectNotices,
+  selectPhotoRecords,
+} from "./repository.js";
 
 const PREVIEW_ITEM_COUNT = 150;
 
@@ -45,7 +49,29 @@ export function createEntityQueries({ storage, catalog, database }) {
       .filter(Boolean);
   }
 
+  /** Resolves with the ids of the photos whose files are still needed, by any account. */
+  async function listRetainedPhotoIds() {
+    // One transaction, because sync can move a photo from its map to a notice at any time.
+    const { records, notices } = await database.transaction(
+      async (transaction) => ({
+        records: await selectPhotoRecords(transaction),
+        notices: await selectNotices(transaction),
+      }),
+    );
+    // The server can still refuse a pending deletion.
+    const retainedRecords = records.filter(
+      ({ base, edits }) => edits.length > 0 || !base.deleted,
+    );
+    return new Set([
+      ...retainedRecords.map(({ id }) => id),
+      ...notices
+        .filter(({ entity }) => entity === "photo")
+        .map(({ entityId }) => entityId),
+    ]);
+  }
+
   return {
+    listRetainedPhotoIds,
     listItems: async (mapId) => (await readReplica(mapId)).listViews("item"),
     listPhotos,
     listTrackChunks,

@@ -64,6 +64,14 @@ export async function selectNewestItemRecords(queries, mapKey, limit) {
   return rows.map(parseRecord).reverse();
 }
 
+/** Reads the photo records of every map. */
+export async function selectPhotoRecords(queries) {
+  const rows = await queries.all(
+    "SELECT * FROM map_entities WHERE entity = 'photo'",
+  );
+  return rows.map(parseRecord);
+}
+
 /** Writes `records`, and deletes the rows of the empty ones. */
 export async function saveRecords(queries, mapKey, records, onProgress) {
   await runForRows(

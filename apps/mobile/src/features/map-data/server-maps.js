@@ -1,8 +1,33 @@
-import { rejectPendingEdits, resolveRecord } from "@flankline/core/sync";
+import {
+  omitDefaultFields,
+  rejectPendingEdits,
+  resolveRecord,
+} from "@flankline/core/sync";
 import isEqual from "fast-deep-equal";
 import { buildAuthor } from "./entity-commands.js";
 import { requeueRecords } from "./requeue-records.js";
 import { buildServerFields, buildSharedMap } from "./stored-map.js";
+
+/** Returns the notices for what only this phone has of a record, when its map is removed. */
+function listUnsentWork(record, accountId, reason) {
+  const entity = resolveRecord(record);
+  const hasUnsentFile =
+    record.entity === "photo" &&
+    entity.authorId === accountId &&
+    !entity.isUploaded &&
+    !entity.deleted;
+  if (!hasUnsentFile) return rejectPendingEdits(record, reason);
+
+  const fields = omitDefaultFields("photo", entity);
+  return [
+    {
+      reason,
+      actorName: null,
+      fields,
+      unsentEdit: { op: "create", payload: fields },
+    },
+  ];
+}
 
 /** Mirrors the server's list of an account's maps. */
 export function createServerMaps({ storage, noticeLog, idGenerator }) {
@@ -74,12 +99,12 @@ export function createServerMaps({ storage, noticeLog, idGenerator }) {
 
     function buildRemoval(map, replica) {
       const notices = replica
-        .listPendingRecords()
+        .listRecords()
         .flatMap((record) =>
           noticeLog.buildNotices(
             map,
             record,
-            rejectPendingEdits(record, reason),
+            listUnsentWork(record, map.accountId, reason),
           ),
         );
       if (notices.length === 0 && reason === "map_unavailable")

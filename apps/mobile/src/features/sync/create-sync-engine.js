@@ -1,4 +1,5 @@
 import { createStore } from "zustand/vanilla";
+import { MapDataError } from "../map-data/index.js";
 import { createAccountSync } from "./account-sync.js";
 import { createMapSocket } from "./map-socket.js";
 import { createSyncScheduler, INITIAL_SYNC_STATE } from "./sync-scheduler.js";
@@ -79,6 +80,14 @@ function startAccount({
     return scheduler.syncNow();
   }
 
+  async function pullMap(mapId) {
+    accountSync.invalidateMap(mapId);
+    await scheduler.requestRun();
+
+    const { failure } = store.getState();
+    if (failure) throw failure.error;
+  }
+
   function handleNetworkChange() {
     // A transfer on the previous connection would hold up the queue until its long timeout.
     accountSync.abortTransfer();
@@ -101,12 +110,12 @@ function startAccount({
     scheduler.stop();
   }
 
-  return { syncNow, stop };
+  return { syncNow, pullMap, stop };
 }
 
 /** Sends pending edits and pulls changes for whichever account is signed in. */
 export function createSyncEngine(dependencies) {
-  const { session } = dependencies;
+  const { session, mapData } = dependencies;
   const store = createStore(() => INITIAL_SYNC_STATE);
   const eventListeners = new Set();
   let account = null;
@@ -142,10 +151,21 @@ export function createSyncEngine(dependencies) {
     await account?.syncNow();
   }
 
+  /** Resolves once the phone has all of a map's entities, and rejects if it cannot get them now. */
+  async function pullMap(mapId) {
+    if (mapData.getMap(mapId)?.kind !== "shared") return;
+    if (!account)
+      throw new MapDataError(
+        "sign_in_required",
+        `map ${mapId} cannot be pulled while signed out`,
+      );
+    await account.pullMap(mapId);
+  }
+
   function subscribeToEvents(listener) {
     eventListeners.add(listener);
     return () => void eventListeners.delete(listener);
   }
 
-  return { store, start, syncNow, subscribeToEvents };
+  return { store, start, syncNow, pullMap, subscribeToEvents };
 }

@@ -11,7 +11,7 @@ export function getSyncCondition({
   pendingCount,
 }) {
   if (sessionStatus !== "signedIn") return sessionStatus;
-  if (failure) return failure.isOffline ? "offline" : "failing";
+  if (failure) return failure.error.status === 0 ? "offline" : "failing";
   if (pendingCount > 0) return "sending";
   return lastSyncedAt === null ? "connecting" : "synced";
 }

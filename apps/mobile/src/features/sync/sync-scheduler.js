@@ -53,11 +53,7 @@ export function createSyncScheduler({
     failureCount += 1;
     const delayMs = getRetryDelayMs(error);
     const since = store.getState().failure?.since ?? clock.now();
-    const failure = {
-      isOffline: error.status === 0,
-      since,
-      retryAt: clock.now() + delayMs,
-    };
+    const failure = { error, since, retryAt: clock.now() + delayMs };
     store.setState({ isSyncing: false, failure });
     timer = setTimeout(requestRun, delayMs);
   }

@@ -1,0 +1,1 @@
+export { CrewsScreen as default } from "../features/crews/index.js";

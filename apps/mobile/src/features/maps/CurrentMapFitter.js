@@ -1,0 +1,29 @@
+import { useEffect, useRef } from "react";
+import {
+  useCurrentMap,
+  useIsMapLoaded,
+  useMapItems,
+} from "../map-data/index.js";
+import { useMapCamera } from "../map/index.js";
+import { getCombinedBounds } from "./item-bounds.js";
+
+const MAX_FIT_ZOOM = 15;
+
+/** Fits the camera to a map's items once, after the user switches to it and it has downloaded. */
+export function CurrentMapFitter() {
+  const camera = useMapCamera();
+  const { id: mapId, isDownloaded } = useCurrentMap();
+  const isReady = useIsMapLoaded() && isDownloaded;
+  const items = useMapItems();
+  const fittedMapIdRef = useRef(camera.isPositioned() ? mapId : null);
+
+  useEffect(() => {
+    if (!isReady || fittedMapIdRef.current === mapId) return;
+
+    fittedMapIdRef.current = mapId;
+    if (items.length > 0)
+      camera.fitBounds(getCombinedBounds(items), { maxZoom: MAX_FIT_ZOOM });
+  }, [camera, isReady, items, mapId]);
+
+  return null;
+}

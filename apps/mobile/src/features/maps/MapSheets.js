@@ -1,0 +1,64 @@
+import { MAX_MAP_NAME_LENGTH } from "@flankline/core/sync";
+import LogOut from "lucide-react-native/icons/log-out";
+import Trash2 from "lucide-react-native/icons/trash-2";
+import { ConfirmSheet, PromptSheet } from "../../ui/index.js";
+import { describeMapDataError, useMapData } from "../map-data/index.js";
+import { useStrings } from "./strings.js";
+
+/** Asks for a map's new name. */
+export function RenameMapSheet({ map, onClose }) {
+  const t = useStrings();
+  const mapData = useMapData();
+
+  return (
+    <PromptSheet
+      title={t("form.rename")}
+      label={t("form.name")}
+      initialValue={map.name}
+      maxLength={MAX_MAP_NAME_LENGTH}
+      describeError={describeMapDataError}
+      onSubmit={(mapName) => mapData.renameMap(map.id, mapName)}
+      onClose={onClose}
+    />
+  );
+}
+
+/** Confirms the deletion of a map, naming what is lost and for whom. */
+export function DeleteMapSheet({ map, onClose }) {
+  const t = useStrings();
+  const mapData = useMapData();
+  const count = map.kind === "shared" ? map.memberCount : map.itemCount;
+
+  return (
+    <ConfirmSheet
+      title={t("delete.title", { name: map.name })}
+      message={t(`delete.${map.kind}`, { count })}
+      confirmIcon={Trash2}
+      confirmLabel={t(`delete.confirm.${map.kind}`)}
+      cancelLabel={t("keep")}
+      describeError={describeMapDataError}
+      onConfirm={() => mapData.deleteMap(map.id)}
+      onClose={onClose}
+    />
+  );
+}
+
+/** Confirms leaving a shared map. */
+export function LeaveMapSheet({ map, onClose }) {
+  const t = useStrings();
+  const mapData = useMapData();
+
+  return (
+    <ConfirmSheet
+      title={t("leave.title", { name: map.name })}
+      message={t("leave.message")}
+      confirmVariant="outline"
+      confirmIcon={LogOut}
+      confirmLabel={t("leave.confirm")}
+      cancelLabel={t("keep")}
+      describeError={describeMapDataError}
+      onConfirm={() => mapData.leaveMap(map.id)}
+      onClose={onClose}
+    />
+  );
+}

@@ -1,0 +1,136 @@
+import { buildTileUrl, selectBasemapSource } from "@flankline/core/layers";
+import { getBoundsCentre } from "@flankline/core/measurement";
+import {
+  buildScene,
+  createSceneIndex,
+  renderSceneSvg,
+} from "@flankline/core/scene";
+import { keepPreviousData, useQuery } from "@tanstack/react-query";
+import MapIcon from "lucide-react-native/icons/map";
+import { useMemo } from "react";
+import { Image, StyleSheet, View } from "react-native";
+import { SvgXml } from "react-native-svg";
+import { useServices } from "../../runtime/index.js";
+import {
+  createThemedStyles,
+  IconTile,
+  TerrainBackdrop,
+  useTheme,
+} from "../../ui/index.js";
+import { useCatalogue } from "../feeds/index.js";
+import { useMapData } from "../map-data/index.js";
+import { getCombinedBounds } from "./item-bounds.js";
+import { computeThumbnailView } from "./thumbnail-view.js";
+
+// Symbols have their full size at this height, and shrink with it.
+const FULL_SIZE_HEIGHT_PT = 270;
+const MIN_SYMBOL_SCALE = 0.4;
+const MAX_PRIMITIVE_COUNT = 200;
+
+function drawItems(items, { widthPt, heightPt, tone }) {
+  const view = computeThumbnailView(getCombinedBounds(items), {
+    widthPt,
+    heightPt,
+  });
+  const symbolScale = Math.max(
+    MIN_SYMBOL_SCALE,
+    heightPt / FULL_SIZE_HEIGHT_PT,
+  );
+  const sceneView = {
+    bounds: view.bounds,
+    zoom: view.zoom - Math.log2(symbolScale),
+  };
+
+  const scene = buildScene(createSceneIndex(items), {
+    ...sceneView,
+    tone,
+    showsNames: false,
+    maxPrimitiveCount: MAX_PRIMITIVE_COUNT,
+  });
+  return {
+    ...view,
+    svg: renderSceneSvg(scene, {
+      ...sceneView,
+      widthPx: widthPt,
+      heightPx: heightPt,
+    }),
+  };
+}
+
+function ItemsOnTerrain({ items, widthPt, heightPt }) {
+  const styles = useStyles();
+  const tone = useTheme().name;
+  const tileSources = useCatalogue()?.tileSources ?? [];
+  const { bounds, tiles, svg } = useMemo(
+    () => drawItems(items, { widthPt, heightPt, tone }),
+    [items, widthPt, heightPt, tone],
+  );
+  const source = selectBasemapSource(tileSources, {
+    centre: getBoundsCentre(bounds),
+    style: "terrain",
+  });
+  const { apiUrl } = useServices().config;
+
+  return (
+    <>
+      {source &&
+        tiles.map(({ leftPt, topPt, sizePt, ...tile }) => (
+          <Image
+            key={`${tile.z}/${tile.x}/${tile.y}`}
+            source={{ uri: buildTileUrl(apiUrl, source.id, tile) }}
+            style={[
+              styles.tile,
+              { left: leftPt, top: topPt, width: sizePt, height: sizePt },
+            ]}
+          />
+        ))}
+      <View style={StyleSheet.absoluteFill}>
+        <SvgXml xml={svg} />
+      </View>
+    </>
+  );
+}
+
+/** A map's newest items, over the server's terrain tiles when they can be loaded. */
+export function MapThumbnail({ map, widthPt, heightPt, style }) {
+  const styles = useStyles();
+  const mapData = useMapData();
+  const { data: items } = useQuery({
+    queryKey: ["mapPreviewItems", map.key, map.itemCount, map.updatedAt],
+    queryFn: () => mapData.listPreviewItems(map.id),
+    placeholderData: keepPreviousData,
+  });
+
+  return (
+    <View
+      aria-hidden
+      style={[styles.frame, { width: widthPt, height: heightPt }, style]}
+    >
+      {items?.length > 0 && (
+        <ItemsOnTerrain items={items} widthPt={widthPt} heightPt={heightPt} />
+      )}
+      {items?.length === 0 && (
+        <TerrainBackdrop style={styles.empty}>
+          <IconTile
+            icon={MapIcon}
+            size={Math.min(64, heightPt / 2)}
+            round
+            fill="colorReadout"
+            color="colorAccent"
+          />
+        </TerrainBackdrop>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((theme) => ({
+  frame: {
+    overflow: "hidden",
+    backgroundColor: theme.isDark
+      ? theme.colorBackground
+      : theme.colorSurfaceMuted,
+  },
+  tile: { position: "absolute", opacity: theme.isDark ? 0.22 : 1 },
+  empty: { flex: 1, alignItems: "center", justifyContent: "center" },
+}));

@@ -1,0 +1,24 @@
+import Archive from "lucide-react-native/icons/archive";
+import Eye from "lucide-react-native/icons/eye";
+import { Banner } from "../../ui/index.js";
+import { useCurrentMap } from "../map-data/index.js";
+import { useStrings } from "./strings.js";
+
+const REASON_ICONS = { archived: Archive, viewer: Eye };
+
+/** Says why the current map cannot be edited, or renders nothing. Takes `Banner`'s props. */
+export function ReadOnlyBanner(bannerProps) {
+  const t = useStrings();
+  const { readOnlyReason } = useCurrentMap();
+  if (!readOnlyReason) return null;
+
+  return (
+    <Banner
+      tone="neutral"
+      icon={REASON_ICONS[readOnlyReason]}
+      title={t(`readOnly.${readOnlyReason}.title`)}
+      message={t(`readOnly.${readOnlyReason}.message`)}
+      {...bannerProps}
+    />
+  );
+}

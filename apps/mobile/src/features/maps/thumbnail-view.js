@@ -1,0 +1,75 @@
+import {
+  getLongitudeSpan,
+  projectToMercator,
+  TILE_SIZE_PT,
+  unprojectFromMercator,
+  wrapLongitude,
+} from "@flankline/core/measurement";
+
+const MIN_ZOOM = 2;
+const MAX_ZOOM = 14;
+const FILLED_FRACTION = 0.9;
+
+function listTiles({ left, top, right, bottom }, zoom) {
+  const z = Math.round(zoom);
+  const tileCount = 2 ** z;
+  const sizePt = TILE_SIZE_PT * 2 ** (zoom - z);
+
+  const tiles = [];
+  for (
+    let y = Math.max(0, Math.floor(top * tileCount));
+    y < Math.min(1, bottom) * tileCount;
+    y++
+  ) {
+    for (let x = Math.floor(left * tileCount); x < right * tileCount; x++) {
+      const leftPt = (x - left * tileCount) * sizePt;
+      const topPt = (y - top * tileCount) * sizePt;
+      tiles.push({
+        z,
+        x: (x + tileCount) % tileCount,
+        y,
+        leftPt,
+        topPt,
+        sizePt,
+      });
+    }
+  }
+  return tiles;
+}
+
+/** Returns the `zoom`, `bounds` and basemap `tiles` of a thumbnail that is centred on `contentBounds`. */
+export function computeThumbnailView(contentBounds, { widthPt, heightPt }) {
+  const [west, south, east, north] = contentBounds;
+  const [minX, minY] = projectToMercator([west, north]);
+  const [maxX, maxY] = projectToMercator([
+    west + getLongitudeSpan(west, east),
+    south,
+  ]);
+
+  const fittedWorldSizePt =
+    FILLED_FRACTION *
+    Math.min(widthPt / (maxX - minX), heightPt / (maxY - minY));
+  const zoom = Math.max(
+    MIN_ZOOM,
+    Math.min(MAX_ZOOM, Math.log2(fittedWorldSizePt / TILE_SIZE_PT)),
+  );
+  const worldSizePt = TILE_SIZE_PT * 2 ** zoom;
+
+  const left = (minX + maxX - widthPt / worldSizePt) / 2;
+  const top = (minY + maxY - heightPt / worldSizePt) / 2;
+  const right = left + widthPt / worldSizePt;
+  const bottom = top + heightPt / worldSizePt;
+  const [viewWest, viewNorth] = unprojectFromMercator([left, top]);
+  const [viewEast, viewSouth] = unprojectFromMercator([right, bottom]);
+
+  return {
+    zoom,
+    bounds: [
+      wrapLongitude(viewWest),
+      viewSouth,
+      wrapLongitude(viewEast),
+      viewNorth,
+    ],
+    tiles: listTiles({ left, top, right, bottom }, zoom),
+  };
+}

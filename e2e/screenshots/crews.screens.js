@@ -1,0 +1,34 @@
+import { defineScreens, startServer } from "../harness/index.js";
+
+defineScreens("crews", async ({ t, openPhone }) => {
+  const server = await startServer(t);
+  const phone = await openPhone({
+    server,
+    account: await server.signIn("owner@example.org"),
+  });
+  await phone.openRoute("/crews");
+  await phone.waitForText("This map is private");
+  await phone.capture("private-map");
+
+  await phone.openSharedMap(server.exerciseMapId);
+  await phone.press(/Share my location/, "switch");
+  await phone.waitForText("Gully 7");
+  await phone.capture("list");
+
+  await phone.press("Back");
+  await phone.waitForText("Sharing location");
+  await phone.capture("markers");
+  await phone.press("Sharing location");
+  await phone.capture("sharing");
+  await phone.press("Close");
+
+  await phone.openRoute("/crews");
+  await phone.press(/^Ridge 2/);
+  await phone.page.getByRole("slider").click();
+  await phone.capture("track");
+
+  await phone.setDevice({ isOnline: false });
+  await phone.press("1 h", "radio");
+  await phone.waitForText("Unavailable offline");
+  await phone.capture("track-offline");
+});

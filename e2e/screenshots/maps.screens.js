@@ -1,0 +1,58 @@
+import { defineScreens, startServer } from "../harness/index.js";
+
+function createOtherMaps(phone) {
+  return phone.runInApp(async ({ services, getFeature }) => {
+    const mapData = getFeature("map-data").getMapData(services);
+    const items = await mapData.listItems(mapData.getCurrentMap().id);
+
+    async function createMap(name, kind, itemType) {
+      const { id } = await mapData.createMap({ name, kind });
+      await mapData.importItems(
+        id,
+        items.filter(({ type }) => type === itemType).slice(0, 3),
+      );
+      return id;
+    }
+    await createMap("My water points", "private", "point");
+    await createMap("Banksia Spur burn", "shared", "line");
+    const finishedMapId = await createMap(
+      "Currawong Gap fire",
+      "shared",
+      "polygon",
+    );
+    await getFeature("sync").getSyncEngine(services).syncNow();
+    await mapData.archiveMap(finishedMapId);
+  });
+}
+
+defineScreens("maps", async ({ t, openPhone }) => {
+  const server = await startServer(t);
+  const phone = await openPhone({ server, route: "/maps" });
+  await phone.waitForText("No items");
+  await phone.capture("first-run");
+  await phone.press("Shared", "radio");
+  await phone.capture("empty-filter");
+  await phone.press("New map");
+  await phone.capture("new");
+  await phone.press("Close");
+  await phone.press("All", "radio");
+  await phone.press("Options for My map");
+  await phone.press("Share with a crew");
+  await phone.capture("share");
+  await phone.press("Close");
+
+  const { token, user } = await server.signIn("owner@example.org");
+  await phone.runInApp(
+    ({ services, getFeature }, account) =>
+      getFeature("session").getSession(services).signIn(account),
+    { token, user },
+  );
+  await phone.openSharedMap(server.exerciseMapId);
+  await createOtherMaps(phone);
+  await phone.waitForText("read-only");
+  await phone.capture("list");
+  await phone.press("Options for Kestrel Ridge exercise");
+  await phone.capture("menu");
+  await phone.press("Delete");
+  await phone.capture("delete");
+});

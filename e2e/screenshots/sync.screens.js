@@ -1,0 +1,76 @@
+import { randomUUID } from "node:crypto";
+import { defineScreens, startServer } from "../harness/index.js";
+
+/** Makes four edits, and returns the item of the last one. */
+function editItems(phone) {
+  return phone.runInApp(async ({ services, getFeature }) => {
+    const mapData = getFeature("map-data").getMapData(services);
+    const mapId = mapData.getCurrentMap().id;
+    const items = await mapData.listItems(mapId);
+    const points = items.filter(({ type }) => type === "point");
+
+    await mapData.updateItem(
+      mapId,
+      items.find(({ type }) => type === "line").id,
+      { colour: "#B5211A" },
+    );
+    await mapData.createItem(mapId, {
+      ...points[0],
+      id: null,
+      name: "Falling tree",
+    });
+    await mapData.updateItem(mapId, points[1].id, {
+      notes: "Draught from the east bank only",
+    });
+    return mapData.updateItem(mapId, points[2].id, {
+      notes: "Two tankers still here until 18:00.",
+    });
+  });
+}
+
+defineScreens("sync", async ({ t, openPhone }) => {
+  const server = await startServer(t);
+  const phone = await openPhone({
+    server,
+    account: await server.signIn("owner@example.org"),
+    route: "/sync",
+  });
+  await phone.openSharedMap(server.exerciseMapId);
+  await phone.waitForText("Synced at");
+  await phone.capture("synced");
+
+  await phone.setDevice({ isOnline: false });
+  const item = await editItems(phone);
+  const { apiClient } = await server.signIn("editor@example.org");
+  await apiClient.pushEdits(server.exerciseMapId, [
+    {
+      id: randomUUID(),
+      entity: "item",
+      entityId: item.id,
+      op: "delete",
+      baseVersion: 1,
+      updatedAt: Date.now(),
+    },
+  ]);
+  await phone.setDevice({ isOnline: true });
+  await phone.waitForText("From the last sync");
+  await phone.capture("notice");
+
+  await phone.setDevice({ isOnline: false });
+  await editItems(phone);
+  await phone.waitForText("Falling tree");
+  await phone.capture("offline");
+  await phone.press(/Deleted by Ridge 2/);
+  await phone.capture("not-sent");
+  await phone.press("Copy to a private map");
+  await phone.capture("copy");
+  await phone.press("Close");
+
+  await phone.setDevice({ isOnline: true });
+  await phone.runInApp(async ({ services, getFeature }) => {
+    await getFeature("session").getApiClient(services).signOut();
+    await getFeature("sync").getSyncEngine(services).syncNow();
+  });
+  await phone.page.getByText("Your session has ended").scrollIntoViewIfNeeded();
+  await phone.capture("expired");
+});
