@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent } from "react";
+import { useEffect, useRef } from "react";
 import { defineInstance, useInstance } from "../../runtime/index.js";
 
 /** The handlers of each kind of press, newest first. */
@@ -9,10 +9,15 @@ export const getPressHandlers = defineInstance(() => ({
 
 function usePressHandler(kind, handler) {
   const handlers = useInstance(getPressHandlers)[kind];
-  const handlePress = useEffectEvent(handler);
+  // React 19.2's useEffectEvent keeps its first closure inside a memo component.
+  const handlerRef = useRef(handler);
 
   useEffect(() => {
-    const listener = (press) => handlePress(press);
+    handlerRef.current = handler;
+  });
+
+  useEffect(() => {
+    const listener = (press) => handlerRef.current(press);
     handlers.unshift(listener);
     return () => void handlers.splice(handlers.indexOf(listener), 1);
   }, [handlers]);
