@@ -20,9 +20,9 @@ import { placeStamps, traceMotif } from "./line-patterns.js";
 const HALO_WIDTH_PT = 2.6;
 const HALO_OPACITY = 0.85;
 const HATCH_HALO_WIDTH_PT = 1.4;
-const HATCH_HALO_OPACITY = 0.18;
+const HATCH_HALO_OPACITY = 0.25;
 const HATCH_OPACITY = { light: 0.6, dark: 0.3 };
-const SELECTION_WIDTH_PT = 13;
+const SELECTION_WIDTH_PT = 15;
 const GUIDE_WIDTH_PT = 1.5;
 
 const Z_INDEX = { hatch: 1, selection: 3, outline: 4, line: 8 };

@@ -17,6 +17,10 @@ export function DrawPanel({ itemId, position, name }) {
   const draft = useDraft();
   const item = useMapItem(itemId);
   const camera = useMapCamera();
+  // A Draft with no work in it is replaced on mount, and must not be shown first.
+  const [emptyDraft] = useState(() =>
+    drawing.hasUnsavedWork() ? null : draft,
+  );
   const [hasConflict, setHasConflict] = useState(() => {
     const isOtherItem = itemId !== undefined && itemId !== draft?.original?.id;
     return drawing.hasUnsavedWork() && (isOtherItem || position !== undefined);
@@ -37,7 +41,7 @@ export function DrawPanel({ itemId, position, name }) {
   });
   useLayoutEffect(() => startUnlessUnfinished(), []);
 
-  if (!draft) return null;
+  if (!draft || draft === emptyDraft) return null;
   if (hasConflict)
     return (
       <DraftConflict

@@ -7,8 +7,10 @@ export function LeaveSheet({ draft, onDiscard, onFinishLater, onClose }) {
 
   return (
     <BottomSheet
-      title={t("leave.title", { noun: t(`nouns.${draft.sketch.type}`) })}
-      subtitle={t(draft.original ? "leave.editSubtitle" : "leave.subtitle")}
+      title={t("leave.title")}
+      subtitle={t(draft.original ? "leave.editSubtitle" : "leave.subtitle", {
+        noun: t(`nouns.${draft.sketch.type}`),
+      })}
       onClose={onClose}
       footer={
         <>

@@ -1,3 +1,4 @@
+import { getItemCentre } from "@flankline/core/scene";
 import { getItemSymbol } from "@flankline/core/symbols";
 import { MAX_NAME_LENGTH, MAX_NOTES_LENGTH } from "@flankline/core/sync";
 import ArrowLeftRight from "lucide-react-native/icons/arrow-left-right";
@@ -7,8 +8,12 @@ import { useEffect, useMemo } from "react";
 import { useController, useForm, useWatch } from "react-hook-form";
 import { Banner, Button, ButtonRow, TextField } from "../../ui/index.js";
 import { describeMapDataError, useCurrentMap } from "../map-data/index.js";
-import { MapSheet, useMapLongPress, useMapPress } from "../map/index.js";
-import { useItemCamera } from "../scene/index.js";
+import {
+  MapSheet,
+  useMapCamera,
+  useMapLongPress,
+  useMapPress,
+} from "../map/index.js";
 import { findSketchCrossing, flipSketch } from "../sketch/index.js";
 import { ColourField } from "./ColourField.js";
 import { getDefaultName, getDraftShape } from "./draft-model.js";
@@ -53,6 +58,7 @@ function FormTextField({ control, name, rules, ...props }) {
 export function SaveForm({ draft, onLeave }) {
   const t = useStrings();
   const map = useCurrentMap();
+  const camera = useMapCamera();
   const { changeSketch, showShapeStep } = useDrawing();
   const { control, handleSubmit, setValue } = useDraftForm();
   const { runAction: saveDraft, isRunning, error } = useSaveDraft();
@@ -65,12 +71,21 @@ export function SaveForm({ draft, onLeave }) {
   const canFlip = getItemSymbol(item)?.isDirectional;
   const isCrossed = Boolean(findSketchCrossing(draft.sketch));
 
-  useItemCamera(shape);
+  useEffect(
+    () => camera.moveTo({ centre: getItemCentre(shape) }),
+    [camera, shape],
+  );
   // A stray touch above the form must not open another panel.
   useMapPress(() => true);
   useMapLongPress(() => true);
 
   function changeFields(changes) {
+    // A name that only repeats the old symbol's would mislabel the new one.
+    const isOtherSymbol =
+      "symbolCode" in changes && changes.symbolCode !== item.symbolCode;
+    if (isOtherSymbol && item.name === getDefaultName(item))
+      setValue("name", "");
+
     for (const [fieldName, value] of Object.entries(changes))
       setValue(fieldName, value);
   }

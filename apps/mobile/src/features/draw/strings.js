@@ -64,8 +64,8 @@ export const useStrings = defineStrings("draw", {
   split: "Line split in two",
   undo: "Undo",
   leave: {
-    title: "Leave this {{noun}}?",
-    subtitle: "It is not saved yet.",
+    title: "Close without saving?",
+    subtitle: "This {{noun}} is not on the map yet.",
     editSubtitle: "Your changes are not saved yet.",
     stay: "Keep working",
     later: "Finish later",

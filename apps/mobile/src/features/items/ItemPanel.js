@@ -18,12 +18,12 @@ import {
 import { MapSheet, usePanels } from "../map/index.js";
 import { ReadOnlyBanner } from "../maps/index.js";
 import { useFormatters } from "../preferences/index.js";
-import { useItemCamera } from "../scene/index.js";
 import { getItemTitle } from "./item-search.js";
 import { ItemActions } from "./ItemActions.js";
 import { ItemIcon } from "./ItemRow.js";
 import { ItemStats } from "./ItemStats.js";
 import { useStrings } from "./strings.js";
+import { useItemCamera } from "./use-item-camera.js";
 
 /** The detail of an item of the current map, with `photoStrip` under its notes. It closes if the item is deleted. */
 export function ItemPanel({ itemId, photoStrip }) {
@@ -42,16 +42,15 @@ export function ItemPanel({ itemId, photoStrip }) {
 function useItemSubtitle(item) {
   const t = useStrings();
   const { clock } = useServices();
-  const symbolText = [
-    describeItemSymbol(item),
-    SYMBOL_SET_NAMES[getItemSymbol(item)?.set],
-  ];
-  const authorText = [
-    item.authorName,
-    t("edited", { time: formatDateTime(item.updatedAt, clock.now()) }),
+  const lines = [
+    [describeItemSymbol(item), SYMBOL_SET_NAMES[getItemSymbol(item)?.set]],
+    [
+      item.authorName,
+      t("edited", { time: formatDateTime(item.updatedAt, clock.now()) }),
+    ],
   ];
 
-  return [...symbolText, ...authorText].filter(Boolean).join(" · ");
+  return lines.map((parts) => parts.filter(Boolean).join(" · ")).join("\n");
 }
 
 function ItemDetail({ item, photoStrip }) {

@@ -1,9 +1,13 @@
-import { measureGeometry } from "@flankline/core/measurement";
+import {
+  measureBearingDeg,
+  measureGeometry,
+} from "@flankline/core/measurement";
 import { findSelfCrossing } from "@flankline/core/scene";
 import { getItemSymbol } from "@flankline/core/symbols";
 import { formatBearing } from "@flankline/core/units";
 import { useMemo } from "react";
 import { Banner, StatGroup } from "../../ui/index.js";
+import { useNorthReference } from "../heading/index.js";
 import { usePosition } from "../position/index.js";
 import { useFormatters } from "../preferences/index.js";
 import { useStrings } from "./strings.js";
@@ -12,6 +16,7 @@ import { useStrings } from "./strings.js";
 export function ItemStats({ item, centre }) {
   const t = useStrings();
   const { fix } = usePosition();
+  const { describeBearing } = useNorthReference();
   const { formatArea, formatDistance, formatOffset } = useFormatters();
   const { lengthM, radiusM, areaM2, perimeterM } = useMemo(
     () => measureGeometry(item),
@@ -44,6 +49,11 @@ export function ItemStats({ item, centre }) {
       label: t(isPoint ? "stats.fromYou" : "stats.toCentre"),
       value: formatOffset(fix, centre),
     },
+    fix &&
+      isPoint && {
+        label: t("stats.bearing"),
+        value: describeBearing(measureBearingDeg(fix, centre), fix),
+      },
   ].filter(Boolean);
 
   return (

@@ -1,5 +1,5 @@
 import { findItemsAt } from "@flankline/core/scene";
-import { memo, useMemo } from "react";
+import { useMemo } from "react";
 import { useEditedItemId } from "../draw/index.js";
 import { useMapItems } from "../map-data/index.js";
 import {
@@ -57,7 +57,7 @@ function useItemPresses(scene, index) {
 }
 
 /** The current map's items. A tap opens one, offers those that overlap, or zooms to a cluster. */
-export const ItemsLayer = memo(function ItemsLayer() {
+export function ItemsLayer() {
   const mapItems = useMapItems();
   const panel = useActivePanel();
   const editedItemId = useEditedItemId();
@@ -76,4 +76,4 @@ export const ItemsLayer = memo(function ItemsLayer() {
   useItemPresses(scene, index);
 
   return <ScenePrimitives scene={scene} />;
-});
+}

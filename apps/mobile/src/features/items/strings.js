@@ -1,7 +1,7 @@
 import { defineStrings } from "../../runtime/index.js";
 
 export const useStrings = defineStrings("items", {
-  edited: "edited {{time}}",
+  edited: "Edited {{time}}",
   stats: {
     lengthM: "Length",
     radiusM: "Radius",
@@ -9,7 +9,8 @@ export const useStrings = defineStrings("items", {
     perimeterM: "Perimeter",
     toCentre: "To centre",
     fromYou: "From you",
-    direction: "Direction",
+    bearing: "Bearing",
+    direction: "Points to",
   },
   bearing: "{{bearing}} true",
   position: "Position",

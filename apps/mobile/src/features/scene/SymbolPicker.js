@@ -45,6 +45,7 @@ export function SymbolPicker({
     return (
       <SymbolTile
         key={code}
+        maxColumnCount={3}
         item={{ type: itemType, symbolCode: code }}
         label={isUnconfirmed ? t("unconfirmed", { name }) : name}
         selected={code === selectedCode}

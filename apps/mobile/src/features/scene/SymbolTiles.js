@@ -10,7 +10,6 @@ const SET_OPTIONS = SYMBOL_SETS.map((set) => ({
   label: SYMBOL_SET_NAMES[set],
 }));
 const MIN_TILE_WIDTH_PT = 88;
-const MAX_COLUMN_COUNT = 4;
 const ICON_SIZE_PT = 34;
 const SAMPLE_WIDTH_PT = 60;
 
@@ -37,12 +36,12 @@ export function TileGrid({ label, children }) {
 }
 
 /** An `OptionTile` in a `TileGrid`. Large text gets fewer columns. */
-export function GridTile(props) {
+export function GridTile({ maxColumnCount = 4, ...props }) {
   const { width, fontScale } = useWindowDimensions();
   const columnCount = Math.max(
     2,
     Math.min(
-      MAX_COLUMN_COUNT,
+      maxColumnCount,
       Math.floor(width / (MIN_TILE_WIDTH_PT * fontScale)),
     ),
   );

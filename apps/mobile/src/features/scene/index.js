@@ -11,5 +11,4 @@ export {
   TileGrid,
 } from "./SymbolTiles.js";
 export { useItemScene } from "./use-item-scene.js";
-export { useItemCamera } from "./use-item-camera.js";
 export { useTracksViewChanges } from "./use-tracks-view-changes.js";

@@ -5,7 +5,8 @@ import {
 } from "@flankline/core/scene";
 import { useEffect, useMemo, useState } from "react";
 import { useServices } from "../../runtime/index.js";
-import { useMapTone, useMapView } from "../map/index.js";
+import { useTheme } from "../../ui/index.js";
+import { useMapView } from "../map/index.js";
 
 const EMPTY_INDEX = createSceneIndex([]);
 
@@ -37,7 +38,8 @@ export function useItemScene(
   { selectedItemId, showsNames, maxPrimitiveCount } = {},
 ) {
   const index = useSceneIndex(items);
-  const tone = useMapTone();
+  // Satellite imagery is dark, but by day the standards keep their colours on it, with a white halo.
+  const tone = useTheme().name;
   const { bounds, zoom, headingDeg } = useMapView();
 
   const scene = useMemo(

@@ -33,6 +33,7 @@ export function VertexHandles({ sketch, onChange }) {
     () => listHandleIndexes(sketch, view),
     [sketch, view],
   );
+  const topIndex = sketch.selectedIndex ?? sketch.vertices.length - 1;
 
   function handleDragEnd(index, { nativeEvent }) {
     const { lat, lon } = convertLatLngToPosition(nativeEvent.coordinate);
@@ -48,7 +49,7 @@ export function VertexHandles({ sketch, onChange }) {
       image={getHandleImage(sketch, index)}
       lat={sketch.vertices[index][1]}
       lon={sketch.vertices[index][0]}
-      zIndex={HANDLE_Z_INDEX}
+      zIndex={index === topIndex ? HANDLE_Z_INDEX + 1 : HANDLE_Z_INDEX}
       draggable
       onDragEnd={(dragEvent) => handleDragEnd(index, dragEvent)}
     />

@@ -25,7 +25,7 @@ const PREVIEW_DASH_PT = [7, 5];
 const MIN_LABELLED_LEG_PT = 56;
 const MAX_LEG_LABEL_COUNT = 16;
 const LEG_LABEL_OFFSET_PT = -22;
-const MIN_HANDLE_SPACING_PT = 12;
+const MIN_HANDLE_SPACING_PT = 30;
 const MAX_HANDLE_COUNT = 40;
 
 function drawPath(key, coordinates, tone, dashPt) {
@@ -136,12 +136,12 @@ export function drawLegLabels(legs, { bounds, zoom }, formatDistance) {
   return labels.slice(-MAX_LEG_LABEL_COUNT);
 }
 
-/** Lists the vertices that get a handle: those in view, thinned until they can be told apart. */
+/** Lists the vertices that get a handle. Of a long path, only those in view that can be told apart do. */
 export function listHandleIndexes(
   { vertices, selectedIndex },
   { bounds, zoom },
 ) {
-  if (vertices.length === 0) return [];
+  if (vertices.length <= MAX_HANDLE_COUNT) return [...vertices.keys()];
 
   const minSpacing = MIN_HANDLE_SPACING_PT / (TILE_SIZE_PT * 2 ** zoom);
   const spacedIndexes = [];

@@ -180,8 +180,8 @@ export const AAHS_FIRE = defineCategory("AAHS", "Fire", [
     "aahs-fire-edge",
     "Fire Edge",
     varyByStatus({
-      active: defineSimpleStyle(RED, 3.5, [3.5, 3]),
-      predicted: defineSimpleStyle(RED, 3, [10, 6]),
+      active: defineSimpleStyle(RED, 5, [4.5, 2.5]),
+      predicted: defineSimpleStyle(RED, 3, [12, 7]),
       contained: defineSimpleStyle(RED, 3),
     }),
   ),

@@ -1,0 +1,49 @@
+import { measureDistanceM } from "@flankline/core/measurement";
+import { buildRingScene, listRingIntervals } from "./ring-scene.js";
+
+const CENTRE = { lat: -33.65, lon: 150.35 };
+
+function buildRings({ units = "metric", zoom = 14 } = {}) {
+  return buildRingScene({
+    centre: CENTRE,
+    interval: listRingIntervals(units)[2],
+    zoom,
+    tone: "light",
+  });
+}
+
+const listTexts = ({ labels }) => labels.map(({ text }) => text);
+
+test("the fifth 500 m ring is 2,500 m from the centre all the way round", () => {
+  const distancesM = buildRings()
+    .polylines.at(-1)
+    .coordinates.map(([lon, lat]) =>
+      Math.round(measureDistanceM(CENTRE, { lat, lon })),
+    );
+
+  expect(new Set(distancesM)).toEqual(new Set([2500]));
+});
+
+test("each ring is labelled with its radius", () => {
+  expect(listTexts(buildRings())).toEqual([
+    "500 m",
+    "1 km",
+    "1.5 km",
+    "2 km",
+    "2.5 km",
+  ]);
+});
+
+test("imperial rings are round in miles", () => {
+  expect(listTexts(buildRings({ units: "imperial" }))).toEqual([
+    "0.5 mi",
+    "1 mi",
+    "1.5 mi",
+    "2 mi",
+    "2.5 mi",
+  ]);
+});
+
+test("rings too close on screen are labelled alternately", () => {
+  expect(listTexts(buildRings({ zoom: 13 }))).toEqual(["1 km", "2 km"]);
+});
