@@ -1,11 +1,14 @@
 import { version } from "@flankline/mobile/package.json";
 import { createDatabase } from "@flankline/mobile/src/database/index.js";
+import { assets } from "@flankline/mobile/src/device/assets.js";
 import { createRendererPage } from "@flankline/mobile/src/device/renderer-page.js";
 import { openSqliteConnection } from "@flankline/mobile/src/device/sqlite.js";
 import { createBrowserDocumentPicker } from "../fakes/browser-document-picker.js";
 import { createBrowserFileSystem } from "../fakes/browser-file-system.js";
 import { createBrowserPhotoServices } from "../fakes/browser-photo-services.js";
+import { createBrowserSharing } from "../fakes/browser-sharing.js";
 import { BrowserWebView } from "../fakes/BrowserWebView.js";
+import { createFakeExportServices } from "../fakes/export-services.js";
 import { startWalkingSimulation } from "../fakes/location.js";
 import * as mapComponents from "../fakes/map/index.js";
 import { createFakeNetworkServices } from "../fakes/network.js";
@@ -43,16 +46,19 @@ export async function createPreviewServices() {
   const fileSystem = await createBrowserFileSystem({
     network: networkServices.network,
   });
+  const fakeServices = createFakeServices({
+    simulator,
+    clock: { now: () => Date.now() },
+    idGenerator: { createId: () => crypto.randomUUID() },
+  });
   startWalkingSimulation(simulator);
 
   return {
-    ...createFakeServices({
-      simulator,
-      clock: { now: () => Date.now() },
-      idGenerator: { createId: () => crypto.randomUUID() },
-    }),
+    ...fakeServices,
+    ...createFakeExportServices({ fileSystem }),
     ...networkServices,
     ...createBrowserPhotoServices({ simulator, fileSystem, describeSample }),
+    assets,
     config: {
       apiUrl: simulator.getState().apiUrl ?? process.env.EXPO_PUBLIC_API_URL,
       version,
@@ -66,6 +72,10 @@ export async function createPreviewServices() {
     mapComponents,
     rendererPage: createRendererPage(),
     secureStore,
+    sharing: createBrowserSharing({
+      sharing: fakeServices.sharing,
+      fileSystem,
+    }),
     WebView: BrowserWebView,
   };
 }

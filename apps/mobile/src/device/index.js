@@ -12,9 +12,11 @@ import MapView, {
 import { WebView } from "react-native-webview";
 import { createDatabase } from "../database/index.js";
 import { appState } from "./app-state.js";
+import { assets } from "./assets.js";
 import { createBackgroundLocation } from "./background-location.js";
 import { billing } from "./billing.js";
 import { camera } from "./camera.js";
+import { databaseFiles } from "./database-files.js";
 import { createDocumentPicker } from "./document-picker.js";
 import { createErrorReporter } from "./error-reporter.js";
 import { createFileSystem } from "./file-system.js";
@@ -26,6 +28,7 @@ import { foregroundLocation } from "./location.js";
 import { multipart } from "./multipart.js";
 import { createNetwork } from "./network.js";
 import { photoLibrary } from "./photo-library.js";
+import { printer } from "./printer.js";
 import { createRendererPage } from "./renderer-page.js";
 import { secureStore } from "./secure-store.js";
 import { createSensors } from "./sensors.js";
@@ -39,6 +42,7 @@ export function createDeviceServices() {
   return {
     errorReporter: createErrorReporter({ dsn: sentryDsn }),
     appState,
+    assets,
     backgroundLocation: createBackgroundLocation(),
     billing,
     camera,
@@ -46,6 +50,7 @@ export function createDeviceServices() {
     clock: { now: Date.now },
     config: { apiUrl, termsUrl, privacyUrl, version },
     database: createDatabase(openSqliteConnection),
+    databaseFiles,
     documentPicker: createDocumentPicker(),
     fileSystem: createFileSystem(),
     haptics,
@@ -68,6 +73,7 @@ export function createDeviceServices() {
     network: createNetwork(),
     photoLibrary,
     platform: Platform.OS,
+    printer,
     rendererPage: createRendererPage(),
     secureStore,
     sensors: createSensors(),
