@@ -1,8 +1,8 @@
+import { buildGridScene } from "@flankline/core/grid-scene";
 import { useMemo } from "react";
 import { useInstanceState } from "../../runtime/index.js";
 import { useMapTone, useMapView, Z_INDEX } from "../map/index.js";
 import { ScenePrimitives } from "../scene/index.js";
-import { buildGridScene } from "./grid-scene.js";
 import { getGridStore } from "./grid-store.js";
 import { useGridSystem } from "./use-active-grid.js";
 

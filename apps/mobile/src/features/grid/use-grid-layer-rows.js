@@ -3,10 +3,10 @@ import {
   getApplicableGridSystem,
   getGridSystem,
 } from "@flankline/core/coordinates";
+import { getViewIntervalM } from "@flankline/core/grid-scene";
 import Grid3x3 from "lucide-react-native/icons/grid-3x3";
 import { useInstance, useInstanceState } from "../../runtime/index.js";
 import { useMapView } from "../map/index.js";
-import { getViewIntervalM } from "./grid-scene.js";
 import { getGridStore } from "./grid-store.js";
 import { GridSystemControl } from "./GridSystemControl.js";
 import { useStrings } from "./strings.js";

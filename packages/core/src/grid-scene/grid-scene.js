@@ -3,8 +3,8 @@ import {
   buildLineLabels,
   buildSquareLabels,
   getGridIntervalM,
-} from "@flankline/core/coordinates";
-import { darkColors, lightColors } from "@flankline/core/design";
+} from "../coordinates/index.js";
+import { darkColors, lightColors } from "../design/index.js";
 import {
   getLongitudeSpan,
   getMetresPerPoint,
@@ -12,8 +12,8 @@ import {
   TILE_SIZE_PT,
   unprojectFromMercator,
   wrapLongitude,
-} from "@flankline/core/measurement";
-import { buildTextLabel } from "@flankline/core/scene";
+} from "../measurement/index.js";
+import { buildTextLabel } from "../scene/index.js";
 
 const SQUARE_INTERVAL_M = 100_000;
 const MIN_NAMED_SQUARE_SIZE_PT = 72;
@@ -21,6 +21,8 @@ const MIN_NAMED_SQUARE_SIZE_PT = 72;
 // Lines reach past the screen, so that a short pan does not uncover their ends.
 const OVERSCAN_PT = 96;
 const LABEL_INSET_PT = 20;
+// Notices and the north button float over the top of the map.
+const TOP_LABEL_INSET_PT = 68;
 
 const LINE_COLOURS = {
   light: lightColors.colorLocation,
@@ -70,8 +72,10 @@ function locateLabelRows(
     centre.lat,
   ];
   const halfWidthPt = widthPt / 2 - LABEL_INSET_PT;
-  const halfHeightPt =
-    (heightPt - padding.top - padding.bottom) / 2 - LABEL_INSET_PT;
+  const halfHeightPt = Math.max(
+    0,
+    (heightPt - padding.top - padding.bottom) / 2 - TOP_LABEL_INSET_PT,
+  );
   const [leftLon, topLat] = offsetCoordinate(
     centreCoordinate,
     [-halfWidthPt, -halfHeightPt],

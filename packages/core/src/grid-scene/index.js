@@ -1,0 +1,1 @@
+export { buildGridScene, getViewIntervalM } from "./grid-scene.js";
