@@ -4,7 +4,7 @@ import { getScaleBar } from "@flankline/core/units";
 import { StyleSheet, View } from "react-native";
 import { Path, Svg, Text as SvgText } from "react-native-svg";
 import { getFontStyle } from "../../ui/index.js";
-import { useMapTone } from "./basemap-store.js";
+import { useMapTone } from "./map-tone.js";
 import { useLiveCamera } from "./map-camera-hooks.js";
 import { useStrings } from "./strings.js";
 

@@ -1,5 +1,4 @@
 import { definePersistedStore, useInstanceState } from "../../runtime/index.js";
-import { useTheme } from "../../ui/index.js";
 
 /** The basemap: a `style` (`terrain`, `street` or `satellite`), and the server's `sourceId`, or null for Google. */
 export const getBasemapStore = definePersistedStore("basemap", {
@@ -10,11 +9,4 @@ export const getBasemapStore = definePersistedStore("basemap", {
 /** Returns the chosen basemap. */
 export function useBasemap() {
   return useInstanceState(getBasemapStore);
-}
-
-/** Returns whether the ground under map children is `"light"` or `"dark"`. */
-export function useMapTone() {
-  const { isDark } = useTheme();
-  const { style } = useBasemap();
-  return isDark || style === "satellite" ? "dark" : "light";
 }

@@ -1,4 +1,5 @@
-export { getBasemapStore, useBasemap, useMapTone } from "./basemap-store.js";
+export { getBasemapStore, useBasemap } from "./basemap-store.js";
+export { useMapTone, useMapToneOverride } from "./map-tone.js";
 export {
   convertCoordinateToLatLng,
   convertLatLngToPosition,
