@@ -97,26 +97,21 @@ CREATE TABLE "rate_limits" (
 );
 --> statement-breakpoint
 CREATE TABLE "applied_edits" (
-	"map_id" uuid NOT NULL,
 	"id" uuid NOT NULL,
+	"map_id" uuid NOT NULL,
 	"version" integer NOT NULL,
-	CONSTRAINT "applied_edits_id_map_id_pk" PRIMARY KEY("id","map_id")
+	CONSTRAINT "applied_edits_map_id_id_pk" PRIMARY KEY("map_id","id")
 );
 --> statement-breakpoint
 CREATE TABLE "entities" (
-	"map_id" uuid NOT NULL,
+	"document" text NOT NULL,
 	"id" uuid NOT NULL,
+	"map_id" uuid NOT NULL,
 	"kind" "entity_kind" NOT NULL,
-	"version" integer NOT NULL,
 	"deleted" boolean NOT NULL,
 	"sequence" bigint NOT NULL,
 	"author_id" uuid NOT NULL,
 	"updated_by_id" uuid NOT NULL,
-	"created_at" bigint NOT NULL,
-	"updated_at" bigint NOT NULL,
-	"fields" json NOT NULL,
-	"field_updated_at" json NOT NULL,
-	"size_bytes" integer NOT NULL,
 	"item_id" uuid,
 	"first_point_at" bigint,
 	"last_point_at" bigint,
@@ -160,8 +155,6 @@ ALTER TABLE "live_positions" ADD CONSTRAINT "live_positions_map_id_maps_id_fk" F
 ALTER TABLE "live_positions" ADD CONSTRAINT "live_positions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "position_history" ADD CONSTRAINT "position_history_map_id_maps_id_fk" FOREIGN KEY ("map_id") REFERENCES "public"."maps"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "position_history" ADD CONSTRAINT "position_history_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "applied_edits" ADD CONSTRAINT "applied_edits_map_id_maps_id_fk" FOREIGN KEY ("map_id") REFERENCES "public"."maps"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "entities" ADD CONSTRAINT "entities_map_id_maps_id_fk" FOREIGN KEY ("map_id") REFERENCES "public"."maps"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "team_members" ADD CONSTRAINT "team_members_team_id_teams_id_fk" FOREIGN KEY ("team_id") REFERENCES "public"."teams"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "team_members" ADD CONSTRAINT "team_members_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "teams" ADD CONSTRAINT "teams_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint

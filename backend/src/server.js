@@ -5,6 +5,8 @@ import { startExpiredRowCleanup } from "./database/expired-rows.js";
 import { startSocketServer } from "./realtime/socket-server.js";
 
 const SHUTDOWN_GRACE_MS = 10_000;
+// Longer than a proxy's own, so that it never reuses a connection that is being closed.
+const KEEP_ALIVE_TIMEOUT_MS = 130_000;
 const IDLE_CHECK_INTERVAL_MS = 20;
 
 /** Stops accepting connections and lets requests in progress finish, up to the grace period. */
@@ -36,6 +38,7 @@ export async function startServer(dependencies) {
     fetch: app.fetch,
     hostname: config.HOST,
     port: config.PORT,
+    serverOptions: { keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS },
   });
   await once(httpServer, "listening");
   await eventBus.start();

@@ -13,13 +13,13 @@ export function createContentQuota({ limits, itemCount, photoCounts }) {
   const getCount = (key) => counts.get(key) ?? 0;
 
   function findCounter(entity) {
-    if (!entity || entity.deleted || entity.kind === "trackChunk")
+    if (!entity || entity.deleted || entity.entity === "trackChunk")
       return undefined;
-    if (entity.kind === "item")
+    if (entity.entity === "item")
       return { key: ITEMS_KEY, limit: limits.itemsPerMap, code: "item_limit" };
 
     // Unattached photos share an allowance as large as that of all the map's items together.
-    const { itemId } = entity.fields;
+    const { itemId } = entity;
     const limit = itemId
       ? limits.photosPerItem
       : limits.photosPerItem * limits.itemsPerMap;

@@ -10,7 +10,7 @@ import { deletePhotoFiles, listPhotoKeys } from "../photos/photo-files.js";
 import { markPositionsStopped } from "../positions/queries.js";
 import { changeMap } from "./map-request.js";
 import {
-  deleteMapRow,
+  deleteMapRows,
   insertMap,
   lockOwnerUsage,
   updateMap,
@@ -90,7 +90,7 @@ export async function deleteMap(dependencies, request) {
     request,
     async (transaction, map) => {
       const keys = await listPhotoKeys(transaction, map.id);
-      await deleteMapRow(transaction, map.id);
+      await deleteMapRows(transaction, map.id);
       return keys;
     },
   );

@@ -1,6 +1,7 @@
 import { and, count, desc, eq, sql } from "drizzle-orm";
 import { mapAccessColumns } from "../authority/index.js";
 import { effectiveRoles } from "../members/tables.js";
+import { deleteMapEntities } from "../sync/queries.js";
 import { users } from "../users/tables.js";
 import { serializeMap } from "./schemas.js";
 import { maps } from "./tables.js";
@@ -59,7 +60,8 @@ export async function updateMap(transaction, mapId, changes) {
   return map;
 }
 
-/** Deletes a map's row, and by cascade its entities, grants and positions. */
-export async function deleteMapRow(transaction, mapId) {
+/** Deletes a map with its entities, and by cascade its grants and positions. */
+export async function deleteMapRows(transaction, mapId) {
+  await deleteMapEntities(transaction, mapId);
   await transaction.delete(maps).where(eq(maps.id, mapId));
 }

@@ -13,7 +13,7 @@ import { buildPhotoKey } from "./photo-files.js";
 async function loadPhoto(database, { mapId, photoId }) {
   const entities = await loadEntities(database, mapId, [photoId]);
   const photo = entities.get(photoId);
-  if (photo?.kind !== "photo")
+  if (photo?.entity !== "photo")
     throw new ApiError(
       404,
       "photo_not_found",
@@ -49,7 +49,7 @@ function markPhotoUploaded(database, request) {
     const uploadedPhoto = {
       ...photo,
       sequence,
-      fields: { ...photo.fields, isUploaded: true },
+      isUploaded: true,
     };
     await writeEntities(transaction, map.id, [uploadedPhoto], { sequence });
     return uploadedPhoto;
@@ -70,7 +70,7 @@ export async function uploadPhoto({ database, objectStore }, request, bytes) {
     action: "read",
   });
   const photo = await loadPhoto(database, request);
-  if (photo.fields.isUploaded) return photo;
+  if (photo.isUploaded) return photo;
 
   assertPermitted(access, "edit");
   assertAcceptableImage(bytes);
@@ -83,7 +83,7 @@ export async function downloadPhoto({ database, objectStore }, request) {
   await authorizeMapAction(database, { ...request, action: "read" });
   const photo = await loadPhoto(database, request);
 
-  const isAvailable = photo.fields.isUploaded && !photo.deleted;
+  const isAvailable = photo.isUploaded && !photo.deleted;
   const bytes =
     isAvailable && (await objectStore.getObject(buildPhotoKey(request)));
   if (!bytes)

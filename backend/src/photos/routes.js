@@ -3,8 +3,9 @@ import { requireSession } from "../auth/middleware.js";
 import { defineRoute } from "../http/route-definition.js";
 import { idSchema } from "../http/schemas.js";
 import { PROTOCOL_LIMITS } from "../protocol-limits.js";
+import { addPersonNames } from "../sync/queries.js";
 import { photoSchema } from "../sync/schemas.js";
-import { serializeEntities } from "../sync/serialize-entities.js";
+
 import { detectImageType } from "./image-type.js";
 import { downloadPhoto, uploadPhoto } from "./photo-transfer.js";
 
@@ -40,12 +41,8 @@ export function registerPhotoRoutes(app, dependencies) {
         { mapId, photoId, userId: c.get("user").id },
         bytes,
       );
-      const [serializedPhoto] = await serializeEntities(
-        dependencies.database,
-        mapId,
-        [photo],
-      );
-      return c.json(serializedPhoto);
+      const [namedPhoto] = await addPersonNames(dependencies.database, [photo]);
+      return c.json(namedPhoto);
     },
   );
 

@@ -24,7 +24,7 @@ export async function readHistory(database, { mapId, from, to, userId }) {
       where map_id = ${mapId} and at between ${new Date(from)} and ${new Date(to)}
       union all
       select author_id, point.lat, point.lon, point.t
-      from entities, json_to_recordset(fields -> 'points') as point (lat float8, lon float8, t bigint)
+      from entities, json_to_recordset(document::json -> 'points') as point (lat float8, lon float8, t bigint)
       where map_id = ${mapId} and kind = 'trackChunk' and not deleted
         and last_point_at >= ${from} and first_point_at <= ${to}
         and point.t between ${from} and ${to}

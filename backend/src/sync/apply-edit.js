@@ -6,16 +6,20 @@ export function isStaleEdit(edit, current) {
   return edit.op === "update" && current.deleted;
 }
 
-function buildEmptyEntity(edit, { userId, editTime }) {
+function buildEmptyEntity(edit, { mapId, userId, editTime }) {
   return {
+    entity: edit.entity,
     id: edit.entityId,
-    kind: edit.entity,
+    mapId,
     version: 0,
+    deleted: false,
+    sequence: 0,
     authorId: userId,
+    updatedById: userId,
     createdAt: editTime,
     updatedAt: editTime,
-    fields: ENTITY_KINDS[edit.entity].defaults,
     fieldUpdatedAt: {},
+    ...ENTITY_KINDS[edit.entity].defaults,
   };
 }
 
@@ -25,35 +29,29 @@ function buildEmptyEntity(edit, { userId, editTime }) {
  *
  * @param {object} edit
  * @param {object | undefined} current Undefined for a create.
- * @param {{ userId: string, now: number, sequence: number }} context
+ * @param {{ mapId: string, userId: string, now: number, sequence: number }} context
  */
-export function applyEdit(edit, current, { userId, now, sequence }) {
+export function applyEdit(edit, current, { mapId, userId, now, sequence }) {
   const editTime = Math.min(edit.updatedAt, now);
-  const previous = current ?? buildEmptyEntity(edit, { userId, editTime });
+  const entity = current
+    ? { ...current, fieldUpdatedAt: { ...current.fieldUpdatedAt } }
+    : buildEmptyEntity(edit, { mapId, userId, editTime });
 
   const changedFields = Object.keys(edit.payload);
   if (edit.op === "delete" || edit.op === "restore")
     changedFields.push("deleted");
-
-  const fieldUpdatedAt = { ...previous.fieldUpdatedAt };
   for (const field of changedFields) {
-    fieldUpdatedAt[field] = Math.min(
+    entity.fieldUpdatedAt[field] = Math.min(
       edit.fieldUpdatedAt?.[field] ?? editTime,
       now,
     );
   }
 
-  return {
-    id: previous.id,
-    kind: previous.kind,
-    version: previous.version + 1,
+  return Object.assign(entity, edit.payload, {
+    version: entity.version + 1,
     deleted: edit.op === "delete",
     sequence,
-    authorId: previous.authorId,
     updatedById: userId,
-    createdAt: previous.createdAt,
-    updatedAt: Math.max(previous.updatedAt, editTime),
-    fields: { ...previous.fields, ...edit.payload },
-    fieldUpdatedAt,
-  };
+    updatedAt: Math.max(entity.updatedAt, editTime),
+  });
 }

@@ -15,15 +15,16 @@ function buildRejection(code, message) {
  * @param {{ code: string, message: string }} [state.refusal] Why the user may not edit the map.
  */
 export function evaluateBatch(parsedEdits, state) {
-  const { entities, appliedVersions, refusal, quota, userId, now } = state;
+  const { entities, appliedVersions, refusal, quota, mapId, userId, now } =
+    state;
   const changedEntities = new Map();
   const newEdits = [];
 
   function commitEdit(edit, current) {
     const sequence = state.sequence + newEdits.length + 1;
-    const next = applyEdit(edit, current, { userId, now, sequence });
+    const next = applyEdit(edit, current, { mapId, userId, now, sequence });
 
-    const problem = ENTITY_KINDS[next.kind].findProblem?.(next.fields);
+    const problem = ENTITY_KINDS[next.entity].findProblem?.(next);
     if (problem) return buildRejection("invalid_edit", problem);
 
     const excess = quota.reserve(current, next);
@@ -56,10 +57,10 @@ export function evaluateBatch(parsedEdits, state) {
         `entityId ${edit.entityId} does not exist on this map`,
       );
     }
-    if (current && current.kind !== edit.entity) {
+    if (current && current.entity !== edit.entity) {
       return buildRejection(
         "invalid_edit",
-        `entity must be ${current.kind} for this entityId, got ${edit.entity}`,
+        `entity must be ${current.entity} for this entityId, got ${edit.entity}`,
       );
     }
     if (current && isStaleEdit(edit, current)) return { status: "conflict" };

@@ -7,12 +7,13 @@ import {
 import { evaluateBatch } from "./evaluate-batch.js";
 import { parseEdit } from "./parse-edit.js";
 import {
+  addPersonNames,
   countPhotosByItem,
   insertAppliedEdits,
   loadAppliedVersions,
   loadEntities,
 } from "./queries.js";
-import { serializeEntities } from "./serialize-entities.js";
+
 import { writeEntities } from "./write-entities.js";
 
 async function lockBatchState(transaction, { mapId, userId, edits, now }) {
@@ -24,6 +25,7 @@ async function lockBatchState(transaction, { mapId, userId, edits, now }) {
   const limits = getMapLimits(access.owner, now);
 
   return {
+    mapId,
     userId,
     now,
     sequence: access.map.sequence,
@@ -50,18 +52,16 @@ async function lockBatchState(transaction, { mapId, userId, edits, now }) {
 /** Adds the server's copy, as it is after the batch, to each result whose status is in `statuses`. */
 async function attachEntities(
   database,
-  { mapId, parsedEdits, results, entities, statuses },
+  { parsedEdits, results, entities, statuses },
 ) {
-  const indexes = [...results.keys()].filter((index) =>
-    statuses.includes(results[index].status),
-  );
-  const copies = indexes.map((index) =>
-    entities.get(parsedEdits[index].edit.entityId),
+  const getCopy = (index) => entities.get(parsedEdits[index].edit.entityId);
+  const indexes = [...results.keys()].filter(
+    (index) => statuses.includes(results[index].status) && getCopy(index),
   );
 
-  const serializedCopies = await serializeEntities(database, mapId, copies);
+  const namedCopies = await addPersonNames(database, indexes.map(getCopy));
   for (const [copyIndex, resultIndex] of indexes.entries()) {
-    results[resultIndex].entity = serializedCopies[copyIndex];
+    results[resultIndex].entity = namedCopies[copyIndex];
   }
 }
 
@@ -110,7 +110,6 @@ export async function pushEdits(
 
   const statuses = omitAppliedEntities ? ["conflict"] : ["conflict", "applied"];
   await attachEntities(database, {
-    mapId,
     parsedEdits,
     results,
     entities: state.entities,

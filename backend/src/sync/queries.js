@@ -1,45 +1,38 @@
-import {
-  and,
-  count,
-  eq,
-  getTableColumns,
-  gt,
-  gte,
-  isNull,
-  lt,
-  lte,
-  or,
-  sql,
-} from "drizzle-orm";
-import { definePreparedQuery } from "../database/database.js";
+import { and, count, eq, inArray, sql } from "drizzle-orm";
 import { selectPersonName } from "../users/queries.js";
 import { users } from "../users/tables.js";
 import { appliedEdits, entities } from "./tables.js";
 
-const { placeholder } = sql;
+/** One array parameter for a whole batch, where Drizzle would bind a parameter per value. */
+function bindArray(rows, key) {
+  return sql.param(rows.map((row) => row[key]));
+}
 
-/** One array parameter, where `inArray` would bind a parameter per id. */
-function matchAnyId(column, ids) {
-  return sql`${column} = any(${sql.param(ids)}::uuid[])`;
+/**
+ * Looks up each id by primary key. `limit 1` keeps that plan: statistics lag behind a bulk import,
+ * and the planner would otherwise scan the whole map for every batch.
+ */
+async function selectByIds(database, table, { mapId, ids }) {
+  const { rows } = await database.execute(sql`
+    select found.*
+    from unnest(${sql.param(ids)}::uuid[]) as requested (id),
+      lateral (select * from ${table} where id = requested.id and map_id = ${mapId} limit 1) as found
+  `);
+  return rows;
 }
 
 /** A map's entities among `entityIds`, by id. */
 export async function loadEntities(database, mapId, entityIds) {
-  const rows = await database
-    .select()
-    .from(entities)
-    .where(and(eq(entities.mapId, mapId), matchAnyId(entities.id, entityIds)));
-  return new Map(rows.map((row) => [row.id, row]));
+  const rows = await selectByIds(database, entities, { mapId, ids: entityIds });
+  return new Map(rows.map((row) => [row.id, JSON.parse(row.document)]));
 }
 
 /** The version that each already applied edit among `editIds` produced, by id. */
 export async function loadAppliedVersions(database, mapId, editIds) {
-  const rows = await database
-    .select()
-    .from(appliedEdits)
-    .where(
-      and(eq(appliedEdits.mapId, mapId), matchAnyId(appliedEdits.id, editIds)),
-    );
+  const rows = await selectByIds(database, appliedEdits, {
+    mapId,
+    ids: editIds,
+  });
   return new Map(rows.map((row) => [row.id, row.version]));
 }
 
@@ -59,44 +52,44 @@ export async function countPhotosByItem(database, mapId) {
   return new Map(rows.map((row) => [row.itemId, row.photoCount]));
 }
 
-function addDerivedColumns(entity) {
-  if (entity.kind === "item") return entity;
-  if (entity.kind === "photo")
-    return { ...entity, itemId: entity.fields.itemId };
-
-  const times = entity.fields.points.map((point) => point.t);
-  return {
-    ...entity,
-    firstPointAt: Math.min(...times),
-    lastPointAt: Math.max(...times),
-  };
+function measureTimeRange({ points }) {
+  const times = points?.map((point) => point.t);
+  return times ? { first: Math.min(...times), last: Math.max(...times) } : {};
 }
 
 /** Inserts or replaces any number of entities in one statement. */
 export async function upsertEntities(transaction, mapId, changedEntities) {
+  const timeRanges = changedEntities.map(measureTimeRange);
+  // JSON has no raw line breaks, and lines need none of the escaping that a text array does.
+  const documentLines = changedEntities
+    .map((entity) => JSON.stringify(entity))
+    .join("\n");
+
   await transaction.execute(sql`
     insert into entities (
-      map_id, id, kind, version, deleted, sequence, author_id, updated_by_id, created_at,
-      updated_at, fields, field_updated_at, item_id, first_point_at, last_point_at, size_bytes
+      map_id, document, id, kind, deleted, sequence,
+      author_id, updated_by_id, item_id, first_point_at, last_point_at
     )
-    select ${mapId}::uuid, changed.*, octet_length(changed.fields::text)
-    from json_to_recordset(${JSON.stringify(changedEntities.map(addDerivedColumns))}) as changed (
-      id uuid, kind entity_kind, version integer, deleted boolean, sequence bigint,
-      "authorId" uuid, "updatedById" uuid, "createdAt" bigint, "updatedAt" bigint, fields json,
-      "fieldUpdatedAt" json, "itemId" uuid, "firstPointAt" bigint, "lastPointAt" bigint
+    select ${mapId}::uuid, * from unnest(
+      string_to_array(${documentLines}, chr(10)),
+      ${bindArray(changedEntities, "id")}::uuid[],
+      ${bindArray(changedEntities, "entity")}::entity_kind[],
+      ${bindArray(changedEntities, "deleted")}::boolean[],
+      ${bindArray(changedEntities, "sequence")}::bigint[],
+      ${bindArray(changedEntities, "authorId")}::uuid[],
+      ${bindArray(changedEntities, "updatedById")}::uuid[],
+      ${bindArray(changedEntities, "itemId")}::uuid[],
+      ${bindArray(timeRanges, "first")}::bigint[],
+      ${bindArray(timeRanges, "last")}::bigint[]
     )
     on conflict (id, map_id) do update set
-      version = excluded.version,
+      document = excluded.document,
       deleted = excluded.deleted,
       sequence = excluded.sequence,
       updated_by_id = excluded.updated_by_id,
-      updated_at = excluded.updated_at,
-      fields = excluded.fields,
-      field_updated_at = excluded.field_updated_at,
       item_id = excluded.item_id,
       first_point_at = excluded.first_point_at,
-      last_point_at = excluded.last_point_at,
-      size_bytes = excluded.size_bytes
+      last_point_at = excluded.last_point_at
   `);
 }
 
@@ -104,59 +97,36 @@ export async function upsertEntities(transaction, mapId, changedEntities) {
 export async function insertAppliedEdits(transaction, mapId, edits) {
   await transaction.execute(sql`
     insert into applied_edits (map_id, id, version)
-    select ${mapId}::uuid, id, version
-    from json_to_recordset(${JSON.stringify(edits)}) as edits (id uuid, version integer)
+    select ${mapId}::uuid, *
+    from unnest(${bindArray(edits, "id")}::uuid[], ${bindArray(edits, "version")}::integer[])
   `);
 }
 
-/**
- * Selects entities with `since < sequence <= until` in order, up to `limit` rows and up to the
- * row that reaches `maxBytes`. Track chunks that end before `historyStart` are left out.
- */
-export const selectChangedEntities = definePreparedQuery(
-  "changed_entities",
-  (database) => {
-    const { mapId, sequence, sizeBytes, lastPointAt } = entities;
-    const precedingBytes =
-      sql`sum(${sizeBytes}) over (order by ${sequence}) - ${sizeBytes}`.as(
-        "preceding_bytes",
-      );
+/** Deletes a map's entities and its record of applied edits. */
+export async function deleteMapEntities(transaction, mapId) {
+  await transaction.delete(entities).where(eq(entities.mapId, mapId));
+  await transaction.delete(appliedEdits).where(eq(appliedEdits.mapId, mapId));
+}
 
-    const page = database
-      .select({ ...getTableColumns(entities), precedingBytes })
-      .from(entities)
-      .where(
-        and(
-          eq(mapId, placeholder("mapId")),
-          gt(sequence, placeholder("since")),
-          lte(sequence, placeholder("until")),
-          or(
-            isNull(lastPointAt),
-            gte(lastPointAt, placeholder("historyStart")),
-          ),
-        ),
-      )
-      .orderBy(sequence)
-      .limit(placeholder("limit"))
-      .as("page");
+/** Adds to each entity the names that its author and last editor appear by. */
+export async function addPersonNames(database, storedEntities) {
+  if (storedEntities.length === 0) return [];
 
-    return database
-      .select()
-      .from(page)
-      .where(lt(page.precedingBytes, placeholder("maxBytes")))
-      .orderBy(page.sequence);
-  },
-);
-
-const selectNames = definePreparedQuery("person_names", (database) =>
-  database
+  const userIds = new Set(
+    storedEntities.flatMap(({ authorId, updatedById }) => [
+      authorId,
+      updatedById,
+    ]),
+  );
+  const rows = await database
     .select({ id: users.id, name: selectPersonName() })
     .from(users)
-    .where(sql`${users.id} = any(${placeholder("userIds")}::uuid[])`),
-);
+    .where(inArray(users.id, [...userIds]));
+  const names = new Map(rows.map(({ id, name }) => [id, name]));
 
-/** The name that each existing user among `userIds` appears by. */
-export async function loadPersonNames(database, userIds) {
-  const rows = await selectNames(database, { userIds });
-  return new Map(rows.map((row) => [row.id, row.name]));
+  return storedEntities.map((entity) => ({
+    authorName: names.get(entity.authorId) ?? null,
+    updatedByName: names.get(entity.updatedById) ?? null,
+    ...entity,
+  }));
 }

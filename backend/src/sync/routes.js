@@ -5,7 +5,7 @@ import { getMapRequest } from "../maps/map-request.js";
 import { mapParamsSchema, serializeMap } from "../maps/schemas.js";
 import { PROTOCOL_LIMITS } from "../protocol-limits.js";
 import { pushEdits } from "./push-edits.js";
-import { readChanges } from "./read-changes.js";
+import { createChangesReader } from "./read-changes.js";
 import {
   changesPageSchema,
   changesQuerySchema,
@@ -34,6 +34,7 @@ export function registerSyncRoutes(app, dependencies) {
     middleware: requireSession(dependencies),
     params: mapParamsSchema,
   };
+  const readChanges = createChangesReader(database);
   app.openAPIRegistry.register("Edit", editSchema);
 
   app.openapi(
@@ -94,16 +95,22 @@ export function registerSyncRoutes(app, dependencies) {
       );
       const historyStart = getHistoryStart(c.get("user"), clock.now());
 
-      const page = await readChanges(database, {
+      const { changesJson, ...paging } = await readChanges({
         ...c.req.valid("query"),
         map: access.map,
         historyStart,
       });
-      return c.json({
-        ...page,
+
+      const otherFieldsJson = JSON.stringify({
+        ...paging,
         map: serializeMap(access, clock.now()),
         serverTime: clock.now(),
       });
+      return c.body(
+        `{"changes":${changesJson},${otherFieldsJson.slice(1)}`,
+        200,
+        { "Content-Type": "application/json" },
+      );
     },
   );
 }

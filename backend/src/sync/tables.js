@@ -3,13 +3,15 @@ import {
   boolean,
   index,
   integer,
-  json,
   pgEnum,
   pgTable,
   primaryKey,
+  text,
   uuid,
 } from "drizzle-orm/pg-core";
-import { maps } from "../maps/tables.js";
+
+// Neither table has a foreign key, which would be checked once per row of a batch.
+// Rows are written and deleted only under their map's row lock, and work outlives its author's account.
 
 export const entityKind = pgEnum("entity_kind", [
   "item",
@@ -17,31 +19,21 @@ export const entityKind = pgEnum("entity_kind", [
   "trackChunk",
 ]);
 
-/**
- * Items, photo metadata and track chunks. One table gives them one ordered change feed.
- * Times are epoch milliseconds, as in `fieldUpdatedAt`. The author columns have no foreign key:
- * work outlives its author's account.
- */
+/** Items, photo metadata and track chunks. One table gives them one ordered change feed. */
 export const entities = pgTable(
   "entities",
   {
-    mapId: uuid()
-      .notNull()
-      .references(() => maps.id, { onDelete: "cascade" }),
+    /** The entity as JSON, stored as text so that the change feed can send it without parsing it. */
+    document: text().notNull(),
+
+    // Copied or derived from the document, for queries.
     id: uuid().notNull(),
+    mapId: uuid().notNull(),
     kind: entityKind().notNull(),
-    version: integer().notNull(),
     deleted: boolean().notNull(),
     sequence: bigint({ mode: "number" }).notNull(),
     authorId: uuid().notNull(),
     updatedById: uuid().notNull(),
-    createdAt: bigint({ mode: "number" }).notNull(),
-    updatedAt: bigint({ mode: "number" }).notNull(),
-    fields: json().notNull(),
-    fieldUpdatedAt: json().notNull(),
-
-    // Derived from `fields`, so that queries need not parse it.
-    sizeBytes: integer().notNull(),
     itemId: uuid(),
     firstPointAt: bigint({ mode: "number" }),
     lastPointAt: bigint({ mode: "number" }),
@@ -56,11 +48,9 @@ export const entities = pgTable(
 export const appliedEdits = pgTable(
   "applied_edits",
   {
-    mapId: uuid()
-      .notNull()
-      .references(() => maps.id, { onDelete: "cascade" }),
     id: uuid().notNull(),
+    mapId: uuid().notNull(),
     version: integer().notNull(),
   },
-  (table) => [primaryKey({ columns: [table.id, table.mapId] })],
+  (table) => [primaryKey({ columns: [table.mapId, table.id] })],
 );

@@ -1,4 +1,5 @@
 import { and, desc, eq, ne } from "drizzle-orm";
+import { deleteMapRows, updateMap } from "../maps/queries.js";
 import { maps } from "../maps/tables.js";
 import { publishMemberChanges } from "../members/events.js";
 import { listUserMapIds, upsertUserGrant } from "../members/queries.js";
@@ -47,13 +48,10 @@ async function releaseMaps(transaction, { userId, now }) {
         role: "owner",
         createdAt: now,
       });
-      await transaction
-        .update(maps)
-        .set({ ownerId: successorId })
-        .where(eq(maps.id, mapId));
+      await updateMap(transaction, mapId, { ownerId: successorId });
     } else {
       photoKeys.push(await listPhotoKeys(transaction, mapId));
-      await transaction.delete(maps).where(eq(maps.id, mapId));
+      await deleteMapRows(transaction, mapId);
     }
   }
   return photoKeys.flat();
