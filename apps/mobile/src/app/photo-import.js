@@ -1,0 +1,1 @@
+export { PhotoImportScreen as default } from "../features/photos/index.js";

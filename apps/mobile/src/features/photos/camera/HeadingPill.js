@@ -1,0 +1,59 @@
+import { radii, spacing } from "@flankline/core/design";
+import Compass from "lucide-react-native/icons/compass";
+import { useImperativeHandle } from "react";
+import { View } from "react-native";
+import { createThemedStyles, Icon, Text } from "../../../ui/index.js";
+import { useLensHeading, useNorthReference } from "../../heading/index.js";
+import { usePosition } from "../../position/index.js";
+import { DirectionArrow } from "../DirectionArrow.js";
+import { useStrings } from "../strings.js";
+
+/**
+ * The direction that the lens faces. `ref.current` is that true heading, or null when it cannot be
+ * trusted. It is passed by ref so that the sensor does not re-render the camera.
+ */
+export function HeadingPill({ ref }) {
+  const styles = useStyles();
+  const t = useStrings();
+  const { status, headingDeg } = useLensHeading();
+  const { lastFix } = usePosition();
+  const { describeBearing, labelBearing } = useNorthReference();
+  const trustedHeadingDeg = status === "ok" ? headingDeg : null;
+  useImperativeHandle(ref, () => trustedHeadingDeg);
+
+  if (trustedHeadingDeg === null) {
+    return (
+      <View style={styles.pill}>
+        <Icon icon={Compass} size={20} color="colorWarningOnReadout" />
+        <Text variant="control" color="colorOnReadout">
+          {t([`camera.heading.${status}`, "camera.heading.starting"])}
+        </Text>
+      </View>
+    );
+  }
+
+  const bearing = lastFix
+    ? describeBearing(headingDeg, lastFix)
+    : labelBearing(headingDeg, "true");
+  return (
+    <View style={styles.pill}>
+      <DirectionArrow headingDeg={headingDeg} size={20} color="colorAccent" />
+      <Text variant="headline" color="colorOnReadout" tabular>
+        {t("facing", { bearing })}
+      </Text>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((theme) => ({
+  pill: {
+    flexDirection: "row",
+    alignItems: "center",
+    alignSelf: "center",
+    gap: spacing.sm,
+    minHeight: 40,
+    paddingHorizontal: spacing.md,
+    borderRadius: radii.full,
+    backgroundColor: theme.colorReadout,
+  },
+}));

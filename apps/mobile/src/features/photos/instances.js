@@ -1,0 +1,40 @@
+import { defineInstance } from "../../runtime/index.js";
+import { getMapData } from "../map-data/index.js";
+import { getPositionTracker } from "../position/index.js";
+import { getApiClient, getSession } from "../session/index.js";
+import { createPhotoDrafts } from "./storage/create-photo-drafts.js";
+import { createPhotoFiles } from "./storage/create-photo-files.js";
+import { removeUnusedFiles } from "./storage/remove-unused-files.js";
+import { waitForFix } from "./storage/wait-for-fix.js";
+import { createPhotoDownloads } from "./transfers/create-photo-downloads.js";
+import { createUploadQueue } from "./transfers/create-upload-queue.js";
+
+export const getPhotoFiles = defineInstance(createPhotoFiles);
+
+const collectDependencies = (services) => ({
+  ...services,
+  apiClient: getApiClient(services),
+  mapData: getMapData(services),
+  photoFiles: getPhotoFiles(services),
+  session: getSession(services),
+  waitForFix: () => waitForFix(getPositionTracker(services)),
+});
+
+export const getPhotoDrafts = defineInstance((services) =>
+  createPhotoDrafts(collectDependencies(services)),
+);
+export const getPhotoDownloads = defineInstance((services) =>
+  createPhotoDownloads(collectDependencies(services)),
+);
+export const getUploadQueue = defineInstance((services) =>
+  createUploadQueue(collectDependencies(services)),
+);
+
+/** Loads the photo index and starts uploading. Call it after `startMapData`. Resolves with a stop function. */
+export async function startPhotos(services) {
+  await getPhotoFiles(services).loadFiles();
+  removeUnusedFiles(collectDependencies(services)).catch(
+    services.errorReporter.reportError,
+  );
+  return getUploadQueue(services).startUploads();
+}
