@@ -12,6 +12,7 @@ defineScreens("crews", async ({ t, openPhone }) => {
 
   await phone.openSharedMap(server.exerciseMapId);
   await phone.press(/Share my location/, "switch");
+  await phone.waitForText("sent every 15 seconds");
   await phone.waitForText("Gully 7");
   await phone.capture("list");
 

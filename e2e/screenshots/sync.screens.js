@@ -12,7 +12,7 @@ function editItems(phone) {
     await mapData.updateItem(
       mapId,
       items.find(({ type }) => type === "line").id,
-      { colour: "#B5211A" },
+      { colour: "#B5211A", notes: `Seen at ${Date.now()}` },
     );
     await mapData.createItem(mapId, {
       ...points[0],
@@ -53,12 +53,12 @@ defineScreens("sync", async ({ t, openPhone }) => {
     },
   ]);
   await phone.setDevice({ isOnline: true });
-  await phone.waitForText("From the last sync");
+  await phone.waitForText("Synced at");
   await phone.capture("notice");
 
   await phone.setDevice({ isOnline: false });
   await editItems(phone);
-  await phone.waitForText("Falling tree");
+  await phone.waitForText("Note changed");
   await phone.capture("offline");
   await phone.press(/Deleted by Ridge 2/);
   await phone.capture("not-sent");

@@ -102,5 +102,5 @@ const useStyles = createThemedStyles((theme) => ({
     borderColor: theme.colorOnDark,
   },
   label: { flexShrink: 0 },
-  tip: { marginTop: -2 },
+  tip: { marginTop: -2, zIndex: 1 },
 }));

@@ -108,7 +108,6 @@ function PastTrack({ crew }) {
 
 /** One member's last position and past track, over the live map. */
 export function CrewTrackPanel({ userId }) {
-  const t = useStrings();
   const { closePanel } = usePanels();
   const range = useTrackRange();
   const crew = useSavedCrews(useCurrentMap().id).find(

@@ -28,7 +28,7 @@ export const useStrings = defineStrings("crews", {
     title: "Share my location",
     on: "On · sent every 15 seconds",
     foregroundOnly: "On · only while the app is open",
-    off: "Off · nobody on this map sees where you are",
+    off: "Off · your position is not sent",
     allowBackground: "Share with the phone locked",
     allowBackgroundHint: "Set location access to Always",
     sheetTitle: "Location sharing",
@@ -46,7 +46,7 @@ export const useStrings = defineStrings("crews", {
   panel: {
     position: "Last position",
     positionWithOffset: "Last position · {{offset}} of you",
-    needsServer: "Past tracks come from the server.",
+    needsServer: "Past tracks need signal.",
     navigate: "Navigate to last position",
     range: "Track period",
     ranges: { hour: "1 h", shift: "12 h", week: "7 days", all: "All" },

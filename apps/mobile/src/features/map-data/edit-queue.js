@@ -13,7 +13,10 @@ import { buildServerFields } from "./stored-map.js";
  * The server gives each applied edit one sequence number. If a batch accounts for every number
  * since the cursor, there is nothing else to pull, and the phone need not download its own edits.
  */
-function advanceCursor(cursor, { results, sequence }) {
+function advanceCursor(cursor, batch, { results, sequence, serverTime }) {
+  // The server clamps a time in the future, so its copy then differs from the phone's.
+  if (batch.some(({ updatedAt }) => updatedAt > serverTime)) return cursor;
+
   const appliedCount = results.filter(
     ({ status, isDuplicate }) => status === "applied" && !isDuplicate,
   ).length;
@@ -67,7 +70,7 @@ export function createEditQueue({ storage, noticeLog, idGenerator }) {
         notices: settlements.flatMap(({ record, notices }) =>
           noticeLog.buildNotices(map, record, notices),
         ),
-        mapFields: { cursor: advanceCursor(map.cursor, response) },
+        mapFields: { cursor: advanceCursor(map.cursor, batch, response) },
       };
     });
   }

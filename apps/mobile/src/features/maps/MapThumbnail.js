@@ -57,7 +57,8 @@ function drawItems(items, { widthPt, heightPt, tone }) {
   };
 }
 
-function ItemsOnTerrain({ items, widthPt, heightPt }) {
+/** One or more `items`, fitted to a parent of the given size that clips its children. */
+export function ItemsOnTerrain({ items, widthPt, heightPt }) {
   const styles = useStyles();
   const tone = useTheme().name;
   const tileSources = useCatalogue()?.tileSources ?? [];
@@ -99,6 +100,7 @@ export function MapThumbnail({ map, widthPt, heightPt, style }) {
     queryKey: ["mapPreviewItems", map.key, map.itemCount, map.updatedAt],
     queryFn: () => mapData.listPreviewItems(map.id),
     placeholderData: keepPreviousData,
+    gcTime: 0,
   });
 
   return (

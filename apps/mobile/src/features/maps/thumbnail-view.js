@@ -8,7 +8,7 @@ import {
 
 const MIN_ZOOM = 2;
 const MAX_ZOOM = 14;
-const FILLED_FRACTION = 0.9;
+const MARGIN_PT = 11;
 
 function listTiles({ left, top, right, bottom }, zoom) {
   const z = Math.round(zoom);
@@ -46,9 +46,10 @@ export function computeThumbnailView(contentBounds, { widthPt, heightPt }) {
     south,
   ]);
 
-  const fittedWorldSizePt =
-    FILLED_FRACTION *
-    Math.min(widthPt / (maxX - minX), heightPt / (maxY - minY));
+  const fittedWorldSizePt = Math.min(
+    (widthPt - 2 * MARGIN_PT) / (maxX - minX),
+    (heightPt - 2 * MARGIN_PT) / (maxY - minY),
+  );
   const zoom = Math.max(
     MIN_ZOOM,
     Math.min(MAX_ZOOM, Math.log2(fittedWorldSizePt / TILE_SIZE_PT)),

@@ -25,6 +25,7 @@ export function createSession({
   clock,
   config,
   httpAdapter,
+  errorReporter,
 }) {
   const deletionListeners = new Set();
   let token = null;
@@ -59,10 +60,12 @@ export function createSession({
     const { status, user } = store.getState();
     if (status !== "signedIn" || token !== null) return;
 
+    // An unreadable keychain must not stop the app from opening its maps.
+    const savedText = await secureStore
+      .getItem(CREDENTIALS_KEY)
+      .catch((error) => void errorReporter.reportError(error));
     // A restored backup has the database but not the keychain, or has another account's keychain.
-    const credentials = JSON.parse(
-      (await secureStore.getItem(CREDENTIALS_KEY)) ?? "null",
-    );
+    const credentials = JSON.parse(savedText ?? "null");
     if (credentials?.userId === user.id) token = credentials.token;
     else store.setState({ status: "expired" });
   }

@@ -1,4 +1,4 @@
-import { createEditPusher } from "./edit-pusher.js";
+import { createMapTransfers } from "./map-transfers.js";
 
 const ACCESS_LOST_CODES = ["map_not_found", "not_a_member"];
 
@@ -12,25 +12,15 @@ const isConnectionFailure = (error) => [0, 401, 429].includes(error.status);
 export function createAccountSync({ user, session, mapData, clock }) {
   const { replication } = mapData;
   const apiClient = session.createAccountClient();
-  const pushBatch = createEditPusher({
+  const transfers = createMapTransfers({
     apiClient,
     replication,
+    session,
     clock,
-    runTransfer,
   });
   // Holds "user", "mapList" and map ids.
   const outdatedResources = new Set();
   let isStopped = false;
-  let transfer = null;
-
-  /** Sends a push or a pull, and corrects the clock by its response. */
-  async function runTransfer(sendRequest) {
-    const startedAt = clock.now();
-    transfer = new AbortController();
-    const response = await sendRequest(transfer.signal);
-    session.setServerTime(response.serverTime, clock.now() - startedAt);
-    return response;
-  }
 
   /** Returns the account's maps, the current one first. */
   function listMaps() {
@@ -52,40 +42,37 @@ export function createAccountSync({ user, session, mapData, clock }) {
   }
 
   async function pushMap(map) {
-    const { sequence, isFullyApplied } = await pushBatch(map);
+    const { results, sequence } = await transfers.pushBatch(map);
     // A rejection can mean a new role, state or limit, which a pull brings.
-    invalidateMap(map.id, isFullyApplied ? sequence : undefined);
+    if (results.some(({ status }) => status === "rejected"))
+      invalidateMap(map.id);
+    else invalidateMap(map.id, sequence);
   }
 
   async function pullMap(map) {
     try {
-      const page = await runTransfer((signal) =>
-        apiClient.getChanges(map.id, map.cursor, { signal }),
-      );
-      await replication.saveChanges(map.key, page);
-      if (page.hasMore) outdatedResources.add(map.id);
+      const { hasMore } = await transfers.pullPage(map);
+      if (hasMore) invalidateMap(map.id);
     } catch (error) {
       if (error.code !== "cursor_ahead") throw error;
       await replication.resetReplica(map.key, user);
-      outdatedResources.add(map.id);
+      invalidateMap(map.id);
     }
   }
 
   async function pullMapList() {
-    for (const { id, sequence } of await replication.pullMapList(
-      apiClient,
-      user,
-    ))
-      invalidateMap(id, sequence);
+    const serverMaps = await replication.pullMapList(apiClient, user);
+    for (const { id, sequence } of serverMaps) invalidateMap(id, sequence);
   }
 
   async function runForMap(map, syncMap) {
     try {
       await syncMap(map);
     } catch (error) {
+      const isStillOnPhone = listMaps().some(({ key }) => key === map.key);
       if (ACCESS_LOST_CODES.includes(error.code))
         await replication.removeSharedMap(map.key);
-      else if (listMaps().some(({ key }) => key === map.key)) throw error;
+      else if (isStillOnPhone) throw error;
     }
   }
 
@@ -133,11 +120,9 @@ export function createAccountSync({ user, session, mapData, clock }) {
     if (firstError) throw firstError;
   }
 
-  const abortTransfer = () => transfer?.abort();
-
   function stop() {
     isStopped = true;
-    abortTransfer();
+    transfers.abortRequest();
   }
 
   return {
@@ -145,7 +130,8 @@ export function createAccountSync({ user, session, mapData, clock }) {
     invalidateAccount,
     hasTasks: () => listTasks().length > 0,
     runTasks,
-    abortTransfer,
+    probeServer: transfers.probeServer,
+    abortRequest: transfers.abortRequest,
     stop,
   };
 }

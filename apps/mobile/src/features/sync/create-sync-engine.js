@@ -47,7 +47,8 @@ function startAccount({
     if (["position", "error"].includes(socketEvent.type)) return;
 
     accountSync.invalidateMap(socketEvent.mapId, socketEvent.sequence);
-    scheduler.requestRun();
+    if (socketEvent.type === "socket.opened") scheduler.syncNow();
+    else scheduler.requestRun();
   }
 
   function updateSocket() {
@@ -90,7 +91,7 @@ function startAccount({
 
   function handleNetworkChange() {
     // A transfer on the previous connection would hold up the queue until its long timeout.
-    accountSync.abortTransfer();
+    accountSync.abortRequest();
     // Also on losing the network: the failed attempt records since when the phone is offline.
     syncNow();
   }

@@ -4,12 +4,8 @@ import { computeBackoffMs } from "@flankline/core/sync";
 const PROBE_INTERVAL_MS = 15_000;
 const POLL_INTERVAL_MS = 60_000;
 
-/** The engine's state before its first attempt. */
-export const INITIAL_SYNC_STATE = {
-  isSyncing: false,
-  lastSyncedAt: null,
-  failure: null,
-};
+/** The engine's state before its first attempt. A `failure` is `{ error, since, retryAt }`. */
+export const INITIAL_SYNC_STATE = { lastSyncedAt: null, failure: null };
 
 /** Decides when `accountSync` runs, and publishes the outcome in `store`. */
 export function createSyncScheduler({
@@ -38,13 +34,9 @@ export function createSyncScheduler({
 
   function handleSuccess() {
     failureCount = 0;
-    store.setState({
-      isSyncing: false,
-      lastSyncedAt: clock.now(),
-      failure: null,
-    });
     // Only the current map has a socket. The poll finds changes to the others, and new grants.
     if (appState.isActive()) timer = setTimeout(syncNow, POLL_INTERVAL_MS);
+    store.setState({ lastSyncedAt: clock.now(), failure: null });
   }
 
   function handleFailure(error) {
@@ -52,18 +44,29 @@ export function createSyncScheduler({
 
     failureCount += 1;
     const delayMs = getRetryDelayMs(error);
-    const since = store.getState().failure?.since ?? clock.now();
-    const failure = { error, since, retryAt: clock.now() + delayMs };
-    store.setState({ isSyncing: false, failure });
     timer = setTimeout(requestRun, delayMs);
+
+    const since = store.getState().failure?.since ?? clock.now();
+    store.setState({
+      failure: { error, since, retryAt: clock.now() + delayMs },
+    });
+  }
+
+  async function attemptSync() {
+    // A probe is cheap, and leaves the queue unsent, so hours without signal cost no database writes.
+    const { failure } = store.getState();
+    if (failure) await accountSync.probeServer();
+    if (failure?.error.status === 0) store.setState(INITIAL_SYNC_STATE);
+
+    await accountSync.runTasks();
   }
 
   async function runUntilIdle() {
     let error;
     do {
       isRerunRequested = false;
-      error = await accountSync.runTasks().catch((taskError) => taskError);
-    } while (isRerunRequested);
+      error = await attemptSync().catch((attemptError) => attemptError);
+    } while (isRerunRequested && !isStopped);
 
     currentRun = null;
     if (isStopped) return;
@@ -78,7 +81,6 @@ export function createSyncScheduler({
     } else if (!isStopped && (accountSync.hasTasks() || failureCount > 0)) {
       clearTimeout(timer);
       currentRun = runUntilIdle();
-      store.setState({ isSyncing: true });
     }
     await currentRun;
   }
