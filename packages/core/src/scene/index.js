@@ -1,4 +1,5 @@
 export { buildScene } from "./build-scene.js";
+export { buildRingScene, listRingIntervals } from "./distance-rings.js";
 export { findItemsAt } from "./hit-test.js";
 export { getItemBounds, getItemCentre } from "./item-geometry.js";
 export {

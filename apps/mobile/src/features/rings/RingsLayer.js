@@ -1,9 +1,8 @@
-import { getItemCentre } from "@flankline/core/scene";
+import { buildRingScene, getItemCentre } from "@flankline/core/scene";
 import { memo } from "react";
 import { useMapTone, useMapView, Z_INDEX } from "../map/index.js";
 import { usePosition } from "../position/index.js";
 import { ScenePrimitives } from "../scene/index.js";
-import { buildRingScene } from "./ring-scene.js";
 import { useRings } from "./rings-store.js";
 
 /** Under the items. */

@@ -1,3 +1,4 @@
+import { listRingIntervals } from "@flankline/core/scene";
 import {
   definePersistedStore,
   useInstance,
@@ -5,7 +6,6 @@ import {
 } from "../../runtime/index.js";
 import { useMapItem } from "../map-data/index.js";
 import { usePreferences } from "../preferences/index.js";
-import { listRingIntervals } from "./ring-scene.js";
 
 const getRingsStore = definePersistedStore("rings", {
   isOn: false,

@@ -1,5 +1,7 @@
-import { measureDistanceM } from "@flankline/core/measurement";
-import { buildRingScene, listRingIntervals } from "./ring-scene.js";
+import assert from "node:assert/strict";
+import { test } from "node:test";
+import { measureDistanceM } from "../measurement/index.js";
+import { buildRingScene, listRingIntervals } from "./distance-rings.js";
 
 const CENTRE = { lat: -33.65, lon: 150.35 };
 
@@ -21,11 +23,11 @@ test("the fifth 500 m ring is 2,500 m from the centre all the way round", () => 
       Math.round(measureDistanceM(CENTRE, { lat, lon })),
     );
 
-  expect(new Set(distancesM)).toEqual(new Set([2500]));
+  assert.deepEqual(new Set(distancesM), new Set([2500]));
 });
 
 test("each ring is labelled with its radius", () => {
-  expect(listTexts(buildRings())).toEqual([
+  assert.deepEqual(listTexts(buildRings()), [
     "500 m",
     "1 km",
     "1.5 km",
@@ -35,7 +37,7 @@ test("each ring is labelled with its radius", () => {
 });
 
 test("imperial rings are round in miles", () => {
-  expect(listTexts(buildRings({ units: "imperial" }))).toEqual([
+  assert.deepEqual(listTexts(buildRings({ units: "imperial" })), [
     "0.5 mi",
     "1 mi",
     "1.5 mi",
@@ -45,5 +47,5 @@ test("imperial rings are round in miles", () => {
 });
 
 test("rings too close on screen are labelled alternately", () => {
-  expect(listTexts(buildRings({ zoom: 13 }))).toEqual(["1 km", "2 km"]);
+  assert.deepEqual(listTexts(buildRings({ zoom: 13 })), ["1 km", "2 km"]);
 });

@@ -1,10 +1,7 @@
-import { darkColors, lightColors } from "@flankline/core/design";
-import {
-  computeDestination,
-  getMetresPerPoint,
-} from "@flankline/core/measurement";
-import { buildPillLabel } from "@flankline/core/scene";
-import { HALO_COLOURS } from "@flankline/core/symbols";
+import { darkColors, lightColors } from "../design/index.js";
+import { computeDestination, getMetresPerPoint } from "../measurement/index.js";
+import { buildPillLabel } from "./labels.js";
+import { HALO_COLOURS } from "../symbols/index.js";
 
 const RING_COUNT = 5;
 const SEGMENT_COUNT = 90;
