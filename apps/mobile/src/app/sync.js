@@ -1,1 +1,1 @@
-export { SyncScreen as default } from "../features/sync/index.js";
+export { SyncAndUploadsScreen as default } from "../features/home/index.js";

@@ -7,6 +7,7 @@ import { ItemsLayer } from "../items/index.js";
 import { CatalogueLayers } from "../layers/index.js";
 import { MeasureLayer } from "../measure/index.js";
 import { PdfMapsLayer } from "../pdf-maps/index.js";
+import { PhotosLayer } from "../photos/index.js";
 import { OwnPositionLayer } from "../position/index.js";
 import { RingsLayer } from "../rings/index.js";
 import { SearchLayer } from "../search/index.js";
@@ -21,6 +22,7 @@ export function MapLayers() {
       <GridLayer />
       <RingsLayer />
       <ItemsLayer />
+      <PhotosLayer />
       <TrackLayer />
       <CrewLayer />
       <OwnPositionWithHeading />

@@ -7,6 +7,7 @@ import { LayersPanel, LegendPanel } from "../layers/index.js";
 import { MeasurePanel } from "../measure/index.js";
 import { OfflineAreaPanel } from "../offline-packs/index.js";
 import { PdfSheetPanel, usePdfMapLayerRows } from "../pdf-maps/index.js";
+import { PhotoPanel, PhotoPositionPanel, PhotoStrip } from "../photos/index.js";
 import { RingsPanel, useRingsLayerRows } from "../rings/index.js";
 import { PositionPanel, SearchPanel } from "../search/index.js";
 import { CamerasPanel } from "../traffic-cameras/index.js";
@@ -27,6 +28,12 @@ function SearchPanelWithNames(props) {
   return <SearchPanel {...props} nameEntries={useNameEntries()} />;
 }
 
+function ItemPanelWithPhotos(props) {
+  return (
+    <ItemPanel {...props} photoStrip={<PhotoStrip itemId={props.itemId} />} />
+  );
+}
+
 /** The component of each panel name that `openPanel` accepts. It receives the parameters as props. */
 export const PANELS = {
   cameras: CamerasPanel,
@@ -35,13 +42,15 @@ export const PANELS = {
   forecast: ForecastPanel,
   hotspot: HotspotPanel,
   incident: IncidentPanel,
-  item: ItemPanel,
+  item: ItemPanelWithPhotos,
   itemChooser: ItemChooserPanel,
   layers: AllLayersPanel,
   legend: LegendPanel,
   measure: MeasurePanel,
   "offline-area": OfflineAreaPanel,
   "pdf-sheet": PdfSheetPanel,
+  photo: PhotoPanel,
+  "photo-position": PhotoPositionPanel,
   position: PositionPanel,
   rings: RingsPanel,
   search: SearchPanelWithNames,

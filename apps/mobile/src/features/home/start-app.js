@@ -4,6 +4,7 @@ import { startFeeds } from "../feeds/index.js";
 import { startMapData } from "../map-data/index.js";
 import { startOfflinePacks } from "../offline-packs/index.js";
 import { startPdfMaps } from "../pdf-maps/index.js";
+import { startPhotos } from "../photos/index.js";
 import { getPositionTracker } from "../position/index.js";
 import { startSession } from "../session/index.js";
 import { startSync } from "../sync/index.js";
@@ -17,6 +18,7 @@ const START_FUNCTIONS = [
   startPdfMaps,
   startCrews,
   startTracks,
+  startPhotos,
   startFeeds,
   startOfflinePacks,
   (services) => getPositionTracker(services).startTracking(),
