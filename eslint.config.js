@@ -139,7 +139,7 @@ export default defineConfig([
     rules: {
       "no-restricted-imports": [
         "error",
-        { patterns: ["react", "react-*", "expo*", "axios"] },
+        { patterns: ["react", "react-*", "expo", "expo-*", "axios"] },
       ],
     },
   },

@@ -80,7 +80,8 @@ export function Marker({
     width: "max-content",
     opacity,
     transform: `translate(${-anchor.x * 100}%, ${-anchor.y * 100}%)`,
-    pointerEvents: isTappable ? "auto" : "none",
+    // MapLibre suppresses the click after a drag through the parent's pointer-events.
+    pointerEvents: isTappable ? "inherit" : "none",
   };
 
   return createPortal(
