@@ -46,7 +46,10 @@ export function buildDevLayerConfig(origin, weatherProviderId) {
       buildBasemap("terrain", "Exercise topo", "terrain"),
       buildBasemap("street", "Exercise roads", "street"),
       buildBasemap("satellite", "Exercise aerial", "satellite"),
-      buildBasemap("terrain-dark", "Exercise night", "terrain"),
+      {
+        ...buildBasemap("terrain-dark", "Exercise night", "terrain"),
+        tone: "dark",
+      },
       buildWmsSource(origin, {
         id: "exercise-fire-history",
         name: "Fire history",

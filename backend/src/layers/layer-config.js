@@ -2,6 +2,7 @@ import { readFileSync } from "node:fs";
 import path from "node:path";
 import { z } from "zod";
 import { ConfigError } from "../config.js";
+import { FIRMS_FILE_PATHS } from "../feeds/hotspots/providers/nasa-firms.js";
 import { PROVIDERS } from "../feeds/providers.js";
 import { boundsSchema } from "./bounds.js";
 
@@ -24,6 +25,10 @@ const providerSettingsSchema = z.strictObject({
   url: httpUrl,
   apiKey: z.string().optional(),
   headers: headersSchema,
+  products: z
+    .array(z.enum(Object.keys(FIRMS_FILE_PATHS)))
+    .min(1)
+    .optional(),
   imageOrigins: z.array(httpUrl).default([]),
 });
 
@@ -33,6 +38,7 @@ export const publicTileSourceSchema = z.object({
   name: z.string().min(1),
   role: z.enum(["basemap", "overlay", "agency"]),
   style: z.enum(["terrain", "street", "satellite"]).nullable().default(null),
+  tone: z.enum(["light", "dark"]).default("light"),
   bounds: boundsSchema,
   minZoom: zoomSchema.default(0),
   maxZoom: zoomSchema,

@@ -184,6 +184,7 @@ test("GET /layers lists an agency layer without its address or credentials", asy
       ...SOURCE,
       role: "agency",
       style: null,
+      tone: "light",
       minZoom: 0,
       tileSizePx: 256,
       allowsOffline: false,

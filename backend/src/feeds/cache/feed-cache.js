@@ -67,12 +67,9 @@ export function createFeedCache({
       );
       const fetchedAt = clock.now();
       const expiresAt = Math.max(fetchedAt + intervalMs, value.expiresAt ?? 0);
-      return {
-        payload: serialize(value),
-        fetchedAt,
-        expiresAt,
-        isFailing: false,
-      };
+      const payload = serialize(value);
+      decodedEntries.set(key, { value, fetchedAt, sizeBytes: payload.length });
+      return { payload, fetchedAt, expiresAt, isFailing: false };
     } catch (err) {
       // The rest of a key can be a position, which does not belong in a log.
       logger.warn(

@@ -46,6 +46,8 @@ export function createFeedLoader({
   onRequestEnd,
 }) {
   const tasksByFeedId = new Map();
+  let taskCount = 0;
+  let lastReportedIndex = 0;
 
   const isCurrent = (task) => tasksByFeedId.get(task.request.feedId) === task;
 
@@ -61,6 +63,13 @@ export function createFeedLoader({
     const savedData = await savedFeeds?.findSavedData(task.request);
     if (savedData && !task.hasResponse)
       updateFeed(task, { ...savedData, isSaved: true });
+  }
+
+  /** An old request that times out says nothing once a newer one has been answered. */
+  function reportOutcome(task, isReachable) {
+    if (task.index < lastReportedIndex) return;
+    lastReportedIndex = task.index;
+    onRequestEnd?.({ isReachable });
   }
 
   /** Resolves with the delay before the next request. */
@@ -79,13 +88,14 @@ export function createFeedLoader({
       task.hasResponse = true;
       updateFeed(task, { ...EMPTY_FEED, body, areas: bounds ? [bounds] : [] });
       savedFeeds?.saveResponse(task.request, body);
-      onRequestEnd?.({ isReachable: true });
+      reportOutcome(task, true);
       return getRefreshDelayMs(body);
     } catch (error) {
       updateFeed(task, { isSaved: true, hasFailed: true });
-      onRequestEnd?.({
-        isReachable: error.status >= 400 && error.status < 500,
-      });
+      reportOutcome(
+        task,
+        error.status > 0 && error.code !== "server_unavailable",
+      );
       await showSavedData(task);
       return RETRY_DELAY_MS;
     }
@@ -108,7 +118,7 @@ export function createFeedLoader({
   }
 
   async function runRequest(request) {
-    const task = { request, hasResponse: false };
+    const task = { request, index: ++taskCount, hasResponse: false };
     const previousRequest = tasksByFeedId.get(request.feedId)?.request;
     cancelTask(request.feedId);
     tasksByFeedId.set(request.feedId, task);

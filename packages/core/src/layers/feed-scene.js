@@ -15,7 +15,7 @@ const PHONE_BUDGET = { areas: 40, incidents: 30, hotspots: 70, cameras: 16 };
 /**
  * @typedef {object} FeedMarker
  * @property {string} key
- * @property {string} markerId A key of `FEED_MARKER_SVGS`.
+ * @property {string} markerId A key of `FEED_MARKERS`.
  * @property {number} lat
  * @property {number} lon
  * @property {number} [rotationDeg] Clockwise from true north.

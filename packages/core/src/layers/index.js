@@ -36,6 +36,7 @@ export {
   filterLayerRows,
   listAttributions,
   listLayerRows,
+  selectWarningRows,
 } from "./layer-rows.js";
 export {
   DEFAULT_LAYER_SETTINGS,
@@ -46,7 +47,7 @@ export {
   setLayerEnabled,
 } from "./layer-settings.js";
 export { listLegendSections } from "./legend.js";
-export { FEED_MARKER_SVGS } from "./marker-svgs.js";
+export { FEED_MARKERS } from "./marker-svgs.js";
 export {
   mergeSavedResponses,
   selectSavedResponses,
@@ -56,6 +57,7 @@ export { countTiles, getTileAtIndex, getTileRange } from "./tile-ranges.js";
 export {
   buildTileUrl,
   buildTileUrlTemplate,
+  getSourceTone,
   selectBasemapSource,
 } from "./tile-sources.js";
 export {

@@ -154,11 +154,11 @@ const normalizeText = (text) =>
     .replace(/[\u0300-\u036f]/g, "")
     .toLowerCase();
 
-/** Returns the rows that contain every word of `text` and, with `isRelevantOnly`, cover `bounds`. */
+/** Returns the rows that contain every word of `text` and, with `isRelevantOnly`, cover `bounds`. Locked rows come last. */
 export function filterLayerRows(rows, { text, isRelevantOnly, bounds }) {
   const words = normalizeText(text).split(/\s+/);
 
-  return rows.filter((row) => {
+  const matchingRows = rows.filter((row) => {
     const isRelevant =
       row.isRelevant ?? (!row.bounds || intersectsBounds(row.bounds, bounds));
     const rowText = normalizeText(
@@ -169,6 +169,10 @@ export function filterLayerRows(rows, { text, isRelevantOnly, bounds }) {
       words.every((word) => rowText.includes(word))
     );
   });
+  return [
+    ...matchingRows.filter((row) => !row.lockReason),
+    ...matchingRows.filter((row) => row.lockReason),
+  ];
 }
 
 /** Returns the distinct credits of the enabled providers and tile sources that cover `bounds`. */
@@ -183,4 +187,12 @@ export function listAttributions(catalogue, bounds) {
     )
     .map((entry) => entry.attribution);
   return [...new Set(attributions)];
+}
+
+/** Returns the enabled layers whose data is old or missing and changes fast enough to warn of on the map. */
+export function selectWarningRows(rows) {
+  return rows.filter(
+    ({ kind, isOn, isWarning }) =>
+      isOn && isWarning && ["incidents", "hotspots", "weather"].includes(kind),
+  );
 }

@@ -52,20 +52,21 @@ export const INCIDENT_AREA_COLOURS = {
   "planned-burn": lightColors.colorBorderStrong,
 };
 
-function renderSvg(widthPt, heightPt, content) {
-  return `<svg xmlns="http://www.w3.org/2000/svg" width="${widthPt}" height="${heightPt}" viewBox="0 0 ${widthPt} ${heightPt}" stroke-linejoin="round" stroke-linecap="round">${content}</svg>`;
+function buildMarker(widthPt, heightPt, content) {
+  const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${widthPt}" height="${heightPt}" viewBox="0 0 ${widthPt} ${heightPt}" stroke-linejoin="round" stroke-linecap="round">${content}</svg>`;
+  return { svg, sizePt: widthPt };
 }
 
 function renderHaloedShape(path, fill, strokeWidth) {
   return `<path d="${path}" fill="${WHITE}" stroke="${WHITE}" stroke-width="${strokeWidth + 2.5}"/><path d="${path}" fill="${fill}" stroke="${INK}" stroke-width="${strokeWidth}"/>`;
 }
 
-function renderIncident({ outline, fill, flame = INK, flameOffsetY = 0 }) {
+function buildIncidentMarker({ outline, fill, flame = INK, flameOffsetY = 0 }) {
   const flamePath = `<path d="${FLAME_PATH}" fill="${flame}" transform="translate(10.4 ${10 + flameOffsetY}) scale(0.8)"/>`;
-  return renderSvg(40, 40, renderHaloedShape(outline, fill, 1.8) + flamePath);
+  return buildMarker(40, 40, renderHaloedShape(outline, fill, 1.8) + flamePath);
 }
 
-function renderHotspot({ colour, sizePt, maxHours }, isGroup) {
+function buildHotspotMarker({ colour, sizePt, maxHours }, isGroup) {
   const renderSquare = (offsetPt) =>
     renderHaloedShape(
       `M${14 - sizePt / 2 + offsetPt} ${14 - sizePt / 2 - offsetPt}h${sizePt}v${sizePt}h${-sizePt}z`,
@@ -74,14 +75,14 @@ function renderHotspot({ colour, sizePt, maxHours }, isGroup) {
     );
   const isNewest = maxHours === HOTSPOT_AGE_CLASSES[0].maxHours;
   const dot = isNewest ? `<circle cx="14" cy="14" r="2" fill="${WHITE}"/>` : "";
-  return renderSvg(
+  return buildMarker(
     28,
     28,
     (isGroup ? renderSquare(3.5) : "") + renderSquare(0) + dot,
   );
 }
 
-function renderCamera(count) {
+function buildCameraMarker(count) {
   const text =
     count > MAX_CAMERA_COUNT ? `${MAX_CAMERA_COUNT}+` : String(count);
   const straightPt = count === 1 ? 0 : 10 + 9 * text.length;
@@ -94,8 +95,8 @@ function renderCamera(count) {
   const label =
     count === 1
       ? ""
-      : `<text x="35" y="25.5" font-family="Rubik" font-size="16" font-weight="600" fill="${INK}">${text}</text>`;
-  return renderSvg(40 + straightPt, 40, pill + icon + label);
+      : `<text x="35" y="25.5" font-family="Rubik, sans-serif" font-size="16" font-weight="600" fill="${INK}">${text}</text>`;
+  return buildMarker(40 + straightPt, 40, pill + icon + label);
 }
 
 /** Returns the id of the marker image of a group of cameras. */
@@ -103,23 +104,23 @@ export function getCameraMarkerId(count) {
   return `cameras-${Math.min(count, MAX_CAMERA_COUNT + 1)}`;
 }
 
-/** SVG text by marker id, sized in points and anchored at the centre. */
-export const FEED_MARKER_SVGS = Object.fromEntries([
+/** `{ svg, sizePt }` by marker id. Each is `sizePt` wide and anchored at its centre. */
+export const FEED_MARKERS = Object.fromEntries([
   ...Object.entries(INCIDENT_MARKERS).map(([id, marker]) => [
     `incident-${id}`,
-    renderIncident(marker),
+    buildIncidentMarker(marker),
   ]),
   ...HOTSPOT_AGE_CLASSES.flatMap((ageClass) => [
-    [`hotspot-${ageClass.id}`, renderHotspot(ageClass, false)],
-    [`hotspot-group-${ageClass.id}`, renderHotspot(ageClass, true)],
+    [`hotspot-${ageClass.id}`, buildHotspotMarker(ageClass, false)],
+    [`hotspot-group-${ageClass.id}`, buildHotspotMarker(ageClass, true)],
   ]),
   ...Array.from({ length: MAX_CAMERA_COUNT + 1 }, (_, index) => [
     getCameraMarkerId(index + 1),
-    renderCamera(index + 1),
+    buildCameraMarker(index + 1),
   ]),
   [
     "wind-arrow",
-    renderSvg(
+    buildMarker(
       44,
       44,
       renderHaloedShape("M22 3l9 16-6.8-2.5V41h-4.4V16.5L13 19z", PRIMARY, 1),
@@ -127,7 +128,7 @@ export const FEED_MARKER_SVGS = Object.fromEntries([
   ],
   [
     "selection",
-    renderSvg(
+    buildMarker(
       54,
       54,
       `<circle cx="27" cy="27" r="25" fill="${ACCENT}" stroke="${INK}" stroke-width="1.8"/>`,

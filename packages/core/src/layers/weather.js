@@ -10,9 +10,12 @@ const WIND_CHANGE = {
   minSpeedKmh: 10,
 };
 
-/** Returns the forecast steps from the one that contains `nowMs` onwards. */
-export function listUpcomingSteps(steps, nowMs) {
-  return steps.filter(({ time }) => time > nowMs - HOUR_MS);
+/** Returns the steps of the `forecast` feed from the current hour to `hourCount` hours ahead. */
+export function listUpcomingSteps(forecastFeed, nowMs, hourCount) {
+  const steps = forecastFeed?.body?.forecasts[0]?.steps ?? [];
+  return steps.filter(
+    ({ time }) => time > nowMs - HOUR_MS && time <= nowMs + hourCount * HOUR_MS,
+  );
 }
 
 /** Returns the step for the current hour, or undefined if the forecast has run out. */

@@ -38,10 +38,7 @@ export function ForecastPanel() {
   const context = useFeedContext();
   const feed = useFeeds().forecast ?? EMPTY_FEED;
   const { t, nowMs } = context;
-  const steps = listUpcomingSteps(
-    feed.body?.forecasts[0]?.steps ?? [],
-    nowMs,
-  ).slice(0, SHOWN_HOUR_COUNT);
+  const steps = listUpcomingSteps(feed, nowMs, SHOWN_HOUR_COUNT);
   const isLoading = !feed.body && !feed.hasFailed;
 
   return (

@@ -21,16 +21,15 @@ export function WeatherSummary() {
   const { openPanel } = usePanels();
   const { t, nowMs } = context;
   const steps = listUpcomingSteps(
-    useFeeds().forecast?.body?.forecasts[0]?.steps ?? [],
+    useFeeds().forecast,
     nowMs,
+    WIND_CHANGE_NOTICE_HOURS,
   );
   const step = findCurrentStep(steps, nowMs);
   if (!step) return null;
 
   const texts = describeForecastStep(step, context);
-  const [windChange] = findWindChanges(
-    steps.slice(0, WIND_CHANGE_NOTICE_HOURS + 1),
-  );
+  const [windChange] = findWindChanges(steps);
 
   return (
     <Card floating>

@@ -3,17 +3,13 @@ import { convertRecords } from "../../upstream/convert-records.js";
 import { readTimestamp } from "../../upstream/record-fields.js";
 import { buildHotspot } from "../hotspot.js";
 
-const PRODUCTS = [
-  {
-    filePath: "noaa-20-viirs-c2/csv/J1_VIIRS_C2",
-    apiSource: "VIIRS_NOAA20_NRT",
-  },
-  {
-    filePath: "noaa-21-viirs-c2/csv/J2_VIIRS_C2",
-    apiSource: "VIIRS_NOAA21_NRT",
-  },
-  { filePath: "modis-c6.1/csv/MODIS_C6_1", apiSource: "MODIS_NRT" },
-];
+/** The keyless file of each area API source. Operators can drop one when its satellite retires. */
+export const FIRMS_FILE_PATHS = {
+  VIIRS_NOAA20_NRT: "noaa-20-viirs-c2/csv/J1_VIIRS_C2",
+  VIIRS_NOAA21_NRT: "noaa-21-viirs-c2/csv/J2_VIIRS_C2",
+  MODIS_NRT: "modis-c6.1/csv/MODIS_C6_1",
+};
+
 const SATELLITE_NAMES = {
   N: "Suomi NPP",
   N20: "NOAA-20",
@@ -26,11 +22,11 @@ const REQUIRED_COLUMNS = ["latitude", "longitude", "acq_date", "acq_time"];
 function buildProductUrl({ url, apiKey }, product, windowHours) {
   if (!apiKey) {
     const period = windowHours <= 24 ? "24h" : "7d";
-    return `${url}/data/active_fire/${product.filePath}_Global_${period}.csv`;
+    return `${url}/data/active_fire/${FIRMS_FILE_PATHS[product]}_Global_${period}.csv`;
   }
   // The area API counts UTC calendar days, of which the current one is incomplete.
   const dayCount = Math.ceil(windowHours / 24) + 1;
-  return `${url}/api/area/csv/${apiKey}/${product.apiSource}/world/${dayCount}`;
+  return `${url}/api/area/csv/${apiKey}/${product}/world/${dayCount}`;
 }
 
 function readRows(text) {
@@ -71,7 +67,7 @@ export const nasaFirms = {
   refreshIntervalMinutes: 30,
   async fetchRecords({ client, settings, windowHours, reportSkippedRecord }) {
     const productHotspots = [];
-    for (const product of PRODUCTS) {
+    for (const product of settings.products ?? Object.keys(FIRMS_FILE_PATHS)) {
       const text = await client.getText(
         buildProductUrl(settings, product, windowHours),
       );

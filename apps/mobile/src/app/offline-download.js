@@ -1,0 +1,1 @@
+export { OfflineDownloadScreen as default } from "../features/offline-packs/index.js";

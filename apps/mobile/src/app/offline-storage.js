@@ -1,0 +1,1 @@
+export { OfflineStorageScreen as default } from "../features/offline-packs/index.js";

@@ -1,0 +1,113 @@
+import { useQuery } from "@tanstack/react-query";
+import { useLocalSearchParams } from "expo-router";
+import MapIcon from "lucide-react-native/icons/map";
+import Plus from "lucide-react-native/icons/plus";
+import { useMemo, useState } from "react";
+import { useInstance } from "../../runtime/index.js";
+import { Button, EmptyState, Screen, SkeletonRows } from "../../ui/index.js";
+import { useMapView } from "../map/index.js";
+import {
+  useCurrentMap,
+  useIsMapLoaded,
+  useMap,
+  useMapItems,
+} from "../map-data/index.js";
+import { getSyncEngine } from "../sync/index.js";
+import { DownloadForm } from "./DownloadForm.js";
+import { usePacks } from "./pack-hooks.js";
+import { getItemsArea } from "./pack-plan.js";
+import { PackCard } from "./PackCard.js";
+import { useStrings } from "./strings.js";
+
+function parseBounds(text) {
+  const bounds = String(text).split(",").map(Number);
+  const isValid =
+    bounds.length === 4 &&
+    bounds.every((degrees) => Math.abs(degrees) <= 180) &&
+    bounds[1] < bounds[3];
+  return isValid ? bounds : null;
+}
+
+/** A map's downloads, or the form for a new one. Parameters: `mapId`, and `bounds` once an area is chosen. */
+export function OfflineDownloadScreen() {
+  const t = useStrings();
+  const params = useLocalSearchParams();
+  const currentMap = useCurrentMap();
+  const map = useMap(params.mapId ?? currentMap.id);
+  const packs = usePacks().filter(({ mapId }) => mapId === map?.id);
+  const chosenBounds = parseBounds(params.bounds);
+  const [isAdding, setIsAdding] = useState(chosenBounds !== null);
+
+  if (!map) {
+    return (
+      <Screen title={t("download.title")}>
+        <EmptyState
+          icon={MapIcon}
+          warning
+          title={t("removedMap")}
+          message={t("removedMapMessage")}
+        />
+      </Screen>
+    );
+  }
+  if (isAdding || packs.length === 0)
+    return (
+      <NewDownload
+        map={map}
+        chosenBounds={chosenBounds}
+        onStart={() => setIsAdding(false)}
+      />
+    );
+
+  return (
+    <Screen
+      title={t("download.title")}
+      footer={
+        <Button
+          variant="secondary"
+          icon={Plus}
+          label={t("download.another")}
+          onPress={() => setIsAdding(true)}
+        />
+      }
+    >
+      {[...packs].reverse().map((pack) => (
+        <PackCard key={pack.id} pack={pack} />
+      ))}
+    </Screen>
+  );
+}
+
+/** The area starts around the map's items, or as the last view of a map that has none. */
+function NewDownload({ map, chosenBounds, onStart }) {
+  const t = useStrings();
+  const view = useMapView();
+  const syncEngine = useInstance(getSyncEngine);
+  const items = useMapItems(map.id);
+  const isLoaded = useIsMapLoaded(map.id);
+  const itemsArea = useMemo(
+    () => (items.length > 0 ? getItemsArea(items) : null),
+    [items],
+  );
+  // A shared map that was never opened has no items on the phone yet.
+  const { isLoading: isPulling } = useQuery({
+    queryKey: ["pullMap", map.id],
+    queryFn: () => syncEngine.pullMap(map.id).then(() => null),
+    enabled: !map.isDownloaded,
+  });
+
+  if (!isLoaded || isPulling) {
+    return (
+      <Screen title={t("download.title")}>
+        <SkeletonRows />
+      </Screen>
+    );
+  }
+  return (
+    <DownloadForm
+      map={map}
+      bounds={chosenBounds ?? itemsArea ?? view.bounds}
+      onStart={onStart}
+    />
+  );
+}
