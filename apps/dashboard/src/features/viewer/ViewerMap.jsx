@@ -1,5 +1,6 @@
 import { useState } from "react";
 import { TrackTimeline, useReplay } from "../history/index.js";
+import { CatalogueLayers, LayersPanel } from "../layers/index.js";
 import { ItemsLayer, MapView, useSelection } from "../map/index.js";
 import { useMapItems } from "../map-data/index.js";
 import { MeasurePanel } from "../measure/index.js";
@@ -41,6 +42,8 @@ export function ViewerMap() {
           />
         )}
         {tool === "measure" && <MeasurePanel onClose={closeTool} />}
+        {tool === "layers" && <LayersPanel onClose={closeTool} />}
+        <CatalogueLayers />
         <ItemsLayer
           items={items}
           selectedItemId={selection?.id}

@@ -1,0 +1,2 @@
+export { CatalogueLayers } from "./CatalogueLayers.jsx";
+export { LayersPanel } from "./LayersPanel.jsx";
