@@ -19,6 +19,7 @@ import {
  * @typedef {object} TrackSummary All that is needed to extend a track. Its size is constant.
  * @property {number} pointCount
  * @property {number} segmentCount
+ * @property {number} movingSegmentCount The segments that have a length.
  * @property {number} lengthM
  * @property {object | null} openSegment Null before the first point and after a pause.
  */
@@ -36,6 +37,7 @@ const MAX_STATIONARY_SPEED_MPS = 0.3;
 export const EMPTY_TRACK_SUMMARY = {
   pointCount: 0,
   segmentCount: 0,
+  movingSegmentCount: 0,
   lengthM: 0,
   openSegment: null,
 };
@@ -112,7 +114,9 @@ function extendSegment(summary, fix) {
     lengthAtVertexM: lengthM,
     hasMoved: true,
   };
-  return { ...summary, pointCount, lengthM, openSegment };
+  const movingSegmentCount =
+    summary.movingSegmentCount + (segment.hasMoved ? 0 : 1);
+  return { ...summary, pointCount, movingSegmentCount, lengthM, openSegment };
 }
 
 function buildRecordedPoint({ pointCount, segmentCount, openSegment }) {

@@ -107,6 +107,21 @@ test("a pause starts a segment and adds no length", () => {
   assert.deepEqual([summary.segmentCount, summary.lengthM], [2, 0]);
 });
 
+test("a segment with no movement is not counted as moving", () => {
+  const fixes = [
+    { atS: 0 },
+    { atS: 600 },
+    { atS: 605, northM: 50 },
+    { atS: 610, northM: 100 },
+  ];
+
+  assert.equal(
+    appendFixes(EMPTY_TRACK_SUMMARY, fixes.map(buildFix)).summary
+      .movingSegmentCount,
+    1,
+  );
+});
+
 test("a pause records the latest fix as the segment's end", () => {
   const { summary } = appendFixes(EMPTY_TRACK_SUMMARY, [
     buildFix({ atS: 0 }),

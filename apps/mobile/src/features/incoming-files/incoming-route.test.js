@@ -20,6 +20,6 @@ test("an invite link is left to the router", () => {
   );
 });
 
-test("a parameter that is not a file's URI is refused", () => {
+test("a malformed parameter is refused", () => {
   expect(decodeFileParameter("https://example.org")).toBeNull();
 });

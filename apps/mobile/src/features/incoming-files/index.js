@@ -1,2 +1,2 @@
-export { redirectSystemPath } from "./incoming-route.js";
+export { getIncomingFileRoute, redirectSystemPath } from "./incoming-route.js";
 export { OpenFileScreen } from "./OpenFileScreen.js";

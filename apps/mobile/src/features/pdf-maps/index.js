@@ -10,4 +10,4 @@ export { PdfPageScreen } from "./page-viewer/PdfPageScreen.js";
 export { startPdfMaps, usePdfMaps } from "./pdf-map-instances.js";
 export { useOpenSheet } from "./display/use-open-sheet.js";
 export { getSheetBounds } from "./sheet-geometry.js";
-export { listShownTileDirectories } from "./storage-paths.js";
+export { getThumbnailPath, listShownTileDirectories } from "./storage-paths.js";

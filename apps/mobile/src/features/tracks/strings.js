@@ -25,8 +25,7 @@ export const useStrings = defineStrings("tracks", {
   today: "today {{time}}",
   foreground: {
     title: "Recording only while the app is open",
-    message:
-      "Allow location all the time to keep recording with the phone locked.",
+    message: "Allow location all the time to record while locked.",
     action: "Settings",
   },
   storage: {
@@ -35,11 +34,11 @@ export const useStrings = defineStrings("tracks", {
       "Free some space on this phone, and don’t close Flankline until this message goes.",
   },
   always: {
-    title: "Keep recording when locked",
+    title: "Record while locked",
     message:
       "Your track has started. To keep it going with the phone in your pocket, Flankline needs your location while the app is closed or not in use.",
-    ios: "Choose Change to Always Allow",
-    android: "Choose Allow all the time",
+    ios: "Choose “Change to Always Allow”",
+    android: "Choose “Allow all the time”",
     choiceHint: "On the next screen",
     useTitle: "Only while you record or share",
     useHint: "Background GPS stops when you do",

@@ -13,12 +13,12 @@ import { PositionReadout, usePosition } from "../../position/index.js";
 import { PdfMapMenu } from "../library/PdfMapMenu.js";
 import { OffsetLine } from "../OffsetBadge.js";
 import { usePdfMap } from "../pdf-map-instances.js";
-import { getSheetBounds, measureOffset } from "../sheet-geometry.js";
+import { measureOffset } from "../sheet-geometry.js";
 import { formatScale, joinDetails } from "../sheet-text.js";
 import { useStrings } from "../strings.js";
 import { DetailNotice } from "./DetailNotice.js";
 import { SheetControls } from "./SheetControls.js";
-import { SHEET_FIT_OPTIONS } from "./use-open-sheet.js";
+import { fitSheet } from "./fit-sheet.js";
 
 /** The panel "pdf-sheet": one sheet fitted between its header and its controls. */
 export function PdfSheetPanel({ pdfMapId }) {
@@ -38,9 +38,8 @@ function OpenedSheet({ pdfMap, onClose }) {
   const camera = useMapCamera();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
 
-  const fitSheet = () =>
-    camera.fitBounds(getSheetBounds(pdfMap), SHEET_FIT_OPTIONS);
-  const handleOpen = useEffectEvent(fitSheet);
+  const handleFit = () => fitSheet(camera, pdfMap);
+  const handleOpen = useEffectEvent(handleFit);
   useEffect(() => {
     handleOpen();
   }, []);
@@ -67,7 +66,7 @@ function OpenedSheet({ pdfMap, onClose }) {
         notices={<DetailNotice pdfMap={pdfMap} />}
         footer={
           <Dock readout={<PositionReadout />}>
-            <SheetControls pdfMap={pdfMap} onFit={fitSheet} onDone={onClose} />
+            <SheetControls pdfMap={pdfMap} onFit={handleFit} onDone={onClose} />
           </Dock>
         }
       />

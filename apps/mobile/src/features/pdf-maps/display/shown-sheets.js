@@ -7,7 +7,7 @@ import { useDisplayChange, usePdfMaps } from "../pdf-map-instances.js";
 import { getSheetBounds, isFitNeeded } from "../sheet-geometry.js";
 import { formatScale } from "../sheet-text.js";
 import { useStrings } from "../strings.js";
-import { SHEET_FIT_OPTIONS } from "./use-open-sheet.js";
+import { fitSheet } from "./fit-sheet.js";
 
 /** Returns the sheets that are on the map, from the bottom one to the top one. */
 export function useShownSheets() {
@@ -47,7 +47,7 @@ export function usePdfMapLayerRows() {
 
     const bounds = getSheetBounds(pdfMap);
     if (isVisible && isFitNeeded(bounds, camera.getView()))
-      camera.fitBounds(bounds, SHEET_FIT_OPTIONS);
+      fitSheet(camera, pdfMap);
   }
 
   return usePdfMaps()

@@ -4,9 +4,6 @@ import { usePanels } from "../../map/index.js";
 import { getPdfLibrary, useDisplayChange } from "../pdf-map-instances.js";
 import { getProgressRoute } from "../routes.js";
 
-/** The options of `fitBounds` for a sheet, which fills the space between header and dock. */
-export const SHEET_FIT_OPTIONS = { marginPt: 12, maxZoom: 21 };
-
 /** Returns a function that shows a sheet on top of the others, fitted, once its overview is ready. */
 export function useOpenSheet() {
   const { clock } = useServices();

@@ -1,4 +1,4 @@
-import { useLocalSearchParams, useRouter } from "expo-router";
+import { useRoute, useRouter } from "expo-router";
 import { useEffect, useState } from "react";
 import { createStore } from "zustand/vanilla";
 import {
@@ -26,7 +26,8 @@ export function useStartPdfImport() {
 
 /** Returns the origin that the import screen was opened with, if any. A temporary source is deleted on unmount. */
 export function useInitialOrigin() {
-  const { url } = useLocalSearchParams();
+  // `useLocalSearchParams` would decode the link a second time, which breaks a signed one.
+  const url = useRoute().params?.url;
   const { fileSystem, errorReporter } = useServices();
   const store = useInstance(getPendingImportStore);
   const [origin] = useState(() =>

@@ -60,7 +60,7 @@ function TrackDetail({ track }) {
     );
 
   const { line, isOnMap } = detail;
-  const { lengthM, pointCount, segmentCount } = track.summary;
+  const { lengthM, pointCount, movingSegmentCount } = track.summary;
 
   return (
     <Screen
@@ -107,8 +107,11 @@ function TrackDetail({ track }) {
           label={t("detail.finished")}
           value={formatDateTime(line.at(-1).points.at(-1).t, clock.now())}
         />
-        {segmentCount > 1 && (
-          <ValueRow label={t("detail.parts")} value={String(segmentCount)} />
+        {movingSegmentCount > 1 && (
+          <ValueRow
+            label={t("detail.parts")}
+            value={String(movingSegmentCount)}
+          />
         )}
         {isOnMap && <ValueRow label={t("detail.map")} value={map?.name} />}
       </ListGroup>

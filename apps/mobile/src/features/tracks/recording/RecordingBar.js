@@ -27,7 +27,7 @@ export function RecordingBar() {
   return (
     <>
       <TrackStatus track={track} />
-      <RecordingBanners floating />
+      <RecordingBanners isOverMap />
     </>
   );
 }

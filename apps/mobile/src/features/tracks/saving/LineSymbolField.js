@@ -50,7 +50,7 @@ export function LineSymbolField({ symbolSet, colour, value, onChange }) {
           label={t("save.allSymbols")}
           onPress={() => setIsPickerOpen(true)}
         >
-          <Icon icon={LayoutGrid} />
+          <Icon icon={LayoutGrid} size={30} strokeWidth={1.75} />
         </GridTile>
       </TileGrid>
       {symbol?.statuses.length > 0 && (

@@ -31,7 +31,7 @@ export function SaveTrackSheet({ track, otherActions, onSave, onClose }) {
   const refreshTracks = useRefreshTracks();
   const form = useSaveForm(track);
   const { map } = form;
-  const { lengthM, segmentCount } = track.summary;
+  const { lengthM, movingSegmentCount } = track.summary;
 
   const saving = useAction(async () => {
     try {
@@ -79,11 +79,11 @@ export function SaveTrackSheet({ track, otherActions, onSave, onClose }) {
       ) : (
         <Banner title={t("save.noMapTitle")} message={t("save.noMapMessage")} />
       )}
-      {segmentCount > 1 && (
+      {movingSegmentCount > 1 && (
         <Banner
           tone="neutral"
           icon={Spline}
-          title={t("save.joinedTitle", { count: segmentCount })}
+          title={t("save.joinedTitle", { count: movingSegmentCount })}
           message={t("save.joinedMessage")}
         />
       )}

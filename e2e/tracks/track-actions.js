@@ -1,0 +1,16 @@
+/** Hands fixes to the app as the background location task does, and waits until they are stored. */
+export function deliverFixes(phone, fixes) {
+  return phone.runInApp(
+    ({ services, getFeature }, batch) =>
+      getFeature("home").receiveBackgroundFixes(services, batch),
+    fixes,
+  );
+}
+
+/** Presses a button that starts a track, and waits until it is recording. */
+export async function startTrack(phone, buttonName = "Record") {
+  await phone.press(buttonName);
+  await phone.page
+    .getByRole("button", { name: "Pause", exact: true })
+    .waitFor();
+}
