@@ -13,6 +13,20 @@ const mapRoutes = [
         (await import("../features/people/index.js")).PeoplePage,
     },
   },
+  {
+    path: "import",
+    lazy: {
+      Component: async () =>
+        (await import("../features/import/index.js")).ImportPage,
+    },
+  },
+  {
+    path: "print",
+    lazy: {
+      Component: async () =>
+        (await import("../features/print/index.js")).PrintPage,
+    },
+  },
 ];
 
 export const router = createBrowserRouter(

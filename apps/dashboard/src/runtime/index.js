@@ -4,3 +4,4 @@ export { definePersistedStore } from "./persisted-store.js";
 export { matchesFilter } from "./text-filter.js";
 export { useNow } from "./use-now.js";
 export { useSearchParam } from "./use-search-param.js";
+export { useJob } from "./use-job.js";

@@ -27,3 +27,4 @@ export { buildSvgUrl } from "./svg-url.js";
 export { StatusLine, Text } from "./Text.jsx";
 export { Checkbox, Radio, Switch } from "./Toggle.jsx";
 export { VirtualList } from "./VirtualList.jsx";
+export { FONT_FILE_URLS } from "./font-files.js";

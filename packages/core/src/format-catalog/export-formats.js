@@ -70,9 +70,8 @@ export const EXPORT_FORMATS = [
 ];
 
 // Forbidden by some file system, special in a file URI, or able to disguise the extension.
-// eslint-disable-next-line no-control-regex
 const UNSAFE_CHARACTERS =
-  /[\x00-\x1F\x7F\\/:*?"<>|#%{}[\]^`\u202A-\u202E\u2066-\u2069\uD800-\uDFFF\s]+/gu;
+  /[\p{Cc}\\/:*?"<>|#%{}[\]^`\u202A-\u202E\u2066-\u2069\uD800-\uDFFF\s]+/gu;
 const WINDOWS_DEVICE_NAME = /^(?:con|prn|aux|nul|com\d|lpt\d)$/i;
 // At four bytes a character, with the longest suffix, this stays under the usual limit of 255 bytes.
 const MAX_BASE_NAME_LENGTH = 58;

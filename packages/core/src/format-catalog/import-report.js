@@ -25,6 +25,25 @@ export function countItemsByKind(items) {
   return counts;
 }
 
+/** Groups imported items by their layer in the file, in file order. */
+export function groupItemsByLayer(items) {
+  const layers = new Map();
+  for (const item of items) {
+    if (!layers.has(item.layerName))
+      layers.set(item.layerName, { name: item.layerName, items: [] });
+    layers.get(item.layerName).items.push(item);
+  }
+  return [...layers.values()];
+}
+
+/** Words how many items of each kind there are: "12 points, 1 line". */
+export function describeItemCounts(items, t) {
+  return Object.entries(countItemsByKind(items))
+    .filter(([, count]) => count > 0)
+    .map(([kind, count]) => t(`count.${kind}`, { count }))
+    .join(", ");
+}
+
 function describeExample({ name, row, isPartial }, t) {
   const shortName =
     name.length > MAX_EXAMPLE_LENGTH

@@ -8,8 +8,15 @@ export {
   countItemsByKind,
   describeImportError,
   describeImportNotices,
+  describeItemCounts,
   getGeometryKind,
+  groupItemsByLayer,
   MAX_IMPORT_SIZE_BYTES,
   MAX_UNZIPPED_SIZE_BYTES,
 } from "./import-report.js";
 export { FORMAT_STRINGS } from "./strings.js";
+export {
+  formatAttribute,
+  formatItemName,
+  shortenText,
+} from "./attribute-text.js";

@@ -158,6 +158,11 @@ export const FORMAT_STRINGS = {
       message:
         "Positions in {{crsName}} could be hundreds of metres out. Save the file again in WGS 84.",
     },
+    no_items: {
+      title: "There is nothing to import",
+      message:
+        "This file has no points, lines or areas that can be placed on a map.",
+    },
     unreadable: {
       title: "Could not read this file",
       message: "Choose it again, or ask for another copy.",

@@ -1,7 +1,6 @@
+import { countTiles, getTileAtIndex, getTileRange } from "../layers/index.js";
 import {
-  getLongitudeSpan,
   getMetresPerPoint,
-  projectToMercator,
   TILE_SIZE_PT,
   unprojectFromMercator,
 } from "../measurement/index.js";
@@ -12,22 +11,6 @@ const MAX_TILE_COUNT = 600;
 // Viewers anti-alias each image's edge, which would show as a seam unless neighbours overlap.
 const TILE_OVERLAP_PT = 0.35;
 
-function listTiles([west, south, east, north], z) {
-  const getTileIndexes = (lonLat) =>
-    projectToMercator(lonLat).map((value) => Math.floor(value * 2 ** z));
-  const [minX, minY] = getTileIndexes([west, north]);
-  const [maxX, maxY] = getTileIndexes([
-    west + getLongitudeSpan(west, east),
-    south,
-  ]);
-
-  const tiles = [];
-  for (let y = Math.max(0, minY); y <= Math.min(2 ** z - 1, maxY); y++) {
-    for (let x = minX; x <= maxX; x++) tiles.push({ z, x: x % 2 ** z, y });
-  }
-  return tiles;
-}
-
 function selectTiles(frame, { tileSizePx, maxZoom }) {
   const metresPerPixel =
     ((frame.metresPerUnit / frame.page.unitPt) * 72) / MIN_RESOLUTION_DPI;
@@ -37,8 +20,13 @@ function selectTiles(frame, { tileSizePx, maxZoom }) {
     Math.ceil(Math.log2(worldWidthM / (metresPerPixel * tileSizePx))),
   );
 
-  while (listTiles(frame.bounds, zoom).length > MAX_TILE_COUNT) zoom--;
-  return listTiles(frame.bounds, zoom);
+  while (countTiles([getTileRange(frame.bounds, zoom)]) > MAX_TILE_COUNT)
+    zoom--;
+
+  const ranges = [getTileRange(frame.bounds, zoom)];
+  return Array.from({ length: countTiles(ranges) }, (_, index) =>
+    getTileAtIndex(ranges, index),
+  );
 }
 
 /** Fits an affine transform through the midpoints of a Web Mercator tile's edges. */

@@ -1,7 +1,7 @@
-import fontkit from "@cantoo/fontkit";
 import { PDFDocument, PrintScaling } from "@cantoo/pdf-lib";
 import { describeExportFile } from "../format-catalog/index.js";
 import { createTask } from "../tasks/index.js";
+import { fontkit } from "./fontkit.js";
 import { layoutPage } from "./layout-page.js";
 import { writePageContent } from "./pdf-content.js";
 import { addGeoreference } from "./pdf-georeference.js";

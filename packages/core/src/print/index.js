@@ -4,3 +4,4 @@ export { fitPrintView, panPrintView } from "./map-frame.js";
 export { getPageGeometry, PAGE_SIZES, PRINT_SCALES } from "./page-setup.js";
 export { formatScale } from "./reference-block.js";
 export { parsePrintFonts } from "./typesetter.js";
+export { selectPageCrs } from "./page-crs.js";

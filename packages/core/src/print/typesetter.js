@@ -1,5 +1,5 @@
-import fontkit from "@cantoo/fontkit";
 import { lightColors } from "../design/index.js";
+import { fontkit } from "./fontkit.js";
 
 const ALIGNMENT_OFFSETS = { left: 0, centre: 0.5, right: 1 };
 const ELLIPSIS = "…";

@@ -1,4 +1,5 @@
 import { useState } from "react";
+import { ExportButton } from "../export/index.js";
 import { EditItemDialog, ItemPanel } from "../items/index.js";
 import { useSelection } from "../map/index.js";
 import { useMapItems, useMapPhotos } from "../map-data/index.js";
@@ -19,7 +20,9 @@ export function SelectionPanel() {
           item={item}
           onEdit={() => setEditedItem(item)}
           onClose={clearSelection}
-        />
+        >
+          <ExportButton item={item} variant="secondary" />
+        </ItemPanel>
       )}
       {photo && (
         <PhotoPanel key={photo.id} photo={photo} onClose={clearSelection} />

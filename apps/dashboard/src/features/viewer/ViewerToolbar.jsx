@@ -1,5 +1,6 @@
 import { Layers, Ruler, UserPlus } from "lucide-react";
 import { Button, Card } from "../../ui/index.js";
+import { ExportButton } from "../export/index.js";
 import { SearchBox } from "../search/index.js";
 import { useStrings } from "./strings.js";
 import styles from "./Viewer.module.css";
@@ -30,6 +31,9 @@ export function ViewerToolbar({ tool, onToolChange, onSearchResult }) {
         <Button to="people" variant="text" icon={UserPlus} isCollapsible>
           {t("invite")}
         </Button>
+      </Card>
+      <Card isFloating className={styles.action}>
+        <ExportButton variant="text" isCollapsible />
       </Card>
     </div>
   );

@@ -1,6 +1,7 @@
 import { describeExportFile } from "../../format-catalog/index.js";
 import { createTask } from "../../tasks/index.js";
 import { writeShapefile } from "../shapefile/write-shapefile.js";
+import { attachTracks } from "./attach-tracks.js";
 import { writeGeoJson } from "./write-geojson.js";
 import { writeGpx, writeGpxTracks } from "./write-gpx.js";
 import { writeKml } from "./write-kml.js";
@@ -30,6 +31,7 @@ const WRITERS = new Map([
  * @param {"kml" | "kmz" | "gpx" | "geojson" | "shapefile"} options.format
  * @param {string} options.mapName
  * @param {object[]} options.items
+ * @param {object[]} [options.trackChunks] The map's stored tracks, which become `trackSegments`.
  * @param {(image: { svg: string, widthPx: number, heightPx: number }) => Promise<Uint8Array>} [options.rasterizeSvg]
  *   Returns a PNG image. Required for `kmz`.
  * @param {AbortSignal} [options.signal]
@@ -40,6 +42,7 @@ export async function exportMapItems({
   format,
   mapName,
   items,
+  trackChunks = [],
   rasterizeSvg,
   signal,
   onProgress,
@@ -55,7 +58,10 @@ export async function exportMapItems({
   const task = createTask({ signal, onProgress });
   const { bytes, warnings = [] } = await writeFile({
     mapName,
-    items: items.filter((item) => !item.deleted),
+    items: attachTracks(
+      items.filter((item) => !item.deleted),
+      trackChunks,
+    ),
     rasterizeSvg,
     task,
   });

@@ -1,3 +1,4 @@
+import { formatAttribute } from "../../format-catalog/index.js";
 import { MAX_VERTEX_COUNT } from "../../sync/index.js";
 import {
   isFlanklineFeature,
@@ -5,11 +6,7 @@ import {
   restoreItemStyle,
 } from "../item-attributes.js";
 import { readForeignStyle } from "./feature-style.js";
-import {
-  fitItemText,
-  formatAttribute,
-  readForeignText,
-} from "./feature-text.js";
+import { fitItemText, readForeignText } from "./feature-text.js";
 import { normalizeGeometryPart } from "./geometry-parts.js";
 import { buildTrackPoints } from "./track-points.js";
 

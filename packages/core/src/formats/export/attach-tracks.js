@@ -1,0 +1,17 @@
+import { joinTrackChunks } from "../../sync/index.js";
+
+/** Gives each item that has chunks among `trackChunks` its `trackSegments`. */
+export function attachTracks(items, trackChunks) {
+  const chunksByItemId = new Map();
+  for (const chunk of trackChunks) {
+    chunksByItemId.set(chunk.itemId, [
+      ...(chunksByItemId.get(chunk.itemId) ?? []),
+      chunk,
+    ]);
+  }
+
+  return items.map((item) => {
+    const chunks = chunksByItemId.get(item.id);
+    return chunks ? { ...item, trackSegments: joinTrackChunks(chunks) } : item;
+  });
+}
