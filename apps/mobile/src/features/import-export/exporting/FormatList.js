@@ -1,0 +1,87 @@
+import { spacing } from "@flankline/core/design";
+import Lock from "lucide-react-native/icons/lock";
+import { View } from "react-native";
+import {
+  Badge,
+  createThemedStyles,
+  ListGroup,
+  Radio,
+  Section,
+  Text,
+  Touchable,
+} from "../../../ui/index.js";
+import { usePlan } from "../../session/index.js";
+import { useStrings } from "../strings.js";
+
+/** Chooses one of `formats`, grouped by what they are made from. */
+export function FormatList({ formats, selectedFormat, onSelect }) {
+  const t = useStrings();
+  const contents = [...new Set(formats.map((format) => format.content))];
+
+  return contents.map((content) => (
+    <Section key={content} title={t(`export.section.${content}`)}>
+      <ListGroup>
+        {formats
+          .filter((format) => format.content === content)
+          .map((format) => (
+            <FormatRow
+              key={format.id}
+              format={format}
+              isSelected={format === selectedFormat}
+              onPress={() => onSelect(format)}
+            />
+          ))}
+      </ListGroup>
+    </Section>
+  ));
+}
+
+function FormatRow({ format, isSelected, onPress }) {
+  const t = useStrings();
+  const styles = useStyles();
+  const isLocked = !usePlan().isPro && format.isPro;
+  const formatName = t(`format.${format.id}.name`);
+  const purpose = t(`format.${format.id}.purpose`);
+
+  return (
+    <Touchable
+      role="radio"
+      aria-checked={isSelected}
+      aria-label={
+        isLocked ? t("export.lockedRow", { format: formatName }) : formatName
+      }
+      accessibilityHint={purpose}
+      haptic="selection"
+      onPress={onPress}
+      style={[styles.row, isSelected && styles.selected]}
+    >
+      <Radio selected={isSelected} />
+      <View style={styles.texts}>
+        <Text variant="headline">{formatName}</Text>
+        <Text variant="label" color="colorTextSecondary">
+          {purpose}
+        </Text>
+      </View>
+      {isLocked && <Badge tone="accent" icon={Lock} label={t("pro")} />}
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles((theme) => ({
+  row: {
+    minHeight: 52,
+    paddingHorizontal: 14,
+    paddingVertical: spacing.sm,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.md,
+  },
+  selected: { backgroundColor: theme.colorSelected },
+  texts: {
+    flex: 1,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "baseline",
+    columnGap: spacing.sm,
+  },
+}));

@@ -1,0 +1,134 @@
+import { spacing } from "@flankline/core/design";
+import {
+  fitPrintView,
+  formatScale,
+  PAGE_SIZES,
+  PRINT_SCALES,
+} from "@flankline/core/print";
+import Share from "lucide-react-native/icons/share";
+import { useMemo, useState } from "react";
+import { StyleSheet, View } from "react-native";
+import {
+  definePersistedStore,
+  useInstance,
+  useInstanceState,
+} from "../../../runtime/index.js";
+import {
+  Button,
+  FilterChip,
+  ListGroup,
+  Screen,
+  Section,
+  SegmentedControl,
+  Select,
+  SwitchRow,
+  useBackHandler,
+} from "../../../ui/index.js";
+import { useStrings } from "../strings.js";
+
+const ORIENTATIONS = ["landscape", "portrait"];
+
+const getPageSetupStore = definePersistedStore("pageSetup", {
+  pageSize: "A4",
+  orientation: "landscape",
+  isGeoreferenced: true,
+});
+
+/** Chooses the paper, scale and format of a PDF. All but the scale are remembered. */
+export function PageSetup({ items, gridSystem, preview, onConfirm, onBack }) {
+  const t = useStrings();
+  const { setState: changeSetup } = useInstance(getPageSetupStore);
+  const { pageSize, orientation, isGeoreferenced } =
+    useInstanceState(getPageSetupStore);
+  const [scaleDenominator, setScaleDenominator] = useState(null);
+  useBackHandler(onBack);
+
+  const fittedView = useMemo(
+    () => fitPrintView(items, { pageSize, orientation, gridSystem }),
+    [items, pageSize, orientation, gridSystem],
+  );
+  const scaleOptions = [
+    {
+      value: null,
+      label: t("page.fittedScale", {
+        scale: formatScale(fittedView.scaleDenominator),
+      }),
+    },
+    ...PRINT_SCALES.map((value) => ({ value, label: formatScale(value) })),
+  ];
+  const [width, height] = PAGE_SIZES[pageSize].map(Math.round);
+  const format = t(isGeoreferenced ? "page.georeferenced" : "format.pdf.name");
+
+  return (
+    <Screen
+      surface
+      title={t("page.title")}
+      onBack={onBack}
+      footer={
+        <Button
+          icon={Share}
+          label={t("export.confirm", { format })}
+          onPress={() =>
+            onConfirm({
+              pageSize,
+              orientation,
+              scaleDenominator,
+              isGeoreferenced,
+            })
+          }
+        />
+      }
+    >
+      {preview}
+      <Section
+        title={t("page.size")}
+        detail={t("page.dimensions", { width, height })}
+      >
+        <View
+          role="radiogroup"
+          aria-label={t("page.size")}
+          style={styles.chips}
+        >
+          {Object.keys(PAGE_SIZES).map((size) => (
+            <FilterChip
+              key={size}
+              role="radio"
+              label={size}
+              selected={size === pageSize}
+              onPress={() => changeSetup({ pageSize: size })}
+            />
+          ))}
+        </View>
+      </Section>
+      <SegmentedControl
+        label={t("page.orientation")}
+        options={ORIENTATIONS.map((value) => ({
+          value,
+          label: t(`page.${value}`),
+        }))}
+        value={orientation}
+        onChange={(value) => changeSetup({ orientation: value })}
+      />
+      <Section title={t("page.scale")}>
+        <Select
+          label={t("page.scale")}
+          options={scaleOptions}
+          value={scaleDenominator}
+          onChange={setScaleDenominator}
+        />
+      </Section>
+      <ListGroup plain>
+        <SwitchRow
+          title={t("page.georeferenced")}
+          subtitle={t("page.georeferencedHint")}
+          value={isGeoreferenced}
+          onValueChange={(value) => changeSetup({ isGeoreferenced: value })}
+        />
+      </ListGroup>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  chips: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
+});

@@ -1,0 +1,53 @@
+import {
+  exportMapPdf,
+  fitPrintView,
+  parsePrintFonts,
+} from "@flankline/core/print";
+import { FONT_ASSETS } from "../../../ui/index.js";
+import { getTileRenderer } from "../../tile-renderer/index.js";
+import { createTileLoader, selectPrintSource } from "./basemap-tiles.js";
+
+async function loadFonts({ assets, fileSystem }) {
+  const readFont = async (assetModule) =>
+    fileSystem.readBytes(await assets.resolveUri(assetModule));
+  return parsePrintFonts({
+    400: await readFont(FONT_ASSETS.Rubik400),
+    500: await readFont(FONT_ASSETS.Rubik500),
+    600: await readFont(FONT_ASSETS.Rubik600),
+  });
+}
+
+/** @type {import("./write-export.js").Writer} */
+export async function writeMapPdf(services, request, path, jobOptions) {
+  const { title, items, gridSystem, units, basemap, pageSetup } = request;
+  const fittedView = fitPrintView(items, { ...pageSetup, gridSystem });
+  const view = {
+    ...pageSetup,
+    gridSystem,
+    centre: fittedView.centre,
+    scaleDenominator: pageSetup.scaleDenominator ?? fittedView.scaleDenominator,
+  };
+  const source = selectPrintSource(basemap, view.centre);
+  const content = {
+    title,
+    items,
+    units,
+    tileSource: source,
+    fonts: await loadFonts(services),
+    timeMs: services.clock.now(),
+  };
+
+  const { bytes, warnings } = await getTileRenderer(services).runJob(
+    (rendererClient) => {
+      const loadTile = createTileLoader(services, {
+        basemap,
+        source,
+        rendererClient,
+        signal: jobOptions.signal,
+      });
+      return exportMapPdf({ ...view, ...content, loadTile, ...jobOptions });
+    },
+  );
+  await services.fileSystem.writeBytes(path, bytes);
+  return warnings;
+}

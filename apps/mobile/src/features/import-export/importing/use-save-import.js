@@ -1,0 +1,51 @@
+import { useRouter } from "expo-router";
+import { useServices } from "../../../runtime/index.js";
+import { useSnackbar } from "../../../ui/index.js";
+import { useMapCamera, usePanels } from "../../map/index.js";
+import { useMapData } from "../../map-data/index.js";
+import { getCombinedBounds } from "../../maps/index.js";
+import { useStrings } from "../strings.js";
+import { useJob } from "../use-job.js";
+import { saveImport } from "./save-import.js";
+import { useUndoImport } from "./use-undo-import.js";
+
+const MAX_FIT_ZOOM = 15;
+
+/** Saves an import, then shows its items on the map with an Undo. */
+export function useSaveImport() {
+  const t = useStrings();
+  const services = useServices();
+  const router = useRouter();
+  const mapData = useMapData();
+  const camera = useMapCamera();
+  const { closePanel } = usePanels();
+  const showSnackbar = useSnackbar();
+  const undoImport = useUndoImport();
+  const job = useJob();
+
+  // This runs inside the job: a Cancel that arrives after the commit must not hide the added items.
+  async function saveAndShowItems(request, jobOptions) {
+    const savedImport = await saveImport(services, request, jobOptions);
+    await mapData.switchMap(savedImport.mapId);
+
+    closePanel();
+    router.dismissTo("/");
+    camera.fitBounds(getCombinedBounds(request.items), {
+      maxZoom: MAX_FIT_ZOOM,
+    });
+    services.haptics.playHaptic("success");
+    showSnackbar({
+      message: t("import.done", { count: request.items.length }),
+      action: {
+        label: t("undo.label"),
+        onPress: () => undoImport(savedImport),
+      },
+    });
+  }
+
+  return {
+    ...job,
+    startSaving: (request) =>
+      job.runJob((jobOptions) => saveAndShowItems(request, jobOptions)),
+  };
+}

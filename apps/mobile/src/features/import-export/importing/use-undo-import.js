@@ -1,0 +1,19 @@
+import { useServices } from "../../../runtime/index.js";
+import { useSnackbar } from "../../../ui/index.js";
+import { describeMapDataError } from "../../map-data/index.js";
+import { useStrings } from "../strings.js";
+import { undoImport } from "./save-import.js";
+
+/** Returns a function that undoes an import and says in a snackbar whether that worked. */
+export function useUndoImport() {
+  const t = useStrings();
+  const services = useServices();
+  const showSnackbar = useSnackbar();
+
+  return (savedImport) =>
+    undoImport(services, savedImport).then(
+      () => showSnackbar({ message: t("undo.done") }),
+      (error) =>
+        showSnackbar({ tone: "warning", message: describeMapDataError(error) }),
+    );
+}
