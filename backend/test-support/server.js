@@ -8,6 +8,7 @@ import { parseConfig } from "../src/config.js";
 import { createDependencies } from "../src/dependencies.js";
 import { startServer } from "../src/server.js";
 import { users } from "../src/users/tables.js";
+import { readTestBucketEnv } from "./bucket-env.js";
 import { createHttpClient } from "./http-client.js";
 import { createTemporaryDatabase } from "./temporary-database.js";
 
@@ -67,6 +68,7 @@ export async function createTestServer(
     ...TEST_ENV,
     DATABASE_URL: (await fileDatabase).url,
     PHOTO_DIRECTORY: photoDirectory,
+    ...readTestBucketEnv(),
     ...env,
   });
 

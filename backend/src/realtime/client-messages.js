@@ -12,6 +12,10 @@ const messageSchema = z.discriminatedUnion("type", [
   z.object({ type: z.literal("position"), position: fixSchema }),
 ]);
 
+export const CLIENT_MESSAGE_TYPES = messageSchema.options.map(
+  (option) => option.shape.type.value,
+);
+
 function parseMessage(data) {
   try {
     return messageSchema.parse(JSON.parse(data));

@@ -40,16 +40,20 @@ export function createTransport({
   return {
     /** Takes axios request options and resolves with the response body. */
     async request(options) {
-      const { status, data } = await sendRequest(options);
+      const { status, data, headers } = await sendRequest(options);
+      if (status === 204) return undefined;
 
-      const expectsJson = !options.responseType && status !== 204;
-      if (expectsJson && typeof data !== "object") {
+      // A captive portal answers every request with its own page.
+      const isForeignResponse = options.responseType
+        ? String(headers["content-type"]).startsWith("text/html")
+        : typeof data !== "object";
+      if (isForeignResponse) {
         throw new ApiError({
           code: "network_error",
-          message: `The response with status ${status} is not JSON`,
+          message: `The response has the unexpected type ${headers["content-type"]}`,
         });
       }
-      return status === 204 ? undefined : data;
+      return data;
     },
 
     /** The absolute URL of `path` with the query `params`. */
