@@ -38,9 +38,23 @@ function findUtmZone({
   return isUtm ? { zone: meridianZone, isSouth: y_0 > 0 } : null;
 }
 
-function describeProjection(projectionId, utmZone) {
+const AUSTRALIAN_GRID_NAMES = {
+  GDA94: "MGA",
+  GDA2020: "MGA",
+  AGD66: "AMG",
+  AGD84: "AMG",
+};
+
+function describeProjection(projectionId, utmZone, datumName) {
   if (!utmZone) return findProjectionName(projectionId);
+  if (Object.hasOwn(AUSTRALIAN_GRID_NAMES, datumName))
+    return `${AUSTRALIAN_GRID_NAMES[datumName]} zone ${utmZone.zone}`;
   return `UTM zone ${utmZone.zone}${utmZone.isSouth ? "S" : "N"}`;
+}
+
+/** The datums on the Paris meridian measure angles in grads. */
+export function usesParisMeridian(geodeticParameters) {
+  return geodeticParameters.includes("+pm=paris");
 }
 
 /**
@@ -54,9 +68,16 @@ function describeProjection(projectionId, utmZone) {
  */
 export function buildCrs({ name, epsg = null, projection, datum }) {
   const utmZone = findUtmZone(projection);
-  const projectionName = describeProjection(projection.proj, utmZone);
+  const projectionName = describeProjection(
+    projection.proj,
+    utmZone,
+    datum.name,
+  );
   if (!projectionName)
     throw new CrsError("unsupported_projection", name ?? projection.proj);
+  if (projection.proj === "longlat" && usesParisMeridian(datum.parameters)) {
+    throw new CrsError("unsupported_projection", `${datum.name} in grads`);
+  }
   if (!datum.shift) throw new CrsError("unknown_datum", datum.name);
 
   const definedParameters = Object.entries(projection).filter(

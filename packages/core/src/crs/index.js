@@ -1,4 +1,4 @@
-export { buildCrs } from "./build-crs.js";
+export { buildCrs, usesParisMeridian } from "./build-crs.js";
 export { createCrsConverter } from "./converter.js";
 export { CrsError } from "./crs-error.js";
 export {

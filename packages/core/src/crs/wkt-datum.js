@@ -19,7 +19,11 @@ function findKnownDatum(geographicNode, datumName) {
 function formatGeodeticParameters({ a, rf, from_greenwich: primeMeridianRad }) {
   const ellipsoid = rf ? `+a=${a} +rf=${rf}` : `+a=${a} +b=${a}`;
   if (!primeMeridianRad) return ellipsoid;
-  return `${ellipsoid} +pm=${(primeMeridianRad * 180) / Math.PI}`;
+
+  // WKT gives the Paris meridian as 2.337 degrees or as 2.597 grads, without saying which.
+  const primeMeridian = (primeMeridianRad * 180) / Math.PI;
+  const isParis = primeMeridian > 2.3 && primeMeridian < 2.6;
+  return `${ellipsoid} +pm=${isParis ? "paris" : primeMeridian}`;
 }
 
 /**

@@ -1,4 +1,8 @@
-import { createCrsConverter, resolveCrs } from "../crs/index.js";
+import {
+  createCrsConverter,
+  resolveCrs,
+  usesParisMeridian,
+} from "../crs/index.js";
 import { fitAffine } from "./affine.js";
 import { fitControlPoints } from "./control-points.js";
 import { readNumbers, readText } from "./pdf-values.js";
@@ -6,6 +10,7 @@ import { clipRing, getBoundingBox, groupIntoPairs } from "./rings.js";
 
 const UNIT_SQUARE = [0, 0, 0, 1, 1, 1, 1, 0];
 const MAX_PLAUSIBLE_ANGLE_DEG = 720;
+const DEGREES_PER_GRAD = 0.9;
 
 /** The BBox corners keep their written order: sorting them mirrors ArcMap and CalTopo maps. */
 function convertFractionsToPagePoints(fractions, [x0, y0, x1, y1]) {
@@ -22,6 +27,13 @@ function measureConformality(pagePoints, crsPoints) {
   return (2 * (a * d - b * c)) / (a * a + b * b + c * c + d * d);
 }
 
+function chooseLessDistorted(pagePoints, crsPoints, alternativePoints) {
+  const isImproved =
+    measureConformality(pagePoints, alternativePoints) >
+    measureConformality(pagePoints, crsPoints);
+  return isImproved ? alternativePoints : crsPoints;
+}
+
 /** Points on both sides of the antimeridian project to opposite ends of the world. */
 function unwrapAntimeridian(pagePoints, crsPoints, worldWidth) {
   const [minX, , maxX] = getBoundingBox(crsPoints);
@@ -32,12 +44,10 @@ function unwrapAntimeridian(pagePoints, crsPoints, worldWidth) {
     x < middleX ? x + worldWidth : x,
     y,
   ]);
-  const isImproved =
-    measureConformality(pagePoints, unwrappedPoints) >
-    measureConformality(pagePoints, crsPoints);
-  return isImproved ? unwrappedPoints : crsPoints;
+  return chooseLessDistorted(pagePoints, crsPoints, unwrappedPoints);
 }
 
+/** The standard requires degrees, but producers also write eastings and northings, or grads. */
 function projectGroundPoints(values, pagePoints, crs) {
   const isAlreadyProjected = values.some(
     (value) => Math.abs(value) > MAX_PLAUSIBLE_ANGLE_DEG,
@@ -45,9 +55,19 @@ function projectGroundPoints(values, pagePoints, crs) {
   if (isAlreadyProjected) return groupIntoPairs(values);
 
   const converter = createCrsConverter(crs);
-  const crsPoints = groupIntoPairs(values).map(([lat, lon]) =>
-    converter.project([lon, lat]),
-  );
+  const projectPoints = (degreesPerUnit) =>
+    groupIntoPairs(values).map(([lat, lon]) =>
+      converter.project([lon * degreesPerUnit, lat * degreesPerUnit]),
+    );
+  const crsPoints = projectPoints(1);
+  if (usesParisMeridian(crs.geodeticParameters)) {
+    return chooseLessDistorted(
+      pagePoints,
+      crsPoints,
+      projectPoints(DEGREES_PER_GRAD),
+    );
+  }
+
   const worldWidth = converter.measureWorldWidth();
   return worldWidth
     ? unwrapAntimeridian(pagePoints, crsPoints, worldWidth)

@@ -8,6 +8,7 @@ import {
 
 /** The app parses and writes a batch on its JavaScript thread, so batches are small. */
 const BATCH_BASE64_LENGTH = 400_000;
+const BATCH_TILE_COUNT = 8;
 
 function createPageEncoder() {
   return function encodePage({ pixels, ...page }) {
@@ -17,6 +18,11 @@ function createPageEncoder() {
     );
     return { ...page, base64 };
   };
+}
+
+/** Rounds colours to 6 bits, which is finer than JPEG's error and makes a PNG about a quarter smaller. */
+function reduceColourDepth(pixels) {
+  for (let index = 0; index < pixels.length; index++) pixels[index] |= 0x030303;
 }
 
 function fillRing(context, ring, compositeOperation) {
@@ -41,6 +47,7 @@ function createTileEncoder() {
   const tiles = [];
 
   return function encodeTile({ pixels, regions, checkpoint, progress }) {
+    if (regions.some((region) => !region.isOpaque)) reduceColourDepth(pixels);
     putPixels(context, pixels);
     tiles.push(...regions.map((region) => encodeRegion(context, region)));
 
@@ -48,7 +55,9 @@ function createTileEncoder() {
       (sum, tile) => sum + tile.base64.length,
       0,
     );
-    if (base64Length < BATCH_BASE64_LENGTH && progress < 1) return null;
+    const isBatchFull =
+      tiles.length >= BATCH_TILE_COUNT || base64Length >= BATCH_BASE64_LENGTH;
+    if (!isBatchFull && progress < 1) return null;
     return { tiles: tiles.splice(0), checkpoint, progress };
   };
 }

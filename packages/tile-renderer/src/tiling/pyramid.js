@@ -84,24 +84,30 @@ function downsampleIntoParent({ x, y, parent }, pixels) {
 }
 
 /**
- * Averages a finished tile into its parent.
- *
- * @returns {{ tile: Tile, pixels: Int32Array }[]} The ancestors that this completes, nearest first.
+ * Creates the function that averages a finished tile into its parent. It returns the ancestors that
+ * this completes, nearest first, as `{ tile, pixels }`. Their pixels are reused by its next call.
  */
-export function addToPyramid(tile, pixels) {
-  const { parent } = tile;
-  if (!parent) return [];
+export function createPyramidBuilder() {
+  const freeBuffers = [];
 
-  parent.pixels ??= createTilePixels().fill(OPAQUE_WHITE);
-  downsampleIntoParent(tile, pixels);
-  if (++parent.addedChildCount < parent.childCount) return [];
+  return function addTile(tile, pixels) {
+    const { parent } = tile;
+    if (!parent) return [];
 
-  const parentPixels = parent.pixels;
-  parent.pixels = null;
-  return [
-    { tile: parent, pixels: parentPixels },
-    ...addToPyramid(parent, parentPixels),
-  ];
+    parent.pixels ??= (freeBuffers.pop() ?? createTilePixels()).fill(
+      OPAQUE_WHITE,
+    );
+    downsampleIntoParent(tile, pixels);
+    if (++parent.addedChildCount < parent.childCount) return [];
+
+    const completedTiles = [
+      { tile: parent, pixels: parent.pixels },
+      ...addTile(parent, parent.pixels),
+    ];
+    freeBuffers.push(parent.pixels);
+    parent.pixels = null;
+    return completedTiles;
+  };
 }
 
 /** Returns the fewest tiles that cover exactly `tiles`, by merging complete sets of siblings. */

@@ -2,8 +2,10 @@ import { init } from "@embedpdf/pdfium";
 import { RendererError } from "../protocol.js";
 import { createSourceReader } from "./source-reader.js";
 
-// Values from PDFium's fpdfview.h.
+// Values from PDFium's fpdfview.h and fpdf_edit.h.
 const FPDF_ERR_PASSWORD = 4;
+const FPDF_PAGEOBJ_IMAGE = 3;
+const FPDF_PAGEOBJ_FORM = 5;
 const FPDF_BITMAP_BGRX = 3;
 const FPDF_ANNOT = 0x01;
 const FPDF_REVERSE_BYTE_ORDER = 0x10;
@@ -86,6 +88,39 @@ export async function openPdfDocument(source, { wasmModule, sendHeartbeat }) {
     return [left, bottom, right, top];
   }
 
+  function measureImagePx(object) {
+    const type = library.FPDFPageObj_GetType(object);
+    if (type === FPDF_PAGEOBJ_FORM) {
+      return measureLargestImagePx(
+        object,
+        library.FPDFFormObj_CountObjects,
+        library.FPDFFormObj_GetObject,
+      );
+    }
+    if (type !== FPDF_PAGEOBJ_IMAGE) return 0;
+
+    const size = allocateWords(2);
+    const hasSize = library.FPDFImageObj_GetImagePixelSize(
+      object,
+      size.pointer,
+      size.pointer + WORD_SIZE_BYTES,
+    );
+    const [widthPx, heightPx] = size.getView();
+    size.free();
+    return hasSize ? widthPx * heightPx : 0;
+  }
+
+  function measureLargestImagePx(container, countObjects, getObject) {
+    let largestSizePx = 0;
+    for (let index = countObjects(container) - 1; index >= 0; index--) {
+      largestSizePx = Math.max(
+        largestSizePx,
+        measureImagePx(getObject(container, index)),
+      );
+    }
+    return largestSizePx;
+  }
+
   function loadPage(pageIndex) {
     const handle = library.FPDF_LoadPage(documentHandle, pageIndex);
     if (!handle)
@@ -100,6 +135,12 @@ export async function openPdfDocument(source, { wasmModule, sendHeartbeat }) {
       aspectRatio:
         library.FPDF_GetPageWidthF(handle) /
         library.FPDF_GetPageHeightF(handle),
+      measureLargestImagePx: () =>
+        measureLargestImagePx(
+          handle,
+          library.FPDFPage_CountObjects,
+          library.FPDFPage_GetObject,
+        ),
       clearRotation: () => library.FPDFPage_SetRotation(handle, 0),
       close: () => library.FPDF_ClosePage(handle),
 
@@ -139,5 +180,9 @@ export async function openPdfDocument(source, { wasmModule, sendHeartbeat }) {
 
   library.PDFiumExt_Init();
   const documentHandle = loadDocument();
-  return { allocateWords, loadPage };
+  return {
+    allocateWords,
+    loadPage,
+    getHeapSizeBytes: () => runtime.HEAPU8.length,
+  };
 }

@@ -1,7 +1,7 @@
 import { buildFootprint } from "../tiling/footprint.js";
 import { planTiles } from "../tiling/plan-tiles.js";
 import {
-  addToPyramid,
+  createPyramidBuilder,
   listBaseTiles,
   listCompleteSubtrees,
 } from "../tiling/pyramid.js";
@@ -12,20 +12,15 @@ import { listTileRegions } from "../tiling/tile-regions.js";
 import { warpTile } from "../tiling/warp-tile.js";
 import { openPdfDocument } from "./pdf-document.js";
 import { createRowWindow } from "./row-window.js";
+import { createStripRenderer } from "./strip-renderer.js";
 
 /** Yields each step of a schedule with its pixels, which the next step overwrites. */
-function* warpScheduledTiles({ pdfDocument, pdfPage }, raster, steps) {
+function* warpScheduledTiles(sheet, raster, steps) {
   const minRowCount = Math.max(
     ...steps.map((step) => step.stopRow - step.startRow),
   );
   const endRow = steps.at(-1).stopRow;
-  const rowWindow = createRowWindow({
-    pdfDocument,
-    pdfPage,
-    raster,
-    minRowCount,
-    endRow,
-  });
+  const rowWindow = createRowWindow({ ...sheet, raster, minRowCount, endRow });
   const pixels = createTilePixels();
 
   for (const step of steps) {
@@ -40,7 +35,7 @@ function* warpScheduledTiles({ pdfDocument, pdfPage }, raster, steps) {
 }
 
 /** Unfinished lower zooms need the area before the checkpoint, which is cheap to render at their scale. */
-function restorePyramid(sheet, completedTiles) {
+function restorePyramid(sheet, addToPyramid, completedTiles) {
   const subtreeRoots = listCompleteSubtrees(completedTiles);
 
   for (const zoom of new Set(subtreeRoots.map(({ z }) => z))) {
@@ -69,9 +64,12 @@ export async function renderTiles(
   const pdfPage = pdfDocument.loadPage(page.index);
   pdfPage.clearRotation();
 
+  const stripRenderer = createStripRenderer(pdfDocument, pdfPage, {
+    isResumed: Boolean(checkpoint),
+  });
   const sheet = {
     pdfDocument,
-    pdfPage,
+    stripRenderer,
     pageBox: pdfPage.box,
     viewport,
     detail,
@@ -84,8 +82,10 @@ export async function renderTiles(
     0,
     steps.findIndex((step) => step.stopRow >= checkpoint),
   );
+  const addToPyramid = createPyramidBuilder();
   restorePyramid(
     sheet,
+    addToPyramid,
     steps.slice(0, completedCount).map((step) => step.tile),
   );
 

@@ -1,8 +1,5 @@
 const PIXEL_SIZE_BYTES = 4;
 
-/** Larger strips need fewer render calls but more memory, here and inside PDFium. */
-const STRIP_SIZE_PX = 6_000_000;
-
 /**
  * Creates a buffer that holds consecutive rows of the page's raster and slides down it, so that a
  * sheet of any height is rendered once, in bounded memory.
@@ -14,7 +11,7 @@ const STRIP_SIZE_PX = 6_000_000;
  */
 export function createRowWindow({
   pdfDocument,
-  pdfPage,
+  stripRenderer,
   raster,
   minRowCount,
   endRow,
@@ -22,7 +19,7 @@ export function createRowWindow({
   const { widthPx, heightPx } = raster;
   const capacityRows = Math.min(
     heightPx,
-    minRowCount + Math.ceil(STRIP_SIZE_PX / widthPx),
+    minRowCount + Math.ceil(stripRenderer.maxStripSizePx / widthPx),
   );
   const buffer = pdfDocument.allocateWords(widthPx * capacityRows);
   let firstRow = 0;
@@ -36,7 +33,7 @@ export function createRowWindow({
     firstRow = newFirstRow;
     rowCount = Math.min(capacityRows, endRow - firstRow);
 
-    pdfPage.renderRows(
+    stripRenderer.renderRows(
       buffer.pointer + keptRowCount * widthPx * PIXEL_SIZE_BYTES,
       {
         widthPx,
