@@ -45,12 +45,12 @@ export const useStrings = defineStrings("photos", {
       steps: ["Open *Settings*", "Allow *Camera* for Flankline"],
       import: "Import photos",
     },
-    readOnly: {
-      title: "This map is read-only",
-      message:
-        "Photos can’t be added to {{name}}. Switch to another map to take one.",
-      switchMap: "Switch map",
-    },
+  },
+  readOnly: {
+    title: "This map is read-only",
+    message:
+      "Photos can’t be added to {{name}}. Switch to another map to take one.",
+    switchMap: "Switch map",
   },
   review: {
     title_zero: "Import photos",

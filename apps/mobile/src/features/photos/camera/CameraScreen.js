@@ -78,7 +78,7 @@ function ReadOnlyMap({ map }) {
   const router = useRouter();
   const footer = (
     <Button
-      label={t("camera.readOnly.switchMap")}
+      label={t("readOnly.switchMap")}
       onPress={() => router.push("/maps")}
     />
   );
@@ -88,8 +88,8 @@ function ReadOnlyMap({ map }) {
       <EmptyState
         warning
         icon={Lock}
-        title={t("camera.readOnly.title")}
-        message={t("camera.readOnly.message", { name: map.name })}
+        title={t("readOnly.title")}
+        message={t("readOnly.message", { name: map.name })}
       />
     </Screen>
   );

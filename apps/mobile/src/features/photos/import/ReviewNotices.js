@@ -24,7 +24,7 @@ export function ReviewNotices({ review: { files, target, isOverLimit } }) {
     ({ draft }) => draft.positionSource === "hidden",
   );
   const switchAction = {
-    label: t("camera.readOnly.switchMap"),
+    label: t("readOnly.switchMap"),
     onPress: () => router.push("/maps"),
   };
   const upgradeAction = {
@@ -35,11 +35,7 @@ export function ReviewNotices({ review: { files, target, isOverLimit } }) {
   return (
     <>
       {!target.map.canEdit && (
-        <Banner
-          icon={Lock}
-          title={t("camera.readOnly.title")}
-          action={switchAction}
-        />
+        <Banner icon={Lock} title={t("readOnly.title")} action={switchAction} />
       )}
       {importErrors.length > 0 && (
         <Banner

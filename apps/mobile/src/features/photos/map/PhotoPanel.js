@@ -1,13 +1,13 @@
 import { formatDateTime } from "@flankline/core/units";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
+import Lock from "lucide-react-native/icons/lock";
 import { useEffect, useEffectEvent } from "react";
 import { useServices } from "../../../runtime/index.js";
-import { ListGroup, Text, ValueRow } from "../../../ui/index.js";
+import { Banner, ListGroup, Text, ValueRow } from "../../../ui/index.js";
 import { NavigationButtons } from "../../directions/index.js";
 import { useNorthReference } from "../../heading/index.js";
 import { MapSheet, usePanels } from "../../map/index.js";
 import { useMapPhotos } from "../../map-data/index.js";
-import { ReadOnlyBanner } from "../../maps/index.js";
 import { useFormatters } from "../../preferences/index.js";
 import { usePhotoLabel, usePhotoTarget } from "../photo-hooks.js";
 import { useStrings } from "../strings.js";
@@ -112,7 +112,9 @@ function PhotoSheet({ photo, number, total, onStep, onClose }) {
           />
         )}
       </ListGroup>
-      <ReadOnlyBanner />
+      {!map.canEdit && (
+        <Banner tone="neutral" icon={Lock} title={t("readOnly.title")} />
+      )}
     </MapSheet>
   );
 }
