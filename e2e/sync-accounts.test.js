@@ -5,6 +5,7 @@ import * as coreSync from "@flankline/core/sync";
 import { startDevServer } from "@flankline/dev/server/index.js";
 import { PLAN_LIMITS } from "../apps/mobile/src/features/session/index.js";
 import { openCrew, openTestPhone, syncPhones } from "./sync/crew-fixture.js";
+import { OLD_TRACK } from "./sync/shared-map-fixture.js";
 
 const server = await startDevServer({ seed: false });
 after(() => server.stop());
@@ -109,6 +110,22 @@ test("a purchase bound to one account gives no Pro to the next", async (t) => {
   await syncPhones(phone);
 
   assert.equal(phone.session.getPlan().plan, "free");
+});
+
+test("upgrading to Pro brings the track times that the free plan left out", async (t) => {
+  const { mapId, owner, editor } = await openCrew(t, server);
+  const item = await owner.mapData.saveTrack(mapId, OLD_TRACK);
+  await editor.mapData.switchMap(mapId);
+  await syncPhones(owner, editor);
+  assert.equal(await editor.mapData.getTrackSegments(mapId, item.id), null);
+
+  await editor.session.purchasePlan("flankline_pro_annual");
+  await syncPhones(editor);
+
+  assert.deepEqual(
+    await editor.mapData.getTrackSegments(mapId, item.id),
+    OLD_TRACK.segments,
+  );
 });
 
 test("a free Editor has the item limit of the map's Pro Owner", async (t) => {

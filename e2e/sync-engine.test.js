@@ -4,7 +4,7 @@ import { startDevServer } from "@flankline/dev/server/index.js";
 import axios, { AxiosError, CanceledError } from "axios";
 import { openCrew, openTestPhone, syncPhones } from "./sync/crew-fixture.js";
 import { waitUntil } from "./sync/headless-phone.js";
-import { POINT_FIELDS } from "./sync/shared-map-fixture.js";
+import { OLD_TRACK, POINT_FIELDS } from "./sync/shared-map-fixture.js";
 
 const server = await startDevServer({ seed: false });
 after(() => server.stop());
@@ -199,23 +199,7 @@ test("sharing a private map sends its items, photos and track times", async (t) 
   const account = await server.createUser({ plan: "pro" });
   const phone = await openTestPhone(t, server, { account });
   const mapId = phone.mapData.getCurrentMap().id;
-  const segments = [
-    [
-      { lat: -33.6, lon: 150.3, alt: 900, t: 1000, acc: 4 },
-      { lat: -33.7, lon: 150.4, alt: null, t: 6000, acc: null },
-    ],
-  ];
-  const geometry = {
-    type: "LineString",
-    coordinates: [
-      [150.3, -33.6],
-      [150.4, -33.7],
-    ],
-  };
-  const item = await phone.mapData.saveTrack(mapId, {
-    item: { type: "line", geometry },
-    segments,
-  });
+  const item = await phone.mapData.saveTrack(mapId, OLD_TRACK);
   await phone.mapData.createPhoto(mapId, {
     itemId: item.id,
     lat: -33.6,
@@ -226,10 +210,14 @@ test("sharing a private map sends its items, photos and track times", async (t) 
   await phone.mapData.shareMap(mapId);
   await syncPhones(phone);
 
+  assert.deepEqual(summarizeNotices(phone), []);
   const { mapData } = await openTestPhone(t, server, { account });
-  assert.deepEqual((await mapData.listItems(mapId))[0].geometry, geometry);
+  assert.deepEqual((await mapData.listItems(mapId))[0].geometry, item.geometry);
   assert.equal((await mapData.listPhotos(mapId))[0].itemId, item.id);
-  assert.deepEqual(await mapData.getTrackSegments(mapId, item.id), segments);
+  assert.deepEqual(
+    await mapData.getTrackSegments(mapId, item.id),
+    OLD_TRACK.segments,
+  );
 });
 
 test("a share that was interrupted after the server's reply completes at the next sync", async (t) => {

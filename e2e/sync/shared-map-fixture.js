@@ -7,6 +7,26 @@ export const POINT_FIELDS = {
   geometry: { type: "Point", coordinates: [150.34, -33.65] },
 };
 
+/** A track for `saveTrack`, recorded long before the free plan's 7 days. */
+export const OLD_TRACK = {
+  item: {
+    type: "line",
+    geometry: {
+      type: "LineString",
+      coordinates: [
+        [150.3, -33.6],
+        [150.4, -33.7],
+      ],
+    },
+  },
+  segments: [
+    [
+      { lat: -33.6, lon: 150.3, alt: 900, t: 1_700_000_000_000, acc: 4 },
+      { lat: -33.7, lon: 150.4, alt: null, t: 1_700_000_900_000, acc: null },
+    ],
+  ],
+};
+
 /** Creates a shared map with a new Pro Owner and `editorCount` new Editors. `accounts[0]` is the Owner. */
 export async function createSharedMap(
   server,

@@ -32,7 +32,7 @@ const FIELD_DEFAULTS = {
   trackChunk: {
     trackId: null,
     itemId: null,
-    chunkIndex: 0,
+    chunkIndex: null,
     segmentIndex: 0,
     points: null,
   },

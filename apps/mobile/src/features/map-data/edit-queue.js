@@ -78,7 +78,7 @@ export function createEditQueue({ storage, noticeLog, idGenerator }) {
   /** Saves one page of `changes` together with its cursor. */
   async function saveChanges(
     mapKey,
-    { changes, cursor, hasMore, map: serverMap },
+    { changes, cursor, hasMore, isHistoryLimited, map: serverMap },
   ) {
     await storage.changeMap(mapKey, (map, replica) => {
       const records = changes.map((entity) =>
@@ -90,6 +90,7 @@ export function createEditQueue({ storage, noticeLog, idGenerator }) {
       const mapFields = {
         ...buildServerFields(map, serverMap),
         cursor,
+        isHistoryLimited,
         isDownloaded: map.isDownloaded || !hasMore,
       };
       return records.length === 0 && isEqual(map, { ...map, ...mapFields })

@@ -35,6 +35,7 @@ export function buildPrivateMap({ id, name, nowMs }) {
     pendingCount: 0,
     nextQueueIndex: 0,
     cursor: 0,
+    isHistoryLimited: false,
     isDownloaded: true,
   };
 }
@@ -73,7 +74,8 @@ export function getReadOnlyReason({ state, role }) {
 
 /** Returns what screens get for a stored map. `planLimits` apply to a private map. */
 export function buildMapView(map, planLimits) {
-  const { accountId, cursor, nextQueueIndex, ...fields } = map;
+  const { accountId, cursor, isHistoryLimited, nextQueueIndex, ...fields } =
+    map;
   const { itemsPerMap, photosPerItem } = map.limits ?? planLimits;
   const readOnlyReason = getReadOnlyReason(map);
   return {

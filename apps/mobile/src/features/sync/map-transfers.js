@@ -86,11 +86,15 @@ export function createMapTransfers({ apiClient, replication, session, clock }) {
 
   /** Resolves with the saved page. */
   async function pullPage(map) {
+    // The server leaves old track times out of a free user's pages, so an upgrade pulls again from 0.
+    const isHistoryLimited = session.store.getState().user.plan === "free";
+    const since = map.isHistoryLimited && !isHistoryLimited ? 0 : map.cursor;
+
     const limit = pullSizer.getSize();
     const page = await runTransfer(pullSizer, limit, (signal) =>
-      apiClient.getChanges(map.id, map.cursor, { limit, signal }),
+      apiClient.getChanges(map.id, since, { limit, signal }),
     );
-    await replication.saveChanges(map.key, page);
+    await replication.saveChanges(map.key, { ...page, isHistoryLimited });
     return page;
   }
 
