@@ -17,7 +17,7 @@ import {
   Subtitle,
   Text,
 } from "../../ui/index.js";
-import { useMaps } from "../map-data/index.js";
+import { useMapPhotos, useMaps } from "../map-data/index.js";
 import { usePdfMaps } from "../pdf-maps/index.js";
 import { useStrings } from "./strings.js";
 
@@ -32,10 +32,14 @@ export function FirstRunCard() {
   const store = useInstance(getFirstRunStore);
   const { isDismissed } = useInstanceState(getFirstRunStore);
   const maps = useMaps();
+  const photos = useMapPhotos();
   const pdfMaps = usePdfMaps();
 
   const hasContent =
-    maps.length > 1 || maps[0].itemCount > 0 || pdfMaps.length > 0;
+    maps.length > 1 ||
+    maps[0].itemCount > 0 ||
+    photos.length > 0 ||
+    pdfMaps.length > 0;
   if (isDismissed || hasContent) return null;
 
   return (
