@@ -1,23 +1,96 @@
+import { radii } from "@flankline/core/design";
 import NativeSlider from "@react-native-community/slider";
-import { StyleSheet } from "react-native";
-import { useTheme } from "./theme.js";
+import { useState } from "react";
+import { View } from "react-native";
+import { createThemedStyles } from "./theme.js";
 
-/** The platform's slider in the theme's colours. Show its value as text beside it. */
-export function Slider({ label, style, ...props }) {
-  const theme = useTheme();
+const TARGET_HEIGHT_PT = 56;
+const TRACK_HEIGHT_PT = 8;
+const THUMB_SIZE_PT = 32;
+
+/**
+ * A slider that is large enough for gloves. The platform's slider, whose track has a fixed height,
+ * lies unseen over the drawing and handles touch and screen readers. Show the value as text too.
+ */
+export function Slider({
+  label,
+  value,
+  minimumValue = 0,
+  maximumValue = 1,
+  onValueChange,
+  style,
+  ...props
+}) {
+  const styles = useStyles();
+  const [drag, setDrag] = useState(null);
+  // A caller may update `value` only when sliding completes.
+  const shownValue = drag?.startValue === value ? drag.value : value;
+  const fraction =
+    (shownValue - minimumValue) / (maximumValue - minimumValue) || 0;
+
+  function handleValueChange(newValue) {
+    setDrag({ startValue: value, value: newValue });
+    onValueChange?.(newValue);
+  }
+
+  function handleSlidingComplete(newValue) {
+    setDrag(null);
+    props.onSlidingComplete?.(newValue);
+  }
 
   return (
-    <NativeSlider
-      accessibilityLabel={label}
-      tapToSeek
-      thumbSize={32}
-      minimumTrackTintColor={theme.colorPrimary}
-      maximumTrackTintColor={theme.colorBorderStrong}
-      thumbTintColor={theme.colorPrimary}
-      style={[styles.slider, style]}
-      {...props}
-    />
+    <View style={style}>
+      <View style={styles.track}>
+        <View
+          style={[
+            styles.filledTrack,
+            { width: `${Math.min(1, Math.max(0, fraction)) * 100}%` },
+          ]}
+        >
+          <View style={styles.thumb} />
+        </View>
+      </View>
+      <NativeSlider
+        {...props}
+        accessibilityLabel={label}
+        tapToSeek
+        thumbSize={THUMB_SIZE_PT}
+        value={value}
+        minimumValue={minimumValue}
+        maximumValue={maximumValue}
+        onValueChange={handleValueChange}
+        onSlidingComplete={handleSlidingComplete}
+        style={styles.nativeSlider}
+      />
+    </View>
   );
 }
 
-const styles = StyleSheet.create({ slider: { height: 56 } });
+const useStyles = createThemedStyles((theme) => ({
+  // iOS sends no touches to a view whose opacity is 0.01 or less.
+  nativeSlider: { height: TARGET_HEIGHT_PT, opacity: 0.02 },
+  track: {
+    position: "absolute",
+    top: (TARGET_HEIGHT_PT - TRACK_HEIGHT_PT) / 2,
+    left: THUMB_SIZE_PT / 2,
+    right: THUMB_SIZE_PT / 2,
+    borderRadius: radii.full,
+    backgroundColor: theme.colorBorder,
+  },
+  filledTrack: {
+    height: TRACK_HEIGHT_PT,
+    borderRadius: radii.full,
+    backgroundColor: theme.colorPrimary,
+  },
+  thumb: {
+    position: "absolute",
+    top: (TRACK_HEIGHT_PT - THUMB_SIZE_PT) / 2,
+    right: -THUMB_SIZE_PT / 2,
+    width: THUMB_SIZE_PT,
+    height: THUMB_SIZE_PT,
+    borderRadius: radii.full,
+    borderWidth: 3,
+    borderColor: theme.colorReadout,
+    backgroundColor: theme.colorAccent,
+  },
+}));
