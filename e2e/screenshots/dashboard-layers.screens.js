@@ -43,7 +43,7 @@ for (const theme of ["light", "dark"]) {
     await dashboard.capture("layers-forecast");
     await dashboard.press("Close");
 
-    await selectPosition(dashboard, "-33.62717, 150.31703");
+    await selectPosition(dashboard, "-33.67399, 150.35031");
     await dashboard.waitForText("Taken");
     await dashboard.capture("layers-cameras");
     await dashboard.press("Close");

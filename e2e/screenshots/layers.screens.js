@@ -52,6 +52,11 @@ async function visitWeather(phone) {
   await phone.page.getByText("Wind change by").click();
   await phone.capture("forecast");
   await phone.press("Close");
+
+  await phone.press("Layers");
+  await phone.press("Temperature", "radio");
+  await phone.press("Close");
+  await phone.capture("temperature");
 }
 
 async function visitOfflinePacks(phone) {

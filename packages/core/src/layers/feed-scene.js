@@ -129,7 +129,7 @@ function buildCountLabel({ key, lat, lon, selection }) {
  *
  * @param {Record<string, import("./feed-loader.js").FeedState>} feeds
  * @param {{ bounds: number[], zoom: number }} view
- * @param {{ t: Function, nowMs: number, units: string, weatherMode: string, budget?: object }} options
+ * @param {{ t: Function, nowMs: number, units: string, weatherMode: string, tone?: string, budget?: object }} options
  * @returns {{ areas: object[], markers: FeedMarker[], labels: object[] }}
  */
 export function buildFeedScene(feeds, view, options) {

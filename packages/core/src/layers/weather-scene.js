@@ -1,5 +1,5 @@
 import { lightColors, ratingColors } from "../design/index.js";
-import { buildPillLabel } from "../scene/index.js";
+import { buildPillLabel, buildTextLabel } from "../scene/index.js";
 import { groupMarkers } from "./marker-groups.js";
 import {
   describeForecastStep,
@@ -11,7 +11,7 @@ import {
 const LABEL_SIZE = { fontSizePt: 12, heightPt: 22 };
 const SPACING = { minSpacingPt: 90, maxCount: 24 };
 const WIND_SPACING = { minSpacingPt: 140, maxCount: 24 };
-const WIND_LABEL_OFFSET_PT = 34;
+const WIND_LABEL_OFFSET_PT = 31;
 const TEMPERATURE_COLOURS = [
   { minC: 35, colour: ratingColors.extreme },
   { minC: 25, colour: ratingColors.high },
@@ -38,9 +38,10 @@ export function buildDarkLabel(fields) {
 }
 
 const LABEL_BUILDERS = {
-  wind: ({ texts }, fields) =>
-    buildLightLabel({
+  wind: ({ texts }, fields, tone) =>
+    buildTextLabel({
       ...fields,
+      tone,
       text: texts.wind,
       offsetYPt: WIND_LABEL_OFFSET_PT,
     }),
@@ -67,7 +68,7 @@ const LABEL_BUILDERS = {
 
 /** Returns the `markers` and `labels` of the current hour's weather at each forecast position. */
 export function buildWeatherScene(forecasts, view, context) {
-  const { weatherMode, nowMs } = context;
+  const { weatherMode, nowMs, tone } = context;
   const isWind = weatherMode === "wind";
   const currentForecasts = forecasts
     .map(({ lat, lon, steps }) => ({
@@ -98,10 +99,14 @@ export function buildWeatherScene(forecasts, view, context) {
         title: texts.wind,
       })),
     labels: points.map((point) =>
-      LABEL_BUILDERS[weatherMode](point, {
-        key: `${point.key}:label`,
-        coordinate: [point.lon, point.lat],
-      }),
+      LABEL_BUILDERS[weatherMode](
+        point,
+        {
+          key: `${point.key}:label`,
+          coordinate: [point.lon, point.lat],
+        },
+        tone,
+      ),
     ),
   };
 }

@@ -1,6 +1,12 @@
 import { buildFeedScene, FEED_MARKERS } from "@flankline/core/layers";
 import { useMemo, useState } from "react";
-import { SceneLayer, useMapView, useSelection, Z_INDEX } from "../map/index.js";
+import {
+  SceneLayer,
+  useMapTone,
+  useMapView,
+  useSelection,
+  Z_INDEX,
+} from "../map/index.js";
 import { CamerasPanel } from "./CamerasPanel.jsx";
 import { HotspotPanel, IncidentPanel } from "./IncidentPanels.jsx";
 import { useFeedContext, useFeeds, useLayerSettings } from "./layer-state.js";
@@ -17,44 +23,54 @@ const PANELS = {
   cameras: CamerasPanel,
 };
 
-function convertToPrimitives({ areas, markers, labels }, selected) {
-  const isHighlighted = selected && selected.kind !== "cameras";
-  const highlights = isHighlighted
-    ? [
-        {
-          key: "selection",
-          markerId: "selection",
-          lat: selected.records[0].lat,
-          lon: selected.records[0].lon,
-        },
-      ]
-    : [];
+function convertMarker(marker) {
+  return {
+    ...marker,
+    ...FEED_MARKERS[marker.markerId],
+    coordinate: [marker.lon, marker.lat],
+  };
+}
+
+function listHighlights(selected) {
+  if (!selected || selected.kind === "cameras") return [];
+
+  const [{ lat, lon }] = selected.records;
+  return [
+    { key: "selection", markerId: "selection", lat, lon, isDecoration: true },
+  ];
+}
+
+/** What can be clicked goes above the items, or a drawn area would take its clicks. The rest goes below. */
+function splitScene({ areas, markers, labels }, selected) {
+  const isClickable = ({ selection }) => Boolean(selection);
+  const isDecoration = ({ selection }) => !selection;
 
   return {
-    polygons: areas.map(({ key, rings, colour, fillOpacity }) => ({
-      key,
-      rings,
-      fillColour: colour,
-      fillOpacity,
-    })),
-    polylines: areas.flatMap(({ key, rings, colour }) =>
-      rings.map((coordinates, index) => ({
-        key: `${key}:${index}`,
-        coordinates,
-        colour,
-        widthPt: 2,
+    lowerScene: {
+      polygons: areas.map(({ key, rings, colour, fillOpacity }) => ({
+        key,
+        rings,
+        fillColour: colour,
+        fillOpacity,
       })),
-    ),
-    markers: [...highlights, ...markers].map((marker) => ({
-      ...marker,
-      ...FEED_MARKERS[marker.markerId],
-      coordinate: [marker.lon, marker.lat],
-      isDecoration: !marker.selection,
-    })),
-    labels: labels.map((label) => ({
-      ...label,
-      isDecoration: !label.selection,
-    })),
+      polylines: areas.flatMap(({ key, rings, colour }) =>
+        rings.map((coordinates, index) => ({
+          key: `${key}:${index}`,
+          coordinates,
+          colour,
+          widthPt: 2,
+        })),
+      ),
+      markers: markers.filter(isDecoration).map(convertMarker),
+      labels: labels.filter(isDecoration),
+    },
+    upperScene: {
+      markers: [
+        ...listHighlights(selected),
+        ...markers.filter(isClickable),
+      ].map(convertMarker),
+      labels: labels.filter(isClickable),
+    },
   };
 }
 
@@ -62,6 +78,7 @@ function convertToPrimitives({ areas, markers, labels }, selected) {
 export function FeedLayer() {
   const feeds = useFeeds();
   const view = useMapView();
+  const tone = useMapTone();
   const context = useFeedContext();
   const { weatherMode } = useLayerSettings();
   const { selection, select, clearSelection } = useSelection();
@@ -69,17 +86,18 @@ export function FeedLayer() {
   const selected = selection?.kind === "feed" ? lastClicked : null;
   const Panel = PANELS[selected?.kind];
 
-  const scene = useMemo(
+  const { lowerScene, upperScene } = useMemo(
     () =>
-      convertToPrimitives(
+      splitScene(
         buildFeedScene(feeds, view, {
           ...context,
           weatherMode,
+          tone,
           budget: CANVAS_BUDGET,
         }),
         selected,
       ),
-    [feeds, view, context, weatherMode, selected],
+    [feeds, view, context, weatherMode, tone, selected],
   );
 
   function selectRecords({ kind, records }) {
@@ -89,9 +107,10 @@ export function FeedLayer() {
 
   return (
     <>
+      <SceneLayer scene={lowerScene} zIndex={Z_INDEX.feeds} />
       <SceneLayer
-        scene={scene}
-        zIndex={Z_INDEX.feeds}
+        scene={upperScene}
+        zIndex={Z_INDEX.items + 1}
         onSelect={(primitive) => selectRecords(primitive.selection)}
       />
       {Panel && (

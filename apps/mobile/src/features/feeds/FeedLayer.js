@@ -5,6 +5,7 @@ import {
   convertCoordinateToLatLng,
   useActivePanel,
   useMapPress,
+  useMapTone,
   useMapView,
   usePanels,
   Z_INDEX,
@@ -28,12 +29,13 @@ const getZIndex = ({ selection }) =>
 export function FeedLayer() {
   const feeds = useFeeds();
   const view = useMapView();
+  const tone = useMapTone();
   const context = useFeedContext();
   const { weatherMode } = useLayerSettings();
   const { openPanel } = usePanels();
   const { areas, markers, labels } = useMemo(
-    () => buildFeedScene(feeds, view, { ...context, weatherMode }),
-    [feeds, view, context, weatherMode],
+    () => buildFeedScene(feeds, view, { ...context, weatherMode, tone }),
+    [feeds, view, context, weatherMode, tone],
   );
 
   useMapPress(({ markerId }) => {

@@ -1,6 +1,12 @@
 import { radii, spacing } from "@flankline/core/design";
 import { containsPosition, getBoundsCentre } from "@flankline/core/measurement";
-import { Image, ScrollView, StyleSheet, View } from "react-native";
+import {
+  Image,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from "react-native";
 import { useInstance } from "../../runtime/index.js";
 import { OptionTile } from "../../ui/index.js";
 import { TilePreview, useFeedContext } from "../feeds/index.js";
@@ -15,6 +21,8 @@ const STYLE_IMAGES = {
   satellite: satelliteImage,
 };
 const THUMBNAIL_ZOOM = 13;
+// Part of a fourth option stays in view, which shows that the row scrolls.
+const OPTION_WIDTH_FRACTION = 0.265;
 
 /** Returns Google's basemaps and the server's, as rows that `filterLayerRows` accepts. */
 export function useBasemapOptions() {
@@ -43,6 +51,7 @@ export function BasemapPicker({ options }) {
   const store = useInstance(getBasemapStore);
   const basemap = useBasemap();
   const { centre } = useMapView();
+  const width = useWindowDimensions().width * OPTION_WIDTH_FRACTION;
 
   return (
     <ScrollView
@@ -66,7 +75,7 @@ export function BasemapPicker({ options }) {
           onPress={() =>
             store.setState({ style, sourceId: source?.id ?? null })
           }
-          style={styles.option}
+          style={[styles.option, { width }]}
         >
           <View style={styles.thumbnail}>
             <Image
@@ -100,7 +109,7 @@ const styles = StyleSheet.create({
     paddingTop: 6,
     gap: spacing.sm,
   },
-  option: { flexGrow: 1, width: 104, justifyContent: "flex-start" },
+  option: { flexGrow: 1, maxWidth: 150, justifyContent: "flex-start" },
   thumbnail: {
     alignSelf: "stretch",
     height: 48,

@@ -66,6 +66,8 @@ export function TileAttribution() {
         variant="caption"
         weight={400}
         color="colorTextSecondary"
+        numberOfLines={1}
+        maxFontSizeMultiplier={1}
         style={styles.attributionText}
       >
         {[...packAges, ...credits].join(" · ")}
@@ -87,12 +89,16 @@ const useStyles = createThemedStyles((theme) => ({
     backgroundColor: theme.colorWarningSurface,
   },
   lines: { flexShrink: 1, gap: 2 },
+  // It fills the margin between the map's controls and the dock, clear of the SDK's logo.
   attribution: {
-    alignSelf: "flex-end",
+    position: "absolute",
+    right: 0,
+    bottom: -spacing.md,
+    maxWidth: "78%",
     paddingHorizontal: 6,
     borderRadius: radii.sm,
     backgroundColor: theme.colorSurface,
     pointerEvents: "none",
   },
-  attributionText: { fontSize: 10.5 },
+  attributionText: { fontSize: 10, lineHeight: spacing.md },
 }));

@@ -8,12 +8,17 @@ import {
 import { formatClockTime } from "@flankline/core/units";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import { StyleSheet, View } from "react-native";
-import { Card, StatusLine, Subtitle, Text, Touchable } from "../../ui/index.js";
+import { Card, StatusLine, Text, Touchable } from "../../ui/index.js";
 import { useFeedContext, useFeeds } from "../feeds/index.js";
 import { useLiveCamera, usePanels } from "../map/index.js";
 import { WindArrow } from "./WindArrow.js";
 
 const WIND_CHANGE_NOTICE_HOURS = 6;
+const DETAIL_TEXT = {
+  variant: "caption",
+  weight: 400,
+  color: "colorTextSecondary",
+};
 
 /** The weather at the map's centre, while that layer is on. It opens the hourly forecast. */
 export function WeatherSummary() {
@@ -47,8 +52,10 @@ export function WeatherSummary() {
             </Text>
           </View>
           <View style={styles.line}>
-            <Subtitle>{`${t("weather.mapCentre")} · ${formatClockTime(step.time)}`}</Subtitle>
-            <Subtitle>{texts.humidityAndRain}</Subtitle>
+            <Text
+              {...DETAIL_TEXT}
+            >{`${t("weather.mapCentre")} · ${formatClockTime(step.time)}`}</Text>
+            <Text {...DETAIL_TEXT}>{texts.humidityAndRain}</Text>
           </View>
           {windChange && (
             <StatusLine
