@@ -74,11 +74,10 @@ export async function readPixels(
   }));
 }
 
-/** Returns PDF operators that draw a black square on a white one, centred on `[x, y]`. */
+/** Returns PDF operators that draw a black diamond centred on `[x, y]`. PDFium would snap a square to whole pixels. */
 export function drawMark([x, y], sizePt) {
-  const drawSquare = (grey, sidePt) =>
-    `${grey} g ${x - sidePt / 2} ${y - sidePt / 2} ${sidePt} ${sidePt} re f`;
-  return `${drawSquare(1, 8 * sizePt)} ${drawSquare(0, sizePt)}\n`;
+  const radius = sizePt / 2;
+  return `${x - radius} ${y} m ${x} ${y + radius} l ${x + radius} ${y} l ${x} ${y - radius} l f\n`;
 }
 
 /** Returns the distance in pixels from a `[lon, lat]` to the centroid of the mark near it, or NaN if there is none. */

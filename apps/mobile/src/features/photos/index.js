@@ -2,7 +2,6 @@ export { CameraScreen } from "./camera/CameraScreen.js";
 export { GalleryScreen } from "./gallery/GalleryScreen.js";
 export { PhotoStrip } from "./gallery/PhotoStrip.js";
 export { PhotoViewerScreen } from "./gallery/PhotoViewerScreen.js";
-export { DraftsBanner as PhotoDraftsBanner } from "./import/DraftsBanner.js";
 export { PhotoImportScreen } from "./import/PhotoImportScreen.js";
 export { startPhotos } from "./instances.js";
 export { PhotoPanel } from "./map/PhotoPanel.js";

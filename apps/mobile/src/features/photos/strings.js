@@ -35,7 +35,7 @@ export const useStrings = defineStrings("photos", {
     keptWithoutPosition: "No GPS fix. The photo is kept for you to place.",
     unavailable: {
       title: "The camera did not start",
-      message: "Close any other app that uses it.",
+      message: "Another app may be using it.",
       retry: "Try again",
     },
     denied: {
@@ -73,7 +73,6 @@ export const useStrings = defineStrings("photos", {
     noPosition: "Not placed yet",
     atCurrentLocation: "Placed where you are now",
     taken: "Taken {{time}}",
-    takenFacing: "Taken {{time}} · facing {{bearing}}",
     place: "Place it on the map",
     remove: "Remove this photo",
     discard: {
@@ -98,16 +97,15 @@ export const useStrings = defineStrings("photos", {
       message: "Choose the same photos in Files, and allow access when asked.",
       action: "Open Files",
     },
-    unreadable_one: "1 file is not a photo that this phone can open",
-    unreadable_other: "{{count}} files are not photos that this phone can open",
+    unreadable_one: "1 file could not be read as a photo",
+    unreadable_other: "{{count}} files could not be read as photos",
   },
   gallery: {
     title: "Photos",
     summary_one: "1 photo on {{name}}",
     summary_other: "{{count}} photos on {{name}}",
-    emptyTitle: "No photos on this map yet",
-    emptyMessage:
-      "A photo keeps where you stood and which way you faced, so your team sees what you saw.",
+    emptyTitle: "No photos yet",
+    emptyMessage: "Each photo keeps where you stood and which way you faced.",
   },
   detail: {
     position: "Position",

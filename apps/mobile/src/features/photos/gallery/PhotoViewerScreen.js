@@ -1,5 +1,7 @@
+import { formatDateTime } from "@flankline/core/units";
 import { Redirect, useLocalSearchParams } from "expo-router";
 import { StatusBar } from "expo-status-bar";
+import { useServices } from "../../../runtime/index.js";
 import { Screen, ThemeProvider, ZoomableImage } from "../../../ui/index.js";
 import { useMapPhotos } from "../../map-data/index.js";
 import { usePhotoFile, usePhotoLabel } from "../photo-hooks.js";
@@ -22,6 +24,7 @@ export function PhotoViewerScreen() {
 }
 
 function PhotoViewer({ photo, file }) {
+  const { clock } = useServices();
   const label = usePhotoLabel(photo);
   const size =
     photo.width && photo.height
@@ -31,7 +34,11 @@ function PhotoViewer({ photo, file }) {
   return (
     <ThemeProvider themeName="dark">
       <StatusBar style="light" />
-      <Screen title={label} closeIcon scroll={false}>
+      <Screen
+        title={formatDateTime(photo.takenAt, clock.now())}
+        closeIcon
+        scroll={false}
+      >
         <ZoomableImage
           image={{ path: getPhotoPath(file, "display"), ...size }}
           label={photo.note || label}

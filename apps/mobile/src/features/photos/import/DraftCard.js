@@ -27,19 +27,27 @@ import { useStrings } from "../strings.js";
 const SETTLED_BADGE = { icon: CircleCheck, tone: "success" };
 const UNSETTLED_BADGE = { icon: TriangleAlert, tone: "warning" };
 
-function useDraftCaption({ position, positionSource, headingDeg, takenAt }) {
+function DraftCaption({
+  draft: { position, positionSource, headingDeg, takenAt },
+}) {
   const t = useStrings();
   const { clock } = useServices();
   const { describeBearing } = useNorthReference();
   if (positionSource === "currentLocation")
-    return t("review.atCurrentLocation");
+    return <Subtitle>{t("review.atCurrentLocation")}</Subtitle>;
 
-  const time = formatDateTime(takenAt, clock.now());
-  if (headingDeg === null || !position) return t("review.taken", { time });
-  return t("review.takenFacing", {
-    time,
-    bearing: describeBearing(headingDeg, position),
-  });
+  return (
+    <>
+      <Subtitle>
+        {t("review.taken", { time: formatDateTime(takenAt, clock.now()) })}
+      </Subtitle>
+      {position && headingDeg !== null && (
+        <Subtitle>
+          {t("facing", { bearing: describeBearing(headingDeg, position) })}
+        </Subtitle>
+      )}
+    </>
+  );
 }
 
 /** A photo under review: where it will go, and where that position came from. */
@@ -47,7 +55,6 @@ export function DraftCard({ file: { photoId, draft } }) {
   const t = useStrings();
   const { openPanel } = usePanels();
   const { formatPosition } = useFormatters();
-  const caption = useDraftCaption(draft);
   const isSettled = ["exif", "camera", "manual"].includes(draft.positionSource);
   const isMovable = !isSettled || draft.positionSource === "manual";
 
@@ -66,7 +73,7 @@ export function DraftCard({ file: { photoId, draft } }) {
               ? formatPosition(draft.position)
               : t("review.noPosition")}
           </Text>
-          <Subtitle>{caption}</Subtitle>
+          <DraftCaption draft={draft} />
         </View>
       </View>
       {isMovable && (

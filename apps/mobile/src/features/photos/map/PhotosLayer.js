@@ -1,9 +1,14 @@
 import { lightColors } from "@flankline/core/design";
+import {
+  getMetresPerPoint,
+  measureDistanceM,
+} from "@flankline/core/measurement";
 import { groupPhotos } from "@flankline/core/photos";
 import { buildPillLabel } from "@flankline/core/scene";
 import { useMemo } from "react";
 import {
   useActivePanel,
+  useMapCamera,
   useMapPress,
   useMapView,
   usePanels,
@@ -16,11 +21,22 @@ import { usePhotoLabel, useSortedPhotos } from "../photo-hooks.js";
 /** Each group costs up to two native markers. */
 const MAX_GROUP_COUNT = 60;
 const CONE_ANCHOR = { x: 0.5, y: 1 };
+const MARKER_RADIUS_PT = 15;
 const COUNT_OFFSET_PT = 22;
 const PHOTO_Z_INDEX = Z_INDEX.item - 10;
 const SELECTED_Z_INDEX = Z_INDEX.tool;
 
 const getMarkerId = ([firstPhoto]) => `photo:${firstPhoto.id}`;
+
+/** A new photo lies under the user's position marker, which takes the tap and has no identifier. */
+function findPressedGroup(groups, { markerId, position }, zoom) {
+  if (markerId) return groups.find((group) => getMarkerId(group) === markerId);
+
+  const radiusM = MARKER_RADIUS_PT * getMetresPerPoint(position.lat, zoom);
+  return groups.find(
+    ([firstPhoto]) => measureDistanceM(firstPhoto, position) < radiusM,
+  );
+}
 
 /** An item's photos appear only while it, or one of them, is open. The open photo leads its group. */
 function usePhotoGroups({ photoId, itemId, returnItemId }) {
@@ -44,11 +60,12 @@ function usePhotoGroups({ photoId, itemId, returnItemId }) {
 /** The current map's photos, each with a cone in the direction that it faces. */
 export function PhotosLayer() {
   const { openPanel } = usePanels();
+  const camera = useMapCamera();
   const panelParams = useActivePanel()?.params ?? {};
   const groups = usePhotoGroups(panelParams);
 
-  useMapPress(({ markerId }) => {
-    const photos = groups.find((group) => getMarkerId(group) === markerId);
+  useMapPress((press) => {
+    const photos = findPressedGroup(groups, press, camera.getView().zoom);
     if (photos)
       openPanel("photo", {
         photoId: photos[0].id,

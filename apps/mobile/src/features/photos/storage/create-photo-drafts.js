@@ -16,6 +16,11 @@ import { buildImportedFields } from "./imported-fields.js";
  */
 
 const MAX_EXACT_ACCURACY_M = 50;
+const MAX_EXACT_FIX_AGE_MS = 10_000;
+
+function isExactFix({ acc, t }, takenAt) {
+  return acc <= MAX_EXACT_ACCURACY_M && takenAt - t <= MAX_EXACT_FIX_AGE_MS;
+}
 
 /**
  * Every new photo is first stored as a draft, so a plan limit, a missing position or a killed app
@@ -45,7 +50,7 @@ export function createPhotoDrafts({
       origin: "camera",
       position: fix ? { lat: fix.lat, lon: fix.lon } : null,
       positionSource: fix ? "camera" : "none",
-      isApproximate: fix?.acc > MAX_EXACT_ACCURACY_M,
+      isApproximate: fix !== null && !isExactFix(fix, takenAt),
       headingDeg,
       takenAt,
       note,
@@ -126,17 +131,11 @@ export function createPhotoDrafts({
   /** Turns a placed draft into a photo of a map, with `changes`. If the map refuses it, it stays a draft. */
   async function addDraftToMap(photoId, mapId, changes) {
     const draft = { ...photoFiles.getFile(photoId).draft, ...changes, mapId };
-
-    // The app may have been killed between these two writes on an earlier attempt.
-    const isOnMap = (await mapData.listPhotos(mapId)).some(
-      ({ id }) => id === photoId,
-    );
-    if (!isOnMap)
-      await mapData.createPhoto(mapId, {
-        ...draft,
-        ...draft.position,
-        id: photoId,
-      });
+    await mapData.createPhoto(mapId, {
+      ...draft,
+      ...draft.position,
+      id: photoId,
+    });
     await photoFiles.updateFile(photoId, "saved", draft);
   }
 

@@ -11,7 +11,12 @@ const MAX_ROW_COUNT = 10;
 export function usePhotoUploads() {
   const t = useStrings();
   const { retryUploads } = useInstance(getUploadQueue);
-  const photos = useInstanceState(getUploadQueue, (state) => state.photos);
+  const queuedPhotos = useInstanceState(
+    getUploadQueue,
+    (state) => state.photos,
+  );
+  // Until its metadata has synced, a photo is already listed as a pending edit.
+  const photos = queuedPhotos.filter(({ isSynced }) => isSynced);
 
   const uploadRows = photos
     .slice(0, MAX_ROW_COUNT)
