@@ -144,6 +144,11 @@ export default defineConfig([
     },
   },
   {
+    name: "benchmarks, whose peers are installed separately",
+    files: ["benchmarks/**"],
+    rules: { "import/no-unresolved": "off" },
+  },
+  {
     name: "jest",
     files: ["apps/mobile/**/*.test.js", "apps/mobile/test/**"],
     languageOptions: { globals: globals.jest },
