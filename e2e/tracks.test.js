@@ -4,7 +4,7 @@ import { createSimulatedWalk } from "@flankline/dev/fakes/simulated-walk.js";
 import { createPositionTracker } from "../apps/mobile/src/features/position/position-tracker.js";
 import { createTrackRecorder } from "../apps/mobile/src/features/tracks/recording/create-track-recorder.js";
 import { openPhone, startServer } from "./harness/index.js";
-import { openHeadlessPhone } from "./sync/headless-phone.js";
+import { openHeadlessPhone, waitUntil } from "./sync/headless-phone.js";
 import { createSharedMap } from "./sync/shared-map-fixture.js";
 import { deliverFixes, startTrack } from "./tracks/track-actions.js";
 
@@ -65,8 +65,10 @@ test("a track saved to a shared map reaches another member with its times", asyn
 
   const recorder = await recordFixes(author, fixes);
   await recorder.saveRecording({ mapId, name: "East flank" });
-  await author.syncEngine.syncNow();
-  await member.syncEngine.pullMap(mapId);
+  await waitUntil(async () => {
+    await member.syncEngine.pullMap(mapId);
+    return (await member.mapData.listTrackChunks(mapId)).length > 0;
+  });
 
   const [item] = await member.mapData.listItems(mapId);
   const [points] = await member.mapData.getTrackSegments(mapId, item.id);

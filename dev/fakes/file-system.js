@@ -96,20 +96,6 @@ export function createFakeFileSystem({
     await Promise.all(listUris(getUri(path)).map(deleteUri));
   }
 
-  async function movePath(fromPath, toPath) {
-    const fromUri = getUri(fromPath);
-    const uris = listUris(fromUri);
-    if (uris.length === 0)
-      throw new Error(`fromPath does not exist: ${fromPath}`);
-
-    await deletePath(toPath);
-    for (const uri of uris) {
-      const bytes = await readBytes(uri);
-      await deleteUri(uri);
-      await writeUri(getUri(toPath) + uri.slice(fromUri.length), bytes);
-    }
-  }
-
   async function downloadFile(url, path, { headers, signal, onProgress } = {}) {
     if (network?.isOnline() === false)
       throw new Error(`Unable to download ${url}: offline`);
@@ -159,7 +145,6 @@ export function createFakeFileSystem({
       );
       await writeBytes(`${path}/${fileName}`, await readBytes(source));
     },
-    movePath,
     deletePath,
     downloadFile,
     hasPath: async (path) => listUris(getUri(path)).length > 0,

@@ -63,7 +63,7 @@ function readLatestSheet(phone) {
 export async function measureMarkErrorM(
   phone,
   position,
-  { overzoom = 1 } = {},
+  { overzoom = 2 } = {},
 ) {
   const zoom = (await readLatestSheet(phone)).maxZoom + overzoom;
   await phone.map.moveTo({ centre: position, zoom });

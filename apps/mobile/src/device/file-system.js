@@ -59,27 +59,19 @@ async function readRange(path, offset, length) {
   }
 }
 
-async function movePath(fromPath, toPath) {
-  const entry = findEntry(fromPath);
-  if (!entry) throw new Error(`fromPath does not exist: ${fromPath}`);
-
-  // A directory moved to an existing directory would be placed inside it.
-  findEntry(toPath)?.delete();
-  const file = prepareDestination(toPath);
-  await entry.move(
-    entry instanceof File ? file : new Directory(Paths.document, toPath),
-  );
-}
-
 /** Android writes a download in place as it arrives, so it gets its name only when complete. */
 async function downloadFile(url, path, options) {
   const partialPath = `${path}.partial`;
   try {
-    await File.downloadFileAsync(url, prepareDestination(partialPath), {
-      ...options,
-      idempotent: true,
-    });
-    await movePath(partialPath, path);
+    const file = await File.downloadFileAsync(
+      url,
+      prepareDestination(partialPath),
+      {
+        ...options,
+        idempotent: true,
+      },
+    );
+    await file.move(openFile(path), { overwrite: true });
   } finally {
     findEntry(partialPath)?.delete();
   }
@@ -120,7 +112,6 @@ export function createFileSystem() {
           createDirectory(new Directory(Paths.document, path)),
         ),
       ),
-    movePath: (fromPath, toPath) => runWrite(() => movePath(fromPath, toPath)),
     deletePath: async (path) => findEntry(path)?.delete(),
     downloadFile: (url, path, options) =>
       runWrite(() => downloadFile(url, path, options)),

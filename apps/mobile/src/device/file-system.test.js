@@ -38,15 +38,6 @@ describe.each([
     expect([...(await fileSystem.readBytes("a/b"))]).toEqual([1, 2]);
   });
 
-  test("a moved directory replaces the one at its destination", async () => {
-    await fileSystem.writeText("a/from/new", "x");
-    await fileSystem.writeText("a/to/old", "x");
-
-    await fileSystem.movePath("a/from", "a/to");
-
-    expect(await fileSystem.listDirectory("a/to")).toEqual(["new"]);
-  });
-
   test("a directory's size includes its subdirectories", async () => {
     await fileSystem.writeText("a/b", "12");
     await fileSystem.writeText("a/c/d", "345");
@@ -57,6 +48,21 @@ describe.each([
   test("a missing directory lists as empty", async () => {
     expect(await fileSystem.listDirectory("a/missing")).toEqual([]);
   });
+});
+
+test("a finished download replaces the file at its path", async () => {
+  const fileSystem = createFileSystem();
+  await fileSystem.writeText("maps/map.pdf", "old");
+  jest
+    .spyOn(File, "downloadFileAsync")
+    .mockImplementationOnce(async (url, file) => {
+      file.write("new");
+      return file;
+    });
+
+  await fileSystem.downloadFile("https://example.org/map.pdf", "maps/map.pdf");
+
+  expect(await fileSystem.readText("maps/map.pdf")).toBe("new");
 });
 
 describe("native errors", () => {

@@ -55,11 +55,11 @@ function ProfileChart({
 }) {
   const { colorLocation, colorLocationSurface } = useTheme();
   const rangeM = Math.max(MIN_RANGE_M, maxElevationM - minElevationM);
+  const topElevationM = (minElevationM + maxElevationM + rangeM) / 2;
   const points = elevationsM.map((elevationM, index) => [
     (index / (elevationsM.length - 1)) * (widthPt - DOT_RADIUS_PT),
     DOT_RADIUS_PT +
-      (1 - (elevationM - minElevationM) / rangeM) *
-        (HEIGHT_PT - 3 * DOT_RADIUS_PT),
+      ((topElevationM - elevationM) / rangeM) * (HEIGHT_PT - 3 * DOT_RADIUS_PT),
   ]);
   const [endX, endY] = points.at(-1);
 

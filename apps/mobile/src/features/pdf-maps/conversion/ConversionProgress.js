@@ -85,12 +85,17 @@ export function ConversionProgress({ pdfMap }) {
   );
 }
 
-function ProgressActions({ pdfMap: { id, conversion } }) {
+function ProgressActions({ pdfMap }) {
+  const { id, conversion } = pdfMap;
   const t = useStrings();
   const router = useRouter();
   const openSheet = useOpenSheet();
   const conversionQueue = useInstance(getConversionQueue);
-  const cancelling = useAction(() => conversionQueue.cancelConversion(id));
+  const cancelling = useAction(() =>
+    pdfMap.detail
+      ? conversionQueue.cancelConversion(id)
+      : conversionQueue.cancelImport(pdfMap),
+  );
 
   if (!conversion)
     return (

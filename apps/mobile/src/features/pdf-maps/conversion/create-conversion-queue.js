@@ -9,6 +9,9 @@ const KEEP_AWAKE_TAG = "pdf-conversion";
 /** A conversion fails when its WebView is killed this many times with no tile written in between. */
 const MAX_TERMINATION_COUNT = 3;
 
+/** A map book at full detail could fill the phone, so beyond this its pages convert only on request. */
+const MAX_AUTOMATIC_SHEET_COUNT = 10;
+
 /** Overviews go first, because a sheet cannot be shown without one. */
 function compareQueued({ conversion: first }, { conversion: second }) {
   return (
@@ -107,7 +110,10 @@ export function createConversionQueue(dependencies) {
         signal: controller.signal,
         onProgress: handleProgress,
       });
-      if (isPro()) await queueFullDetail(pdfMap.id);
+      if (
+        library.listDocumentSheets(pdfMap).length <= MAX_AUTOMATIC_SHEET_COUNT
+      )
+        await queueFullDetail(pdfMap.id);
     } catch (error) {
       if (!controller.signal.aborted) await handleError(pdfMap, error);
     }
@@ -176,6 +182,16 @@ export function createConversionQueue(dependencies) {
     await activeJob.completion;
   }
 
+  /** Cancels every sheet of `pdfMap`'s PDF that has no overview yet. */
+  async function cancelImport(pdfMap) {
+    const pendingSheets = library
+      .listDocumentSheets(pdfMap)
+      .filter(({ detail }) => !detail);
+
+    // Last in the queue first, so that none starts in between.
+    for (const { id } of pendingSheets.reverse()) await cancelConversion(id);
+  }
+
   /** Resumes the queue, now and whenever the app returns to the foreground. Returns a stop function. */
   function startQueue() {
     isStarted = true;
@@ -199,6 +215,7 @@ export function createConversionQueue(dependencies) {
     processQueue,
     queueFullDetail,
     cancelConversion,
+    cancelImport,
     dismissFailure,
   };
 }

@@ -94,12 +94,27 @@ test("cancelling a conversion deletes its tiles and keeps the overview", async (
   expect(await listSheetEntries(id)).toEqual(["overview", "thumbnail.jpg"]);
 });
 
-test("cancelling an overview leaves no file", async () => {
+test("the pages of a map book get only their overviews until full detail is asked for", async () => {
+  phone = await launchPdfMaps({ isPro: true });
+  for (let sheetCount = 0; sheetCount < 11; sheetCount++)
+    await addSampleSheet(phone);
+
+  await finishNextJob();
+  await phone.renderer.waitForJob();
+
+  expect(phone.library.listPdfMaps()[0]).toMatchObject({
+    detail: "overview",
+    conversion: null,
+  });
+});
+
+test("cancelling an import of two pages leaves no file", async () => {
   phone = await launchPdfMaps();
   const id = await addSampleSheet(phone);
+  await addSampleSheet(phone, { pageIndex: 1 });
   await sendTile(await phone.renderer.waitForJob());
 
-  await phone.conversionQueue.cancelConversion(id);
+  await phone.conversionQueue.cancelImport(phone.library.getPdfMap(id));
   await phone.renderer.waitUntilIdle();
 
   expect(listStoredFiles(phone)).toEqual([]);

@@ -54,9 +54,7 @@ export async function addSheets(
   );
   await assertFreeSpace(fileSystem, overviewBytes + fileSizeBytes);
 
-  const sibling = library
-    .listPdfMaps()
-    .find((pdfMap) => pdfMap.fingerprint === fingerprint);
+  const [sibling] = library.listDocumentSheets(review);
   const nowMs = clock.now();
   const pdfMaps = frames.map(({ name, page, viewport }) => ({
     id: idGenerator.createId(),

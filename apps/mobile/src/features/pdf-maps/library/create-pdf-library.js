@@ -18,6 +18,8 @@ export function createPdfLibrary({ database, fileSystem, errorReporter }) {
   const store = createStore(() => ({ pdfMaps: [] }));
   const listPdfMaps = () => store.getState().pdfMaps;
   const getPdfMap = (id) => listPdfMaps().find((pdfMap) => pdfMap.id === id);
+  const listDocumentSheets = ({ fingerprint }) =>
+    listPdfMaps().filter((pdfMap) => pdfMap.fingerprint === fingerprint);
 
   async function deleteEntriesExcept(directory, keptNames) {
     for (const entryName of await fileSystem.listDirectory(directory)) {
@@ -51,6 +53,7 @@ export function createPdfLibrary({ database, fileSystem, errorReporter }) {
   return {
     store,
     listPdfMaps,
+    listDocumentSheets,
     getPdfMap,
     deleteOrphanedFiles,
 
@@ -88,11 +91,7 @@ export function createPdfLibrary({ database, fileSystem, errorReporter }) {
       });
 
       await fileSystem.deletePath(getSheetDirectory(pdfMap));
-      if (
-        listPdfMaps().every(
-          ({ fingerprint }) => fingerprint !== pdfMap.fingerprint,
-        )
-      ) {
+      if (listDocumentSheets(pdfMap).length === 0) {
         await fileSystem.deletePath(getDocumentDirectory(pdfMap));
       }
     },
