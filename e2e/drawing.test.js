@@ -3,6 +3,8 @@ import { test } from "node:test";
 import { drawPoint, readSavedItems } from "./harness/drawing.js";
 import { openPhone } from "./harness/index.js";
 
+const OWN_POSITION = { lat: -33.6526516, lon: 150.3510619 };
+
 // A rectangle 927 m wide and 556 m high, away from the simulated position.
 const CAMERA = { centre: { lat: -33.6375, lon: 150.375 }, zoom: 14 };
 const CORNERS = [
@@ -68,9 +70,11 @@ test("a hazard at the user's position is saved in four taps", async (t) => {
 test("an unfinished line is resumed after the app is killed", async (t) => {
   const phone = await openPhone(t);
   await startDrawing(phone, "Line", CORNERS);
+  // Queries run in order, so this one ends after the last vertex is written.
+  await phone.runInApp(({ services }) => services.database.get("SELECT 1"));
 
   await phone.restartApp();
-  await phone.press("Resume");
+  await phone.press(/^Unfinished line/);
   await saveDrawing(phone);
 
   const [{ geometry }] = await readSavedItems(phone);
@@ -101,8 +105,9 @@ test("dragging a vertex of a saved line moves it", async (t) => {
 
 test("Undo restores a deleted item", async (t) => {
   const phone = await openPhone(t);
+  await phone.map.moveTo({ centre: OWN_POSITION, zoom: 14 });
   await drawPoint(phone, "Tea Tree Dam");
-  await phone.page.getByLabel("Point", { exact: true }).click();
+  await phone.map.tapPosition(OWN_POSITION);
   await phone.press("Delete");
   await phone.waitForText("Deleted Tea Tree Dam");
 

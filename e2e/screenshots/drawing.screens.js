@@ -59,7 +59,7 @@ async function captureItems(phone) {
   await phone.capture("edit-form");
   await phone.press("Edit shape");
   await phone.capture("edit-line");
-  await phone.page.getByTestId("vertex-handle").nth(8).dispatchEvent("click");
+  await phone.page.getByTestId("vertex-handle").nth(2).dispatchEvent("click");
   await phone.capture("edit-vertex");
   await phone.press("Close");
   await phone.press("Close");

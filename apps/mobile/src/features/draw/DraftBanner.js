@@ -1,6 +1,8 @@
+import { spacing } from "@flankline/core/design";
 import PencilLine from "lucide-react-native/icons/pencil-line";
+import { StyleSheet } from "react-native";
 import { useServices } from "../../runtime/index.js";
-import { Banner } from "../../ui/index.js";
+import { Card, ListRow } from "../../ui/index.js";
 import { useMapData } from "../map-data/index.js";
 import { useMapCamera, usePanels } from "../map/index.js";
 import { convertVertexToPosition } from "../sketch/index.js";
@@ -33,15 +35,17 @@ export function DraftBanner() {
   }
 
   return (
-    <Banner
-      floating
-      icon={PencilLine}
-      title={t("draft.title", { noun: t(`nouns.${draft.sketch.type}`) })}
-      message={t("draft.message")}
-      action={{
-        label: t("draft.resume"),
-        onPress: () => resumeDraft().catch(errorReporter.reportError),
-      }}
-    />
+    <Card floating>
+      <ListRow
+        icon={PencilLine}
+        title={t("draft.title", { noun: t(`nouns.${draft.sketch.type}`) })}
+        subtitle={t("draft.message")}
+        chevron
+        style={styles.row}
+        onPress={() => resumeDraft().catch(errorReporter.reportError)}
+      />
+    </Card>
   );
 }
+
+const styles = StyleSheet.create({ row: { paddingHorizontal: spacing.md } });

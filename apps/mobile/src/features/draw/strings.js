@@ -73,7 +73,7 @@ export const useStrings = defineStrings("draw", {
   },
   draft: {
     title: "Unfinished {{noun}}",
-    message: "Kept on this phone, not saved yet.",
+    message: "Not saved. Tap to resume.",
     resume: "Resume",
     conflict: "Finish or discard it before you start another drawing.",
     discard: "Discard it and continue",

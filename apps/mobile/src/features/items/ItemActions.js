@@ -5,7 +5,6 @@ import Share from "lucide-react-native/icons/share";
 import Trash2 from "lucide-react-native/icons/trash-2";
 import { StyleSheet } from "react-native";
 import {
-  Button,
   ButtonRow,
   ToolButton,
   ToolRow,

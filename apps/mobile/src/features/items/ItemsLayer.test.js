@@ -50,6 +50,7 @@ async function renderLayer(itemCount) {
   }
 
   const services = await createTestServices({
+    device: { plan: "pro" },
     mapComponents: {
       Marker: MapChild,
       Polyline: MapChild,

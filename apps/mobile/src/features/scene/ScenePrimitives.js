@@ -8,11 +8,8 @@ import { ScenePolygon, ScenePolyline } from "./SceneShapes.js";
 const TEXT_Z_INDEX = 1;
 const PILL_Z_INDEX = 3;
 
-/**
- * Draws scene primitives as children of the map, one native child each. `onPress` receives the
- * marker or label that was tapped.
- */
-export function ScenePrimitives({ scene, zIndex = Z_INDEX.item, onPress }) {
+/** Draws scene primitives as children of the map, one native child each. */
+export function ScenePrimitives({ scene, zIndex = Z_INDEX.item }) {
   const { polygons = [], polylines = [], markers = [], labels = [] } = scene;
 
   // iOS never clears a polygon's holes, and neither platform a dash pattern, so both are in the keys.
@@ -43,7 +40,6 @@ export function ScenePrimitives({ scene, zIndex = Z_INDEX.item, onPress }) {
           rotationDeg={marker.rotationDeg}
           tappable={!marker.isStamp}
           zIndex={zIndex + (marker.zIndex ?? 0)}
-          onPress={onPress && (() => onPress(marker))}
         />
       ))}
       {labels.map((label) => (
@@ -53,7 +49,6 @@ export function ScenePrimitives({ scene, zIndex = Z_INDEX.item, onPress }) {
           zIndex={
             zIndex + (label.backgroundColour ? PILL_Z_INDEX : TEXT_Z_INDEX)
           }
-          onPress={onPress && (() => onPress(label))}
         />
       ))}
     </>

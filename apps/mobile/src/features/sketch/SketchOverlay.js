@@ -3,15 +3,16 @@ import Keyboard from "lucide-react-native/icons/keyboard";
 import MapPinPlus from "lucide-react-native/icons/map-pin-plus";
 import Move from "lucide-react-native/icons/move";
 import Plus from "lucide-react-native/icons/plus";
+import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import Undo2 from "lucide-react-native/icons/undo-2";
 import { useState } from "react";
 import { View } from "react-native";
 import {
-  Banner,
   Button,
   ButtonRow,
   createThemedStyles,
   Dock,
+  StatusLine,
 } from "../../ui/index.js";
 import { MapHeader, MapOverlay } from "../map/index.js";
 import { CoordinateSheet } from "./CoordinateSheet.js";
@@ -50,34 +51,37 @@ export function SketchOverlay({
     useVertexPlacement({ onChange, onPlace });
   const isFull = isSketchFull(sketch);
 
-  const notices = (
-    <>
-      <View style={styles.sources}>
-        <Button
-          small
-          variant="secondary"
-          icon={MapPinPlus}
-          label={t("myPosition")}
-          style={styles.source}
-          onPress={placeAtOwnPosition}
-        />
-        <Button
-          small
-          variant="secondary"
-          icon={Keyboard}
-          label={t("typeCoordinate")}
-          style={styles.source}
-          onPress={() => setIsTyping(true)}
-        />
-      </View>
-      {findSketchCrossing(sketch) && (
-        <Banner
-          floating
-          title={t("crossing.title")}
-          message={t("crossing.message")}
-        />
-      )}
-    </>
+  const sources = (
+    <View style={styles.sources}>
+      <Button
+        small
+        variant="secondary"
+        icon={MapPinPlus}
+        label={t("myPosition")}
+        style={styles.source}
+        onPress={placeAtOwnPosition}
+      />
+      <Button
+        small
+        variant="secondary"
+        icon={Keyboard}
+        label={t("typeCoordinate")}
+        style={styles.source}
+        onPress={() => setIsTyping(true)}
+      />
+    </View>
+  );
+
+  // A banner would cover the shape that it asks the user to fix.
+  const crossingWarning = findSketchCrossing(sketch) && (
+    <View role="alert">
+      <StatusLine
+        icon={TriangleAlert}
+        text={t("crossing")}
+        color="colorWarning"
+        weight={500}
+      />
+    </View>
   );
 
   const controls =
@@ -120,11 +124,11 @@ export function SketchOverlay({
         header={
           <MapHeader
             title={title}
-            subtitle={subtitle}
+            subtitle={crossingWarning ?? subtitle}
             onButtonPress={onClose}
           />
         }
-        notices={notices}
+        notices={sources}
         footer={
           <Dock readout={<SketchReadout sketch={sketch} />}>{controls}</Dock>
         }

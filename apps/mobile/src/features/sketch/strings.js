@@ -17,10 +17,7 @@ export const useStrings = defineStrings("sketch", {
     radius: "Radius",
     crossed: "Unknown",
   },
-  crossing: {
-    title: "The outline crosses itself",
-    message: "Its area would be wrong. Move or undo a point.",
-  },
+  crossing: "The outline crosses itself",
   vertex: {
     insert: "Insert point",
     remove: "Remove point",
