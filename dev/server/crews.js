@@ -37,9 +37,15 @@ export async function seedCrewHistory({ apiClients, mapId, now }) {
     const sentFixes = fixes.filter((fix) => hadSignal(callsign, now - fix.at));
     await apiClients.get(callsign).publishPositions(mapId, sentFixes);
   }
-  await apiClients
-    .get("Air 4")
-    .publishPositions(mapId, [buildAircraftFix(now, 0)]);
+
+  const aircraftFixes = Array.from(
+    { length: ORBIT.periodMs / PUBLISH_INTERVAL_MS },
+    (_, index) => {
+      const ageMs = index * PUBLISH_INTERVAL_MS;
+      return buildAircraftFix(now - ageMs, -ageMs);
+    },
+  );
+  await apiClients.get("Air 4").publishPositions(mapId, aircraftFixes);
 }
 
 /**

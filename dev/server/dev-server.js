@@ -49,6 +49,7 @@ async function startParts(options, cleanups) {
     ...DEV_ENV,
     ...storageEnv,
     ...providerServer.env,
+    CORS_ORIGINS: "*",
     HOST: host,
     PORT: String(port),
     DATABASE_POOL_SIZE: "5",

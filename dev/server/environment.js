@@ -6,7 +6,7 @@ export const DEV_ENV = {
   SECRET_KEY: "a-secret-key-that-only-development-uses",
   SMTP_URL: "smtp://mail.invalid",
   MAIL_FROM: "Flankline <sign-in@example.org>",
-  CORS_ORIGINS: "*",
+
   LOG_LEVEL: process.env.LOG_LEVEL ?? "error",
   LAYERS_CONFIG_FILE: path.join(
     import.meta.dirname,

@@ -1,5 +1,6 @@
 import { hash, randomBytes } from "node:crypto";
 import { eq, sql } from "drizzle-orm";
+import { defineBatchedLookup } from "../database/batched-lookup.js";
 import { definePreparedQuery } from "../database/database.js";
 import { users } from "../users/tables.js";
 import { sessions } from "./tables.js";
@@ -8,21 +9,36 @@ const DAY_MS = 86_400_000;
 // A volunteer may not open the app between fire seasons, and may have no signal when they do.
 const SESSION_LIFETIME_MS = 365 * DAY_MS;
 
-function defineSessionQuery(name, column) {
-  return definePreparedQuery(name, (database) =>
+// One edit makes every member of a map pull within a few milliseconds of each other.
+const LOOKUP_DELAY_MS = 4;
+
+function defineSessionLookup(name, column) {
+  const selectSessions = definePreparedQuery(name, (database) =>
     database
-      .select({ id: sessions.id, expiresAt: sessions.expiresAt, user: users })
+      .select({
+        key: column,
+        id: sessions.id,
+        expiresAt: sessions.expiresAt,
+        user: users,
+      })
       .from(sessions)
       .innerJoin(users, eq(users.id, sessions.userId))
-      .where(eq(column, sql.placeholder("value"))),
+      .where(sql`${column} = any(${sql.placeholder("keys")})`),
   );
+
+  async function loadSessions(database, keys) {
+    const rows = await selectSessions(database, { keys });
+    const rowsByKey = new Map(rows.map((row) => [row.key, row]));
+    return keys.map((key) => rowsByKey.get(key));
+  }
+  return defineBatchedLookup(loadSessions, { delayMs: LOOKUP_DELAY_MS });
 }
 
-const selectByTokenHash = defineSessionQuery(
-  "session_by_token_hash",
+const lookUpByTokenHash = defineSessionLookup(
+  "sessions_by_token_hash",
   sessions.tokenHash,
 );
-const selectById = defineSessionQuery("session_by_id", sessions.id);
+const lookUpById = defineSessionLookup("sessions_by_id", sessions.id);
 
 function hashToken(token) {
   return hash("sha256", token, "base64url");
@@ -40,9 +56,7 @@ export async function createSession({ database, clock }, userId) {
 
 /** Finds the unexpired session of a token, and extends it at most once a day. */
 export async function findSessionByToken({ database, clock }, token) {
-  const [session] = await selectByTokenHash(database, {
-    value: hashToken(token),
-  });
+  const session = await lookUpByTokenHash(database, hashToken(token));
   if (!session || session.expiresAt <= clock.now()) return undefined;
 
   const expiresAt = clock.now() + SESSION_LIFETIME_MS;
@@ -57,7 +71,7 @@ export async function findSessionByToken({ database, clock }, token) {
 
 /** Finds an unexpired session. */
 export async function findSessionById({ database, clock }, sessionId) {
-  const [session] = await selectById(database, { value: sessionId });
+  const session = await lookUpById(database, sessionId);
   return session?.expiresAt > clock.now() ? session : undefined;
 }
 

@@ -1,4 +1,5 @@
-import { and, eq, sql } from "drizzle-orm";
+import { eq, sql } from "drizzle-orm";
+import { defineBatchedLookup } from "../database/batched-lookup.js";
 import { definePreparedQuery } from "../database/database.js";
 import { ApiError } from "../http/api-error.js";
 import { maps } from "../maps/tables.js";
@@ -16,20 +17,41 @@ export const mapAccessColumns = {
   role: effectiveRoles.role,
 };
 
-const selectMapAccess = definePreparedQuery("map_access", (database) =>
+const rolesByUserId = sql`(
+  select json_object_agg(user_id, role) from effective_roles
+  where map_id = ${sql.placeholder("mapId")} and user_id = any(${sql.placeholder("userIds")})
+)`;
+
+const selectMapWithRoles = definePreparedQuery("map_with_roles", (database) =>
   database
-    .select(mapAccessColumns)
+    .select({ map: maps, owner: mapAccessColumns.owner, rolesByUserId })
     .from(maps)
     .innerJoin(users, eq(users.id, maps.ownerId))
-    .leftJoin(
-      effectiveRoles,
-      and(
-        eq(effectiveRoles.mapId, maps.id),
-        eq(effectiveRoles.userId, sql.placeholder("userId")),
-      ),
-    )
     .where(eq(maps.id, sql.placeholder("mapId"))),
 );
+
+const lookUpMapAccess = defineBatchedLookup(async (database, requests) => {
+  async function selectMap(mapId) {
+    const userIds = requests
+      .filter((request) => request.mapId === mapId)
+      .map(({ userId }) => userId);
+    const [row] = await selectMapWithRoles(database, { mapId, userIds });
+    return [mapId, row];
+  }
+  const mapIds = new Set(requests.map(({ mapId }) => mapId));
+  const rowsByMapId = new Map(await Promise.all([...mapIds].map(selectMap)));
+
+  return requests.map(({ mapId, userId }) => {
+    const row = rowsByMapId.get(mapId);
+    return (
+      row && {
+        map: row.map,
+        owner: row.owner,
+        role: row.rolesByUserId?.[userId] ?? null,
+      }
+    );
+  });
+});
 
 /**
  * Loads a map with the user's role, which is null for a non-member.
@@ -37,7 +59,7 @@ const selectMapAccess = definePreparedQuery("map_access", (database) =>
  * @throws {ApiError} 404 if the map does not exist.
  */
 export async function loadMapAccess(database, { mapId, userId }) {
-  const [access] = await selectMapAccess(database, { mapId, userId });
+  const access = await lookUpMapAccess(database, { mapId, userId });
   if (!access)
     throw new ApiError(404, "map_not_found", `Map ${mapId} does not exist`);
   return access;

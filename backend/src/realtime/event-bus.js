@@ -4,6 +4,7 @@ import pg from "pg";
 
 const CHANNEL = "flankline_events";
 const RECONNECT_DELAY_MS = 500;
+const KEEP_ALIVE_DELAY_MS = 10_000;
 
 /**
  * Sends an event to every server instance. Inside a transaction it is delivered on commit.
@@ -29,6 +30,7 @@ export function createEventBus({ config, logger }) {
     client = new pg.Client({
       connectionString: config.DATABASE_URL,
       keepAlive: true,
+      keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
     });
     client.on("notification", ({ payload }) =>
       emitter.emit("event", JSON.parse(payload)),
