@@ -189,6 +189,11 @@ export const FORMAT_STRINGS = {
       title_other: "{{count}} items are off the page",
       message: "Choose a larger page or a wider scale to fit everything.",
     },
+    clustered_items: {
+      title: "{{count}} items are too close to print apart",
+      message:
+        "They are shown as counts. Choose a larger page or a closer scale to see each symbol.",
+    },
     missing_glyphs: {
       title: "Some characters cannot be printed",
       message:

@@ -12,6 +12,27 @@ import { writeTileSet } from "./write-tile-set.js";
 // Every MBTiles reader takes 256 px tiles.
 const TILE_SIZE = { widthPx: TILE_SIZE_PT, heightPx: TILE_SIZE_PT };
 
+// A larger map is drawn in blocks of 4 × 4 tiles, which bounds its memory and each pause.
+const MAX_ITEM_COUNT_PER_SCENE = 500;
+const BLOCK_ZOOM_OFFSET = 2;
+
+function getBlock({ z, x, y }) {
+  return {
+    z: Math.max(0, z - BLOCK_ZOOM_OFFSET),
+    x: x >> BLOCK_ZOOM_OFFSET,
+    y: y >> BLOCK_ZOOM_OFFSET,
+  };
+}
+
+function compareByBlock(first, second) {
+  const [firstBlock, secondBlock] = [getBlock(first), getBlock(second)];
+  return (
+    first.z - second.z ||
+    firstBlock.y - secondBlock.y ||
+    firstBlock.x - secondBlock.x
+  );
+}
+
 function getTileBounds({ z, x, y }) {
   const [west, north] = unprojectFromMercator([x / 2 ** z, y / 2 ** z]);
   const [east, south] = unprojectFromMercator([
@@ -48,15 +69,22 @@ export async function writeItemMbtiles({
   );
   const { bounds, tiles } = planItemTiles(items.map(getItemBounds));
 
-  // One scene serves a whole zoom, so that patterns and names continue across tile edges.
+  // Patterns and names continue across tile edges within a scene, so a small map has one per zoom.
+  const isSplit = items.length > MAX_ITEM_COUNT_PER_SCENE;
+  const getSceneBounds = (tile) =>
+    isSplit ? getTileBounds(getBlock(tile)) : bounds;
+  tiles.sort(compareByBlock);
+
   let current = null;
   async function loadTile(tile) {
     const zoom = tile.z;
-    if (current?.zoom !== zoom)
-      current = {
-        zoom,
-        scene: buildScene(index, { bounds, zoom, maxPrimitiveCount: Infinity }),
-      };
+    const view = {
+      bounds: getSceneBounds(tile),
+      zoom,
+      maxPrimitiveCount: Infinity,
+    };
+    const key = `${zoom}/${view.bounds}`;
+    if (current?.key !== key) current = { key, scene: buildScene(index, view) };
 
     const svg = renderSceneSvg(current.scene, {
       bounds: getTileBounds(tile),

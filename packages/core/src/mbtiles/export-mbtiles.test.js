@@ -65,3 +65,19 @@ test("an item across the antimeridian has tiles on both sides", () => {
     [1023, 0],
   );
 });
+
+test("a map that is drawn in blocks has the same tiles", async () => {
+  const geometry = { type: "Point", coordinates: [150.3, -33.6] };
+  const items = Array.from({ length: 501 }, (_, index) => ({
+    id: `${index}`,
+    type: "point",
+    geometry,
+  }));
+
+  const selectRows = await writePointOverlay({ items });
+
+  assert.deepEqual(
+    selectRows("SELECT tile_column, tile_row FROM tiles WHERE zoom_level = 10"),
+    [[939, 410]],
+  );
+});

@@ -35,6 +35,31 @@ function buildMetadata({ name, bounds, zooms }) {
   };
 }
 
+async function insertMetadata(database, metadata) {
+  for (const [key, value] of Object.entries(metadata)) {
+    await database.run("INSERT INTO metadata VALUES (?, ?)", [
+      key,
+      String(value),
+    ]);
+  }
+}
+
+async function insertTiles(database, tiles, { loadTile, task }) {
+  for (const [index, tile] of tiles.entries()) {
+    await task.reportProgress(index / tiles.length);
+    const bytes = await loadTile(tile);
+    if (!bytes) continue;
+
+    const tmsRow = 2 ** tile.z - 1 - tile.y;
+    await database.run("INSERT INTO tiles VALUES (?, ?, ?, ?)", [
+      tile.z,
+      tile.x,
+      tmsRow,
+      bytes,
+    ]);
+  }
+}
+
 /**
  * Writes raster tiles as an MBTiles overlay, holding one tile in memory at a time.
  *
@@ -56,30 +81,15 @@ export async function writeTileSet({
 }) {
   if (tiles.length === 0) throw new RangeError("tiles must not be empty");
 
+  const zooms = new Set(tiles.map((tile) => tile.z));
   await database.exec(`${SCHEMA} BEGIN;`);
-  for (const [index, tile] of tiles.entries()) {
-    await task.reportProgress(index / tiles.length);
-    const bytes = await loadTile(tile);
-    const tmsRow = 2 ** tile.z - 1 - tile.y;
-    if (bytes)
-      await database.run("INSERT INTO tiles VALUES (?, ?, ?, ?)", [
-        tile.z,
-        tile.x,
-        tmsRow,
-        bytes,
-      ]);
-  }
-
-  const metadata = buildMetadata({
-    name,
-    bounds,
-    zooms: new Set(tiles.map((tile) => tile.z)),
-  });
-  for (const [key, value] of Object.entries(metadata)) {
-    await database.run("INSERT INTO metadata VALUES (?, ?)", [
-      key,
-      String(value),
-    ]);
+  try {
+    await insertTiles(database, tiles, { loadTile, task });
+    await insertMetadata(database, buildMetadata({ name, bounds, zooms }));
+  } catch (error) {
+    // SQLite has already rolled back after some errors, such as a full disk.
+    await Promise.allSettled([database.exec("ROLLBACK;")]);
+    throw error;
   }
   await database.exec("COMMIT;");
   await task.reportProgress(1);

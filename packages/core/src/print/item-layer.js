@@ -1,4 +1,4 @@
-import { getMetresPerPoint } from "../measurement/index.js";
+import { getMetresPerPoint, intersectsBounds } from "../measurement/index.js";
 import {
   buildScene,
   buildTextLabel,
@@ -55,6 +55,7 @@ function addTracks(scene, tracks) {
 
 /**
  * Draws items and crew tracks as vectors, from the same scene as the phone and the dashboard.
+ * `clusterLabels` are the counts that stand for symbols which would cover each other.
  *
  * @param {import("./map-frame.js").MapFrame} frame
  */
@@ -90,5 +91,9 @@ export async function drawItemLayer(
   });
   const nodes = [];
   await task.forEach(steps, (drawNodes) => nodes.push(...drawNodes()));
-  return placeGroup(nodes, { scale });
+
+  const clusterLabels = scene.labels.filter(
+    ({ cluster }) => cluster && intersectsBounds(cluster.bounds, frame.bounds),
+  );
+  return { node: placeGroup(nodes, { scale }), clusterLabels };
 }

@@ -70,17 +70,23 @@ export async function layoutPage(printOptions, task = createTask()) {
   const panel = drawPanel(frame, {
     options,
     pageItems,
+    clusterLabel: itemLayer.clusterLabels[0],
     gridIntervalM: grid.intervalM,
     typesetter,
   });
 
   const warnings = [
     { code: "items_off_page", count: items.length - pageItems.length },
+    {
+      code: "clustered_items",
+      count: itemLayer.clusterLabels.flatMap(({ cluster }) => cluster.itemIds)
+        .length,
+    },
     { code: "missing_glyphs", count: typesetter.missingCharacters.size },
   ];
   return {
     frame,
-    mapNodes: [...tiles, ...grid.lines, itemLayer],
+    mapNodes: [...tiles, ...grid.lines, itemLayer.node],
     marginNodes: [drawBox(frame.box, NEATLINE_STYLE), ...grid.labels, panel],
     warnings: warnings.filter((warning) => warning.count > 0),
   };

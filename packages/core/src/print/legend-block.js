@@ -33,7 +33,7 @@ const TRACK_ENTRY = {
 };
 
 /** The same line means different things in different symbol sets, so a mixed legend names each set. */
-function listEntries(items, hasTracks) {
+function listEntries({ items, hasTracks, clusterLabel }) {
   const itemEntries = listLegendEntries(items);
   const hasMixedSets =
     new Set(itemEntries.map((entry) => entry.symbolSet).filter(Boolean)).size >
@@ -49,7 +49,15 @@ function listEntries(items, hasTracks) {
         : label,
     icon: buildItemIcon(item, ICON_SIZE),
   }));
-  return hasTracks ? [...entries, TRACK_ENTRY] : entries;
+  if (hasTracks) entries.push(TRACK_ENTRY);
+  if (clusterLabel) {
+    const coordinate = [ICON_SIZE.widthPt / 2, ICON_SIZE.heightPt / 2];
+    entries.push({
+      label: "Items close together",
+      icon: { ...EMPTY_ICON, labels: [{ ...clusterLabel, coordinate }] },
+    });
+  }
+  return entries;
 }
 
 /** Finds the largest rows at which `entryCount` entries fit, in as many columns as there is room for. */
@@ -107,11 +115,8 @@ function drawRow({ label, icon }, width, typesetter) {
  *
  * @returns {import("./drawing.js").DrawingNode[]}
  */
-export function drawLegend(
-  { items, hasTracks },
-  { width, height, typesetter },
-) {
-  const entries = listEntries(items, hasTracks);
+export function drawLegend(content, { width, height, typesetter }) {
+  const entries = listEntries(content);
   if (entries.length === 0) return [];
 
   const { scale, rowCount, columnCount } = planColumns(entries.length, {

@@ -64,7 +64,7 @@ function arrangeBottomPanel(
  */
 export function drawPanel(
   frame,
-  { options, pageItems, gridIntervalM, typesetter },
+  { options, pageItems, clusterLabel, gridIntervalM, typesetter },
 ) {
   const { panel, isLandscape } = frame.page;
   const context = {
@@ -92,6 +92,7 @@ export function drawPanel(
 
   const legendContent = {
     items: pageItems,
+    clusterLabel,
     hasTracks: options.tracks.length > 0,
   };
   const drawFittedLegend = (size) =>

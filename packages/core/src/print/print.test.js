@@ -203,3 +203,12 @@ test("a path command with several points becomes an operator for each", async ()
     /0 0 m 1 1 l 2 2 l 3 3 l h f/,
   );
 });
+
+test("symbols that print as one count give a warning", async () => {
+  const { warnings } = await layoutPage({
+    ...OPTIONS,
+    items: [buildPoint(CENTRE), buildPoint(CENTRE, "aahs-spot-fire")],
+  });
+
+  assert.deepEqual(warnings, [{ code: "clustered_items", count: 2 }]);
+});

@@ -1,7 +1,8 @@
 import { radii } from "@flankline/core/design";
+import MapIcon from "lucide-react-native/icons/map";
 import { useMemo, useState } from "react";
 import { View } from "react-native";
-import { createThemedStyles } from "../../ui/index.js";
+import { Avatar, createThemedStyles, TerrainBackdrop } from "../../ui/index.js";
 import { ItemsOnTerrain } from "../maps/index.js";
 
 const MAX_DRAWN_ITEM_COUNT = 1000;
@@ -25,11 +26,17 @@ export function ItemsPreview({ items, height }) {
       {width > 0 && items.length > 0 && (
         <ItemsOnTerrain items={drawnItems} widthPt={width} heightPt={height} />
       )}
+      {items.length === 0 && (
+        <TerrainBackdrop style={styles.empty}>
+          <Avatar icon={MapIcon} />
+        </TerrainBackdrop>
+      )}
     </View>
   );
 }
 
 const useStyles = createThemedStyles((theme) => ({
+  empty: { flex: 1, alignItems: "center", justifyContent: "center" },
   preview: {
     overflow: "hidden",
     borderRadius: radii.lg,

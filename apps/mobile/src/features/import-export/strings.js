@@ -57,7 +57,7 @@ export const useStrings = defineStrings("importExport", {
     confirm_other: "Import {{count}} items",
     limitTitle: "Too many items for this map",
     limitMessage:
-      "It has room for {{roomCount}} more of its {{limit}}, and this import has {{count}}. Nothing has been added.",
+      "This import has {{count}}, and the map’s plan leaves room for {{roomCount}}. Nothing has been added.",
     seePro: "See Pro for more room",
     failedTitle: "Nothing was added",
     done_one: "Added 1 item",

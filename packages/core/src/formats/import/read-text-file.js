@@ -1,4 +1,8 @@
-import { legacyHookDecode, normalizeEncoding } from "@exodus/bytes/encoding.js";
+import {
+  getBOMEncoding,
+  normalizeEncoding,
+  TextDecoder,
+} from "@exodus/bytes/encoding.js";
 import { findRootTagName } from "../xml/stream-xml-elements.js";
 import { ImportError } from "./import-error.js";
 import { readGeoJson } from "./read-geojson.js";
@@ -6,24 +10,40 @@ import { readGpx } from "./read-gpx.js";
 import { readKml } from "./read-kml.js";
 
 const READERS = { kml: readKml, gpx: readGpx, geojson: readGeoJson };
+const CHUNK_BYTES = 262_144;
 const XML_DECLARATION_MAX_BYTES = 200;
 // A declaration that can be read as ASCII is not UTF-16, whatever it says.
 const DECLARED_ENCODING =
   /^\s*<\?xml[^>]*encoding\s*=\s*["'](?!utf-16)([\w-]+)/i;
 
 /** A byte-order mark overrides the XML declaration, and UTF-8 is the default. */
-function decodeText(bytes) {
+function getEncoding(bytes) {
   const declaration = String.fromCharCode(
     ...bytes.subarray(0, XML_DECLARATION_MAX_BYTES),
   );
   const label = DECLARED_ENCODING.exec(declaration)?.[1] ?? "utf-8";
-  const encoding = normalizeEncoding(label);
+  const encoding = getBOMEncoding(bytes) ?? normalizeEncoding(label);
   if (!encoding)
     throw new ImportError("unknown_encoding", `encoding is unknown: ${label}`, {
       encoding: label,
     });
 
-  return legacyHookDecode(bytes, encoding).trim();
+  return encoding;
+}
+
+/** Hermes has no native decoder, so a large file is decoded in chunks between which the task can yield. */
+async function decodeText(bytes, task) {
+  const decoder = new TextDecoder(getEncoding(bytes));
+  const texts = [];
+  for (let start = 0; start < bytes.length; start += CHUNK_BYTES) {
+    texts.push(
+      decoder.decode(bytes.subarray(start, start + CHUNK_BYTES), {
+        stream: true,
+      }),
+    );
+    await task.reportProgress(0);
+  }
+  return [...texts, decoder.decode()].join("").trim();
 }
 
 function detectFormat(text) {
@@ -40,9 +60,8 @@ function detectFormat(text) {
 
 /** Reads KML, GPX or GeoJSON, which it tells apart by content. */
 export async function readTextFile(bytes, options) {
-  const text = decodeText(bytes);
+  const text = await decodeText(bytes, options.task);
   const format = detectFormat(text);
-  await options.task.reportProgress(0);
 
   return {
     format,

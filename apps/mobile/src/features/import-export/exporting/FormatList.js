@@ -69,7 +69,7 @@ function FormatRow({ format, isSelected, onPress }) {
 
 const useStyles = createThemedStyles((theme) => ({
   row: {
-    minHeight: 52,
+    minHeight: 48,
     paddingHorizontal: 14,
     paddingVertical: spacing.sm,
     flexDirection: "row",

@@ -1,4 +1,3 @@
-import { spacing } from "@flankline/core/design";
 import {
   fitPrintView,
   formatScale,
@@ -7,7 +6,6 @@ import {
 } from "@flankline/core/print";
 import Share from "lucide-react-native/icons/share";
 import { useMemo, useState } from "react";
-import { StyleSheet, View } from "react-native";
 import {
   definePersistedStore,
   useInstance,
@@ -15,7 +13,6 @@ import {
 } from "../../../runtime/index.js";
 import {
   Button,
-  FilterChip,
   ListGroup,
   Screen,
   Section,
@@ -84,21 +81,15 @@ export function PageSetup({ items, gridSystem, preview, onConfirm, onBack }) {
         title={t("page.size")}
         detail={t("page.dimensions", { width, height })}
       >
-        <View
-          role="radiogroup"
-          aria-label={t("page.size")}
-          style={styles.chips}
-        >
-          {Object.keys(PAGE_SIZES).map((size) => (
-            <FilterChip
-              key={size}
-              role="radio"
-              label={size}
-              selected={size === pageSize}
-              onPress={() => changeSetup({ pageSize: size })}
-            />
-          ))}
-        </View>
+        <Select
+          label={t("page.size")}
+          options={Object.keys(PAGE_SIZES).map((value) => ({
+            value,
+            label: value,
+          }))}
+          value={pageSize}
+          onChange={(value) => changeSetup({ pageSize: value })}
+        />
       </Section>
       <SegmentedControl
         label={t("page.orientation")}
@@ -128,7 +119,3 @@ export function PageSetup({ items, gridSystem, preview, onConfirm, onBack }) {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  chips: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
-});

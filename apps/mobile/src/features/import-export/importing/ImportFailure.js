@@ -2,7 +2,7 @@ import { describeImportError } from "@flankline/core/format-catalog";
 import FileText from "lucide-react-native/icons/file-text";
 import FileUp from "lucide-react-native/icons/file-up";
 import FileX from "lucide-react-native/icons/file-x";
-import { Button, EmptyState, Screen, Text } from "../../../ui/index.js";
+import { Button, EmptyState, Screen } from "../../../ui/index.js";
 import { useStartPdfImport } from "../../pdf-maps/index.js";
 import { useStrings } from "../strings.js";
 
@@ -32,11 +32,14 @@ export function ImportFailure({ file, error, onChooseFile, children }) {
     );
 
   return (
-    <Screen surface closeIcon title={t("import.title")} footer={footer}>
+    <Screen
+      surface
+      closeIcon
+      title={file?.name || t("import.title")}
+      footer={footer}
+    >
       <EmptyState warning icon={FileX} {...describeImportError(error, t)} />
-      <Text variant="label" color="colorTextSecondary" align="center">
-        {file?.name}
-      </Text>
+
       {children}
     </Screen>
   );

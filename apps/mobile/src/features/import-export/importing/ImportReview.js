@@ -84,7 +84,7 @@ export function ImportReview({ file, result }) {
 function ReviewFooter({ choices, error, onConfirm }) {
   const t = useStrings();
   const router = useRouter();
-  const { items, isOverLimit, canRaiseLimit, roomCount, limit } = choices;
+  const { items, isOverLimit, canRaiseLimit, roomCount } = choices;
   const count = items.length;
   const openSubscription = (reason) =>
     router.push({ pathname: "/subscription", params: { reason } });
@@ -99,7 +99,7 @@ function ReviewFooter({ choices, error, onConfirm }) {
       {isOverLimit && (
         <Banner
           title={t("import.limitTitle")}
-          message={t("import.limitMessage", { count, roomCount, limit })}
+          message={t("import.limitMessage", { count, roomCount })}
         />
       )}
       {error && !isOverLimit && (

@@ -43,7 +43,6 @@ export function useImportChoices(allItems) {
     editableMaps,
     map,
     setMapId,
-    limit,
     roomCount,
     isOverLimit: items.length > roomCount,
     // A map's limit follows its Owner's plan.
