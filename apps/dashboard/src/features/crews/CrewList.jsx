@@ -31,11 +31,11 @@ export function CrewList({ filterText, selectedId, onSelect }) {
       )}
       getKey={(crew) => crew.userId}
       selectedKey={selectedId}
-      renderRow={(crew, isSelected) => (
+      renderRow={(crew, rowProps) => (
         <ListRow
           as="button"
           isTruncated
-          isSelected={isSelected}
+          {...rowProps}
           leading={<CrewAvatar vehicleType={crew.vehicleType} />}
           title={getPersonName(crew)}
           subtitle={<PositionStatus position={crew} now={now} />}

@@ -8,7 +8,7 @@ import {
   SkeletonRows,
   Text,
 } from "../../ui/index.js";
-import { useServerNow } from "../map-data/index.js";
+import { useCurrentMap, useServerNow } from "../map-data/index.js";
 import { RequestError } from "../session/index.js";
 import { DownloadTracksButton } from "./DownloadTracksButton.jsx";
 import { RangeSelect } from "./RangeSelect.jsx";
@@ -72,6 +72,7 @@ function TimelineBody({ replay, ...chartProps }) {
 /** The replay controls under the map. `replay` comes from `useReplay`. */
 export function TrackTimeline({ replay, selectedUserId, onSelectCrew }) {
   const t = useStrings();
+  const map = useCurrentMap();
   const now = useServerNow();
   const { time, isPlaying } = replay;
   const tracks = replay.history?.tracks ?? [];
@@ -89,10 +90,14 @@ export function TrackTimeline({ replay, selectedUserId, onSelectCrew }) {
         />
         <div className={styles.clock}>
           <Text variant="title">
-            {time === null ? t("live") : TIME_FORMAT.format(time)}
+            {time === null
+              ? t(`latest.${map.state}`)
+              : TIME_FORMAT.format(time)}
           </Text>
           <Text variant="label" tone="secondary" isTruncated>
-            {t("subtitle", { date: DATE_FORMAT.format(time ?? now) })}
+            {t("subtitle", {
+              date: DATE_FORMAT.format(time ?? map.archivedAt ?? now),
+            })}
           </Text>
         </div>
         <SegmentedControl

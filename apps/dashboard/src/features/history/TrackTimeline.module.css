@@ -113,7 +113,9 @@
 .lane span {
   position: absolute;
   top: -2.5px;
-  min-width: 6px;
+  margin-left: -3px;
+  padding: 0 3px;
+  box-sizing: content-box;
   height: 6px;
   border-radius: var(--radius-full);
   background: currentColor;

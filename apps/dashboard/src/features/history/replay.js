@@ -1,20 +1,39 @@
 import { splitHistoryAtGaps } from "@flankline/core/sync";
 
-/** Each has 3:1 contrast on both themes' surfaces, and none is red, which means fire. */
+/** Each has 3:1 contrast on both themes' surfaces, and none could be taken for a fire edge or a road. */
 const TRACK_COLOURS = [
+  "#4C8A1E",
+  "#12858C",
+  "#6B7A99",
   "#2470DE",
   "#8E5BD0",
-  "#12858C",
-  "#B26A00",
-  "#C2479A",
-  "#4C8A1E",
-  "#6B74C9",
-  "#8A7350",
+  "#1F8FC4",
+  "#A855B8",
+  "#7D7F1F",
 ];
 const HALO_COLOUR = "#FFFFFF";
 
+// A trail is drawn in pieces that keep their identity between steps, so each is projected only once.
+const PIECE_LENGTH = 64;
 // Shared between the crews, so that painting a frame takes the same time however many there are.
-const MAX_TRAIL_POINT_COUNT = 24_000;
+const MAX_PIECE_COUNT = 500;
+
+/** Pieces overlap by two points, which joins their corners. */
+function splitIntoPieces(points) {
+  return Array.from(
+    { length: Math.ceil((points.length - 1) / PIECE_LENGTH) },
+    (_, index) => {
+      const piecePoints = points.slice(
+        index * PIECE_LENGTH,
+        (index + 1) * PIECE_LENGTH + 2,
+      );
+      return {
+        points: piecePoints,
+        coordinates: piecePoints.map(({ lat, lon }) => [lon, lat]),
+      };
+    },
+  );
+}
 
 /** Prepares a `getHistory` response: each track gains a `colour`, and `segments` between its gaps. */
 export function indexHistory({ tracks, intervalMs }) {
@@ -23,7 +42,7 @@ export function indexHistory({ tracks, intervalMs }) {
     colour: TRACK_COLOURS[trackIndex % TRACK_COLOURS.length],
     segments: splitHistoryAtGaps(points, intervalMs).map((segmentPoints) => ({
       points: segmentPoints,
-      coordinates: segmentPoints.map(({ lat, lon }) => [lon, lat]),
+      pieces: splitIntoPieces(segmentPoints),
       startTime: segmentPoints[0].t,
       endTime: segmentPoints.at(-1).t,
     })),
@@ -40,21 +59,16 @@ function countPointsUntil(points, time) {
   return low;
 }
 
-/** The paths of a track up to `time`, newest first, with at most `maxPointCount` points in all. */
-function listTrailPaths(segments, time, maxPointCount) {
-  const paths = [];
-  let remainingCount = maxPointCount;
-
-  for (const { points, coordinates } of segments.toReversed()) {
-    const endIndex = countPointsUntil(points, time);
-    const path = coordinates.slice(
-      Math.max(0, endIndex - remainingCount),
-      endIndex,
+/** The last `maxPieceCount` pieces of a track up to `time`, as paths. */
+function listTrailPaths(segments, time, maxPieceCount) {
+  return segments
+    .flatMap(({ pieces }) => pieces.filter(({ points }) => points[1].t <= time))
+    .slice(-maxPieceCount)
+    .map(({ points, coordinates }) =>
+      points.at(-1).t <= time
+        ? coordinates
+        : coordinates.slice(0, countPointsUntil(points, time)),
     );
-    remainingCount -= path.length;
-    if (path.length > 1) paths.push(path);
-  }
-  return paths;
 }
 
 /** Each crew at its last fix at or before `time`. Positions between fixes are never invented. */
@@ -71,9 +85,9 @@ export function listCrewsAt(tracks, time) {
 
 /** The scene of the tracks' trails up to `time`. */
 export function buildTrailScene(tracks, time) {
-  const maxPointCount = Math.floor(MAX_TRAIL_POINT_COUNT / tracks.length);
+  const maxPieceCount = Math.ceil(MAX_PIECE_COUNT / tracks.length);
   const trails = tracks.flatMap(({ segments, colour }) =>
-    listTrailPaths(segments, time, maxPointCount).map((coordinates) => ({
+    listTrailPaths(segments, time, maxPieceCount).map((coordinates) => ({
       coordinates,
       colour,
       widthPt: 3.5,

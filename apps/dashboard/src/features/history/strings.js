@@ -3,7 +3,7 @@ import { defineStrings } from "../../runtime/index.js";
 export const useStrings = defineStrings("history", {
   title: "Track history",
   subtitle: "Track history · {{date}}",
-  live: "Live",
+  latest: { active: "Live", archived: "Last positions" },
   play: "Play",
   pause: "Pause",
   speed: "Replay speed",

@@ -89,11 +89,11 @@ export function ItemList({ filterText, selectedId, onSelect }) {
         rows={matchingItems}
         getKey={(item) => item.id}
         selectedKey={selectedId}
-        renderRow={(item, isSelected) => (
+        renderRow={(item, rowProps) => (
           <ItemRow
             item={item}
             now={now}
-            isSelected={isSelected}
+            {...rowProps}
             onClick={() => onSelect(item.id)}
           />
         )}

@@ -2,7 +2,7 @@ import { getItemBounds, getItemCentre } from "@flankline/core/scene";
 import { describeItemSymbol } from "@flankline/core/symbols";
 import { formatDateTime } from "@flankline/core/units";
 import { Pencil, ScanSearch } from "lucide-react";
-import { Button, Text } from "../../ui/index.js";
+import { Button, IconButton, Text } from "../../ui/index.js";
 import {
   ItemIcon,
   MapPanel,
@@ -58,14 +58,13 @@ export function ItemPanel({ item, onEdit, onClose, children }) {
             {t("edit.open")}
           </Button>
         )}
-        <Button
+        {children}
+        <IconButton
           variant="secondary"
           icon={ScanSearch}
+          label={t("zoomTo")}
           onClick={() => camera.fitBounds(getItemBounds(item))}
-        >
-          {t("zoomTo")}
-        </Button>
-        {children}
+        />
       </div>
     </MapPanel>
   );

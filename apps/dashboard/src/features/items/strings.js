@@ -14,7 +14,7 @@ export const useStrings = defineStrings("items", {
     perimeterM: "Perimeter",
     radiusM: "Radius",
   },
-  zoomTo: "Zoom to",
+  zoomTo: "Zoom to this item",
   empty: {
     title: "Nothing on this map yet",
     message: "What crews draw in the phone app appears here as it syncs.",

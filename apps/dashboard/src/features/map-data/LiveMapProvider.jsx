@@ -71,15 +71,15 @@ export function useServerNow() {
 /** `updateItem`, `createItems` and `deleteCreatedItems` for the open map. */
 export function useItemEditor() {
   const apiClient = useApiClient();
-  const { mapId, store } = useLiveMap();
+  const { mapId, getServerTime } = useLiveMap();
 
   return useMemo(
     () =>
       createItemEditor({
         apiClient,
         mapId,
-        getServerTime: () => Date.now() + store.getState().clockOffsetMs,
+        getServerTime,
       }),
-    [apiClient, mapId, store],
+    [apiClient, mapId, getServerTime],
   );
 }

@@ -1,5 +1,6 @@
 import { ApiError, PROTOCOL_LIMITS } from "@flankline/api-client";
 import {
+  buildTrackChunks,
   computeBackoffMs,
   diffEntityFields,
   mergeEdit,
@@ -19,6 +20,8 @@ const BATCH_LIMITS = {
  * @param {{ apiClient: object, mapId: string, getServerTime(): number }} dependencies
  */
 export function createItemEditor({ apiClient, mapId, getServerTime }) {
+  const createdChunkEdits = [];
+
   function buildEdit(op, { id, version }, payload) {
     return {
       id: crypto.randomUUID(),
@@ -46,6 +49,28 @@ export function createItemEditor({ apiClient, mapId, getServerTime }) {
     }
   }
 
+  /** The edit that creates an item, then those of its timed track if it has `trackSegments`. */
+  function buildCreateEdits(
+    { id: itemId = crypto.randomUUID(), trackSegments, ...fields },
+    itemIndex,
+  ) {
+    const trackId = trackSegments ? crypto.randomUUID() : null;
+    const itemEdit = buildEdit(
+      "create",
+      { id: itemId, version: 0 },
+      omitDefaultFields("item", { ...fields, trackId }),
+    );
+    const chunkEdits = buildTrackChunks({
+      trackId,
+      itemId,
+      segments: trackSegments ?? [],
+    }).map((chunk) => ({
+      ...buildEdit("create", { id: crypto.randomUUID(), version: 0 }, chunk),
+      entity: "trackChunk",
+    }));
+    return [{ ...itemEdit, itemIndex }, ...chunkEdits];
+  }
+
   async function pushInBatches(edits, { onProgress, signal } = {}) {
     const queue = edits.map((edit, queueIndex) => ({ ...edit, queueIndex }));
     const outcome = { itemIds: [], failures: [], error: null };
@@ -59,8 +84,10 @@ export function createItemEditor({ apiClient, mapId, getServerTime }) {
         const { results } = await pushWithRetries(batch);
 
         results.forEach(({ status, code = status }, index) => {
-          if (status === "applied") outcome.itemIds.push(batch[index].entityId);
-          else outcome.failures.push({ index: batch[index].queueIndex, code });
+          const { entity, entityId, itemIndex } = batch[index];
+          if (entity !== "item") return;
+          if (status === "applied") outcome.itemIds.push(entityId);
+          else outcome.failures.push({ index: itemIndex, code });
         });
         onProgress?.(1 - queue.length / edits.length);
       }
@@ -110,22 +137,26 @@ export function createItemEditor({ apiClient, mapId, getServerTime }) {
      * @returns {Promise<{ itemIds: string[], failures: { index: number, code: string }[], error: ApiError | null }>}
      */
     createItems(items, options) {
-      const edits = items.map((item) =>
-        buildEdit(
-          "create",
-          { id: item.id ?? crypto.randomUUID(), version: 0 },
-          omitDefaultFields("item", item),
-        ),
+      const edits = items.flatMap(buildCreateEdits);
+      createdChunkEdits.push(
+        ...edits.filter((edit) => edit.entity === "trackChunk"),
       );
       return pushInBatches(edits, options);
     },
 
     /** Undoes `createItems`. An item that someone has edited since is kept, and reported as a failure. */
     deleteCreatedItems(itemIds, options) {
-      return pushInBatches(
-        itemIds.map((id) => buildEdit("delete", { id, version: 1 }, {})),
-        options,
-      );
+      const itemEdits = itemIds.map((id, itemIndex) => ({
+        ...buildEdit("delete", { id, version: 1 }, {}),
+        itemIndex,
+      }));
+      const chunkEdits = createdChunkEdits
+        .filter(({ payload }) => itemIds.includes(payload.itemId))
+        .map(({ entity, entityId: id }) => ({
+          ...buildEdit("delete", { id, version: 1 }, {}),
+          entity,
+        }));
+      return pushInBatches([...itemEdits, ...chunkEdits], options);
     },
   };
 }

@@ -40,6 +40,10 @@ export function createLiveMap({ apiClient, WebSocket, mapId }) {
   let refreshers;
   let socket;
 
+  function getServerTime() {
+    return Date.now() + store.getState().clockOffsetMs;
+  }
+
   async function loadContents() {
     const contents = await pullChanges();
     store.setState({
@@ -89,9 +93,8 @@ export function createLiveMap({ apiClient, WebSocket, mapId }) {
     // An attempt to reconnect still counts as disconnected.
     if (status === "connecting") return;
 
-    const { connection, clockOffsetMs, syncedAt } = store.getState();
-    const lastLiveAt =
-      connection === "open" ? Date.now() + clockOffsetMs : syncedAt;
+    const { connection, syncedAt } = store.getState();
+    const lastLiveAt = connection === "open" ? getServerTime() : syncedAt;
     store.setState({
       connection: status,
       syncedAt: lastLiveAt,
@@ -136,5 +139,5 @@ export function createLiveMap({ apiClient, WebSocket, mapId }) {
     return refreshAll();
   }
 
-  return { mapId, store, start, reconnect, refresh: refreshAll };
+  return { mapId, store, getServerTime, start, reconnect, refresh: refreshAll };
 }

@@ -4,6 +4,18 @@ import { Card, IconButton, Stack, Text } from "../../ui/index.js";
 import styles from "./MapPanel.module.css";
 import { useStrings } from "./strings.js";
 
+/** Moves the focus into a panel that a button opened by keyboard, and back when it closes. */
+function transferFocus(panel) {
+  const opener = document.activeElement;
+  if (opener.matches("button:focus-visible"))
+    panel.focus({ preventScroll: true });
+
+  return () => {
+    if (panel.contains(document.activeElement))
+      opener.focus({ preventScroll: true });
+  };
+}
+
 /** A card over the map, below the toolbar: tools on the "left" and details on the "right". Escape closes it. */
 export function MapPanel({
   side = "right",
@@ -23,6 +35,8 @@ export function MapPanel({
   return (
     <Card
       as="section"
+      ref={transferFocus}
+      tabIndex={-1}
       isFloating
       aria-label={title}
       className={clsx(styles.panel, styles[side])}

@@ -43,8 +43,11 @@
   display: flex;
   align-items: center;
   font-weight: 500;
-  font-variant-numeric: tabular-nums;
+
   text-align: right;
+}
+.position {
+  font-variant-numeric: tabular-nums;
 }
 .copyButton {
   margin: -2px -14px -2px -4px;
@@ -52,4 +55,11 @@
 }
 .body > dl:last-child {
   margin-bottom: calc(-1 * var(--spacing-md));
+}
+
+/* Where there is room, the zoom buttons stay clear. */
+@media (height >= 860px) {
+  .right {
+    max-height: calc(100% - 196px);
+  }
 }

@@ -25,7 +25,7 @@ export function ValueRows({ rows = [], position }) {
           <Text as="dt" variant="label" tone="secondary">
             {t("position")}
           </Text>
-          <dd>
+          <dd className={styles.position}>
             {formatPosition(position)}
             <IconButton
               icon={Copy}

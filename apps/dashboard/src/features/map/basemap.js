@@ -1,4 +1,4 @@
-import { selectBasemapSource } from "@flankline/core/layers";
+import { getSourceTone, selectBasemapSource } from "@flankline/core/layers";
 import { useQuery } from "@tanstack/react-query";
 import { definePersistedStore } from "../../runtime/index.js";
 import { useThemeName } from "../preferences/index.js";
@@ -31,11 +31,6 @@ export function useBasemapSource() {
     centre: useMapView().centre,
     tone: useThemeName(),
   });
-}
-
-/** Whether a basemap is "light" or "dark". */
-export function getSourceTone({ style, tone }) {
-  return style === "satellite" || tone === "dark" ? "dark" : "light";
 }
 
 /** Whether symbols are drawn over a "light" or a "dark" basemap. */

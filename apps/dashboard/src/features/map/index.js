@@ -1,5 +1,4 @@
 export {
-  getSourceTone,
   useBasemapChoice,
   useBasemapSource,
   useLayerCatalogue,

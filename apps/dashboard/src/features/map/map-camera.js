@@ -1,11 +1,18 @@
-import { getLongitudeSpan, wrapLongitude } from "@flankline/core/measurement";
+import {
+  getBoundsCentre,
+  getLongitudeSpan,
+  intersectsBounds,
+  wrapLongitude,
+} from "@flankline/core/measurement";
 
 /** MapLibre's zoom is on the 512 px tile scale, and Flankline's on the 256 pt one. */
 export const ZOOM_OFFSET = 1;
 
-const DEFAULT_MARGIN_PX = 72;
+const DEFAULT_MARGIN_PX = 56;
 const DEFAULT_MAX_ZOOM = 16;
 const DURATION_MS = 400;
+const RIGHT_PANEL_PX = 350;
+const TOOLBAR_PX = 72;
 
 /** The map's `{ centre, zoom, bounds }`. West exceeds east across the antimeridian. */
 export function readMapView(map) {
@@ -33,11 +40,40 @@ export function createMapCamera(map) {
         isAnimated = true,
       } = {},
     ) {
+      const paddingPx = Math.min(marginPx, map.getContainer().clientHeight / 4);
       map.fitBounds([west, south, west + getLongitudeSpan(west, east), north], {
-        padding: Math.min(marginPx, map.getContainer().clientHeight / 4),
+        padding: {
+          top: TOOLBAR_PX + paddingPx / 2,
+          right: paddingPx,
+          bottom: paddingPx,
+          left: paddingPx,
+        },
         maxZoom: maxZoom - ZOOM_OFFSET,
         duration: isAnimated ? DURATION_MS : 0,
         linear: true,
+      });
+    },
+
+    /** Centres `bounds` in the part of the map that the toolbar and the right panel leave clear, unless they show there. */
+    revealBounds(bounds) {
+      const { clientWidth, clientHeight } = map.getContainer();
+      const southWest = map.unproject([0, clientHeight]);
+      const northEast = map.unproject([
+        clientWidth - RIGHT_PANEL_PX,
+        TOOLBAR_PX,
+      ]);
+      const clearBounds = [
+        wrapLongitude(southWest.lng),
+        southWest.lat,
+        wrapLongitude(northEast.lng),
+        northEast.lat,
+      ];
+      if (intersectsBounds(clearBounds, bounds)) return;
+
+      map.easeTo({
+        center: getBoundsCentre(bounds),
+        offset: [-RIGHT_PANEL_PX / 2, 0],
+        duration: DURATION_MS,
       });
     },
 

@@ -1,6 +1,5 @@
 // This build loads its worker from a URL instead of a blob, as the Content-Security-Policy requires.
 import maplibregl from "maplibre-gl/dist/maplibre-gl-csp.js";
-// eslint-disable-next-line import/no-unresolved -- Vite resolves the ?url suffix.
 import workerUrl from "maplibre-gl/dist/maplibre-gl-csp-worker.js?url";
 import "maplibre-gl/dist/maplibre-gl.css";
 

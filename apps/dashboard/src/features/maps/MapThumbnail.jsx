@@ -1,4 +1,8 @@
-import { buildTileUrl, selectBasemapSource } from "@flankline/core/layers";
+import {
+  buildTileUrl,
+  getSourceTone,
+  selectBasemapSource,
+} from "@flankline/core/layers";
 import { getBoundsCentre, TILE_SIZE_PT } from "@flankline/core/measurement";
 import {
   buildScene,
@@ -9,11 +13,7 @@ import { useQuery } from "@tanstack/react-query";
 import { Map as MapIcon } from "lucide-react";
 import { memo } from "react";
 import { buildSvgUrl } from "../../ui/index.js";
-import {
-  getItemsBounds,
-  getSourceTone,
-  useLayerCatalogue,
-} from "../map/index.js";
+import { getItemsBounds, useLayerCatalogue } from "../map/index.js";
 import { useThemeName } from "../preferences/index.js";
 import { useApiClient } from "../session/index.js";
 import styles from "./MapsPage.module.css";
@@ -58,6 +58,7 @@ const ItemsPicture = memo(function ItemsPicture({ items }) {
 
   return (
     <svg
+      onErrorCapture={hideFailedTile}
       className={styles.picture}
       viewBox={`0 0 ${THUMBNAIL_WIDTH_PT} ${THUMBNAIL_HEIGHT_PT}`}
       aria-hidden="true"
@@ -72,7 +73,6 @@ const ItemsPicture = memo(function ItemsPicture({ items }) {
               x={tile.leftPt}
               y={tile.topPt}
               width={TILE_SIZE_PT + TILE_OVERLAP_PT}
-              onError={hideFailedTile}
             />
           );
         })}

@@ -40,7 +40,7 @@ export function AccessRow({ icon, name, label = name, actions, children }) {
           <Text
             as="span"
             variant="headline"
-            isTruncated
+
             className={styles.rowName}
           >
             {label}

@@ -28,7 +28,7 @@
 
 @media print {
   body:has(.poster) {
-    background: none;
+    background: white;
   }
   body:has(.poster) > :not(.poster) {
     display: none;

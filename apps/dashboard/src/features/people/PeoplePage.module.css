@@ -65,4 +65,10 @@
   .table tbody {
     font: var(--font-label);
   }
+  .table :has(+ .rowName) {
+    display: none;
+  }
+  .table thead th:nth-child(1) {
+    width: 22%;
+  }
 }

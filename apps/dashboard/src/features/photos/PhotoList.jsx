@@ -26,11 +26,11 @@ export function PhotoList({ filterText, selectedId, onSelect }) {
       )}
       getKey={(photo) => photo.id}
       selectedKey={selectedId}
-      renderRow={(photo, isSelected) => (
+      renderRow={(photo, rowProps) => (
         <ListRow
           as="button"
           isTruncated
-          isSelected={isSelected}
+          {...rowProps}
           leading={<PhotoImage photo={photo} isThumbnail />}
           title={photo.note || t("untitled")}
           subtitle={photo.authorName ?? t("unknownAuthor")}
