@@ -20,6 +20,9 @@ const MAP_TYPES = {
   satellite: "hybrid",
 };
 
+/** A marker with no identifier has the id "unknown" on iOS and null on Android. */
+const getMarkerId = ({ id }) => (id && id !== "unknown" ? id : undefined);
+
 /** The home map. Its children mount once it is ready, because iOS loses a marker icon set earlier. */
 export function MapCanvas({ hidesGoogleTiles, children }) {
   const { MapView } = useServices().mapComponents;
@@ -69,7 +72,7 @@ export function MapCanvas({ hidesGoogleTiles, children }) {
   function dispatchPress(kind, { nativeEvent }) {
     const press = {
       position: convertLatLngToPosition(nativeEvent.coordinate),
-      markerId: nativeEvent.id,
+      markerId: getMarkerId(nativeEvent),
     };
     pressHandlers[kind].some((handler) => handler(press));
   }
