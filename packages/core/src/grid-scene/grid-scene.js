@@ -16,6 +16,7 @@ import {
 import { buildTextLabel } from "../scene/index.js";
 
 const SQUARE_INTERVAL_M = 100_000;
+const MIN_LABEL_SPACING_PT = 48;
 const MIN_NAMED_SQUARE_SIZE_PT = 72;
 
 // Lines reach past the screen, so that a short pan does not uncover their ends.
@@ -104,13 +105,19 @@ export function buildGridScene({ view, gridSystem, tone }) {
   const colour = LINE_COLOURS[tone];
 
   function listLabels() {
-    if (intervalM < SQUARE_INTERVAL_M)
-      return buildLineLabels(lines, locateLabelRows(view, bounds[0]));
-    const squareSizePt =
-      intervalM / getMetresPerPoint(view.centre.lat, view.zoom);
-    return squareSizePt >= MIN_NAMED_SQUARE_SIZE_PT
-      ? buildSquareLabels({ bounds: view.bounds, gridSystem })
-      : [];
+    const spacingPt = intervalM / getMetresPerPoint(view.centre.lat, view.zoom);
+    if (intervalM === SQUARE_INTERVAL_M) {
+      return spacingPt >= MIN_NAMED_SQUARE_SIZE_PT
+        ? buildSquareLabels({ bounds: view.bounds, gridSystem })
+        : [];
+    }
+
+    const labelIntervalM =
+      spacingPt >= MIN_LABEL_SPACING_PT ? intervalM : 2 * intervalM;
+    const labelledLines = lines.filter(
+      ({ valueM }) => valueM % labelIntervalM === 0,
+    );
+    return buildLineLabels(labelledLines, locateLabelRows(view, bounds[0]));
   }
 
   return {

@@ -30,11 +30,11 @@ export function RecentCalculations({ onChooseInputs }) {
             title={t("recent.result", {
               indexName: t(`indexName.${model}`),
               index: formatDangerIndex(outputs.dangerIndex),
-              rating: t(`ratings.${outputs.rating}`),
               rate: formatRateOfSpread(outputs.rateOfSpreadKmh),
             })}
             subtitle={t("recent.inputs", {
               ...inputs,
+              rating: t(`ratings.${outputs.rating}`),
               time: formatDateTime(at, clock.now()),
             })}
             onPress={() => onChooseInputs(inputs)}

@@ -1,12 +1,20 @@
-import { radii, ratingColors, spacing } from "@flankline/core/design";
+import {
+  radii,
+  ratingColors,
+  spacing,
+  typeScale,
+} from "@flankline/core/design";
 import { formatDangerIndex } from "@flankline/core/fire-behaviour";
 import Flame from "lucide-react-native/icons/flame";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { createThemedStyles, Icon, StatusLine, Text } from "../../ui/index.js";
 import { formatRateOfSpread } from "./calculation.js";
 import { RatingScale } from "./RatingScale.js";
 import { useStrings } from "./strings.js";
+
+// At this size a three-digit index stays clear of the rate beside it.
+const FIGURE_SIZE_PER_WIDTH = 0.115;
 
 function describeSpread(t, slopeDeg) {
   if (!slopeDeg) return t("spread.flat");
@@ -21,8 +29,6 @@ export function ResultCard({
 }) {
   const styles = useStyles();
   const t = useStrings();
-  const getInputWord = (inputName) =>
-    t(`inputs.${inputName}.label`).toLowerCase();
 
   if (!outputs) {
     return (
@@ -31,7 +37,9 @@ export function ResultCard({
           {t("noResult")}
         </Text>
         <Text color="colorOnReadoutSecondary">
-          {t("fixInput", { input: getInputWord(invalidNames[0]) })}
+          {t("fixInput", {
+            input: t(`inputs.${invalidNames[0]}.label`).toLowerCase(),
+          })}
         </Text>
       </View>
     );
@@ -72,32 +80,42 @@ export function ResultCard({
             {ratingName}
           </Text>
         </View>
-        <Text
-          variant="caption"
-          weight={400}
-          align="right"
-          color="colorOnReadoutSecondary"
-        >
-          {t("estimate")}
-          {legacyRating &&
-            `\n${t("legacyRating", { rating: t(`ratings.${legacyRating}`) })}`}
-        </Text>
+        <View style={styles.ratingNotes}>
+          {extrapolatedNames.length > 0 ? (
+            <StatusLine
+              icon={TriangleAlert}
+              color="colorWarningOnReadout"
+              text={t("extrapolated.title")}
+            />
+          ) : (
+            <RatingNote text={t("estimate")} />
+          )}
+          {legacyRating && legacyRating !== rating && (
+            <RatingNote
+              text={t("legacyRating", { rating: t(`ratings.${legacyRating}`) })}
+            />
+          )}
+        </View>
       </View>
       <RatingScale dangerIndex={dangerIndex} rating={rating} />
-      {extrapolatedNames.length > 0 && (
-        <StatusLine
-          icon={TriangleAlert}
-          color="colorWarningOnReadout"
-          text={t("extrapolated", {
-            inputs: extrapolatedNames.map(getInputWord).join(", "),
-          })}
-        />
-      )}
     </View>
   );
 }
 
+function RatingNote({ text }) {
+  return (
+    <Text variant="caption" weight={400} color="colorOnReadoutSecondary">
+      {text}
+    </Text>
+  );
+}
+
 function Figure({ label, value, unit, align }) {
+  const fontSize = Math.min(
+    typeScale.display.fontSize,
+    useWindowDimensions().width * FIGURE_SIZE_PER_WIDTH,
+  );
+
   return (
     <View accessible>
       <Text variant="label" color="colorOnReadoutSecondary" align={align}>
@@ -109,6 +127,7 @@ function Figure({ label, value, unit, align }) {
         tabular
         align={align}
         maxFontSizeMultiplier={1.3}
+        style={{ fontSize }}
       >
         {value}
         {unit && (
@@ -126,7 +145,7 @@ function Figure({ label, value, unit, align }) {
 const useStyles = createThemedStyles((theme) => ({
   // One height with and without a result keeps the steppers still under the thumb.
   card: {
-    minHeight: 196,
+    minHeight: 202,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
     gap: spacing.xs,
@@ -141,6 +160,11 @@ const useStyles = createThemedStyles((theme) => ({
     flexWrap: "wrap",
     alignItems: "center",
     justifyContent: "space-between",
+  },
+  ratingNotes: {
+    minHeight: 36,
+    alignItems: "flex-end",
+    justifyContent: "center",
   },
   badge: {
     minHeight: 32,

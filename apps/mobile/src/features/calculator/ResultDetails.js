@@ -1,14 +1,22 @@
-import { ListGroup, Section, ValueRow } from "../../ui/index.js";
+import { Banner, ListGroup, Section, ValueRow } from "../../ui/index.js";
 import { useFormatters, usePreferences } from "../preferences/index.js";
 import { useStrings } from "./strings.js";
 
 /** The secondary outputs, in the user's units. */
 export function ResultDetails({
-  outputs: { rateOfSpreadKmh, flameHeightM, spottingDistanceKm },
+  outputs: {
+    rateOfSpreadKmh,
+    flameHeightM,
+    spottingDistanceKm,
+    extrapolatedNames,
+  },
 }) {
   const t = useStrings();
   const { units } = usePreferences();
   const { formatDistance, formatElevation } = useFormatters();
+  const extrapolatedInputs = extrapolatedNames
+    .map((inputName) => t(`inputs.${inputName}.label`).toLowerCase())
+    .join(", ");
 
   return (
     <Section title={t("details.title")}>
@@ -32,6 +40,12 @@ export function ResultDetails({
           />
         )}
       </ListGroup>
+      {extrapolatedNames.length > 0 && (
+        <Banner
+          title={t("extrapolated.title")}
+          message={t("extrapolated.message", { inputs: extrapolatedInputs })}
+        />
+      )}
     </Section>
   );
 }

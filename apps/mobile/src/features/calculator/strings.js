@@ -23,7 +23,7 @@ export const useStrings = defineStrings("calculator", {
   },
   ratingLabel: "Estimated rating: {{rating}}",
   estimate: "Estimated rating",
-  legacyRating: "Before 2022: {{rating}}",
+  legacyRating: "Old scale: {{rating}}",
   noResult: "No result yet",
   fixInput: "Fix the {{input}} to calculate.",
   inputs: {
@@ -42,7 +42,7 @@ export const useStrings = defineStrings("calculator", {
       hint: "2 to 20%",
       unit: "%",
     },
-    slopeDeg: { label: "Slope", hint: "°, minus downhill", unit: "°" },
+    slopeDeg: { label: "Slope", hint: "Degrees uphill", unit: "°" },
     dangerIndex: { label: "Danger index" },
   },
   range: "Enter {{min}} to {{max}}{{unit}}",
@@ -68,7 +68,10 @@ export const useStrings = defineStrings("calculator", {
     offline: "Unavailable offline. Enter the weather by hand.",
     failed: "No forecast is available. Enter the weather by hand.",
   },
-  extrapolated: "Beyond the model’s tested range: {{inputs}}",
+  extrapolated: {
+    title: "Extrapolated",
+    message: "Beyond the range that the model was tested on: {{inputs}}.",
+  },
   details: {
     title: "Also estimated",
     flameHeight: "Flame height on flat",
@@ -85,8 +88,8 @@ export const useStrings = defineStrings("calculator", {
   recent: {
     title: "Recent",
     detail: "Tap one to use its inputs",
-    result: "{{indexName}} {{index}} · {{rating}} · {{rate}} km/h",
+    result: "{{indexName}} {{index}} · {{rate}} km/h",
     inputs:
-      "{{time}} · {{temperatureC}}°C, {{relativeHumidityPercent}}%, wind {{windSpeedKmh}} km/h",
+      "{{time}} · {{rating}}\n{{temperatureC}}°C, humidity {{relativeHumidityPercent}}%, wind {{windSpeedKmh}} km/h",
   },
 });

@@ -1,4 +1,5 @@
 import { spacing } from "@flankline/core/design";
+import { splitQuantity } from "@flankline/core/units";
 import ArrowUp from "lucide-react-native/icons/arrow-up";
 import Redo2 from "lucide-react-native/icons/redo-2";
 import Undo2 from "lucide-react-native/icons/undo-2";
@@ -20,12 +21,14 @@ function getTurnDirection(turnDeg) {
 export function CompassHeadline({ distanceM, turnDeg }) {
   const t = useStrings();
   const { formatDistance } = useFormatters();
+  const { value, unit } = splitQuantity(formatDistance(distanceM));
   const direction = getTurnDirection(turnDeg);
 
   return (
     <View accessible style={styles.headline}>
       <Text variant="display" tabular maxFontSizeMultiplier={1.3}>
-        {formatDistance(distanceM)}
+        {value}
+        <Text variant="title">{` ${unit}`}</Text>
       </Text>
       {turnDeg !== null && (
         <View style={styles.turn}>

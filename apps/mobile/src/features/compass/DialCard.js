@@ -11,6 +11,7 @@ export const DIAL_VIEW_BOX = `${-DIAL_RADIUS} ${-DIAL_RADIUS} ${2 * DIAL_RADIUS}
 
 const LABEL_RADIUS = 120;
 const LABEL_SIZE_PT = 36;
+const MIN_NUMBERED_SIZE_PT = 240;
 const CARDINAL_LETTERS = { 0: "N", 90: "E", 180: "S", 270: "W" };
 
 const listAngles = (stepDeg) =>
@@ -61,7 +62,7 @@ export const DialCard = memo(function DialCard({ sizePt, easedHeadingDeg }) {
           strokeWidth={2.5}
         />
       </Svg>
-      {listAngles(30).map((angleDeg) => (
+      {listAngles(sizePt < MIN_NUMBERED_SIZE_PT ? 90 : 30).map((angleDeg) => (
         <DialLabel
           key={angleDeg}
           angleDeg={angleDeg}

@@ -21,14 +21,13 @@ export function TargetCard({ target }) {
         subtitle: t("noTarget.subtitle"),
       };
 
-    const positionText = formatPosition(target);
     return {
       leading: <TargetIcon target={target} />,
       title: target.name,
       subtitle: target.crew ? (
-        <CrewStatus crew={target.crew} detail={positionText} />
+        <CrewStatus crew={target.crew} />
       ) : (
-        positionText
+        formatPosition(target)
       ),
     };
   }

@@ -5,7 +5,7 @@ export const useStrings = defineStrings("compass", {
   pin: "Dropped pin",
   noTarget: {
     title: "Choose a target",
-    subtitle: "An item, a crew or a grid reference",
+    subtitle: "An item, crew or grid ref",
   },
   picker: {
     title: "Choose a target",
@@ -58,7 +58,7 @@ export const useStrings = defineStrings("compass", {
     unavailable: {
       title: "No compass sensor",
       message:
-        "Walk to get a heading from GPS, or set the bearing on a hand compass.",
+        "Walk to get a heading from GPS, or use a hand compass, allowing for declination.",
     },
   },
 });

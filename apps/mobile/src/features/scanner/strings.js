@@ -21,7 +21,7 @@ export const useStrings = defineStrings("scanner", {
   },
   text: {
     title: "Text found",
-    subtitle: "It is not an invite, a position or a web link.",
+    subtitle: "Not a position or web link",
     copy: "Copy text",
   },
   copied: "Copied",

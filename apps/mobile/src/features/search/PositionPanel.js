@@ -1,7 +1,7 @@
 import { formatCoordinate } from "@flankline/core/coordinates";
 import { formatAge, formatDateTime } from "@flankline/core/units";
 import Clock from "lucide-react-native/icons/clock";
-import { useEffect, useMemo } from "react";
+import { useEffect, useMemo, useState } from "react";
 import { useServices } from "../../runtime/index.js";
 import { StatusLine } from "../../ui/index.js";
 import { useGridSystem } from "../grid/index.js";
@@ -39,9 +39,16 @@ function SpotSheet({ lat, lon, name: spotName }) {
 function OwnPositionSheet() {
   const t = useStrings();
   const { clock } = useServices();
+  const camera = useMapCamera();
   const gridSystem = useGridSystem();
   const { formatElevation } = useFormatters();
   const { status, fix, lastFix, ageMs } = usePosition();
+  const [initialFix] = useState(lastFix);
+
+  useEffect(() => {
+    if (initialFix) camera.moveTo({ centre: initialFix });
+  }, [camera, initialFix]);
+
   if (!lastFix) {
     return (
       <MapSheet

@@ -48,6 +48,7 @@ export function SearchLayer() {
         <ImageMarker
           key={`${index}/${candidate === selectedCandidate}`}
           identifier={getPinIdentifier(index)}
+          testID={getPinIdentifier(index)}
           accessibilityLabel={candidate.text}
           image={
             MARKER_IMAGES[

@@ -1,32 +1,19 @@
-import { useEffect, useRef, useState } from "react";
-import { Keyboard } from "react-native";
-import { useDebounce } from "use-debounce";
+import { useEffect, useState } from "react";
 import { useInstance, useServices } from "../../runtime/index.js";
-import { useBackHandler } from "../../ui/index.js";
-import { useMapCamera, useMapPress, usePanels } from "../map/index.js";
+import { useMapCamera } from "../map/index.js";
 import { fitPositions } from "./pins.js";
-import { CandidateChooser } from "./query/CandidateChooser.js";
-import { CoordinateKeyRow } from "./query/CoordinateKeyRow.js";
-import { QueryHelp } from "./query/QueryHelp.js";
-import { QueryPreview } from "./query/QueryPreview.js";
+import { getCertainCandidate } from "./query/certain-candidate.js";
+import { QueryEditor } from "./query/QueryEditor.js";
 import {
   addRecentSearch,
   getRecentSearchStore,
 } from "./query/recent-searches.js";
-import { SearchField } from "./query/SearchField.js";
-import { SearchFrame } from "./query/SearchFrame.js";
 import { useQueryText } from "./query/use-query-text.js";
 import { useSearch } from "./query/use-search.js";
 import { PinSheet } from "./result/PinSheet.js";
 import { ReadingNotes } from "./result/ReadingNotes.js";
 
-const ERROR_DELAY_MS = 900;
 const NO_ENTRIES = [];
-
-/** Returns the one candidate of `result` if nothing about it is left for the user to confirm. */
-function getCertainCandidate({ status, candidates: [candidate] }) {
-  return status === "ok" && !candidate.usesChosenGrid ? candidate : null;
-}
 
 /**
  * The "search" panel.
@@ -50,102 +37,6 @@ export function SearchPanel({ query = "", nameEntries = NO_ENTRIES }) {
       search={search}
       onChooseCandidate={setCandidate}
     />
-  );
-}
-
-function QueryEditor({
-  queryText: { text, inputProps, replaceText, insertText },
-  search,
-  onChooseCandidate,
-}) {
-  const camera = useMapCamera();
-  const { haptics } = useServices();
-  const { closePanel } = usePanels();
-  const { result, nameMatches, initialView } = search;
-  const inputRef = useRef(null);
-  const isValid = result.status !== "invalid";
-  const [isSubmitted, setIsSubmitted] = useState(isValid);
-  const [settledText, { flush: settleText }] = useDebounce(
-    text,
-    ERROR_DELAY_MS,
-  );
-
-  const isEmpty = text.trim() === "";
-  const isChoosing = isValid && isSubmitted;
-  const isName = nameMatches.length > 0 && result.reason === "no_coordinate";
-  const hasError = !isValid && !isEmpty && !isName && settledText === text;
-
-  function cancelSearch() {
-    if (camera.getView().centre !== initialView.centre)
-      camera.moveTo(initialView);
-    closePanel();
-  }
-
-  function submitQuery() {
-    settleText();
-    setIsSubmitted(isValid);
-    if (!isValid && !isName) return haptics.playHaptic("warning");
-
-    Keyboard.dismiss();
-    onChooseCandidate(getCertainCandidate(result));
-  }
-
-  function editWith(editText) {
-    return (newText) => {
-      editText(newText);
-      inputRef.current.focus();
-    };
-  }
-
-  useBackHandler(cancelSearch);
-  // A stray tap on an item must not discard what has been typed.
-  useMapPress(() => !isChoosing);
-
-  return (
-    <>
-      {isValid && !isChoosing && (
-        <QueryPreview
-          search={search}
-          onSubmit={submitQuery}
-          onBack={cancelSearch}
-        />
-      )}
-      {isChoosing && (
-        <CandidateChooser
-          search={search}
-          onChooseCandidate={onChooseCandidate}
-          onClose={cancelSearch}
-        />
-      )}
-      <SearchFrame
-        field={
-          <SearchField
-            {...inputProps}
-            ref={inputRef}
-            autoFocus={!isChoosing}
-            isActive={!isChoosing}
-            isInvalid={hasError}
-            onFocus={() => setIsSubmitted(false)}
-            onSubmitEditing={submitQuery}
-            onReplaceText={editWith(replaceText)}
-            onBack={cancelSearch}
-          />
-        }
-        keyRow={
-          !isChoosing && <CoordinateKeyRow onKeyPress={editWith(insertText)} />
-        }
-      >
-        {!isValid && (
-          <QueryHelp
-            search={search}
-            isEmpty={isEmpty}
-            hasError={hasError}
-            onChooseText={editWith(replaceText)}
-            onChooseCandidate={onChooseCandidate}
-          />
-        )}
-      </SearchFrame>
-    </>
   );
 }
 

@@ -7,7 +7,7 @@ import { defineInstance, useInstance } from "../../runtime/index.js";
 const NO_PINS = { candidates: [], selectedCandidate: null };
 
 // The margin leaves room for a pin's head, and the zoom for the ground around it.
-const FIT_OPTIONS = { marginPt: 56, maxZoom: 16 };
+const FIT_OPTIONS = { marginPt: 76, maxZoom: 16 };
 
 /** Holds the temporary pins that `SearchLayer` draws. */
 export const getPinStore = defineInstance(() => createStore(() => NO_PINS));

@@ -26,8 +26,20 @@ export const COORDINATE_FORMATS = [
 // Eleven characters name a cell of about 3 m.
 const PLUS_CODE_LENGTH = 11;
 
-function formatPlusCode({ lat, lon }) {
-  return new OpenLocationCode().encode(lat, lon, PLUS_CODE_LENGTH);
+const PLUS_CODE_CELLS_PER_DEGREE = { lat: 40_000, lon: 32_000 };
+
+/** On a cell's edge, the package's rounding picks a last character 14 m out, so it gets the centre. */
+function formatPlusCode(position) {
+  const [lat, lon] = Object.entries(PLUS_CODE_CELLS_PER_DEGREE).map(
+    ([axis, cellCount]) =>
+      (Math.floor(position[axis] * cellCount) + 0.5) / cellCount,
+  );
+  const maxLat = 90 - 0.5 / PLUS_CODE_CELLS_PER_DEGREE.lat;
+  return new OpenLocationCode().encode(
+    Math.min(lat, maxLat),
+    lon,
+    PLUS_CODE_LENGTH,
+  );
 }
 
 function formatCompactMgrs(position, { figureCount }) {

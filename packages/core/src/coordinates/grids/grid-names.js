@@ -1,22 +1,14 @@
 import { getBritishSquareLetters } from "./british-squares.js";
 import { getPolarSquare, getUtmSquareLetters } from "./mgrs-squares.js";
 import { getSheetCode } from "./topo50-sheets.js";
-import {
-  getZoneAndBand,
-  MAX_UTM_LATITUDE,
-  MIN_UTM_LATITUDE,
-} from "./utm-zones.js";
+import { getBandLetter } from "./utm-zones.js";
 
 /** Returns the zone and band of a point at latitude `lat`, such as "56H", or a polar band alone. */
 export function getZoneName(grid, point, lat) {
   if (grid.projection === "ups")
     return getPolarSquare(grid.isSouth, point).band;
 
-  const utmLat = Math.min(Math.max(lat, MIN_UTM_LATITUDE), MAX_UTM_LATITUDE);
-  return (
-    String(grid.zone).padStart(2, "0") +
-    getZoneAndBand({ lat: utmLat, lon: 0 }).band
-  );
+  return String(grid.zone).padStart(2, "0") + getBandLetter(lat);
 }
 
 /** Returns what precedes the figures of a grid reference: "56H KH", "Z FF", "SX" or "BW21". */

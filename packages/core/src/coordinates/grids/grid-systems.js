@@ -70,11 +70,13 @@ export const GRID_SYSTEMS = [
     description: "British National Grid, on Ordnance Survey maps",
     // Several boxes, so that Ireland and France stay outside.
     region: [
-      [-6.5, 49.85, 0, 51],
+      [-6.5, 49.86, -6.2, 50],
+      [-5.8, 49.94, 0, 51],
       [-5.4, 50.7, 1.45, 55.5],
       [-5.4, 51.2, 2, 55.5],
       [-5.9, 55.25, -5.4, 55.5],
-      [-8.7, 55.5, 0, 61],
+      [-7.9, 55.5, 0, 61],
+      [-8.66, 57.75, -7.9, 58.4],
     ],
   },
 ];

@@ -25,6 +25,13 @@ export function getZoneAndBand({ lat, lon }) {
   };
 }
 
+/** Returns the band of a latitude. A square that reaches past the last band still belongs to it. */
+export function getBandLetter(lat) {
+  return mgrs.getLetterDesignator(
+    Math.min(Math.max(lat, MIN_UTM_LATITUDE), MAX_UTM_LATITUDE),
+  );
+}
+
 /** Tests whether `zone` exists, in `band` if one is given. */
 export function isValidZone(zone, band) {
   if (band === "X" && ZONES_WITHOUT_BAND_X.includes(zone)) return false;

@@ -7,8 +7,6 @@ const RADIO_FREQUENCY = /\.\d\d(?:00?|25|50?|75)$/;
 const MIN_MESSAGE_DECIMAL_COUNT = 2;
 const DISTINCTIVE_DECIMAL_COUNT = 3;
 
-const countDecimals = ({ numbers }) =>
-  numbers.at(-1).split(".")[1]?.length ?? 0;
 const isFullyMarked = ({ numbers, markCount }) => markCount === numbers.length;
 const isDelimited = (angle) =>
   angle.markCount > 0 || getAngleAxis(angle) !== undefined;
@@ -37,7 +35,7 @@ export function areWrittenAlike(first, second, isWhole) {
     first.numbers.length < second.numbers.length
       ? [first, second]
       : [second, first];
-  return isFullyMarked(longer) || (isWhole && countDecimals(shorter) === 0);
+  return isFullyMarked(longer) || (isWhole && shorter.decimalCount === 0);
 }
 
 /** Tests that the pair does not begin in the middle of a number, a word or a longer angle. */
@@ -74,7 +72,7 @@ export function hasClearStart(tokens, { first }) {
   const isTimeOrDate =
     previous.isAttached && [":", "/"].includes(beforePrevious.text);
   const isComplete =
-    countDecimals(first) > 0 || first.numbers.length === UNIT_MARKS.length;
+    first.decimalCount > 0 || first.numbers.length === UNIT_MARKS.length;
   return (
     !couldBeDegrees ||
     isTimeOrDate ||
@@ -88,7 +86,7 @@ export function hasClearEnd(tokens, { second }) {
   const next = getToken(tokens, second.endIndex);
   if (last.type === "word") return true;
   if (next.isAttached && next.type !== "symbol") return false;
-  if (countDecimals(second) > 0) return true;
+  if (second.decimalCount > 0) return true;
 
   const hasCommaFraction =
     next.text === "," && getToken(tokens, second.endIndex + 1).isAttached;
@@ -112,7 +110,7 @@ export function hasClearEnd(tokens, { second }) {
 export function rateMessagePair(pair) {
   const angles = [pair.first, pair.second];
   const isDetailed = (angle) =>
-    angle.numbers.length > 1 || countDecimals(angle) > 0;
+    angle.numbers.length > 1 || angle.decimalCount > 0;
   if (countAxes(pair) === 2) {
     // "200 N 300 W" is a street address.
     return angles.every(
@@ -125,7 +123,10 @@ export function rateMessagePair(pair) {
     return "certain";
 
   const hasMinus = angles.some(({ minus }) => minus === "certain");
-  const decimalCount = Math.min(...angles.map(countDecimals));
+  const decimalCount = Math.min(
+    pair.first.decimalCount,
+    pair.second.decimalCount,
+  );
   if (pair.first.numbers.length > 1) {
     if (decimalCount === 0 && (pair.first.numbers.length === 2 || !hasMinus))
       return undefined;
@@ -151,7 +152,7 @@ export function scorePair(pair) {
   const { first, second } = pair;
   const isLatitudeFirst =
     getAngleAxis(first) !== "lon" && getAngleAxis(second) !== "lat";
-  const hasEqualDecimals = countDecimals(first) === countDecimals(second);
+  const hasEqualDecimals = first.decimalCount === second.decimalCount;
   return (
     3 * countAxes(pair) + Number(isLatitudeFirst) + Number(hasEqualDecimals)
   );

@@ -5,6 +5,7 @@ import { getToken } from "./tokens.js";
  *
  * @typedef {object} Angle
  * @property {string[]} numbers Degrees, then any minutes and seconds.
+ * @property {number} decimalCount Of the last of `numbers`.
  * @property {number} markCount How many of `numbers` have their ° ' or " mark.
  * @property {string} joiner The colon or hyphen between `numbers`, if any.
  * @property {"certain" | "possible"} [minus] "possible" is a hyphen that may only be punctuation.
@@ -53,10 +54,11 @@ export function getAngleAxis({ hemisphere, label }) {
   return HEMISPHERE_AXES[hemisphere] ?? LABEL_AXES.get(label);
 }
 
-/** Tests whether an angle can begin with `token`. */
-export function canStartAngle({ type, text }) {
+/** Tests whether an angle can begin at the token `index`. A number never leaves its sign behind. */
+export function canStartAngle(tokens, index) {
+  const { type, text, isAttached } = tokens[index];
+  if (type === "number") return !(isAttached && tokens[index - 1].text === "-");
   return (
-    type === "number" ||
     text === "-" ||
     text === "+" ||
     HEMISPHERE_WORDS.has(text) ||
@@ -147,7 +149,11 @@ function readNumbers(
     const hasMark = nextText === UNIT_MARKS[numbers.length];
     if (!hasMark && UNIT_MARKS.includes(nextText)) break;
 
-    numbers = numbers.concat(tokens[index].text);
+    const { text } = tokens[index];
+    const decimalCount = text.includes(".")
+      ? text.length - text.indexOf(".") - 1
+      : 0;
+    numbers = numbers.concat(text);
     if (hasMark) markCount++;
     index += hasMark ? 2 : 1;
     angles.push({
@@ -155,13 +161,14 @@ function readNumbers(
       hemisphere,
       minus,
       numbers,
+      decimalCount,
       markCount,
       joiner,
       startIndex,
       endIndex: index,
     });
 
-    if (numbers.at(-1).includes(".")) break;
+    if (decimalCount > 0) break;
     if (isJoiner(tokens, index)) joiner = tokens[index++].text;
   }
   return angles;

@@ -36,7 +36,7 @@ const ZONE_BEFORE = new RegExp(`(?<![\\dA-Z]|\\d[.:/])${ZONE}[ ,;:/()-]*$`);
 const ZONE_AFTER = new RegExp(`^[ ,;/()-]+${ZONE}(?![\\dA-Z]|[.:/]\\d)`);
 const ZONE_ELSEWHERE =
   /\b(?<zoneWord>ZONE)[ :=]*(?<zone>\d{1,2})(?<letter>[A-Z])?\b/;
-const POLAR_BAND_BEFORE = /^ *([ABYZ]) ?$/;
+const POLAR_BAND_BEFORE = /\b([ABYZ]) ?$/;
 
 const FULL_VALUE = /^\d{6}/;
 
@@ -95,13 +95,19 @@ function readPair(query, options, occurrence) {
     hasSouthMark: Boolean(southMark),
   };
 
-  const polarBand = POLAR_BAND_BEFORE.exec(query.text.slice(0, start))?.[1];
-  if (polarBand)
+  const [bandText = "", band] =
+    POLAR_BAND_BEFORE.exec(query.getTextBefore(start)) ?? [];
+  const bandStart = start - bandText.length;
+  if (
+    band &&
+    (query.isWhole(bandStart, end) || query.hasGridLabel(bandStart))
+  ) {
     return {
-      start: 0,
+      start: bandStart,
       end,
-      readings: [{ ...reading, kind: "ups", band: polarBand }],
+      readings: [{ ...reading, kind: "ups", band }],
     };
+  }
 
   const zone =
     FULL_VALUE.test(easting) || FULL_VALUE.test(northing)
@@ -134,7 +140,9 @@ function readPair(query, options, occurrence) {
   ];
 
   // "Tanker 55 255350 6272750" may or may not give a zone, so both readings are tried.
-  const possibleZone = ZONE_ELSEWHERE.exec(query.text)?.groups ?? zone;
+  const possibleZone =
+    ZONE_ELSEWHERE.exec(query.text)?.groups ??
+    (zone?.isBefore || zone?.letter ? zone : undefined);
   if (possibleZone) {
     readings.push(
       markTentative(

@@ -24,28 +24,31 @@ const PARSERS = [
   findEastingNorthingMatches,
 ];
 
+const getLength = ({ start, end }) => end - start;
 const isTentative = ({ readings }) =>
   readings.every(({ maxDistanceM }) => maxDistanceM !== undefined);
 
 /** Drops each match that overlaps a longer certain one. A tentative match displaces nothing. */
 function selectMatches(matches) {
-  const rankedMatches = [...matches].sort(
-    (first, second) =>
-      isTentative(first) - isTentative(second) ||
-      second.end - second.start - (first.end - first.start),
-  );
-
-  const selectedMatches = [];
-  for (const match of rankedMatches) {
-    const overlaps = selectedMatches.some(
-      (selected) =>
-        match.start < selected.end &&
-        selected.start < match.end &&
-        !isTentative(selected),
+  const certainMatches = [];
+  const isDisplaced = (match) =>
+    certainMatches.some(
+      ({ start, end }) => match.start < end && start < match.end,
     );
-    if (!overlaps) selectedMatches.push(match);
+
+  const longestFirst = matches
+    .filter((match) => !isTentative(match))
+    .sort((first, second) => getLength(second) - getLength(first));
+  for (const match of longestFirst) {
+    if (!isDisplaced(match)) certainMatches.push(match);
   }
-  return selectedMatches.sort((first, second) => first.start - second.start);
+
+  const tentativeMatches = matches.filter(
+    (match) => isTentative(match) && !isDisplaced(match),
+  );
+  return [...certainMatches, ...tentativeMatches].sort(
+    (first, second) => first.start - second.start,
+  );
 }
 
 function findMatches(query, options) {

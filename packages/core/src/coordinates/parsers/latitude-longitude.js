@@ -26,6 +26,7 @@ const SEPARATORS = new Set([
   "AND",
 ]);
 const MAX_SEPARATOR_COUNT = 3;
+const MAX_PAIR_LENGTH = 120;
 const ORDER_LABELS = new Map([
   ["LATLON", ["LAT", "LON"]],
   ["LONLAT", ["LON", "LAT"]],
@@ -93,8 +94,8 @@ function buildPair(query, tokens, first, second) {
 }
 
 function listPairs(query, tokens) {
-  const anglesByIndex = tokens.map((token, index) =>
-    canStartAngle(token) ? readAngles(tokens, index) : [],
+  const anglesByIndex = tokens.map((_, index) =>
+    canStartAngle(tokens, index) ? readAngles(tokens, index) : [],
   );
   const pairs = [];
 
@@ -181,6 +182,11 @@ function buildReadings(tokens, best, rivals, { reference }) {
   return [best, ...equalRivals].map(removeCertainty).map(buildReading);
 }
 
+function countPairsBefore(sortedPairs, offset) {
+  const index = sortedPairs.findIndex(({ start }) => start >= offset);
+  return index < 0 ? sortedPairs.length : index;
+}
+
 const compareByQuality = (first, second) =>
   second.score - first.score ||
   first.start - second.start ||
@@ -194,27 +200,33 @@ export function findLatitudeLongitudeMatches(query, options) {
 
   while (pairs.length > 0) {
     const leftmostStart = pairs[0].start;
-    const [leftmost] = pairs
+    const nearbyPairs = pairs.slice(
+      0,
+      countPairsBefore(pairs, leftmostStart + MAX_PAIR_LENGTH),
+    );
+    const [leftmost] = nearbyPairs
       .filter(({ start }) => start === leftmostStart)
       .sort(compareByQuality);
 
     // In a list of positions, the end of one and the start of the next are not a rival pair.
     const nextIndexes = listNextIndexes(tokens, leftmost.second.endIndex);
-    const isListed = pairs.some(
+    const isListed = nearbyPairs.some(
       ({ first, score }) =>
         nextIndexes.includes(first.startIndex) && score >= leftmost.score - 1,
     );
     const isRival = ({ start, end, score }) =>
       start < leftmost.end &&
       (!isListed || end <= leftmost.end || score > leftmost.score + 1);
-    const [best, ...rivals] = pairs.filter(isRival).sort(compareByQuality);
+    const [best, ...rivals] = nearbyPairs
+      .filter(isRival)
+      .sort(compareByQuality);
 
     matches.push({
       start: best.start,
       end: best.end,
       readings: buildReadings(tokens, best, rivals, options),
     });
-    pairs = pairs.filter(({ start }) => start >= best.end);
+    pairs = pairs.slice(countPairsBefore(pairs, best.end));
   }
   return matches;
 }

@@ -7,7 +7,8 @@ import {
 
 const ZONE_BAND_SQUARE =
   /\b(?<!\d[.:])(\d{1,3})([ -]?)([A-Z])([ ,-]{0,2})([A-Z]) ?([A-Z])(?=[OIL]?\d|\b)/g;
-const POLAR_BAND_SQUARE = /\b([ABYZ])([ -]?)([A-Z]) ?([A-Z])(?![A-Z])/g;
+const POLAR_BAND_SQUARE =
+  /\b(?![A-Z]{2} )([ABYZ])([ -]?)([A-Z]) ?([A-Z])(?![A-Z])/g;
 const MONTH = /^(?:JAN|FEB|MAR|APR|MAY|JUN|JUL|AUG|SEP|OCT|NOV|DEC)$/;
 
 // One figure short of six still looks like a reference, and must be reported.
@@ -49,7 +50,7 @@ function readUtmSquare(query, occurrence) {
 
   if (zoneText.length > 2 || figureCount === 0 || mayBeOtherFormat) return null;
   if (isLabelled) return buildMatch(reading);
-  if (isDate || figureCount < YEAR_LENGTH) return null;
+  if (isDate) return null;
 
   // "24 INC 004512", "20 M AT 143000" and "sheet 8930-1S GR 553727" have the shape of a reference.
   const mayBeOtherText =
@@ -57,11 +58,15 @@ function readUtmSquare(query, occurrence) {
     mayBeDistance ||
     reading.letters === "GR" ||
     "ABYZ".includes(band);
-  const isCompact = zoneGap === "" && bandGap === "";
+  const isUsualSpelling =
+    zoneGap === "" &&
+    (bandGap === "" ||
+      (band !== "M" && !mayBeOtherText && groups.length === 2));
   if (!mayBeOtherText && figureCount >= MIN_MESSAGE_FIGURE_COUNT)
     return buildMatch(reading);
+  if (!isUsualSpelling && figureCount < YEAR_LENGTH) return null;
   return buildMatch(
-    markTentative(reading, isCompact ? Infinity : REGIONAL_DISTANCE_M),
+    markTentative(reading, isUsualSpelling ? Infinity : REGIONAL_DISTANCE_M),
   );
 }
 
@@ -75,21 +80,20 @@ function readPolarSquare(query, occurrence) {
   );
   const reading = { kind: "polar-mgrs", band, letters: column + row, groups };
 
-  const isLabelled = figureCount > 0 && query.hasGridLabel(start);
-  if (mayBeOtherFormat || !(isLabelled || query.isWhole(start, end)))
-    return null;
+  if (mayBeOtherFormat) return null;
 
   // "Ash" and "Bay 12" are names.
   const isWord =
     bandGap === "" &&
     !/^\d/.test(query.getTextAfter(start + prefixText.length));
-  const isName =
-    isWord && !isLabelled && figureCount < MIN_MESSAGE_FIGURE_COUNT;
-  return {
-    start,
-    end,
-    readings: [isName ? markTentative(reading, REGIONAL_DISTANCE_M) : reading],
-  };
+  const hasManyFigures = figureCount >= MIN_MESSAGE_FIGURE_COUNT;
+  const isCertain =
+    (figureCount > 0 && query.hasGridLabel(start)) ||
+    (query.isWhole(start, end) && (!isWord || hasManyFigures));
+  if (isCertain) return { start, end, readings: [reading] };
+  return hasManyFigures
+    ? { start, end, readings: [markTentative(reading, REGIONAL_DISTANCE_M)] }
+    : null;
 }
 
 /** Finds MGRS and USNG references that have their zone, or a polar band. */

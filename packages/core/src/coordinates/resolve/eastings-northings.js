@@ -96,19 +96,24 @@ function listHemisphereCandidates({ zone, zoneLetter, hasSouthMark }, point) {
   return [candidate];
 }
 
-/** A regional grid system decides the hemisphere, or else a reference within 1,000 km. */
-function narrowHemispheres(candidates, gridSystem, reference) {
-  const regionalCandidates = candidates.filter((candidate) =>
-    isInGridRegion(gridSystem, candidate),
-  );
-  if (regionalCandidates.length === 1) return regionalCandidates;
-
-  const nearCandidates = candidates.filter(
+/** The hemisphere is decided by a named grid, then a reference within 1,000 km, then the chosen grid. */
+function narrowHemispheres(
+  candidates,
+  { gridName },
+  { gridSystem, reference },
+) {
+  const tests = [
+    (candidate) => gridName && isInGridRegion(gridName.gridSystem, candidate),
     (candidate) =>
       reference &&
       measureDistanceM(reference, candidate) <= REGIONAL_DISTANCE_M,
+    (candidate) => gridSystem && isInGridRegion(gridSystem, candidate),
+  ];
+  return (
+    tests
+      .map((isLikely) => candidates.filter(isLikely))
+      .find(({ length }) => length === 1) ?? candidates
   );
-  return nearCandidates.length === 1 ? nearCandidates : candidates;
 }
 
 function resolveInZone(reading, point, gridSystem, options) {
@@ -133,24 +138,22 @@ function resolveInZone(reading, point, gridSystem, options) {
       text: String(point.northing),
     });
 
-  return narrowHemispheres(candidates, gridSystem, options.reference).map(
-    (candidate) => {
-      // The region is tested after the datum shift, as the formatter tests it.
-      const { isSouth } = candidate.grid;
-      const position = unprojectFromGrid(
-        createUtmGrid(gridSystem, zone, isSouth),
-        point,
-      );
-      return buildPointCandidate(
-        createUtmGrid(
-          chooseGridSystem(reading, options, position),
-          zone,
-          isSouth,
-        ),
-        point,
-      );
-    },
-  );
+  return narrowHemispheres(candidates, reading, options).map((candidate) => {
+    // The region is tested after the datum shift, as the formatter tests it.
+    const { isSouth } = candidate.grid;
+    const position = unprojectFromGrid(
+      createUtmGrid(gridSystem, zone, isSouth),
+      point,
+    );
+    return buildPointCandidate(
+      createUtmGrid(
+        chooseGridSystem(reading, options, position),
+        zone,
+        isSouth,
+      ),
+      point,
+    );
+  });
 }
 
 function resolveInNearestZone(reading, point, options) {

@@ -14,6 +14,8 @@ import {
 import { QueryError } from "./query-error.js";
 
 const AMBIGUITY_RATIO = 1.5;
+// Distances on a grid and on the sphere differ by under 1%.
+const GRID_DISTANCE_MARGIN = 1.02;
 const MIN_LISTED_COUNT = 3;
 const METRES_PER_DEGREE = 111_320;
 const SVALBARD_SOUTH_LATITUDE = 71;
@@ -67,6 +69,15 @@ export function isInOwnZone(grid, position, precisionM, { sheetZone }) {
         lat: position.lat,
         lon: wrapLongitude(position.lon + offsetDeg),
       }).zone === grid.zone,
+  );
+}
+
+/** Tests whether a place at about `distanceM` could be selected after the `nearerCandidates`. */
+export function isWorthListing(distanceM, nearerCandidates) {
+  return (
+    nearerCandidates.length < MIN_LISTED_COUNT ||
+    distanceM <=
+      nearerCandidates[0].distanceM * AMBIGUITY_RATIO * GRID_DISTANCE_MARGIN
   );
 }
 

@@ -36,7 +36,7 @@ const WGS84_RESOLVERS = {
 };
 
 /** Resolving stops after this many positions, which bounds the time for a pasted list. */
-export const MAX_POSITION_COUNT = 8;
+const MAX_POSITION_COUNT = 6;
 
 // These mean that part of a message could not be used, not that a position in it is mistyped.
 const MINOR_REASONS = ["link_without_coordinates", "reference_required"];

@@ -14,14 +14,12 @@ import { validateMgrsLetters } from "./named-squares.js";
 import {
   chooseGridSystem,
   isInOwnZone,
+  isWorthListing,
   listNearbyUtmGrids,
   requireReference,
   selectNearest,
 } from "./nearest.js";
 import { QueryError } from "./query-error.js";
-
-// Four squares meet at a corner, and a zone boundary can add two more at a like distance.
-const MAX_NEARBY_COUNT = 6;
 
 /** Lists the three values nearest `targetM` that equal `valueM` modulo `periodM`. */
 function listRepetitions(valueM, periodM, targetM) {
@@ -67,19 +65,21 @@ function resolvePlacements(placements, { format, cell, zoneName }, options) {
     .sort((first, second) => first.gridDistanceM - second.gridDistanceM);
 
   const candidates = [];
-  for (const placement of sortedPlacements) {
-    const position = unprojectFromGrid(placement.grid, placement.point);
-    if (!isOnOwnGrid(placement, position, cell, options)) continue;
+  for (const { grid, point, gridDistanceM } of sortedPlacements) {
+    if (!isWorthListing(gridDistanceM, candidates)) break;
+
+    const position = unprojectFromGrid(grid, point);
+    if (!isOnOwnGrid({ grid, point }, position, cell, options)) continue;
 
     const candidate = buildCellCandidate({
-      ...placement,
+      grid,
+      point,
       format,
       cell,
       position,
     });
     if (!zoneName || candidate.squareName.includes(zoneName))
-      candidates.push(candidate);
-    if (candidates.length === MAX_NEARBY_COUNT) break;
+      candidates.push({ ...candidate, distanceM: gridDistanceM });
   }
   return selectNearest(candidates, options.reference);
 }

@@ -32,7 +32,7 @@ export function RecentSearches({ origin, onChooseCandidate }) {
             key={candidate.text}
             leading={<IconTile icon={History} />}
             title={candidate.text}
-            subtitle={`${formatOffset(origin, candidate)} · ${formatDateTime(searchedAt, clock.now())}`}
+            subtitle={`${t(`offset.${origin.source}`, { offset: formatOffset(origin, candidate) })} · ${formatDateTime(searchedAt, clock.now())}`}
             chevron
             onPress={() =>
               onChooseCandidate({ ...candidate, usesReference: false })

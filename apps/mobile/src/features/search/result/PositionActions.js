@@ -68,5 +68,11 @@ export function OwnPositionActions({ position, shareHeading }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", flexWrap: "wrap", gap: spacing.xs },
-  tool: { flex: undefined, flexGrow: 1, minWidth: 52, paddingHorizontal: 2 },
+  tool: {
+    flex: 0,
+    flexGrow: 1,
+    flexBasis: "auto",
+    minWidth: 48,
+    paddingHorizontal: 2,
+  },
 });
