@@ -55,7 +55,7 @@ defineScreens("photos", async ({ openPhone }) => {
   await phone.capture("detail");
 
   await phone.press("Show full screen");
-  await phone.waitForText(/^Photo taken/);
+  await phone.page.getByLabel("Zoom in").waitFor();
   await phone.capture("viewer");
 
   await phone.press("Close");
@@ -114,6 +114,10 @@ defineScreens("photos-shared", async ({ t, openPhone }) => {
   await phone.waitForText("Waiting to upload");
   await phone.capture("waiting");
 
+  await phone.page
+    .context()
+    .route(`${server.url}/photos`, (route) => route.abort());
+  await phone.setDevice({ isOnline: true });
   await phone.openRoute("/sync");
   await phone.waitForText("Kept on this phone");
   await phone.capture("sync");

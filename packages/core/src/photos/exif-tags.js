@@ -9,12 +9,15 @@ const TEXT_TAG_NAMES = [
 ];
 const ANGLE_TAG_NAMES = ["GPSLatitude", "GPSLongitude", "GPSImgDirection"];
 
+/** Only the named tags are decoded, because some others need a charset that Hermes lacks. */
 function loadTags(bytes) {
   try {
     const buffer = new Uint8Array(bytes).buffer;
     return (
-      ExifReader.load(buffer, { expanded: true, includeTags: { exif: true } })
-        .exif ?? {}
+      ExifReader.load(buffer, {
+        expanded: true,
+        includeTags: { exif: [...TEXT_TAG_NAMES, ...ANGLE_TAG_NAMES] },
+      }).exif ?? {}
     );
   } catch {
     // An image with damaged metadata, or none, is still a usable photo.

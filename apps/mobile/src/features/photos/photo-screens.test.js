@@ -11,7 +11,9 @@ async function pressButton(label) {
 }
 
 test("the shutter saves the position and the note", async () => {
-  const { services, listPhotos } = await launchPhotos();
+  const { services, listPhotos } = await launchPhotos({
+    device: { position: { lat: -33.65, lon: 150.35 } },
+  });
   renderWithServices(<CameraScreen />, services);
 
   await userEvent.type(await screen.findByLabelText("Add a note"), "Gate");
@@ -57,7 +59,9 @@ test("a denied camera offers Settings", async () => {
 
   renderWithServices(<CameraScreen />, services);
 
-  expect(await screen.findByText("Open Settings")).toBeOnTheScreen();
+  expect(
+    await screen.findByRole("button", { name: "Open Settings" }),
+  ).toBeOnTheScreen();
 });
 
 test("an import over an item's limit says so before anything is added", async () => {

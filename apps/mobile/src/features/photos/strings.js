@@ -35,7 +35,7 @@ export const useStrings = defineStrings("photos", {
     keptWithoutPosition: "No GPS fix. The photo is kept for you to place.",
     unavailable: {
       title: "The camera did not start",
-      message: "Another app may be using it.",
+      message: "It may be in use.",
       retry: "Try again",
     },
     denied: {
@@ -93,8 +93,8 @@ export const useStrings = defineStrings("photos", {
       upgrade: "See Pro",
     },
     hidden: {
-      title: "Your phone hid where these were taken",
-      message: "Choose the same photos in Files, and allow access when asked.",
+      title: "Positions are hidden",
+      message: "Choose the same photos in Files to read them.",
       action: "Open Files",
     },
     unreadable_one: "1 file could not be read as a photo",
@@ -122,7 +122,7 @@ export const useStrings = defineStrings("photos", {
   },
   placement: {
     title: "Place the photo",
-    subtitle: "Move the map, or tap where it was taken",
+    subtitle: "Tap where it was taken",
     readout: "Taken at",
     confirm: "Place it here",
     moved: "Photo moved",
