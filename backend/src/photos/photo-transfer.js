@@ -51,7 +51,10 @@ function markPhotoUploaded(database, request) {
       sequence,
       isUploaded: true,
     };
-    await writeEntities(transaction, map.id, [uploadedPhoto], { sequence });
+    await writeEntities(transaction, {
+      map: { ...map, sequence },
+      entities: [uploadedPhoto],
+    });
     return uploadedPhoto;
   });
 }

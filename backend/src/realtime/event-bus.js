@@ -7,13 +7,16 @@ const RECONNECT_DELAY_MS = 500;
 const KEEP_ALIVE_DELAY_MS = 10_000;
 
 /**
- * Sends an event to every server instance. Inside a transaction it is delivered on commit.
+ * SQL that sends an event to every server instance. Inside a transaction it is delivered on commit.
  * PostgreSQL limits the payload to 8000 bytes, so an event carries ids or a position, never an item.
  */
+export function buildEventQuery(event) {
+  return sql`select pg_notify(${CHANNEL}, ${JSON.stringify(event)})`;
+}
+
+/** Runs `buildEventQuery`. */
 export async function publishEvent(database, event) {
-  await database.execute(
-    sql`select pg_notify(${CHANNEL}, ${JSON.stringify(event)})`,
-  );
+  await database.execute(buildEventQuery(event));
 }
 
 /**

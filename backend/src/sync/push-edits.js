@@ -9,7 +9,6 @@ import { parseEdit } from "./parse-edit.js";
 import {
   addPersonNames,
   countPhotosByItem,
-  insertAppliedEdits,
   loadAppliedVersions,
   loadEntities,
 } from "./queries.js";
@@ -89,18 +88,17 @@ export async function pushEdits(
       const batch = evaluateBatch(parsedEdits, batchState);
 
       if (batch.newEdits.length > 0) {
-        const mapChanges = {
+        const map = {
+          id: mapId,
           sequence: batch.sequence,
           itemCount: batchState.quota.getItemCount(),
           updatedAt: now,
         };
-        await insertAppliedEdits(transaction, mapId, batch.newEdits);
-        await writeEntities(
-          transaction,
-          mapId,
-          batch.changedEntities,
-          mapChanges,
-        );
+        await writeEntities(transaction, {
+          map,
+          entities: batch.changedEntities,
+          edits: batch.newEdits,
+        });
       }
       return { ...batch, state: batchState };
     },

@@ -3,11 +3,6 @@ import { selectPersonName } from "../users/queries.js";
 import { users } from "../users/tables.js";
 import { appliedEdits, entities } from "./tables.js";
 
-/** One array parameter for a whole batch, where Drizzle would bind a parameter per value. */
-function bindArray(rows, key) {
-  return sql.param(rows.map((row) => row[key]));
-}
-
 /**
  * Looks up each id by primary key. `limit 1` keeps that plan: statistics lag behind a bulk import,
  * and the planner would otherwise scan the whole map for every batch.
@@ -50,56 +45,6 @@ export async function countPhotosByItem(database, mapId) {
     )
     .groupBy(entities.itemId);
   return new Map(rows.map((row) => [row.itemId, row.photoCount]));
-}
-
-function measureTimeRange({ points }) {
-  const times = points?.map((point) => point.t);
-  return times ? { first: Math.min(...times), last: Math.max(...times) } : {};
-}
-
-/** Inserts or replaces any number of entities in one statement. */
-export async function upsertEntities(transaction, mapId, changedEntities) {
-  const timeRanges = changedEntities.map(measureTimeRange);
-  // JSON has no raw line breaks, and lines need none of the escaping that a text array does.
-  const documentLines = changedEntities
-    .map((entity) => JSON.stringify(entity))
-    .join("\n");
-
-  await transaction.execute(sql`
-    insert into entities (
-      map_id, document, id, kind, deleted, sequence,
-      author_id, updated_by_id, item_id, first_point_at, last_point_at
-    )
-    select ${mapId}::uuid, * from unnest(
-      string_to_array(${documentLines}, chr(10)),
-      ${bindArray(changedEntities, "id")}::uuid[],
-      ${bindArray(changedEntities, "entity")}::entity_kind[],
-      ${bindArray(changedEntities, "deleted")}::boolean[],
-      ${bindArray(changedEntities, "sequence")}::bigint[],
-      ${bindArray(changedEntities, "authorId")}::uuid[],
-      ${bindArray(changedEntities, "updatedById")}::uuid[],
-      ${bindArray(changedEntities, "itemId")}::uuid[],
-      ${bindArray(timeRanges, "first")}::bigint[],
-      ${bindArray(timeRanges, "last")}::bigint[]
-    )
-    on conflict (id, map_id) do update set
-      document = excluded.document,
-      deleted = excluded.deleted,
-      sequence = excluded.sequence,
-      updated_by_id = excluded.updated_by_id,
-      item_id = excluded.item_id,
-      first_point_at = excluded.first_point_at,
-      last_point_at = excluded.last_point_at
-  `);
-}
-
-/** Records applied edits, each `{ id, version }`, in one statement. */
-export async function insertAppliedEdits(transaction, mapId, edits) {
-  await transaction.execute(sql`
-    insert into applied_edits (map_id, id, version)
-    select ${mapId}::uuid, *
-    from unnest(${bindArray(edits, "id")}::uuid[], ${bindArray(edits, "version")}::integer[])
-  `);
 }
 
 /** Deletes a map's entities and its record of applied edits. */
