@@ -2,6 +2,8 @@ import { and, eq, lt, lte, not, sql } from "drizzle-orm";
 import { definePreparedQuery } from "../../database/database.js";
 import { feedCache } from "./tables.js";
 
+const PAYLOAD_CHUNK_BYTES = 262_144;
+
 // Leases use the database's clock, which all instances share.
 const leaseExpiry = sql`now() + interval '30 seconds'`;
 const isLeased = sql`coalesce(${feedCache.leaseExpiresAt} > now(), false)`;
@@ -31,13 +33,21 @@ export async function findEntryState(database, key) {
   );
 }
 
-/** Returns an entry's `{ payload, fetchedAt }`. */
+/** Returns an entry's `{ payload, fetchedAt }`. It arrives in chunks, as decoding megabytes at once would stall other requests. */
 export async function findEntryPayload(database, key) {
-  const [entry] = await database
-    .select({ payload: feedCache.payload, fetchedAt: feedCache.fetchedAt })
+  const chunkBytes = sql`${PAYLOAD_CHUNK_BYTES}::integer`;
+  const chunkOffsets = sql`generate_series(1, length(${feedCache.payload}), ${chunkBytes})`;
+  const rows = await database
+    .select({
+      chunk: sql`substr(${feedCache.payload}, ${chunkOffsets}, ${chunkBytes})`,
+      fetchedAt: feedCache.fetchedAt,
+    })
     .from(feedCache)
     .where(eq(feedCache.key, key));
-  return entry;
+  return {
+    payload: Buffer.concat(rows.map(({ chunk }) => chunk)),
+    fetchedAt: rows[0].fetchedAt,
+  };
 }
 
 /** Takes the right to refresh an expired entry. Of concurrent callers, exactly one gets `true`. */
