@@ -70,6 +70,7 @@ async function visitOfflinePacks(phone) {
   await phone.waitForText("Choose the area");
   await phone.capture("download-area");
   await phone.press("Use this area");
+  await phone.page.getByRole("radio", { name: "Standard" }).last().click();
 
   await phone.setDevice({ isOnline: false });
   await phone.page.getByRole("button", { name: "Download about" }).click();

@@ -15,7 +15,6 @@ export {
   buildCatalogueRequest,
   buildFeedRequest,
   buildForecastRequest,
-  containsBounds,
   FEEDS,
   listFeedRequests,
   padBounds,

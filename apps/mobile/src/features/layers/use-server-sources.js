@@ -25,9 +25,10 @@ function useServerBasemap() {
   return hasTiles ? source : null;
 }
 
-/** Returns whether a server basemap replaces Google's. */
+/** Returns whether a server basemap replaces Google's. During a server outage Google's shows beneath it. */
 export function useHidesGoogleTiles() {
-  return useServerBasemap() !== null;
+  const isOffline = useIsServerOffline();
+  return useServerBasemap() !== null && !isOffline;
 }
 
 /** Returns the tile sources to load from the server for the map's view, bottom first. */
