@@ -2,10 +2,8 @@ import { defineScreens, startServer } from "../harness/index.js";
 
 defineScreens("crews", async ({ t, openPhone }) => {
   const server = await startServer(t);
-  const phone = await openPhone({
-    server,
-    account: await server.signIn("owner@example.org"),
-  });
+  const account = await server.signIn("owner@example.org");
+  const phone = await openPhone({ server, account });
   await phone.openRoute("/crews");
   await phone.waitForText("This map is private");
   await phone.capture("private-map");
@@ -32,4 +30,14 @@ defineScreens("crews", async ({ t, openPhone }) => {
   await phone.press("1 h", "radio");
   await phone.waitForText("Unavailable offline");
   await phone.capture("track-offline");
+  await phone.press("Close");
+  await phone.openRoute("/crews");
+  await phone.waitForText("Showing saved positions");
+  await phone.capture("list-offline");
+
+  await phone.setDevice({ isOnline: true });
+  await phone.press("Back");
+  await account.apiClient.archiveMap(server.exerciseMapId);
+  await phone.waitForText("This map is archived");
+  await phone.capture("archived");
 });

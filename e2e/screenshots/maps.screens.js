@@ -27,7 +27,8 @@ function createOtherMaps(phone) {
 
 defineScreens("maps", async ({ t, openPhone }) => {
   const server = await startServer(t);
-  const phone = await openPhone({ server, route: "/maps" });
+  const phone = await openPhone({ server });
+  await phone.press(/^My map/);
   await phone.waitForText("No items");
   await phone.capture("first-run");
   await phone.press("Shared", "radio");

@@ -46,7 +46,6 @@ function CrewRow({ crew, ownFix }) {
           <CrewStatus crew={crew} detail={VEHICLE_NAMES[crew.vehicleType]} />
         </>
       }
-      chevron
       onPress={() => openPanel("crewTrack", { userId: crew.userId })}
     />
   );

@@ -38,7 +38,7 @@ export function TrackTimeline({ points }) {
       </View>
       <Slider
         label={t("panel.time")}
-        value={1}
+        value={fraction}
         disabled={points.length === 1}
         onValueChange={setFraction}
       />

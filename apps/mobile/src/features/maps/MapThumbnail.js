@@ -1,4 +1,8 @@
-import { buildTileUrl, selectBasemapSource } from "@flankline/core/layers";
+import {
+  buildTileUrl,
+  getSourceTone,
+  selectBasemapSource,
+} from "@flankline/core/layers";
 import { getBoundsCentre } from "@flankline/core/measurement";
 import {
   buildScene,
@@ -26,23 +30,22 @@ import { computeThumbnailView } from "./thumbnail-view.js";
 const FULL_SIZE_HEIGHT_PT = 270;
 const MIN_SYMBOL_SCALE = 0.4;
 const MAX_PRIMITIVE_COUNT = 200;
+// Tiles of the other tone fade into the ground, so that the theme's symbols stay legible.
+const FADED_TILE_OPACITY = 0.22;
 
 function drawItems(items, { widthPt, heightPt, tone }) {
+  const symbolScale = Math.max(
+    MIN_SYMBOL_SCALE,
+    Math.min(1, heightPt / FULL_SIZE_HEIGHT_PT),
+  );
   const view = computeThumbnailView(getCombinedBounds(items), {
     widthPt,
     heightPt,
+    symbolScale,
   });
-  const symbolScale = Math.max(
-    MIN_SYMBOL_SCALE,
-    heightPt / FULL_SIZE_HEIGHT_PT,
-  );
-  const sceneView = {
-    bounds: view.bounds,
-    zoom: view.zoom - Math.log2(symbolScale),
-  };
 
   const scene = buildScene(createSceneIndex(items), {
-    ...sceneView,
+    ...view,
     tone,
     showsNames: false,
     maxPrimitiveCount: MAX_PRIMITIVE_COUNT,
@@ -50,7 +53,7 @@ function drawItems(items, { widthPt, heightPt, tone }) {
   return {
     ...view,
     svg: renderSceneSvg(scene, {
-      ...sceneView,
+      ...view,
       widthPx: widthPt,
       heightPx: heightPt,
     }),
@@ -69,7 +72,10 @@ export function ItemsOnTerrain({ items, widthPt, heightPt }) {
   const source = selectBasemapSource(tileSources, {
     centre: getBoundsCentre(bounds),
     style: "terrain",
+    tone,
   });
+  const opacity =
+    source && getSourceTone(source) !== tone ? FADED_TILE_OPACITY : 1;
   const { apiUrl } = useServices().config;
 
   return (
@@ -81,7 +87,13 @@ export function ItemsOnTerrain({ items, widthPt, heightPt }) {
             source={{ uri: buildTileUrl(apiUrl, source.id, tile) }}
             style={[
               styles.tile,
-              { left: leftPt, top: topPt, width: sizePt, height: sizePt },
+              {
+                left: leftPt,
+                top: topPt,
+                width: sizePt,
+                height: sizePt,
+                opacity,
+              },
             ]}
           />
         ))}
@@ -133,6 +145,6 @@ const useStyles = createThemedStyles((theme) => ({
       ? theme.colorBackground
       : theme.colorSurfaceMuted,
   },
-  tile: { position: "absolute", opacity: theme.isDark ? 0.22 : 1 },
+  tile: { position: "absolute" },
   empty: { flex: 1, alignItems: "center", justifyContent: "center" },
 }));

@@ -6,8 +6,8 @@ import { useStrings } from "./strings.js";
 
 const REASON_ICONS = { archived: Archive, viewer: Eye };
 
-/** Says why the current map cannot be edited, or renders nothing. Takes `Banner`'s props. */
-export function ReadOnlyBanner(bannerProps) {
+/** Says why the current map cannot be edited, or renders nothing. `floating` is brief, for the map. */
+export function ReadOnlyBanner({ floating }) {
   const t = useStrings();
   const { readOnlyReason } = useCurrentMap();
   if (!readOnlyReason) return null;
@@ -17,8 +17,8 @@ export function ReadOnlyBanner(bannerProps) {
       tone="neutral"
       icon={REASON_ICONS[readOnlyReason]}
       title={t(`readOnly.${readOnlyReason}.title`)}
-      message={t(`readOnly.${readOnlyReason}.message`)}
-      {...bannerProps}
+      message={floating ? null : t(`readOnly.${readOnlyReason}.message`)}
+      floating={floating}
     />
   );
 }

@@ -10,8 +10,7 @@ const MIN_ZOOM = 2;
 const MAX_ZOOM = 14;
 const MARGIN_PT = 11;
 
-function listTiles({ left, top, right, bottom }, zoom) {
-  const z = Math.round(zoom);
+function listTiles({ left, top, right, bottom }, zoom, z) {
   const tileCount = 2 ** z;
   const sizePt = TILE_SIZE_PT * 2 ** (zoom - z);
 
@@ -37,8 +36,14 @@ function listTiles({ left, top, right, bottom }, zoom) {
   return tiles;
 }
 
-/** Returns the `zoom`, `bounds` and basemap `tiles` of a thumbnail that is centred on `contentBounds`. */
-export function computeThumbnailView(contentBounds, { widthPt, heightPt }) {
+/**
+ * Returns the `bounds` and basemap `tiles` of a thumbnail that is centred on `contentBounds`, and
+ * the `zoom` at which to draw it so that symbols and tile labels have `symbolScale` of their size.
+ */
+export function computeThumbnailView(
+  contentBounds,
+  { widthPt, heightPt, symbolScale },
+) {
   const [west, south, east, north] = contentBounds;
   const [minX, minY] = projectToMercator([west, north]);
   const [maxX, maxY] = projectToMercator([
@@ -63,14 +68,19 @@ export function computeThumbnailView(contentBounds, { widthPt, heightPt }) {
   const [viewWest, viewNorth] = unprojectFromMercator([left, top]);
   const [viewEast, viewSouth] = unprojectFromMercator([right, bottom]);
 
+  const detailZoom = zoom - Math.log2(symbolScale);
   return {
-    zoom,
+    zoom: detailZoom,
     bounds: [
       wrapLongitude(viewWest),
       viewSouth,
       wrapLongitude(viewEast),
       viewNorth,
     ],
-    tiles: listTiles({ left, top, right, bottom }, zoom),
+    tiles: listTiles(
+      { left, top, right, bottom },
+      zoom,
+      Math.round(detailZoom),
+    ),
   };
 }

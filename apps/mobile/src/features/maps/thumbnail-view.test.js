@@ -1,6 +1,6 @@
 import { computeThumbnailView } from "./thumbnail-view.js";
 
-const SIZE = { widthPt: 68, heightPt: 68 };
+const SIZE = { widthPt: 68, heightPt: 68, symbolScale: 1 };
 
 test("a single point is shown at zoom 14", () => {
   expect(computeThumbnailView([150, -33, 150, -33], SIZE).zoom).toBe(14);

@@ -1,0 +1,76 @@
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { renderWithServices } from "../../../test/render.js";
+import { createTestServices } from "../../../test/services.js";
+import { getMapData, startMapData } from "../map-data/index.js";
+import { getSession } from "../session/index.js";
+import { SyncScreen } from "./SyncScreen.js";
+
+function buildRefusedItemNotice(name) {
+  const fields = {
+    name,
+    type: "point",
+    geometry: { type: "Point", coordinates: [150, -33] },
+  };
+  return {
+    id: `notice-${name}`,
+    accountId: "user-1",
+    mapId: "map-1",
+    mapName: "Kestrel",
+    reason: "map_archived",
+    entity: "item",
+    entityId: `item-${name}`,
+    fields,
+    unsentEdit: { op: "create", payload: fields },
+  };
+}
+
+async function renderRefusedItems(itemNames, userId = "user-1") {
+  jest.useRealTimers();
+  const services = await createTestServices();
+  await startMapData(services);
+  await getSession(services).signIn({ token: "token", user: { id: userId } });
+  const mapData = getMapData(services);
+  await mapData.storage.changeNotices({
+    notices: itemNames.map(buildRefusedItemNotice),
+  });
+
+  renderWithServices(<SyncScreen />, services);
+  return mapData;
+}
+
+const pressButton = async (name) =>
+  fireEvent.press(await screen.findByRole("button", { name }));
+
+test("edits refused for one reason share one notice", async () => {
+  await renderRefusedItems(["Dam", "Helipad"]);
+
+  expect(screen.getAllByText("“Kestrel” was archived")).toHaveLength(1);
+});
+
+test("another account's notices are not shown", async () => {
+  await renderRefusedItems(["Dam"], "user-2");
+
+  expect(screen.getByText("Nothing waiting")).toBeOnTheScreen();
+});
+
+test("dismissing a notice keeps its content under Not sent", async () => {
+  await renderRefusedItems(["Dam"]);
+
+  await pressButton("Dismiss");
+
+  await waitFor(() =>
+    expect(screen.queryByText("Dismiss")).not.toBeOnTheScreen(),
+  );
+  expect(screen.getByText("Dam")).toBeOnTheScreen();
+});
+
+test("copying moves all of Not sent to a private map", async () => {
+  const mapData = await renderRefusedItems(["Dam", "Helipad"]);
+  await pressButton(/All 2 edits/);
+  await pressButton("Copy to a private map");
+
+  await pressButton("My map");
+
+  await screen.findByText("Nothing waiting");
+  expect(mapData.getCurrentMap().itemCount).toBe(2);
+});
