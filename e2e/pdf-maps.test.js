@@ -67,6 +67,8 @@ test("PDF maps on a free iPhone with no network", async (t) => {
   });
 
   await t.test("neither import leaves a temporary file", async () => {
+    await phone.page.getByTitle("WebView").waitFor({ state: "detached" });
+
     const temporaryFiles = (await listPhoneFiles(phone)).filter((path) =>
       path.startsWith("temporary/"),
     );

@@ -38,7 +38,7 @@ async function walkRoute(phone, { legCount, bearingDeg, turnDeg }) {
 
 async function visitFirstTrack(phone) {
   await phone.press("Start recording");
-  await phone.waitForText("Keep recording when locked");
+  await phone.waitForText("Record while locked");
   await phone.capture("background-reason");
   await phone.press("Record only while open");
   await phone.capture("foreground-only");

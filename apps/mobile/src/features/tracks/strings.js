@@ -25,8 +25,8 @@ export const useStrings = defineStrings("tracks", {
   today: "today {{time}}",
   foreground: {
     title: "Recording only while the app is open",
-    message: "Allow location all the time to record while locked.",
-    action: "Settings",
+    message:
+      "To record while locked, open Settings and allow location all the time.",
   },
   storage: {
     title: "The track is not being stored",

@@ -1,6 +1,7 @@
 import { radii, spacing } from "@flankline/core/design";
 import Settings from "lucide-react-native/icons/settings";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
+import { View } from "react-native";
 import { useInstanceState, useServices } from "../../../runtime/index.js";
 import {
   Banner,
@@ -33,56 +34,45 @@ export function RecordingBanners({ isOverMap }) {
           message={t("storage.message")}
         />
       )}
-      {!hasBackgroundAccess && <ForegroundOnlyBanner isCompact={isOverMap} />}
+      {!hasBackgroundAccess && <ForegroundOnlyBanner isOverMap={isOverMap} />}
     </>
   );
 }
 
-function ForegroundOnlyBanner({ isCompact }) {
+function ForegroundOnlyBanner({ isOverMap }) {
   const t = useStrings();
   const styles = useStyles();
   const { openSettings } = useServices().linking;
 
-  if (!isCompact) {
-    return (
-      <Banner
-        title={t("foreground.title")}
-        message={t("foreground.message")}
-        action={{ label: t("foreground.action"), onPress: openSettings }}
-      />
-    );
-  }
   return (
     <Touchable
       accessibilityHint={t("foreground.message")}
-      style={styles.compact}
+      style={[styles.banner, isOverMap && styles.floating]}
       onPress={openSettings}
     >
       <Icon icon={TriangleAlert} size={20} color="colorWarning" />
-      <Text
-        variant="label"
-        weight={500}
-        color="colorWarning"
-        style={styles.text}
-      >
-        {t("foreground.title")}
-      </Text>
+      <View style={styles.text}>
+        <Text variant="label" weight={500} color="colorWarning">
+          {t("foreground.title")}
+        </Text>
+        {!isOverMap && <Text variant="label">{t("foreground.message")}</Text>}
+      </View>
       <Icon icon={Settings} size={20} color="colorWarning" />
     </Touchable>
   );
 }
 
 const useStyles = createThemedStyles((theme) => ({
-  compact: {
-    ...theme.elevationFloating,
+  banner: {
     minHeight: 48,
     paddingHorizontal: 14,
-    paddingVertical: spacing.xs,
+    paddingVertical: spacing.md,
     flexDirection: "row",
     alignItems: "center",
     gap: spacing.sm,
     borderRadius: radii.lg,
     backgroundColor: theme.colorWarningSurface,
   },
+  floating: { ...theme.elevationFloating, paddingVertical: spacing.xs },
   text: { flex: 1 },
 }));
