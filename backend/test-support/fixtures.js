@@ -77,11 +77,11 @@ export function buildPhotoEdit(fields) {
 }
 
 /** An edit that creates a track chunk with a point at each of `times`. */
-export function buildTrackChunkEdit(times) {
+export function buildTrackChunkEdit(times, { acc = 5 } = {}) {
   return buildCreateEdit("trackChunk", {
     trackId: randomUUID(),
     chunkIndex: 0,
-    points: times.map((t) => ({ lat: -33.6, lon: 150.3, t })),
+    points: times.map((t) => ({ lat: -33.6, lon: 150.3, t, acc })),
   });
 }
 

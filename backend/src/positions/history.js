@@ -5,6 +5,7 @@ const MIN_INTERVAL_MS = 1000;
 
 /**
  * Each person's published fixes and recorded track points on a map, merged in time order.
+ * Imported track points, which have no accuracy, are left out: their importer was not there.
  * A long range is thinned to the last point of each interval, which bounds the response.
  *
  * @param {object} database
@@ -24,10 +25,11 @@ export async function readHistory(database, { mapId, from, to, userId }) {
       where map_id = ${mapId} and at between ${new Date(from)} and ${new Date(to)}
       union all
       select author_id, point.lat, point.lon, point.t
-      from entities, json_to_recordset(document::json -> 'points') as point (lat float8, lon float8, t bigint)
+      from entities, json_to_recordset(document::json -> 'points')
+        as point (lat float8, lon float8, t bigint, acc float8)
       where map_id = ${mapId} and kind = 'trackChunk' and not deleted
         and last_point_at >= ${from} and first_point_at <= ${to}
-        and point.t between ${from} and ${to}
+        and point.t between ${from} and ${to} and point.acc is not null
     ),
     thinned_points as (
       select distinct on (user_id, interval_index) *, (t - ${from}) / ${intervalMs} as interval_index
