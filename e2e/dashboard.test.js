@@ -163,3 +163,41 @@ test("track history downloads as GPX, with a new segment after each gap", async 
     "Ridge 2": 1,
   });
 });
+
+test("a map is created, given a new team, archived and deleted", async (t) => {
+  const server = await startDashboardServer(t, { seed: false });
+  const { page, press, waitForText } = await openDashboard(t, {
+    server,
+    account: await server.createUser(),
+  });
+  const member = await server.createUser({ callsign: "Gully 9" });
+  const listMemberMaps = async () =>
+    (await member.apiClient.listMaps()).maps.map(({ name, role, state }) => [
+      name,
+      role,
+      state,
+    ]);
+
+  await press("New map");
+  await page.keyboard.type("Banksia Spur\n");
+  await press("People and teams", "link");
+  await press("Add a team");
+  await page.keyboard.type("Night shift\n");
+  await page.getByLabel("Add a member by email").fill(member.user.email);
+  await press("Add");
+  await waitForText("Gully 9");
+  await press("Done");
+  await press("Flankline", "link");
+  await press("Actions for Banksia Spur");
+  await press("Archive", "menuitem");
+  await press("Archived 1", "radio");
+  assert.deepEqual(await listMemberMaps(), [
+    ["Banksia Spur", "editor", "archived"],
+  ]);
+
+  await press("Actions for Banksia Spur");
+  await press("Delete", "menuitem");
+  await press("Delete for everyone");
+  await waitForText("No archived maps");
+  assert.deepEqual(await listMemberMaps(), []);
+});
