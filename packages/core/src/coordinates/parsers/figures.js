@@ -1,7 +1,10 @@
 // A group takes in letters, so that "5O1" is reported instead of being read as "5".
 const GROUP = "[OIL]{0,2}\\d[\\dA-Z]*";
+const CLOCK_TIME = "\\d\\d?:\\d\\d";
 const FIRST_GROUP = new RegExp(`^[ ,:-]*(${GROUP})`);
-const NEXT_GROUP = new RegExp(`^(?: *[,/-] *| +(?:BY |X )?|\\.)(${GROUP})`);
+const NEXT_GROUP = new RegExp(
+  `^(?: *[,/-] *| +(?:BY |X )?|\\.)(?!${CLOCK_TIME})(${GROUP})`,
+);
 const LABELLED_GROUPS = [
   /^ *(\d{2,5}) ?M?E[ ,]*(\d{2,5}) ?M?N\b/,
   /^ +E ?(\d{2,5})[ ,]*N ?(\d{2,5})\b/,
@@ -9,6 +12,9 @@ const LABELLED_GROUPS = [
 
 // A decimal point, a degree mark, aviation minutes, or a full easting and northing.
 const OTHER_FORMAT = /\d\.\d|°|\d[NS]\W*\d+[EW]|\d{6}\D+\d{5}/;
+
+/** One figure short of six still looks like a reference in a message, and must be reported. */
+export const MIN_MESSAGE_FIGURE_COUNT = 5;
 
 const MAX_GROUP_LENGTH = 5;
 const RADIO_GROUP_LENGTH = 3;

@@ -11,12 +11,14 @@ import {
 } from "./local-reference.js";
 import { findMgrsMatches } from "./mgrs.js";
 import { findPlusCodeMatches } from "./plus-code.js";
+import { findPolarMgrsMatches } from "./polar-mgrs.js";
 import { findTopo50Matches } from "./topo50.js";
 
 // When two parsers match the same span, the earlier one wins.
 const PARSERS = [
   findPlusCodeMatches,
   findMgrsMatches,
+  findPolarMgrsMatches,
   findTopo50Matches,
   findLetteredSquareMatches,
   findLocalReferenceMatches,

@@ -1,6 +1,6 @@
 import { findBritishSquareOrigin } from "../grids/british-squares.js";
 import { isInGridRegion } from "../grids/grid-systems.js";
-import { readFigures } from "./figures.js";
+import { MIN_MESSAGE_FIGURE_COUNT, readFigures } from "./figures.js";
 import { collectMatches, LOCAL_DISTANCE_M, markTentative } from "./readings.js";
 
 // "GR" is the label of a local reference.
@@ -8,7 +8,6 @@ const SQUARE_LETTERS =
   /\b(?!GR)([A-Z]) ?([A-Z])(?=[ ,-]{0,2}[OIL]?\d)(?![A-Z] )/g;
 const ZONE_WITHOUT_BAND = /^ *(?:ZONE )?(\d{1,2}) $/;
 const MIN_WHOLE_FIGURE_COUNT = 4;
-const MIN_MESSAGE_FIGURE_COUNT = 5;
 
 function isBritishSquare(letters, query, { reference, gridSystem }) {
   if (query.names.length > 0)

@@ -12,6 +12,13 @@ const ZONE_WITHOUT_SQUARE = /^ *(\d{1,2}) ?([C-X]) (\d{3,5}) (\d{3,5}) *$/g;
 
 const CONNECTING_WORD = /^,? (?:TO|AND|THEN|OR|VIA) (?=\d)/;
 const ANGLE_CONTINUATION = /^(?:\.\d| ?[°'"]|:\d)/;
+const LEADING_SIGN = /(?:^|[^A-Z])[-+]$|^- $/;
+const WHOLE_NUMBERS = /^[\dOI]+(?:(?:[ ,/-]+| BY | X )[\dOI]+)?$/;
+
+// A label or a datum's name can also introduce an angle or a zone: "WGS84 33.65 150.36".
+const ANGLE_OR_ZONE =
+  /^\d{1,2}(?:[.A-Z]| \d{6})|^\d{3}\.(?!\d{3}$)| \d+\.\d|^\d+(?:\D+\d+){3}/;
+
 const MIN_FIGURE_COUNT = 4;
 const MAX_DEGREE_LENGTH = 2;
 
@@ -19,22 +26,19 @@ function buildMatch(start, end, groups) {
   return { start, end, readings: [{ kind: "local", groups }] };
 }
 
-/** Without a label, only unsigned whole numbers are a reference. */
-function isBareReference(query, { start, end, groups }, { gridSystem }) {
-  if (!query.isWhole(start, end) || groups.length > 2) return false;
-
-  const hasSign =
-    /[-+] ?$/.test(query.getTextBefore(start)) ||
-    /[ ,]-\d/.test(query.text.slice(start, end));
-  const isAngleOrWord = /[^\dOIL ,/-]|L$/.test(
-    query.text.slice(start, end).replace(/ (?:BY|X) /, " "),
+function hasSign(query, start, end) {
+  return (
+    LEADING_SIGN.test(query.getTextBefore(start)) ||
+    /[ ,]-\d/.test(query.text.slice(start, end))
   );
-  if (hasSign || isAngleOrWord) return false;
+}
 
+/** Without a chosen grid system, "86 22" is a latitude and longitude. */
+function isBareReference(text, groups, { gridSystem }) {
   const couldBeDegrees = groups.some(
     (group) => group.length <= MAX_DEGREE_LENGTH,
   );
-  return !couldBeDegrees || Boolean(gridSystem);
+  return WHOLE_NUMBERS.test(text) && (!couldBeDegrees || Boolean(gridSystem));
 }
 
 function isFullEastingNorthing(query, options, groups) {
@@ -49,25 +53,15 @@ function isFullEastingNorthing(query, options, groups) {
 
 function readLocalReference(query, options, start) {
   const { groups, figureCount, end } = readFigures(query, start, start);
-  if (
-    figureCount < MIN_FIGURE_COUNT ||
-    ANGLE_CONTINUATION.test(query.getTextAfter(end))
-  )
-    return null;
-
+  if (figureCount < MIN_FIGURE_COUNT || hasSign(query, start, end)) return null;
+  if (ANGLE_CONTINUATION.test(query.getTextAfter(end))) return null;
   if (isFullEastingNorthing(query, options, groups)) return null;
 
-  // A label or a datum's name can also introduce an angle or a zone: "WGS84 33.65 150.36".
-  const isOtherFormat =
-    groups.length > 2 ||
-    /^\d{1,2}[.A-Z]|^\d{3}\.(?!\d{3}$)/.test(query.text.slice(start, end));
-  const isSigned =
-    /(?:^| )-$/.test(query.getTextBefore(start)) ||
-    /[ ,]-\d/.test(query.text.slice(start, end));
-  const isLabelled = query.hasGridLabel(start) && !isOtherFormat && !isSigned;
-  return isLabelled || isBareReference(query, { start, end, groups }, options)
-    ? buildMatch(start, end, groups)
-    : null;
+  const text = query.text.slice(start, end);
+  const isReference = query.hasGridLabel(start)
+    ? !ANGLE_OR_ZONE.test(text)
+    : query.isWhole(start, end) && isBareReference(text, groups, options);
+  return isReference ? buildMatch(start, end, groups) : null;
 }
 
 function readZoneWithoutSquare([text, zone, band, ...groups]) {

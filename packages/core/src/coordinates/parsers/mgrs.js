@@ -1,4 +1,4 @@
-import { readFigures } from "./figures.js";
+import { MIN_MESSAGE_FIGURE_COUNT, readFigures } from "./figures.js";
 import {
   collectMatches,
   markTentative,
@@ -6,104 +6,68 @@ import {
 } from "./readings.js";
 
 const ZONE_BAND_SQUARE =
-  /\b(?<!\d[.:])(\d{1,3})([ -]?)([A-Z])([ ,-]{0,2})([A-Z]) ?([A-Z])(?=[OIL]?\d|\b)/g;
-const POLAR_BAND_SQUARE =
-  /\b(?![A-Z]{2} )([ABYZ])([ -]?)([A-Z]) ?([A-Z])(?![A-Z])/g;
-const MONTH = /^(?:JAN|FEB|MAR|APR|MAY|JUN|JUL|AUG|SEP|OCT|NOV|DEC)$/;
+  /\b(?<!\d[.:])(\d{1,3})[ -]?([A-Z])[ ,-]{0,2}([A-Z]) ?([A-Z])(?=[OIL]?\d|\b)/g;
 
-// One figure short of six still looks like a reference, and must be reported.
-const MIN_MESSAGE_FIGURE_COUNT = 5;
-const YEAR_LENGTH = 4;
+// Each of these is tested on the text from the zone to the last figure.
+const USUAL_SPELLING = /^\d\d?[C-X](?:[A-Z]{2}\d| [A-Z]{2} \d+ \d)/;
+const DATE =
+  /^\d\d?[ -](?:JAN|FEB|MAR|APR|MAY|JUN|JUL|AUG|SEP|OCT|NOV|DEC)(?:$|[ -](?:\d\d|\d{4})\b)/;
+const LOOKALIKES = [
+  /^\d+[ -][A-Z]{2}/, // 24 INC 004512
+  /^\d+ ?M [NS][EW]/, // 50M NE 553 727
+  / (?:AT|BY|IN|IS|OF|ON|TO|DP|LZ) /, // Tanker 1C AT 255350 6272750
+  /^\d+ ?[ABYZ]/, // Tanker 1A KH 553 727
+  / GR/, // Sheet 8930-1S GR 553727
+  /^\d+(?:JAN|FEB|MAR|JUN|JUL|SEP|DEC) ?(?:\d\d|\d{4})\b/, // 16SEP26
+];
 
-function readUtmSquare(query, occurrence) {
-  const [prefixText, zoneText, zoneGap, band, bandGap, column, row] =
-    occurrence;
+/** Returns `reading` as certain or tentative, or null if the text is something else. */
+function qualifyMessageReading(reading, text, figureCount) {
+  if (figureCount === 0 || reading.zone >= 100) return null;
+  if (LOOKALIKES.some((pattern) => pattern.test(text))) {
+    return figureCount >= MIN_MESSAGE_FIGURE_COUNT
+      ? markTentative(reading, REGIONAL_DISTANCE_M)
+      : null;
+  }
+  if (figureCount >= MIN_MESSAGE_FIGURE_COUNT) return reading;
+  return markTentative(
+    reading,
+    USUAL_SPELLING.test(text) ? Infinity : REGIONAL_DISTANCE_M,
+  );
+}
+
+function readReference(query, occurrence) {
+  const [prefixText, zoneText, band, column, row] = occurrence;
   const start = occurrence.index;
   const { groups, figureCount, end, mayBeOtherFormat } = readFigures(
     query,
     start,
     start + prefixText.length,
   );
-  const reading = {
+  const text = query.text.slice(start, end);
+
+  const isLabelled = figureCount > 0 && query.hasGridLabel(start);
+  if (DATE.test(text) && !isLabelled) return null;
+  if (mayBeOtherFormat && LOOKALIKES.some((pattern) => pattern.test(text)))
+    return null;
+
+  const writtenReading = {
     kind: "mgrs",
     zone: Number(zoneText),
     band,
     letters: column + row,
     groups,
   };
-  const buildMatch = (matchReading) => ({
-    start,
-    end,
-    readings: [matchReading],
-  });
-
-  const isLabelled = query.hasGridLabel(start);
-  const isSeparateWord = zoneGap !== "" && bandGap === "";
-  const isDate =
-    bandGap === "" &&
-    MONTH.test(band + column + row) &&
-    !(groups[0]?.length > YEAR_LENGTH);
-  const mayBeDistance = band === "M" && (zoneGap !== "" || mayBeOtherFormat);
-  if (mayBeOtherFormat && (zoneGap !== "" || mayBeDistance)) return null;
-  if (query.isWhole(start, end))
-    return isDate && isSeparateWord && !isLabelled ? null : buildMatch(reading);
-
-  if (zoneText.length > 2 || figureCount === 0 || mayBeOtherFormat) return null;
-  if (isLabelled) return buildMatch(reading);
-  if (isDate) return null;
-
-  // "24 INC 004512", "20 M AT 143000" and "sheet 8930-1S GR 553727" have the shape of a reference.
-  const mayBeOtherText =
-    isSeparateWord ||
-    mayBeDistance ||
-    reading.letters === "GR" ||
-    "ABYZ".includes(band);
-  const isUsualSpelling =
-    zoneGap === "" &&
-    (bandGap === "" ||
-      (band !== "M" && !mayBeOtherText && groups.length === 2));
-  if (!mayBeOtherText && figureCount >= MIN_MESSAGE_FIGURE_COUNT)
-    return buildMatch(reading);
-  if (!isUsualSpelling && figureCount < YEAR_LENGTH) return null;
-  return buildMatch(
-    markTentative(reading, isUsualSpelling ? Infinity : REGIONAL_DISTANCE_M),
-  );
+  const isCertain = isLabelled || query.isWhole(start, end);
+  const reading = isCertain
+    ? writtenReading
+    : qualifyMessageReading(writtenReading, text, figureCount);
+  return reading && { start, end, readings: [reading] };
 }
 
-function readPolarSquare(query, occurrence) {
-  const [prefixText, band, bandGap, column, row] = occurrence;
-  const start = occurrence.index;
-  const { groups, figureCount, end, mayBeOtherFormat } = readFigures(
-    query,
-    start,
-    start + prefixText.length,
-  );
-  const reading = { kind: "polar-mgrs", band, letters: column + row, groups };
-
-  if (mayBeOtherFormat) return null;
-
-  // "Ash" and "Bay 12" are names.
-  const isWord =
-    bandGap === "" &&
-    !/^\d/.test(query.getTextAfter(start + prefixText.length));
-  const hasManyFigures = figureCount >= MIN_MESSAGE_FIGURE_COUNT;
-  const isCertain =
-    (figureCount > 0 && query.hasGridLabel(start)) ||
-    (query.isWhole(start, end) && (!isWord || hasManyFigures));
-  if (isCertain) return { start, end, readings: [reading] };
-  return hasManyFigures
-    ? { start, end, readings: [markTentative(reading, REGIONAL_DISTANCE_M)] }
-    : null;
-}
-
-/** Finds MGRS and USNG references that have their zone, or a polar band. */
+/** Finds MGRS and USNG references that have their zone. */
 export function findMgrsMatches(query) {
-  return [
-    ...collectMatches(query, ZONE_BAND_SQUARE, (occurrence) =>
-      readUtmSquare(query, occurrence),
-    ),
-    ...collectMatches(query, POLAR_BAND_SQUARE, (occurrence) =>
-      readPolarSquare(query, occurrence),
-    ),
-  ];
+  return collectMatches(query, ZONE_BAND_SQUARE, (occurrence) =>
+    readReference(query, occurrence),
+  );
 }
