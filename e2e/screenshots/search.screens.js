@@ -18,7 +18,8 @@ defineScreens("search", async ({ t, openPhone }) => {
     await phone.capture(name);
   }
 
-  await phone.waitForText("56H KH");
+  await phone.waitForText("Synced");
+  await phone.map.waitUntilIdle();
   await phone.press(SEARCH_LABEL);
   await field.fill("56H KH 553 727");
   await phone.waitForText("MGRS, 6 figures");
@@ -54,6 +55,7 @@ defineScreens("search", async ({ t, openPhone }) => {
   await phone.press("Layers");
   await phone.page.getByRole("switch", { name: /Grid lines/ }).click();
   await phone.press("MGA2020", "radio");
+  await phone.waitForText("MGA2020 · every");
   await phone.capture("grid-row");
   await phone.press("Close");
   await phone.map.moveTo({ centre: { lat: -33.645, lon: 150.35 }, zoom: 14 });

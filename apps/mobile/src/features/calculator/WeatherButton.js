@@ -43,11 +43,13 @@ export function WeatherButton({ values, setValues }) {
     setOutcome({ weather: loadedWeather });
   });
 
-  const isForecastInUse =
-    weather &&
-    Object.entries(convertWeatherToValues(weather)).every(
-      ([inputName, text]) => values[inputName] === text,
+  function getForecastKey() {
+    const isEdited = Object.entries(convertWeatherToValues(weather)).some(
+      ([inputName, text]) => values[inputName] !== text,
     );
+    if (isEdited) return "weather.edited";
+    return weather.isSaved ? "weather.saved" : "weather.forecast";
+  }
 
   return (
     <View style={styles.container}>
@@ -61,11 +63,11 @@ export function WeatherButton({ values, setValues }) {
       {failureKey && (
         <StatusLine icon={CloudOff} color="colorWarning" text={t(failureKey)} />
       )}
-      {isForecastInUse && (
+      {weather && (
         <StatusLine
           icon={Clock}
           color={weather.isSaved ? "colorWarning" : undefined}
-          text={t(weather.isSaved ? "weather.saved" : "weather.forecast", {
+          text={t(getForecastKey(), {
             time: formatClockTime(weather.time),
             age: formatAge(clock.now() - weather.fetchedAt),
           })}

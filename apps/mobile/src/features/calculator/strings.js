@@ -64,6 +64,7 @@ export const useStrings = defineStrings("calculator", {
   weather: {
     use: "Use weather at map centre",
     forecast: "Forecast for {{time}}",
+    edited: "Forecast, adjusted",
     saved: "Forecast for {{time}}, saved {{age}} ago",
     offline: "Unavailable offline. Enter the weather by hand.",
     failed: "No forecast is available. Enter the weather by hand.",
