@@ -1,6 +1,7 @@
 import path from "node:path";
 import { test } from "node:test";
 import { openPhone } from "./phone.js";
+import { applyTextScale } from "./text-scale.js";
 
 const OUTPUT_DIRECTORY = path.join(import.meta.dirname, "../../screenshots");
 const PHONE_VARIANTS = [
@@ -8,6 +9,7 @@ const PHONE_VARIANTS = [
   "phone-dark",
   "small-light",
   "small-dark",
+  "phone-light-large",
 ];
 
 /**
@@ -25,7 +27,7 @@ export function defineScreens(subject, visitScreens, { includesTablet } = {}) {
     : PHONE_VARIANTS;
 
   for (const variant of process.env.VARIANTS?.split(",") ?? defaultVariants) {
-    const [size, theme] = variant.split("-");
+    const [size, theme, textSize] = variant.split("-");
 
     async function openCapturingPhone(t, options) {
       const phone = await openPhone(t, {
@@ -36,6 +38,7 @@ export function defineScreens(subject, visitScreens, { includesTablet } = {}) {
       });
 
       async function captureScreen(name) {
+        if (textSize === "large") await phone.page.evaluate(applyTextScale, 2);
         if (await phone.page.getByTestId("map").isVisible())
           await phone.map.waitUntilIdle();
         await phone.page.waitForFunction(() =>
@@ -44,6 +47,7 @@ export function defineScreens(subject, visitScreens, { includesTablet } = {}) {
         await phone.page.screenshot({
           path: path.join(OUTPUT_DIRECTORY, variant, `${subject}-${name}.png`),
         });
+        if (textSize === "large") await phone.page.evaluate(applyTextScale, 1);
       }
       return { ...phone, capture: captureScreen };
     }
