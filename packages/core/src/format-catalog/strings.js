@@ -197,7 +197,7 @@ export const FORMAT_STRINGS = {
     missing_glyphs: {
       title: "Some characters cannot be printed",
       message:
-        "The map's typeface does not have them, so each one prints as a question mark.",
+        "The map’s typeface does not have them, so they print without their accent or as a question mark.",
     },
     missing_photos: {
       title_one: "1 photo is not available",

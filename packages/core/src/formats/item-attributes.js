@@ -16,6 +16,8 @@ const STATUS = /^[\w -]{1,32}$/;
 // Eight decimal places resolve about 1 mm.
 const CIRCLE_VERTEX_SCALE = 1e8;
 const CIRCLE_TOLERANCE_M = 0.5;
+// The server refuses a larger circle.
+const MAX_RADIUS_M = 20_000_000;
 
 const roundDegrees = (value) =>
   Math.round(value * CIRCLE_VERTEX_SCALE) / CIRCLE_VERTEX_SCALE;
@@ -101,8 +103,8 @@ export function restoreItemShape(attributes, geometry) {
     return { type: "label" };
 
   const radiusM = Number(attributes.radiusM);
-  if (attributes.type !== "circle" || !Number.isFinite(radiusM) || radiusM <= 0)
-    return null;
+  const isValidRadius = radiusM > 0 && radiusM <= MAX_RADIUS_M;
+  if (attributes.type !== "circle" || !isValidRadius) return null;
   if (geometry.type === "Point") return { type: "circle", radiusM };
 
   const centre = {

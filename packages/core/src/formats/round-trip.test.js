@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import { describe, test } from "node:test";
 import fc from "fast-check";
 import { importGisFile } from "./index.js";
-import { exportItems, LINE, POINT, POLYGON_WITH_HOLE } from "./test-files.js";
+import { exportItems, LINE, POINT, POLYGON_WITH_HOLE } from "./fixtures.js";
 
 const PROPERTY_OPTIONS = { seed: 9, numRuns: 40 };
 const TRACK_POINTS = LINE.coordinates.map(([lon, lat], index) => ({

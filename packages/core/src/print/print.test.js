@@ -212,3 +212,7 @@ test("symbols that print as one count give a warning", async () => {
 
   assert.deepEqual(warnings, [{ code: "clustered_items", count: 2 }]);
 });
+
+test("a letter that the font lacks prints without its accent", async () => {
+  assert.ok((await listMarginTexts({ title: "Uluṟu" })).includes("Uluru"));
+});

@@ -23,11 +23,16 @@ export function parsePrintFonts(bytesByWeight) {
 export function createTypesetter(fonts) {
   const missingCharacters = new Set();
 
+  const hasGlyph = (character) =>
+    fonts[400].font.hasGlyphForCodePoint(character.codePointAt(0));
+
+  /** A letter loses its accent before it becomes a question mark: Rubik has no ṟ for "Uluṟu". */
   function replaceMissingCharacter(character) {
-    if (fonts[400].font.hasGlyphForCodePoint(character.codePointAt(0)))
-      return character;
+    if (hasGlyph(character)) return character;
+
     missingCharacters.add(character);
-    return "?";
+    const [baseLetter] = character.normalize("NFD");
+    return hasGlyph(baseLetter) ? baseLetter : "?";
   }
 
   const normalizeText = (text) =>

@@ -11,8 +11,13 @@ export function ExportButton({ item, ...buttonProps }) {
 
   return (
     <>
-      <Button icon={Download} onClick={() => setIsOpen(true)} {...buttonProps}>
-        {t(item ? "exportItem" : "title")}
+      <Button
+        icon={Download}
+        aria-label={item && t("exportItem")}
+        onClick={() => setIsOpen(true)}
+        {...buttonProps}
+      >
+        {t("title")}
       </Button>
       {isOpen && <ExportDialog item={item} onClose={() => setIsOpen(false)} />}
     </>

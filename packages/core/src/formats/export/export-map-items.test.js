@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { strFromU8, unzipSync } from "fflate";
-import { exportItems, LINE } from "../test-files.js";
+import { exportItems, LINE } from "../fixtures.js";
 import { exportTracks } from "./export-map-items.js";
 
 const exportText = async (format, items) =>

@@ -1,18 +1,19 @@
+import { decodeHTMLStrict } from "entities";
 import { Parser } from "htmlparser2";
 
 // Only known tags count, so that plain text such as "flames <2 m" or "<see Ridge 2>" is kept.
-const HTML_MARKUP =
-  /<\/?(?:a|b|i|u|p|br|hr|em|h[1-6]|[ou]l|li|t[rdh]|div|img|pre|font|span|html|body|table|style|script|center|iframe|strong)(?:\s[^<>]*)?\/?>|&#?\w+;/i;
+const HTML_TAG =
+  /<\/?(?:a|b|i|u|p|br|hr|em|h[1-6]|[ou]l|li|t[rdh]|div|img|pre|font|span|html|body|table|style|script|center|iframe|strong)(?:\s[^<>]*)?\/?>/i;
 const HIDDEN_TAGS = new Set(["head", "script", "style"]);
 const CELL_TAGS = new Set(["td", "th"]);
 const BLOCK_TAG = /^(?:br|p|div|tr|li|dt|dd|hr|h[1-6]|pre|table|blockquote)$/;
 
 /**
  * Converts an HTML description to plain text, with a line per block and a table row as "key: value".
- * Text without markup is returned unchanged.
+ * Text without tags keeps its line breaks.
  */
 export function convertHtmlToText(html) {
-  if (!HTML_MARKUP.test(html)) return html;
+  if (!HTML_TAG.test(html)) return decodeHTMLStrict(html);
 
   const lines = [];
   let cells = [""];

@@ -10,7 +10,7 @@ import {
   importText,
   LINE,
   POLYGON_WITH_HOLE,
-} from "../test-files.js";
+} from "../fixtures.js";
 import { importGisFile } from "./import-gis-file.js";
 
 const KML =

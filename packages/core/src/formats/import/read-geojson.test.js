@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { exportItems, importText, LINE, POINT } from "../test-files.js";
+import { exportItems, importText, LINE, POINT } from "../fixtures.js";
 
 function importFeature({ geometry = POINT, properties = {}, crsName }) {
   const crs = crsName && { type: "name", properties: { name: crsName } };

@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { importText } from "../test-files.js";
+import { importText } from "../fixtures.js";
 
 const SEGMENT_XML =
   '<trkseg><trkpt lat="1" lon="2"/><trkpt lat="3" lon="4"/></trkseg>';

@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { exportItems, importText, LINE } from "../test-files.js";
+import { exportItems, importText, LINE } from "../fixtures.js";
 
 const POINT_XML = "<Point><coordinates>150.35,-33.65</coordinates></Point>";
 const LINE_XML = "<LineString><coordinates>1,2 3,4</coordinates></LineString>";
@@ -143,4 +143,12 @@ test("prefers a description that was edited after the export", async () => {
   );
 
   assert.equal(items[0].notes, "Full");
+});
+
+test("keeps the line breaks of a description that has entities but no tags", async () => {
+  const { items } = await importPlacemark(
+    `<description><![CDATA[Pump &amp; hose\nKey at hut]]></description>${POINT_XML}`,
+  );
+
+  assert.equal(items[0].notes, "Pump & hose\nKey at hut");
 });

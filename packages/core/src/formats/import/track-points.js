@@ -1,3 +1,5 @@
+// The server refuses a later time.
+const MAX_TIME_MS = Date.UTC(3000, 0, 1);
 const DATE_TIME = /^\d{4}-\d\d-\d\dT\d\d:\d\d/;
 const UTC_OFFSET = /(?:Z|[+-]\d\d:?\d\d)$/i;
 
@@ -24,7 +26,7 @@ export function buildTrackPoints(
   const points = [];
   coordinates.forEach((coordinate, index) => {
     const t = parseTimeMs(times[startIndex + index]);
-    if (!(t >= 0)) return;
+    if (!(t >= 0 && t <= MAX_TIME_MS)) return;
 
     const altitude = sourceCoordinates[startIndex + index][2];
     const alt = Number.isFinite(altitude) ? altitude : null;

@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { unzipSync } from "fflate";
-import { exportItems, importArchive, importText } from "../test-files.js";
+import { exportItems, importArchive, importText } from "../fixtures.js";
 import { groupRings } from "./group-rings.js";
 
 const AMG66_ZONE_56_WKT =

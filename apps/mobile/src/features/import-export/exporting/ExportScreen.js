@@ -70,6 +70,7 @@ function MapExport({ mapId, itemId }) {
 
   const content = {
     mapId: map.id,
+    archivedAt: map.archivedAt,
     title: itemId ? items[0].name || describeItemSymbol(items[0]) : map.name,
     items,
     photos,

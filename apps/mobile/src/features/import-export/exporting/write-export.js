@@ -10,6 +10,7 @@ import { writeSheetTiles } from "./write-sheet-tiles.js";
  * @property {string} title
  * @property {object} [pdfMap] A sheet to export. Without it, the request has the fields below.
  * @property {string} [mapId]
+ * @property {number | null} [archivedAt] The time that an archived map's situation dates from.
  * @property {object[]} [items]
  * @property {object[]} [photos]
  * @property {string} [gridSystem]

@@ -34,7 +34,7 @@ export async function writeMapPdf(services, request, path, jobOptions) {
     units,
     tileSource: source,
     fonts: await loadFonts(services),
-    timeMs: services.clock.now(),
+    timeMs: request.archivedAt ?? services.clock.now(),
   };
 
   const { bytes, warnings } = await getTileRenderer(services).runJob(
