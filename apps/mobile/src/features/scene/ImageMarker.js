@@ -21,13 +21,16 @@ export const ImageMarker = memo(function ImageMarker({
   // Android has no `icon`, and on iOS `image` costs a view per marker.
   const imageProps = platform === "ios" ? { icon: image } : { image };
 
+  // React Native reorders siblings by zIndex, which MapChildren explains is unsafe.
   return (
     <Marker
+      key={markerProps.zIndex}
       coordinate={convertPositionToLatLng({ lat, lon })}
       anchor={anchor}
       flat={rotationDeg !== undefined}
       rotation={rotationDeg ?? 0}
       tracksViewChanges={false}
+      stopPropagation
       {...imageProps}
       {...markerProps}
     />

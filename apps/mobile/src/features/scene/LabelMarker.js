@@ -82,6 +82,7 @@ export const LabelMarker = memo(function LabelMarker({
     haloColour,
     backgroundColour,
     offsetYPt,
+    markerProps.zIndex,
   ].join();
   const tracksViewChanges = useTracksViewChanges(appearanceKey);
 
@@ -90,21 +91,19 @@ export const LabelMarker = memo(function LabelMarker({
   const paddingBottom = Math.max(0, -offsetYPt - heightPt / 2);
   const height = paddingTop + heightPt + paddingBottom;
 
+  // Android takes no new snapshot when SVG content changes, so a new appearance is a new marker.
   return (
     <Marker
+      key={appearanceKey}
       identifier={getLabelIdentifier(label)}
       accessibilityLabel={text}
       coordinate={convertCoordinateToLatLng(label.coordinate)}
       anchor={{ x: 0.5, y: (paddingTop + heightPt / 2 - offsetYPt) / height }}
       tracksViewChanges={tracksViewChanges}
+      stopPropagation
       {...markerProps}
     >
-      {/* Android takes a new snapshot when a child is added, but not when SVG content changes. */}
-      <View
-        key={appearanceKey}
-        collapsable={false}
-        style={{ width: widthPt, height, paddingTop }}
-      >
+      <View collapsable={false} style={{ width: widthPt, height, paddingTop }}>
         <LabelFace label={label} />
       </View>
     </Marker>

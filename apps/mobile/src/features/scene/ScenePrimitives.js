@@ -2,32 +2,28 @@ import { Z_INDEX } from "../map/index.js";
 import { MARKER_IMAGES } from "./generated/marker-images.js";
 import { ImageMarker } from "./ImageMarker.js";
 import { LabelMarker } from "./LabelMarker.js";
+import { MapChildren } from "./MapChildren.js";
 import { ScenePolygon, ScenePolyline } from "./SceneShapes.js";
 
 // Text sits under the symbols, so that a tap on both goes to the symbol.
 const TEXT_Z_INDEX = 1;
 const PILL_Z_INDEX = 3;
 
-/** Draws scene primitives as children of the map, one native child each. */
-export function ScenePrimitives({ scene, zIndex = Z_INDEX.item }) {
+/** Draws scene primitives as children of the map, one native child each. `reservedCount` goes to `MapChildren`. */
+export function ScenePrimitives({
+  scene,
+  zIndex = Z_INDEX.item,
+  reservedCount,
+}) {
   const { polygons = [], polylines = [], markers = [], labels = [] } = scene;
 
-  // iOS never clears a polygon's holes, and neither platform a dash pattern, so both are in the keys.
   return (
-    <>
+    <MapChildren reservedCount={reservedCount}>
       {polygons.map((polygon) => (
-        <ScenePolygon
-          key={`${polygon.key}/${polygon.rings.length}`}
-          polygon={polygon}
-          zIndex={zIndex}
-        />
+        <ScenePolygon key={polygon.key} polygon={polygon} zIndex={zIndex} />
       ))}
       {polylines.map((polyline) => (
-        <ScenePolyline
-          key={`${polyline.key}/${Boolean(polyline.dashPt)}`}
-          polyline={polyline}
-          zIndex={zIndex}
-        />
+        <ScenePolyline key={polyline.key} polyline={polyline} zIndex={zIndex} />
       ))}
       {markers.map((marker) => (
         <ImageMarker
@@ -51,6 +47,6 @@ export function ScenePrimitives({ scene, zIndex = Z_INDEX.item }) {
           }
         />
       ))}
-    </>
+    </MapChildren>
   );
 }

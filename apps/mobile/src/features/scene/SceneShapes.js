@@ -17,13 +17,18 @@ function applyOpacity(colour, opacity = 1) {
 
 /** Draws a polygon primitive. */
 export const ScenePolygon = memo(function ScenePolygon({ polygon, zIndex }) {
-  const { Polygon } = useServices().mapComponents;
+  const { mapComponents, platform } = useServices();
+  const { Polygon } = mapComponents;
   const [outerRing, ...holes] = polygon.rings.map((ring) =>
     ring.map(convertCoordinateToLatLng),
   );
 
+  // iOS applies new coordinates only if their count differs, so there a new shape is a new polygon.
+  const shapeKey = platform === "ios" ? JSON.stringify(polygon.rings) : "";
+
   return (
     <Polygon
+      key={`${zIndex}/${shapeKey}`}
       coordinates={outerRing}
       holes={holes}
       fillColor={applyOpacity(polygon.fillColour, polygon.fillOpacity)}
@@ -45,8 +50,12 @@ export const ScenePolyline = memo(function ScenePolyline({ polyline, zIndex }) {
     ({ view }) => dashPt && view.zoom,
   );
 
+  const lineZIndex = zIndex + (polyline.zIndex ?? 1);
+
+  // Neither platform clears a dash pattern, and a changed zIndex would move the native view.
   return (
     <Polyline
+      key={`${lineZIndex}/${Boolean(dashPt)}`}
       coordinates={coordinates.map(convertCoordinateToLatLng)}
       strokeColor={applyOpacity(colour, opacity)}
       strokeWidth={widthPt}
@@ -62,7 +71,7 @@ export const ScenePolyline = memo(function ScenePolyline({ polyline, zIndex }) {
         })
       }
       tappable={false}
-      zIndex={zIndex + (polyline.zIndex ?? 1)}
+      zIndex={lineZIndex}
     />
   );
 }, comparePrimitiveProp("polyline"));
