@@ -95,8 +95,10 @@ export function MapView({ ref, style, children, ...props }) {
         platform,
         shapes: createShapeCollection(newMap),
         rasters: createRasterStack(newMap),
-        pressMarker: (pressEvent) =>
-          propsRef.current.onMarkerPress?.(pressEvent),
+        pressMarker(pressEvent, { bubbles }) {
+          if (bubbles) propsRef.current.onPress?.(pressEvent);
+          propsRef.current.onMarkerPress?.(pressEvent);
+        },
       });
     });
     // Deferred, because React runs the children's clean-up after this one.

@@ -49,7 +49,7 @@ export function Marker({
     });
     if (platform === "ios") map.easeTo({ center: marker.getLngLat() });
     props.onPress?.(pressEvent);
-    pressMarker(pressEvent);
+    pressMarker(pressEvent, { bubbles: !props.stopPropagation });
   });
 
   useEffect(() => {

@@ -62,14 +62,17 @@ export function Section({ title, detail, children }) {
         >
           {title}
         </Text>
-        <Text
-          variant="label"
-          color="colorTextSecondary"
-          numberOfLines={1}
-          style={styles.detail}
-        >
-          {detail}
-        </Text>
+        {Boolean(detail) && (
+          <Text
+            variant="label"
+            color="colorTextSecondary"
+            numberOfLines={2}
+            align="right"
+            style={styles.detail}
+          >
+            {detail}
+          </Text>
+        )}
       </View>
       {children}
     </View>

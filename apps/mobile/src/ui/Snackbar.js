@@ -3,7 +3,7 @@ import { useIsFocused } from "expo-router";
 import CircleCheck from "lucide-react-native/icons/circle-check";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import { useEffect } from "react";
-import { View } from "react-native";
+import { AccessibilityInfo, View } from "react-native";
 import { createStore } from "zustand/vanilla";
 import { defineInstance, useInstanceState } from "../runtime/index.js";
 import { Icon } from "./Icon.js";
@@ -16,7 +16,10 @@ const DISPLAY_DURATION_MS = 6000;
 const getSnackbarStore = defineInstance(() =>
   createStore((set) => ({
     snackbar: null,
-    showSnackbar: (snackbar) => set({ snackbar }),
+    showSnackbar(snackbar) {
+      set({ snackbar });
+      AccessibilityInfo.announceForAccessibility(snackbar.message);
+    },
     hideSnackbar: () => set({ snackbar: null }),
   })),
 );
@@ -47,7 +50,7 @@ export function SnackbarHost() {
   }
 
   return (
-    <View role="status" aria-live="polite" style={styles.snackbar}>
+    <View role="status" style={styles.snackbar}>
       <View style={styles.content}>
         {tone === "warning" ? (
           <Icon icon={TriangleAlert} size={20} color="colorWarningOnReadout" />

@@ -12,11 +12,12 @@ import { OwnPositionLayer } from "../position/index.js";
 import { RingsLayer } from "../rings/index.js";
 import { SearchLayer } from "../search/index.js";
 import { TrackLayer } from "../tracks/index.js";
+import { IsolatedLayers } from "./IsolatedLayers.js";
 
 /** Every child of the home map. Each layer subscribes to its own data, so a GPS fix re-renders no item. */
 export function MapLayers() {
   return (
-    <>
+    <IsolatedLayers>
       <CatalogueLayers />
       <PdfMapsLayer />
       <GridLayer />
@@ -29,7 +30,7 @@ export function MapLayers() {
       <SearchLayer />
       <DrawLayer />
       <MeasureLayer />
-    </>
+    </IsolatedLayers>
   );
 }
 

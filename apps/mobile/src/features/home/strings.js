@@ -49,6 +49,7 @@ export const useStrings = defineStrings("home", {
     message:
       "Flankline had to stop this screen. Everything you saved is still on this phone.",
     retry: "Try again",
+    layer: "Part of the map could not be drawn",
   },
   notFound: {
     title: "This link does not work",

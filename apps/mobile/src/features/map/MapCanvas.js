@@ -76,7 +76,18 @@ export function MapCanvas({ hidesGoogleTiles, children }) {
     };
     pressHandlers[kind].some((handler) => handler(press));
   }
-  const handlePress = (pressEvent) => dispatchPress("press", pressEvent);
+
+  function handlePress(pressEvent) {
+    // A marker's press also bubbles to the map's onPress.
+    if (pressEvent.nativeEvent.action !== "marker-press")
+      dispatchPress("press", pressEvent);
+  }
+
+  function handleMarkerPress(pressEvent) {
+    // iOS centres the map on a tapped marker, and does not report that as a gesture.
+    camera.handleGesture();
+    dispatchPress("press", pressEvent);
+  }
 
   return (
     <View style={StyleSheet.absoluteFill} onLayout={handleLayout}>
@@ -102,7 +113,7 @@ export function MapCanvas({ hidesGoogleTiles, children }) {
         onRegionChangeComplete={camera.handleIdle}
         onPress={handlePress}
         onPoiClick={handlePress}
-        onMarkerPress={handlePress}
+        onMarkerPress={handleMarkerPress}
         onLongPress={(pressEvent) => dispatchPress("longPress", pressEvent)}
       >
         {isReady && children}

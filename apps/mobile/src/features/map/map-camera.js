@@ -118,7 +118,9 @@ export function createMapCamera({ savedCameraStore }) {
     },
 
     handlePanelChange() {
-      if (request?.hasSettled) request = null;
+      if (request?.hasSettled || store.getState().isFollowing) request = null;
+      // In a moving vehicle, following would drag a tool's crosshair.
+      store.setState({ isFollowing: false });
     },
 
     async handleIdle() {

@@ -1,3 +1,4 @@
+import { formatAge } from "@flankline/core/units";
 import { useRouter } from "expo-router";
 import LocateFixed from "lucide-react-native/icons/locate-fixed";
 import { useEffect } from "react";
@@ -24,12 +25,18 @@ export function LocateButton() {
   const camera = useMapCamera();
   const showSnackbar = useSnackbar();
   const isFollowing = useIsFollowing();
-  const { status, lastFix } = usePosition();
+  const { status, lastFix, ageMs } = usePosition();
 
   function handlePress() {
     if (status === "denied") return router.push("/location-access");
     if (!lastFix)
       return showSnackbar({ message: t("noPositionYet"), tone: "warning" });
+    if (status === "stale") {
+      showSnackbar({
+        message: t("oldPosition", { age: formatAge(ageMs) }),
+        tone: "warning",
+      });
+    }
     camera.followTo({
       centre: lastFix,
       zoom: Math.max(camera.getView().zoom, LOCATE_ZOOM),

@@ -29,7 +29,7 @@ export function PositionReadout() {
   const router = useRouter();
   const { status, lastFix, ageMs, access } = usePosition();
 
-  if (status === "denied" || access === "approximate") {
+  if (status === "denied") {
     return (
       <Touchable
         overlayColor="colorOnReadout"
@@ -38,7 +38,7 @@ export function PositionReadout() {
       >
         <Icon icon={LocateOff} size={20} color="colorWarningOnReadout" />
         <Text variant="headline" color="colorOnReadout" style={styles.fill}>
-          {t(status === "denied" ? "denied" : "approximate")}
+          {t(access === "approximate" ? "approximate" : "denied")}
         </Text>
         <GpsPill icon={Settings} text={t("turnOn")} isWarning />
       </Touchable>

@@ -5,9 +5,7 @@ import { createStore } from "zustand/vanilla";
 /** A fix older than this is no longer where the user is. */
 export const MAX_CURRENT_FIX_AGE_MS = 30_000;
 
-/** Whether an access state of the location service delivers fixes. */
-export const isAccessUsable = (access) =>
-  access === "granted" || access === "approximate";
+const WATCH_RETRY_DELAY_MS = 5000;
 
 /**
  * Owns the app's use of GPS: it runs while any holder needs it and is released otherwise.
@@ -35,6 +33,9 @@ export function createPositionTracker({
   let refreshQueue = Promise.resolve();
 
   async function receiveFixes(fixes) {
+    // With approximate access, the system moves each fix by up to several kilometres.
+    if (store.getState().access === "approximate") return;
+
     const lastFix = store.getState().fix;
     // After the clock is set back, the last fix is in the future and must not block newer ones.
     const lastTime =
@@ -61,7 +62,7 @@ export function createPositionTracker({
 
   function handleWatchError() {
     endWatch();
-    refreshSubscriptions();
+    setTimeout(refreshSubscriptions, WATCH_RETRY_DELAY_MS);
   }
 
   async function setWatchRunning(shouldRun) {
@@ -92,8 +93,8 @@ export function createPositionTracker({
       (holder) => holder.isBackground,
     );
     await setWatchRunning(
-      isAccessUsable(access) && holders.size > 0 && appState.isActive(),
-    );
+      access === "granted" && holders.size > 0 && appState.isActive(),
+    ).catch(handleWatchError);
     await setBackgroundRunning(hasBackgroundAccess && hasBackgroundHolder);
   }
 

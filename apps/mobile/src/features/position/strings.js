@@ -11,6 +11,7 @@ export const useStrings = defineStrings("position", {
   readoutLabel: "Your position: {{position}}, {{quality}}",
   locate: "Show my position",
   following: "Following my position",
+  oldPosition: "This position is {{age}} old.",
   noPositionYet: "No position yet. Move into the open.",
   notification: {
     title: "Flankline is using your location",

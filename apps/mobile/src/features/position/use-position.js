@@ -7,7 +7,6 @@ import {
 } from "../../runtime/index.js";
 import {
   createPositionTracker,
-  isAccessUsable,
   MAX_CURRENT_FIX_AGE_MS,
 } from "./position-tracker.js";
 import { useStrings } from "./strings.js";
@@ -26,7 +25,7 @@ export const getPositionTracker = defineInstance((services) =>
 );
 
 function getStatus({ access, lastFix, ageMs }) {
-  if (access !== null && !isAccessUsable(access)) return "denied";
+  if (access !== null && access !== "granted") return "denied";
   if (!lastFix) return "searching";
   return ageMs > MAX_CURRENT_FIX_AGE_MS ? "stale" : "current";
 }
