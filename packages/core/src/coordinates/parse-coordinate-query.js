@@ -18,6 +18,7 @@ export const MAX_QUERY_LENGTH = 2000;
  * @property {boolean} [usesReference] The reference supplied its zone, square or prefix.
  * @property {boolean} [usesChosenGrid] Another `gridSystem` could put it elsewhere.
  * @property {boolean} [isCorrection] It adds a minus sign to the text, or swaps its axes.
+ * @property {boolean} [mayBePhoneNumber] The text is only ten digits without a space.
  * @property {string} [ignoredDatumName] A datum that the text names but that was not applied.
  * @property {import("./grids/projection.js").Grid} [grid] The grid on which it was read.
  */
@@ -26,7 +27,7 @@ export const MAX_QUERY_LENGTH = 2000;
  * @typedef {object} QueryResult
  * @property {"ok" | "ambiguous" | "invalid"} status
  * @property {Candidate[]} candidates Nearest first. Empty when invalid.
- * @property {Candidate[]} alternatives Clearly further places with the same truncated reference.
+ * @property {Candidate[]} alternatives Less likely readings: a further square, or the chosen legacy datum.
  * @property {string} [reason] Why it is invalid; `describeQueryError` explains it.
  * @property {object} [fault] The part that is wrong, as on `QueryError`.
  */

@@ -6,6 +6,7 @@ const BLUE_MOUNTAINS = {
   reference: { lat: -33.6526, lon: 150.351 },
   gridSystem: "mga2020",
 };
+const AMG66_OPTIONS = { ...BLUE_MOUNTAINS, gridSystem: "amg66" };
 const DEGREES = "-33.65700, 150.36100";
 const MINUTES = "33°39.400′S 150°21.700′E";
 const SECONDS = "33°39′25.0″S 150°21′42.0″E";
@@ -33,6 +34,21 @@ const QUERIES_BY_POSITION = {
     "20m NE -33.657, 150.361",
     "FCTAF 132.55 -33.657 150.361",
     "https://www.google.com/maps/dir/-33.1,150.1/-33.657,150.361/@-33.3,150.2,10z",
+    "GPS Latitude (deg): -33.657 GPS Longitude (deg): 150.361",
+    "gps_lon=150.361;gps_lat=-33.657",
+    "latitude is -33.657 and longitude is 150.361",
+    "Longitud 150,361 Latitud -33,657",
+    "33.657 Sur 150.361 Este",
+    "33.657(S) 150.361(E)",
+    "(-33,657,150,361)",
+    "-33.657+150.361+945/",
+    "geo:-33,657,150,361",
+    "https://maps.apple.com/?ll=-33.657,150.361&q=12%2034",
+    "https://maps.google.com/maps?saddr=-33.1,150.1&daddr=-33.2,150.2+to:-33.657,150.361",
+    "https://www.google.com/maps/dir/'-33.1,150.1'/'-33.657,150.361'",
+    "https://mail.example.org/?url=https%3A%2F%2Fmaps.google.com%2F%3Fq%3D-33.657%2C150.361&data=05",
+    "https://osmand.net/map?pin=-33.657,150.361#15/-33.1/150.1",
+    "https://www.bing.com/maps?cp=-33.657~150.361&lvl=16",
     "https://maps.apple.com/?saddr=-33.1,150.1&daddr=-33.657,150.361",
     "https://www.openstreetmap.org/?mlat=-33.657&mlon=150.361#map=15/-33.6/150.3",
   ],
@@ -40,10 +56,15 @@ const QUERIES_BY_POSITION = {
     "$GPGGA,123519,3339.400,S,15021.700,E,1,08,0.9,545.4,M,46.9,M,,*47",
     "33°39'.4S 150°21'.7E",
     "14:32 S 33 39.4 E 150 21.7",
+    "33 deg. 39.4 min. S, 150 deg. 21.7 min. E",
+    "33 degrees and 39.4 minutes south 150 degrees and 21.7 minutes east",
+    "https://maps.google.com/?q=-33+39.4,150+21.7",
     "Tanker 2 33 39.4S 150 21.7E",
   ],
   [SECONDS]: [
     "33d39m25S 150d21m42E",
+    `33o39'25"S 150o21'42"E`,
+    "33 degrees, 39 minutes, 25 seconds south, 150 degrees, 21 minutes, 42 seconds east",
     "33deg39min25sec S 150deg21min42sec E",
     "fire at 333925S 1502142E now",
   ],
@@ -51,6 +72,14 @@ const QUERIES_BY_POSITION = {
     "five six hotel, kilo hotel, double five three, seven two seven",
     "grid fife fife tree seven two seven",
     "5 5 3 7 2 7",
+    "grid five, five, three, seven, two, seven",
+    "grid 5-5-3 7-2-7",
+    "grid coordinates, 553 727",
+    "553E 727N",
+    "GR E553 N727",
+    "56H/KH/553/727",
+    "GR 553 727, 20 1500 litre",
+    "Zone 3 GR 553 727",
     "easting 553 northing 727",
     "G.R. 553/727",
     "grid is 553 727 over",
@@ -66,12 +95,25 @@ const QUERIES_BY_POSITION = {
     "255 350 mE 6 272 750 mN",
     "255,350 6,272,750",
     "E255350N6272750",
+    "56H2553506272750",
+    "56H 255.350 6.272.750",
+    "Easting (m): 255350 Northing (m): 6272750",
     "INC 104512 255350 6272750",
     "Tanker 12 255350 6272750",
     "Tanker 1C at 255350 6272750",
   ],
   [`AMG66 ${SQUARE}`]: ["AGD66 553 727", "56H KH 553 727 AGD66"],
-  "AMG66 56H 255350 6272750": ["EPSG:20256 255350 6272750"],
+  "AMG66 56H 255350 6272750": [
+    "EPSG:20256 255350 6272750",
+    "56H 255350 6272750 Australian Geodetic Datum 1966",
+  ],
+  "NAD27 10T 610700 4907300": [
+    "10T 610700 4907300 NAD'27",
+    "10T 610700 4907300 North American Datum of 1927",
+  ],
+  "55H GC 553 727": ["55H GC (553 727)", "GC (553 727)"],
+  "13S ED 1950 1234": ["13S ED 1950 1234"],
+  "56H KH 500 700": ["grid five hundred seven hundred"],
 };
 
 for (const [expectedText, queries] of Object.entries(QUERIES_BY_POSITION)) {
@@ -95,8 +137,14 @@ const QUERIES_BY_REASON = {
     "Bay 12",
     "DP 12",
     "55 37 27",
+    "14:32 15:10",
+    "08-01-27 09-01-27",
+    "10-4",
+    "past the cattle grid at 1430",
+    "-33.657, 150.3 61",
+    "33.657S 150.3O1",
   ],
-  unequal_digit_groups: ["56H KH 55 35 72 75"],
+  unequal_digit_groups: ["56H KH 55 35 72 75", "grid 5 5 3 5, 7 2"],
   odd_digit_count: [
     "fire GR 55 72 2 crews, staging GR 550 720",
     "fire KH 5535 727, staging KH 550 720",
@@ -107,9 +155,14 @@ const QUERIES_BY_REASON = {
   unsupported_datum: [
     "AGD84 56 255350 6272750",
     "NZMG 2411800 5763200",
+    "19H 346000 6297000 PSAD56",
+    "30T 440290 4474257 European Datum 1950",
     "EPSG:3857 255350 6272750",
   ],
-  latitude_out_of_range: ["geo:150.361,-33.657"],
+  latitude_out_of_range: [
+    "geo:150.361,-33.657",
+    "https://maps.google.com/?q=(150.361,-33.657)",
+  ],
   link_without_coordinates: [
     "https://www.google.com/maps/dir/-33.1,150.1/Katoomba/@-33.3,150.2,10z",
   ],
@@ -130,11 +183,36 @@ test("a hyphen that may be a minus sign gives both readings", () => {
   ]);
 });
 
-test("an unlabelled reference that continues a labelled one is a second position", () => {
-  assert.deepEqual(listCandidateTexts("GR 553 727 to 560 730"), [
-    SQUARE,
-    "56H KH 560 730",
+for (const query of [
+  "GR 553 727 to 560 730",
+  "GR 553 727 / 560 730",
+  "GR 553727, 560730",
+]) {
+  test(`${query} gives two positions`, () => {
+    assert.deepEqual(listCandidateTexts(query), [SQUARE, "56H KH 560 730"]);
+  });
+}
+
+test("the hemisphere letter O gives both west and east", () => {
+  assert.deepEqual(listCandidateTexts("40,4189° N, 3,7036° O", {}), [
+    "40.41890, -3.70360",
+    "40.41890, 3.70360",
   ]);
+});
+
+test("a zone named beside six figures adds that zone's square", () => {
+  assert.deepEqual(listCandidateTexts("Zone 55 GR 553 727"), [
+    SQUARE,
+    "55H GC 553 727",
+  ]);
+});
+
+test("the ll parameter of a Google search by name is only a viewport", () => {
+  const [candidate] = parse(
+    "https://maps.google.com/?q=Katoomba&ll=-33.7,150.3",
+  ).candidates;
+
+  assert.equal(candidate.format, "link-viewport");
 });
 
 test("each position in a message takes the datum named beside it", () => {
@@ -146,11 +224,22 @@ test("each position in a message takes the datum named beside it", () => {
   assert.deepEqual(texts, ["NAD27 10T 610079 4907113", "10T FQ 1200 0730"]);
 });
 
-test("MGRS stays on WGS 84 when an older grid system is chosen", () => {
-  assert.deepEqual(
-    listCandidateTexts(SQUARE, { ...BLUE_MOUNTAINS, gridSystem: "amg66" }),
-    [SQUARE],
+test("full MGRS stays on WGS 84 when an older grid system is chosen", () => {
+  assert.deepEqual(listCandidateTexts(SQUARE, AMG66_OPTIONS), [SQUARE]);
+});
+
+test("full MGRS has the chosen older grid system as its alternative", () => {
+  const texts = parse(SQUARE, AMG66_OPTIONS).alternatives.map(
+    ({ text }) => text,
   );
+
+  assert.deepEqual(texts, ["AMG66 56H KH 553 727"]);
+});
+
+test("square letters without a zone are read on the chosen grid system", () => {
+  assert.deepEqual(listCandidateTexts("KH 553 727", AMG66_OPTIONS), [
+    "AMG66 56H KH 553 727",
+  ]);
 });
 
 test("latitude and longitude report a named datum that was not applied", () => {

@@ -41,7 +41,7 @@ export const POLAR_BANDS = {
 const getRowOffset = (zone) => (zone % 2 === 0 ? EVEN_ZONE_ROW_OFFSET : 0);
 
 /** Returns the eight column letters that `zone` uses, from west to east. */
-export function getColumnLetters(zone) {
+function getColumnLetters(zone) {
   return COLUMN_LETTER_SETS[(zone - 1) % COLUMN_LETTER_SETS.length];
 }
 

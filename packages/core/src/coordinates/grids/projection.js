@@ -28,6 +28,8 @@ const NATIONAL_DEFINITIONS = {
   bng: "+proj=tmerc +lat_0=49 +lon_0=-2 +k=0.9996012717 +x_0=400000 +y_0=-100000",
 };
 
+const NORTHING_PER_DEGREE_M = 111_000;
+
 const convertersByDefinition = new Map();
 
 /** Returns a UTM zone's grid. A national grid system has no zones, so WGS 84 replaces it. */
@@ -58,6 +60,13 @@ export function getGridAt(position, gridSystem = DEFAULT_GRID_SYSTEM) {
     applicableSystem,
     getZoneAndBand(position).zone,
     isSouth,
+  );
+}
+
+/** Returns the northing of the latitude `lat` on a UTM `grid`, to within about 20 km. */
+export function estimateUtmNorthing({ isSouth }, lat) {
+  return (
+    lat * NORTHING_PER_DEGREE_M + (isSouth ? SOUTHERN_FALSE_NORTHING_M : 0)
   );
 }
 

@@ -3,11 +3,11 @@ import * as mgrsModule from "mgrs";
 // The package has only a default export in Node, and only named exports in bundlers.
 const { default: mgrs = mgrsModule } = { ...mgrsModule };
 
-export const ZONE_COUNT = 60;
 export const MIN_UTM_LATITUDE = -80;
 export const MAX_UTM_LATITUDE = 84;
 export const BAND_LETTERS = "CDEFGHJKLMNPQRSTUVWX";
 
+const ZONE_COUNT = 60;
 const BAND_HEIGHT_DEG = 8;
 const ZONES_WITHOUT_BAND_X = [32, 34, 36];
 

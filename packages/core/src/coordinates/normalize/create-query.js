@@ -6,8 +6,15 @@ import { normalizeNotation } from "./notation.js";
 const LEADING_FILLER =
   /^[^\dA-Z]*(?:(?:LOCATION|LOC|POSITION|POS|CO-?ORD(?:INATE)?S?|GPS|REF|GO ?TO)\b[^\dA-Z]*)*/;
 const LAST_ALPHANUMERIC = /[\dA-Z][^\dA-Z]*$/;
-const GRID_LABEL_AT_END =
-  /\b(?:GR|G[./]R|GRID|(?:GRID|MAP) ?REF(?:ERENCE)?)(?: IS| OF| AT)?[ .:=#(-]*$/;
+const GRID_LABELS = [
+  "G[./]?R",
+  "(?<!CATTLE |STOCK |POWER )GRID",
+  "(?:GRID|MAP) ?REF(?:ERENCE)?",
+  "GRID CO-?ORD(?:INATE)?S?",
+];
+const GRID_LABEL_AT_END = new RegExp(
+  `\\b(?:${GRID_LABELS.join("|")})(?: IS| OF| AT)?[ .,:=#(-]*$`,
+);
 const NAME_GAP = /^[ :=(-]*$/;
 const CONTEXT_LENGTH = 32;
 

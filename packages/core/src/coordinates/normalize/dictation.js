@@ -42,19 +42,27 @@ const PHONETIC_RUN = new RegExp(
   "g",
 );
 
+/** Removes only the first kind of separator, so that "5 5 3, 7 2 7" keeps its two groups. */
+function joinSingleDigits(run) {
+  const [digitSeparator] = /\D+/.exec(run);
+  return run.replace(/\D+/g, (separator) =>
+    separator === digitSeparator ? "" : separator,
+  );
+}
+
 const WORD_REPLACEMENTS = [
   [
     /(\d) (?:POINT|DECIMAL|DOT) (\d(?: \d\b)+|\d)/g,
     (match, whole, fraction) => `${whole}.${fraction.replaceAll(" ", "")}`,
   ],
-  [/\b(?<!\.)\d(?: \d\b(?!\.\d)){3,}/g, (digits) => digits.replaceAll(" ", "")],
+  [/\b(?<!\.)\d(?:(?:, | |-)\d\b(?!\.\d)){3,}/g, joinSingleDigits],
   [/\b(?:MINUS|NEGATIVE|NEG) ?(?=\d)/g, "-"],
   [/ COMMA\b/g, ","],
   [/ (?:DASH|HYPHEN) /g, " - "],
   [/ SLASH /g, " / "],
-  [/(\d) ?DEG(?:REE)?S?(?![A-Z])/g, "$1°"],
-  [/(\d) ?MIN(?:UTE)?S?(?![A-Z])/g, "$1'"],
-  [/(\d) ?SEC(?:OND)?S?(?![A-Z])/g, '$1"'],
+  [/(\d) ?(?:DEG\.(?!\d)|DEG(?:REE)?S?(?![A-Z]))/g, "$1°"],
+  [/(\d) ?(?:MIN\.(?!\d)|MIN(?:UTE)?S?(?![A-Z]))/g, "$1'"],
+  [/(\d) ?(?:SEC\.(?!\d)|SEC(?:OND)?S?(?![A-Z]))/g, '$1"'],
   [/(\d) ?MET(?:RE|ER)S?\b/g, "$1M"],
 ];
 
@@ -67,14 +75,18 @@ function convertNumberRun(run) {
   let completionLimit = 0;
   let repeatCount = 1;
 
-  for (const word of run.split(/[ -]/)) {
+  const words = run.split(/[ -]/);
+  for (const [index, word] of words.entries()) {
     const value = NUMBER_VALUES.get(word);
     if (word === "HUNDRED") {
       numbers.push((numbers.pop() ?? 1) * 100);
       completionLimit = 100;
     } else if (value !== undefined) {
       const isCompletion =
-        value > 0 && value < completionLimit && repeatCount === 1;
+        value > 0 &&
+        value < completionLimit &&
+        repeatCount === 1 &&
+        words[index + 1] !== "HUNDRED";
       if (isCompletion) numbers.push(numbers.pop() + value);
       else numbers.push(...Array(repeatCount).fill(value));
       completionLimit = value >= 20 ? 10 : 0;

@@ -5,6 +5,7 @@ const NAME_TEMPLATES = [
   [/^327(\d\d)$/, "WGS84 ZONE $1 SOUTH"],
   [/^269([01]\d|2[0-3])$/, "NAD83 ZONE $1 NORTH"],
   [/^267([01]\d|2[0-2])$/, "NAD27 ZONE $1 NORTH"],
+  [/^258(2[89]|3[0-7])$/, "ETRS89 ZONE $1 NORTH"],
   [/^78(4[6-9]|5\d)$/, "MGA2020 ZONE $1"],
   [/^283(\d\d)$/, "MGA94 ZONE $1"],
   [/^202([45]\d)$/, "AMG66 ZONE $1"],

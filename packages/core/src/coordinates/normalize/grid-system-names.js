@@ -6,27 +6,42 @@ import { DEFAULT_GRID_SYSTEM } from "../grids/grid-systems.js";
  * @typedef {{ text: string, start: number, end: number, gridSystem: string | null, isGeneric?: boolean }} GridSystemName
  */
 
+/** Matches a datum's year after its name, as in "NAD27", "NAD'27" and "… Datum of 1927". */
+const buildYearSource = (year) => `(?: OF)?[ '/-]?(?:19)?${year}(?!\\d)`;
+
+const AUSTRALIAN_GEODETIC =
+  "(?:AMG|AGD|A\\.M\\.G|AUST(?:RALIAN)? (?:GEOD(?:ETIC)?(?: DATUM)?|MAP GRID))";
+const NORTH_AMERICAN = "(?:NAD|NORTH AMERICAN(?: DATUM)?)";
+
+// Read as WGS 84, figures on any of these would be tens to hundreds of metres out.
+const UNSUPPORTED_SOURCES = [
+  AUSTRALIAN_GEODETIC + buildYearSource(84),
+  // After a zone and band, ED is a square: "13S ED 1950 1234".
+  `(?:(?<!\\d ?[C-X] )ED|EUROPEAN(?: DATUM)?)${buildYearSource(50)}(?! ?\\d{2}$)`,
+  `PSAD${buildYearSource(56)}`,
+  `SAD${buildYearSource(69)}`,
+  `NZGD${buildYearSource(49)}`,
+  "ARC ?19[56]0|NZMG|NZMS ?260|IRISH GRID|ITM|VICGRID|STATE PLANE|EPSG[ :]*\\d+",
+];
+
 const NAME_RULES = [
-  { source: "(?:MGA|GDA)[ -]?(?:19)?94(?!\\d)", gridSystem: "mga94" },
+  { source: `(?:MGA|GDA)${buildYearSource(94)}`, gridSystem: "mga94" },
   // In "MGA 2020 3456" the year is the easting of an eight-figure reference.
   {
     source: "(?:MGA|GDA)(?:-?2020| 2020\\b(?! \\d{4}$))",
     gridSystem: "mga2020",
   },
+  { source: UNSUPPORTED_SOURCES.join("|"), gridSystem: null },
   {
-    source:
-      "(?:AMG|AGD)[ -]?(?:19)?84(?!\\d)|ED[ -]?(?:19)?50(?! ?\\d{2}$)(?!\\d)",
-    gridSystem: null,
+    source: `${AUSTRALIAN_GEODETIC}(?:${buildYearSource(66)})?`,
+    gridSystem: "amg66",
   },
   {
-    source:
-      "NZMG|NZGD[ -]?(?:19)?49|NZMS ?260|IRISH GRID|ITM|VICGRID|STATE PLANE|EPSG[ :]*\\d+",
-    gridSystem: null,
+    source: `${NORTH_AMERICAN}${buildYearSource(27)}(?: CONUS)?|1927 NORTH AMERICAN DATUM`,
+    gridSystem: "nad27-utm",
   },
-  { source: "(?:AMG|AGD)(?:[ -]?(?:19)?66(?!\\d))?", gridSystem: "amg66" },
-  { source: "NAD[ -]?(?:19)?27(?!\\d)(?: CONUS)?", gridSystem: "nad27-utm" },
   {
-    source: "(?:NAD[ -]?(?:19)?83|WGS[ -]?(?:19)?84)(?!\\d)",
+    source: `${NORTH_AMERICAN}${buildYearSource(83)}|WGS${buildYearSource(84)}|ETRS${buildYearSource(89)}`,
     gridSystem: DEFAULT_GRID_SYSTEM,
   },
   { source: "NZTM(?: ?2000(?!\\d))?|NZGD ?2000|TOPO ?50", gridSystem: "nztm" },

@@ -1,4 +1,4 @@
-import { getAngleAxis, isJoiner, UNIT_MARKS } from "./angle.js";
+import { EAST_OR_WEST, getAngleAxis, isJoiner, UNIT_MARKS } from "./angle.js";
 import { getToken } from "./tokens.js";
 
 const RADIO_FREQUENCY = /\.\d\d(?:00?|25|50?|75)$/;
@@ -6,6 +6,7 @@ const RADIO_FREQUENCY = /\.\d\d(?:00?|25|50?|75)$/;
 // Weather readings and prices have one or two decimals.
 const MIN_MESSAGE_DECIMAL_COUNT = 2;
 const DISTINCTIVE_DECIMAL_COUNT = 3;
+const MAX_DAY_OF_MONTH = 31;
 
 const isFullyMarked = ({ numbers, markCount }) => markCount === numbers.length;
 const isDelimited = (angle) =>
@@ -23,6 +24,10 @@ export function areWrittenAlike(first, second, isWhole) {
     (first.label === "X" || second.label === "X") !==
     (first.label === "Y" || second.label === "Y")
   )
+    return false;
+  // O is a hemisphere only opposite another. Otherwise it is a mistyped zero or a word.
+  const hemispheres = [first.hemisphere, second.hemisphere];
+  if (hemispheres.includes(EAST_OR_WEST) && hemispheres.includes(undefined))
     return false;
   if (first.isCompact || second.isCompact)
     return first.isCompact === second.isCompact;
@@ -81,12 +86,20 @@ export function hasClearStart(tokens, { first }) {
 }
 
 /** Tests that the pair does not end in the middle of a number, a word or a longer angle. */
-export function hasClearEnd(tokens, { second }) {
+export function hasClearEnd(tokens, { first, second }) {
   const last = tokens[second.endIndex - 1];
   const next = getToken(tokens, second.endIndex);
-  if (last.type === "word") return true;
+  if (last.type === "word" && last.text !== EAST_OR_WEST) return true;
   if (next.isAttached && next.type !== "symbol") return false;
-  if (second.decimalCount > 0) return true;
+  if (last.type === "word") return true;
+  if (second.decimalCount > 0) {
+    // In "-33.657, 150.3 61" a stray space has split the fraction.
+    const completesFraction =
+      next.type === "number" &&
+      next === tokens.at(-1) &&
+      second.decimalCount + next.text.length === first.decimalCount;
+    return !completesFraction;
+  }
 
   const hasCommaFraction =
     next.text === "," && getToken(tokens, second.endIndex + 1).isAttached;
@@ -99,6 +112,21 @@ export function hasClearEnd(tokens, { second }) {
       isJoiner(tokens, second.endIndex)
     )
   );
+}
+
+/** Tests for unsigned whole numbers that are likelier to be times, dates or a code: "14:32 15:10", "10-4". */
+export function resemblesOtherNumbers(pair) {
+  const angles = [pair.first, pair.second];
+  const isPlain = (angle) =>
+    !isDelimited(angle) &&
+    angle.decimalCount === 0 &&
+    angle.minus !== "certain";
+  if (!angles.every(isPlain)) return false;
+
+  return pair.first.joiner
+    ? angles.every(({ numbers }) => Number(numbers[0]) <= MAX_DAY_OF_MONTH)
+    : pair.first.numbers.length === 1 &&
+        angles.some(({ numbers }) => numbers[0].length === 1);
 }
 
 /**

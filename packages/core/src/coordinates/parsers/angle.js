@@ -9,7 +9,7 @@ import { getToken } from "./tokens.js";
  * @property {number} markCount How many of `numbers` have their ° ' or " mark.
  * @property {string} joiner The colon or hyphen between `numbers`, if any.
  * @property {"certain" | "possible"} [minus] "possible" is a hyphen that may only be punctuation.
- * @property {"N" | "S" | "E" | "W"} [hemisphere]
+ * @property {"N" | "S" | "E" | "W" | "O"} [hemisphere]
  * @property {string} [label]
  * @property {boolean} [isCompact] Written as DDMM or DDMMSS.
  * @property {number} startIndex
@@ -18,24 +18,30 @@ import { getToken } from "./tokens.js";
 
 export const UNIT_MARKS = ["°", "'", '"'];
 
-const HEMISPHERE_WORDS = new Set([
-  "N",
-  "S",
-  "E",
-  "W",
-  "NORTH",
-  "SOUTH",
-  "EAST",
-  "WEST",
-  "NTH",
-  "STH",
-]);
-const HEMISPHERE_AXES = { N: "lat", S: "lat", E: "lon", W: "lon" };
-const LABEL_AXES = new Map([
-  ...["LAT", "LATITUDE", "Y"].map((label) => [label, "lat"]),
-  ...["LON", "LONG", "LNG", "LONGITUDE", "X"].map((label) => [label, "lon"]),
-]);
+/** O is west in Spanish, Portuguese and French, but east in German and Dutch. */
+export const EAST_OR_WEST = "O";
+
+const indexByWord = (wordsByValue) =>
+  new Map(
+    Object.entries(wordsByValue).flatMap(([value, words]) =>
+      words.map((word) => [word, value]),
+    ),
+  );
+
+const HEMISPHERE_WORDS = indexByWord({
+  N: ["N", "NORTH", "NTH", "NORTE", "NORD"],
+  S: ["S", "SOUTH", "STH", "SUR", "SUL", "SUD"],
+  E: ["E", "EAST", "ESTE", "LESTE", "OST"],
+  W: ["W", "WEST", "OESTE", "OUEST"],
+  [EAST_OR_WEST]: ["O"],
+});
+const HEMISPHERE_AXES = { N: "lat", S: "lat", E: "lon", W: "lon", O: "lon" };
+const LABEL_AXES = indexByWord({
+  lat: ["LAT", "LATITUDE", "LATITUD", "Y"],
+  lon: ["LON", "LONG", "LNG", "LONGITUDE", "LONGITUD", "X"],
+});
 const LABEL_PUNCTUATION = [":", "=", "."];
+const COMPACT_START = /^\d{4}/;
 const COMPACT_PATTERNS = {
   lat: /^(\d\d)(\d\d)(\d\d)?(\.\d+)?$/,
   lon: /^(\d{3})(\d\d)(\d\d)?(\.\d+)?$/,
@@ -57,7 +63,13 @@ export function getAngleAxis({ hemisphere, label }) {
 /** Tests whether an angle can begin at the token `index`. A number never leaves its sign behind. */
 export function canStartAngle(tokens, index) {
   const { type, text, isAttached } = tokens[index];
-  if (type === "number") return !(isAttached && tokens[index - 1].text === "-");
+  if (type === "number") {
+    const hasSign = isAttached && tokens[index - 1].text === "-";
+    const lacksHemisphere =
+      COMPACT_START.test(text) &&
+      !HEMISPHERE_WORDS.has(getToken(tokens, index + 1).text);
+    return !hasSign && !lacksHemisphere;
+  }
   return (
     text === "-" ||
     text === "+" ||
@@ -109,7 +121,7 @@ function readPrefix(tokens, startIndex) {
     HEMISPHERE_WORDS.has(peekText()) &&
     getHemisphereSide(tokens, prefix.endIndex) !== "suffix"
   ) {
-    prefix.hemisphere = consumeWord()[0];
+    prefix.hemisphere = HEMISPHERE_WORDS.get(consumeWord());
   }
   if (peekText() === "-")
     prefix.minus = classifyHyphen(tokens, prefix.endIndex);
@@ -185,7 +197,7 @@ function listSuffixVariants(tokens, angle) {
   ) {
     variants.push({
       ...angle,
-      hemisphere: nextText[0],
+      hemisphere: HEMISPHERE_WORDS.get(nextText),
       endIndex: angle.endIndex + 1,
     });
   }
@@ -200,7 +212,7 @@ function listSuffixVariants(tokens, angle) {
 
 /** Splits aviation's DDMM[SS]. Returns null for any other number of four or more whole digits. */
 function expandCompactAngle(angle) {
-  if (!/^\d{4}/.test(angle.numbers[0])) return angle;
+  if (!COMPACT_START.test(angle.numbers[0])) return angle;
   if (!angle.hemisphere || angle.numbers.length > 1) return null;
 
   const occurrence = COMPACT_PATTERNS[HEMISPHERE_AXES[angle.hemisphere]].exec(

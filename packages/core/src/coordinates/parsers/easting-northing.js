@@ -9,8 +9,8 @@ import {
 const METRES = "\\d{5,8}(?:\\.\\d+)?(?!\\d)";
 const EASTING = `(?<easting>${METRES})(?: ?M)?`;
 const NORTHING = `(?<northing>${METRES})(?: ?M)?`;
-const EASTING_PREFIX = "(?<![A-Z])(?:EASTINGS?|EAST|E|X)[ :=]*";
-const NORTHING_PREFIX = "(?<![A-Z])(?:NORTHINGS?|NORTH|N|Y)[ :=]*";
+const EASTING_PREFIX = "(?<![A-Z])(?:EASTINGS?|EAST|E|X)[ :=.]*";
+const NORTHING_PREFIX = "(?<![A-Z])(?:NORTHINGS?|NORTH|N|Y)[ :=.]*";
 const EASTING_SUFFIX = " ?(?:EASTING|EAST|E)(?![A-Z])";
 const NORTHING_SUFFIX = " ?(?:NORTHING|NORTH|N|(?<southMark>S))(?![A-Z])";
 const NUMBER_START = "(?=\\d{5})(?<![\\d.])";
@@ -39,6 +39,7 @@ const ZONE_ELSEWHERE =
 const POLAR_BAND_BEFORE = /\b([ABYZ]) ?$/;
 
 const FULL_VALUE = /^\d{6}/;
+const SIX_FIGURE_LIST = /^\d{6} ?[,;/-] ?\d{6}$/;
 
 /** Returns the zone written beside a pair, with the span of both. */
 function findAdjacentZone(query, start, end) {
@@ -56,25 +57,37 @@ function findAdjacentZone(query, start, end) {
   return zones.find(({ zoneWord }) => zoneWord) ?? zones[0];
 }
 
+/** Returns the `{ zone, letter }` after the word "zone" anywhere in the text. */
+export function findNamedZone(query) {
+  return query.text.includes("ZONE")
+    ? ZONE_ELSEWHERE.exec(query.text)?.groups
+    : undefined;
+}
+
 function addZone(reading, { zone, letter }) {
   return { ...reading, zone: Number(zone), zoneLetter: letter };
+}
+
+function isBritishQuery(query, { reference, gridSystem }) {
+  return (
+    gridSystem === "bng" ||
+    query.names.some((name) => name.gridSystem === "bng") ||
+    Boolean(reference && isInGridRegion("bng", reference))
+  );
 }
 
 /** Only the British grid has five-digit values, which otherwise belong to a local reference. */
 export function hasFullValues(
   { easting, northing, isLabelled },
   query,
-  { reference, gridSystem },
+  options,
 ) {
   const fullValueCount = [easting, northing].filter((value) =>
     FULL_VALUE.test(value),
   ).length;
   if (fullValueCount === 2) return true;
 
-  const isBritish =
-    gridSystem === "bng" ||
-    query.names.some((name) => name.gridSystem === "bng") ||
-    Boolean(reference && isInGridRegion("bng", reference));
+  const isBritish = isBritishQuery(query, options);
   return fullValueCount === 1
     ? isLabelled || isBritish
     : isLabelled && isBritish;
@@ -133,16 +146,19 @@ function readPair(query, options, occurrence) {
   )
     return null;
 
+  const isReferenceList =
+    SIX_FIGURE_LIST.test(pair) && !isBritishQuery(query, options);
   const isExplicit =
-    isLabelled || query.isWhole(start, end) || query.hasGridLabel(start);
+    isLabelled ||
+    query.isWhole(start, end) ||
+    (!isReferenceList && query.hasGridLabel(start));
   const readings = [
     isExplicit ? reading : markTentative(reading, LOCAL_DISTANCE_M),
   ];
 
   // "Tanker 55 255350 6272750" may or may not give a zone, so both readings are tried.
   const possibleZone =
-    ZONE_ELSEWHERE.exec(query.text)?.groups ??
-    (zone?.isBefore || zone?.letter ? zone : undefined);
+    findNamedZone(query) ?? (zone?.isBefore || zone?.letter ? zone : undefined);
   if (possibleZone) {
     readings.push(
       markTentative(

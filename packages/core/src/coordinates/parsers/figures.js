@@ -1,7 +1,7 @@
 // A group takes in letters, so that "5O1" is reported instead of being read as "5".
 const GROUP = "[OIL]{0,2}\\d[\\dA-Z]*";
 const CLOCK_TIME = "\\d\\d?:\\d\\d";
-const FIRST_GROUP = new RegExp(`^[ ,:-]*(${GROUP})`);
+const FIRST_GROUP = new RegExp(`^[ ,:-]*(?:\\((?=[\\d ]+\\)))?(${GROUP})`);
 const NEXT_GROUP = new RegExp(
   `^(?: *[,/-] *| +(?:BY |X )?|\\.)(?!${CLOCK_TIME})(${GROUP})`,
 );

@@ -66,6 +66,9 @@ function findMatches(query, options) {
 
 /** A link's value counts only if all of it is a position that is the same for every reader. */
 function findLinkValueReadings(value) {
+  // Whole numbers, such as "12 34", are a pin's label.
+  if (/^[\d /-]+$/.test(value)) return [];
+
   const query = createQuery(normalizeCharacters(value));
   const isAbsolute = ({ kind, code }) =>
     kind === "angles" || kind === "mgrs" || code?.indexOf("+") === 8;

@@ -4,6 +4,7 @@ import {
   hasClearEnd,
   hasClearStart,
   rateMessagePair,
+  resemblesOtherNumbers,
   scorePair,
 } from "./angle-pair-rules.js";
 import { canStartAngle, getAngleAxis, readAngles } from "./angle.js";
@@ -152,6 +153,9 @@ function buildReading({ first, second, confidence }) {
 
 /** Returns the readings of `best` and of the `rivals` that read the same text another way. */
 function buildReadings(tokens, best, rivals, { reference }) {
+  if (reference && resemblesOtherNumbers(best))
+    return [buildReading({ ...best, confidence: "possible" })];
+
   const plainPair = removeStrayMarker(tokens, best);
   if (plainPair) {
     return [

@@ -5,7 +5,7 @@ import { collectMatches, LOCAL_DISTANCE_M, markTentative } from "./readings.js";
 
 // "GR" is the label of a local reference.
 const SQUARE_LETTERS =
-  /\b(?!GR)([A-Z]) ?([A-Z])(?=[ ,-]{0,2}[OIL]?\d)(?![A-Z] )/g;
+  /\b(?!GR)([A-Z]) ?([A-Z])(?=[ ,(-]{0,2}[OIL]?\d)(?![A-Z] )/g;
 const ZONE_WITHOUT_BAND = /^ *(?:ZONE )?(\d{1,2}) $/;
 const MIN_WHOLE_FIGURE_COUNT = 4;
 

@@ -6,18 +6,22 @@ const LINK = new RegExp(
 );
 
 const DEGREES = "([-+]?\\d+(?:\\.\\d+)?)";
+// After whole degrees, a space introduces minutes: "-33 39.4, 150 21.7".
+const PAIR_SEPARATOR = "(?: *[,~] *|(?<=\\.\\d+) +)";
 const DECIMAL_PAIR = new RegExp(
-  `^(?:loc:|ll\\.|[^@]*@)? *${DEGREES} *[, ] *${DEGREES}(?: *[,;(]|$)`,
+  `^(?:loc:|ll\\.|[^@]*@)?[ ('"]*${DEGREES}${PAIR_SEPARATOR}${DEGREES}(?: *[,;()'"]|$)`,
   "i",
 );
+// An app that formats numbers for its locale writes "geo:52,52,13,405".
+const DECIMAL_COMMA_PAIR = /^(-?\d+),(\d+), *(-?\d+),(\d+)(?![\d.a-z])/;
 const GOOGLE_PIN = new RegExp(`.*!3d${DEGREES}!4d${DEGREES}`);
 const GOOGLE_WAYPOINT = new RegExp(
   `!1d${DEGREES}!2d${DEGREES}(?:!3e\\d)?(?:\\?|$)`,
 );
 
 const DESTINATION_PARAMETERS = ["destination", "daddr", "to"];
-const PIN_PARAMETERS = ["coordinate", "query", "q"];
-const VIEWPORT_PARAMETERS = ["center", "viewpoint"];
+const PIN_PARAMETERS = ["coordinate", "pin", "query", "q"];
+const VIEWPORT_PARAMETERS = ["center", "viewpoint", "cp"];
 
 function decodePercentEscapes(text) {
   return text.replace(/(?:%[\da-f]{2})+/gi, (escapes) => {
@@ -41,10 +45,12 @@ function getParameter(link, name) {
 
 function getRouteDestination(link) {
   const stops = /\/maps\/dir\/([^?@]*?)\/?(?:@|data=|\?|$)/i.exec(link)?.[1];
-  if (!stops)
-    return DESTINATION_PARAMETERS.map((name) => getParameter(link, name)).find(
-      Boolean,
-    );
+  if (!stops) {
+    const stopList = DESTINATION_PARAMETERS.map((name) =>
+      getParameter(link, name),
+    ).find(Boolean);
+    return stopList?.split(" to:").at(-1);
+  }
 
   // A route with one stop has only its origin.
   return stops.includes("/") ? decodeValue(stops.split("/").at(-1)) : "";
@@ -68,6 +74,9 @@ function listPositionTexts(link) {
   const lon = getParameter(link, "m?lon|lng|long|longitude");
   const geoPath = /^geo:([^?]+)/i.exec(decodedLink)?.[1];
   const isGeoSearch = /^geo:0(?:\.0+)?,0(?:\.0+)?\?/i.test(link);
+  // Google's `ll` is the viewport. Apple's and Waze's is the pin.
+  const llValue = getParameter(link, "ll");
+  const isGoogleLink = /^[^?#]*google/i.test(link);
 
   const pins = [
     GOOGLE_PIN.exec(decodedLink)?.slice(1).join(","),
@@ -76,9 +85,10 @@ function listPositionTexts(link) {
     lat && lon && `${lat},${lon}`,
     /plus\.codes\/([^/?]+)/i.exec(decodedLink)?.[1],
     !isGeoSearch && geoPath,
-    getParameter(link, "ll"),
+    !isGoogleLink && llValue,
   ];
   const viewports = [
+    llValue,
     /\/@([^/?]+)/.exec(decodedLink)?.[1],
     /#map=[\d.]+\/([-\d.]+)\/([-\d.]+)/.exec(link)?.slice(1).join(","),
     ...VIEWPORT_PARAMETERS.map((name) => getParameter(link, name)),
@@ -89,7 +99,9 @@ function listPositionTexts(link) {
 
 function readPositionTexts(texts, findOtherReadings) {
   for (const text of texts.filter(Boolean)) {
-    const pair = DECIMAL_PAIR.exec(text);
+    const pair = DECIMAL_PAIR.exec(
+      text.replace(DECIMAL_COMMA_PAIR, "$1.$2,$3.$4"),
+    );
     const readings = pair
       ? [{ kind: "link", lat: Number(pair[1]), lon: Number(pair[2]) }]
       : findOtherReadings(text);
@@ -99,6 +111,11 @@ function readPositionTexts(texts, findOtherReadings) {
 }
 
 function readLink(link, findOtherReadings) {
+  // Mail filters wrap a link in one of their own.
+  const wrappedLink = /[?&](?:url|q)=(https?%3A[^&]+)/i.exec(link)?.[1];
+  if (wrappedLink)
+    return readLink(decodePercentEscapes(wrappedLink), findOtherReadings);
+
   const datumName = /^geo:.*;crs=(?!wgs84\b)([^;?]+)/i.exec(link)?.[1];
   if (datumName)
     return [

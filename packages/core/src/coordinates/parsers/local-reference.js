@@ -1,17 +1,23 @@
-import { hasFullValues } from "./easting-northing.js";
+import { findNamedZone, hasFullValues } from "./easting-northing.js";
 import { readFigures } from "./figures.js";
-import { collectMatches } from "./readings.js";
+import { collectMatches, LOCAL_DISTANCE_M, markTentative } from "./readings.js";
 
 const FIRST_NUMBER = /^\D*(?=\d)/g;
 const LABEL = /\b(?:GR|G[./]R|GRID|REF)[^\d]{0,16}(?=\d)/g;
 const PAGER_REFERENCE = /\((\d{3}) ?(\d{3})\)/g;
 const NAMED_AXES =
   /\bEASTINGS?[ :=]*(\d{2,5})[ ,;]*(?:AND )?NORTHINGS?[ :=]*(\d{2,5})\b/g;
-const LETTERED_AXES = /^ *E ?(\d{3,4})[ ,]*N ?(\d{3,4}) *$/g;
-const ZONE_WITHOUT_SQUARE = /^ *(\d{1,2}) ?([C-X]) (\d{3,5}) (\d{3,5}) *$/g;
+// No latitude has three digits, so "107E 075N" is not a pair of angles.
+const LETTERED_AXES = [
+  /\bE ?(\d{3,4})[ ,]*N ?(\d{3,4})\b/g,
+  /\b(\d{3,4}) ?E[ ,]*(\d{3,4}) ?N\b/g,
+];
+const ZONE_WITHOUT_SQUARE =
+  /^ *(\d{1,2}) ?([C-X]) (\d{3,5} \d{3,5}|\d{8}|\d{10}) *$/g;
 
-const CONNECTING_WORD = /^,? (?:TO|AND|THEN|OR|VIA) (?=\d)/;
-const ANGLE_CONTINUATION = /^(?:\.\d| ?[°'"]|:\d)/;
+const CONNECTOR = /^(?:,? (TO|AND|THEN|OR|VIA) | ?(?:[,;/&>-]|->) ?)(?=\d)/;
+const ANGLE_OR_TIME_SUFFIX = /^(?:\.\d| ?[°'"]|:\d| (?:HRS|HOURS)\b)/;
+const PHONE_NUMBER = /^\d{10}$/;
 const LEADING_SIGN = /(?:^|[^A-Z])[-+]$|^- $/;
 const WHOLE_NUMBERS = /^[\dOI]+(?:(?:[ ,/-]+| BY | X )[\dOI]+)?$/;
 
@@ -22,8 +28,17 @@ const ANGLE_OR_ZONE =
 const MIN_FIGURE_COUNT = 4;
 const MAX_DEGREE_LENGTH = 2;
 
-function buildMatch(start, end, groups) {
-  return { start, end, readings: [{ kind: "local", groups }] };
+function buildMatch(start, end, groups, details) {
+  return { start, end, readings: [{ kind: "local", groups, ...details }] };
+}
+
+/** "Zone 55" may be a UTM zone or an evacuation zone, so it adds a reading and replaces none. */
+function addZoneReading(match, { zone }) {
+  const reading = { ...match.readings[0], zoneName: zone.padStart(2, "0") };
+  return {
+    ...match,
+    readings: [...match.readings, markTentative(reading, LOCAL_DISTANCE_M)],
+  };
 }
 
 function hasSign(query, start, end) {
@@ -54,23 +69,24 @@ function isFullEastingNorthing(query, options, groups) {
 function readLocalReference(query, options, start) {
   const { groups, figureCount, end } = readFigures(query, start, start);
   if (figureCount < MIN_FIGURE_COUNT || hasSign(query, start, end)) return null;
-  if (ANGLE_CONTINUATION.test(query.getTextAfter(end))) return null;
+  if (ANGLE_OR_TIME_SUFFIX.test(query.getTextAfter(end))) return null;
   if (isFullEastingNorthing(query, options, groups)) return null;
 
   const text = query.text.slice(start, end);
-  const isReference = query.hasGridLabel(start)
-    ? !ANGLE_OR_ZONE.test(text)
-    : query.isWhole(start, end) && isBareReference(text, groups, options);
-  return isReference ? buildMatch(start, end, groups) : null;
+  if (query.hasGridLabel(start))
+    return ANGLE_OR_ZONE.test(text) ? null : buildMatch(start, end, groups);
+
+  return query.isWhole(start, end) && isBareReference(text, groups, options)
+    ? buildMatch(start, end, groups, {
+        mayBePhoneNumber: PHONE_NUMBER.test(text),
+      })
+    : null;
 }
 
-function readZoneWithoutSquare([text, zone, band, ...groups]) {
-  const zoneName = zone.padStart(2, "0") + band;
-  return {
-    start: 0,
-    end: text.length,
-    readings: [{ kind: "local", groups, zoneName }],
-  };
+function readZoneWithoutSquare([text, zone, band, figures]) {
+  return buildMatch(0, text.length, figures.split(" "), {
+    zoneName: zone.padStart(2, "0") + band,
+  });
 }
 
 /** Finds 4 to 10 figures: alone, after a label, or in parentheses as on Victorian pagers. */
@@ -90,23 +106,34 @@ export function findLocalReferenceMatches(query, options) {
       : readLocalReference(query, options, end + gapLength);
   };
 
-  return [
+  const isExplicit = ({ start, end }) =>
+    query.isWhole(start, end) || query.hasGridLabel(start);
+
+  const matches = [
     ...collectMatches(query, FIRST_NUMBER, readAfter),
     ...collectMatches(query, LABEL, readAfter),
     ...query.names.map(readAfterName).filter(Boolean),
     ...collectMatches(query, PAGER_REFERENCE, readGroups),
     ...collectMatches(query, NAMED_AXES, readGroups),
-    ...collectMatches(query, LETTERED_AXES, readGroups),
+    ...LETTERED_AXES.flatMap((pattern) =>
+      collectMatches(query, pattern, readGroups),
+    ).filter(isExplicit),
     ...collectMatches(query, ZONE_WITHOUT_SQUARE, readZoneWithoutSquare),
   ];
+
+  const namedZone = findNamedZone(query);
+  return namedZone
+    ? matches.map((match) => addZoneReading(match, namedZone))
+    : matches;
 }
+
+const maskDigits = (groups) => groups.join(" ").replace(/\d/g, "0");
 
 /** Finds the unlabelled references that continue a grid reference: "GR 553 727 to 560 730". */
 export function findContinuationMatches(query, previousMatch) {
   const previousGroups = previousMatch.readings[0].groups;
-  const connectingText = CONNECTING_WORD.exec(
-    query.getTextAfter(previousMatch.end),
-  )?.[0];
+  const [connectingText, connectingWord] =
+    CONNECTOR.exec(query.getTextAfter(previousMatch.end)) ?? [];
   if (!previousGroups || !connectingText) return [];
 
   const start = previousMatch.end + connectingText.length;
@@ -115,8 +142,11 @@ export function findContinuationMatches(query, previousMatch) {
     start,
     start,
   );
-  if (mayBeOtherFormat || figureCount !== previousGroups.join("").length)
-    return [];
+  // Punctuation also precedes unrelated numbers, so after it the grouping must match too.
+  const isWrittenAlike = connectingWord
+    ? figureCount === previousGroups.join("").length
+    : maskDigits(groups) === maskDigits(previousGroups);
+  if (mayBeOtherFormat || !isWrittenAlike) return [];
 
   const match = buildMatch(start, end, groups);
   return [match, ...findContinuationMatches(query, match)];

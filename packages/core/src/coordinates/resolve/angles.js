@@ -1,6 +1,6 @@
 import { measureDistanceM } from "../../measurement/index.js";
 import { formatCoordinate } from "../format/format-coordinate.js";
-import { getAngleAxes, getAngleAxis } from "../parsers/angle.js";
+import { EAST_OR_WEST, getAngleAxes, getAngleAxis } from "../parsers/angle.js";
 import { REGIONAL_DISTANCE_M } from "../parsers/readings.js";
 import { QueryError } from "./query-error.js";
 
@@ -49,9 +49,11 @@ function getMagnitudeDeg({ numbers }) {
   return degrees + minutes / 60 + seconds / 3600;
 }
 
-/** Lists the values that an angle has as written: two if its hyphen may be a minus sign. */
+/** Lists the values that an angle has as written: two if its letter or hyphen has two meanings. */
 function listWrittenValues(angle) {
   const magnitudeDeg = getMagnitudeDeg(angle);
+  if (angle.hemisphere === EAST_OR_WEST)
+    return angle.minus ? [-magnitudeDeg] : [-magnitudeDeg, magnitudeDeg];
   if (angle.hemisphere)
     return ["S", "W"].includes(angle.hemisphere)
       ? [-magnitudeDeg]

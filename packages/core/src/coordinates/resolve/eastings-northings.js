@@ -8,8 +8,10 @@ import {
   BRITISH_GRID,
   createPolarGrid,
   createUtmGrid,
+  estimateUtmNorthing,
   NZTM_GRID,
   SOUTHERN_FALSE_NORTHING_M,
+  SQUARE_SIZE_M,
   unprojectFromGrid,
 } from "../grids/projection.js";
 import { isOnNztmGrid } from "../grids/topo50-sheets.js";
@@ -156,6 +158,12 @@ function resolveInZone(reading, point, gridSystem, options) {
   });
 }
 
+/** Rules out most unrelated numbers in a message before the cost of unprojecting them. */
+function isNorthingInRange(grid, { northing }, reference) {
+  const differenceM = northing - estimateUtmNorthing(grid, reference.lat);
+  return Math.abs(differenceM) <= REGIONAL_DISTANCE_M + SQUARE_SIZE_M;
+}
+
 function resolveInNearestZone(reading, point, options) {
   validateUtmPoint(point);
   const reference = requireReference(options);
@@ -165,6 +173,7 @@ function resolveInNearestZone(reading, point, options) {
     reference,
   )
     .flatMap((grid) => [grid, { ...grid, isSouth: !grid.isSouth }])
+    .filter((grid) => isNorthingInRange(grid, point, reference))
     .map((grid) => buildPointCandidate(grid, point))
     .filter((candidate) => isInOwnZone(candidate.grid, candidate, 1, options))
     // Further away, a dropped digit is likelier than the position, and the zone is a guess.

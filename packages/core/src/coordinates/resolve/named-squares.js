@@ -1,5 +1,5 @@
 import { findBritishSquareOrigin } from "../grids/british-squares.js";
-import { DEFAULT_GRID_SYSTEM } from "../grids/grid-systems.js";
+import { DEFAULT_GRID_SYSTEM, getGridSystem } from "../grids/grid-systems.js";
 import {
   findPolarSquareOrigin,
   findUtmSquareOrigin,
@@ -10,8 +10,8 @@ import {
   BRITISH_GRID,
   createPolarGrid,
   createUtmGrid,
+  estimateUtmNorthing,
   NZTM_GRID,
-  SOUTHERN_FALSE_NORTHING_M,
   SQUARE_SIZE_M,
   unprojectFromGrid,
 } from "../grids/projection.js";
@@ -35,8 +35,6 @@ import {
 import { chooseGridSystem } from "./nearest.js";
 import { QueryError } from "./query-error.js";
 
-const NORTHING_PER_DEGREE_M = 111_000;
-
 // A square that only borders the equator does not touch the band on its other side.
 const EQUATOR_TOLERANCE_DEG = 1e-9;
 
@@ -58,9 +56,7 @@ function getSquareCorners(grid, origin) {
 /** Row letters repeat every 2,000 km. Returns the repetition that touches `band`, or null. */
 function findOriginInBand(grid, cycleOrigin, band) {
   const { south, north } = getBandLatitudes(band);
-  const bandNorthing =
-    ((south + north) / 2) * NORTHING_PER_DEGREE_M +
-    (grid.isSouth ? SOUTHERN_FALSE_NORTHING_M : 0);
+  const bandNorthing = estimateUtmNorthing(grid, (south + north) / 2);
   const cycleCount = Math.round(
     (bandNorthing - cycleOrigin.northing) / ROW_CYCLE_M,
   );
@@ -76,8 +72,11 @@ function findOriginInBand(grid, cycleOrigin, band) {
   return touchesBand ? origin : null;
 }
 
-/** Resolves a full MGRS reference. It is on WGS 84 unless the text names another datum. */
-export function resolveMgrs(reading) {
+/**
+ * Resolves a full MGRS reference. It is on WGS 84 unless the text names another datum. Older sheets
+ * print the same letters, so a chosen legacy grid gives an alternative.
+ */
+export function resolveMgrs(reading, options) {
   const { zone, band, letters, groups } = reading;
   validateMgrsLetters(band + letters);
   if (!isValidZone(zone, band))
@@ -104,16 +103,18 @@ export function resolveMgrs(reading) {
   const point = locateCell(origin, cell);
   const gridSystem = chooseGridSystem(
     reading,
-    {},
+    options,
     unprojectFromGrid(wgs84Grid, point),
   );
+  const chosenGrid = createUtmGrid(gridSystem, zone, wgs84Grid.isSouth);
+  const buildCandidate = (grid) =>
+    buildCellCandidate({ format: "mgrs", grid, point, cell });
+
+  if (reading.gridName) return [buildCandidate(chosenGrid)];
+  if (!getGridSystem(gridSystem).isLegacy) return [buildCandidate(wgs84Grid)];
   return [
-    buildCellCandidate({
-      format: "mgrs",
-      grid: createUtmGrid(gridSystem, zone, wgs84Grid.isSouth),
-      point,
-      cell,
-    }),
+    buildCandidate(wgs84Grid),
+    { ...buildCandidate(chosenGrid), isAlternative: true },
   ];
 }
 

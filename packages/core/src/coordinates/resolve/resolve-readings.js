@@ -35,6 +35,8 @@ const WGS84_RESOLVERS = {
   "plus-code": resolvePlusCode,
 };
 
+const CHOSEN_GRID_KINDS = ["local", "truncated-mgrs", "easting-northing"];
+
 /** Resolving stops after this many positions, which bounds the time for a pasted list. */
 const MAX_POSITION_COUNT = 6;
 
@@ -53,8 +55,7 @@ function resolveReading(reading, options) {
     if (gridName?.gridSystem === null)
       throw new QueryError("unsupported_datum", { text: gridName.text });
 
-    const usesChosenGrid =
-      !gridName && ["local", "easting-northing"].includes(kind);
+    const usesChosenGrid = !gridName && CHOSEN_GRID_KINDS.includes(kind);
     return GRID_RESOLVERS[kind](reading, options).map((candidate) => ({
       ...candidate,
       usesChosenGrid,

@@ -119,7 +119,9 @@ export function resolveLocalReference(reading, options) {
   );
   if (candidates.length === 0)
     throw new QueryError("outside_grid", { part: "nearby" });
-  return candidates;
+
+  const { mayBePhoneNumber } = reading;
+  return candidates.map((candidate) => ({ ...candidate, mayBePhoneNumber }));
 }
 
 /** Resolves MGRS without its zone to the nearest square with those letters. */
@@ -130,7 +132,7 @@ export function resolveTruncatedMgrs(reading, options) {
   const reference = requireReference(options);
 
   const placements = listNearbyUtmGrids(
-    chooseGridSystem(reading, {}, reference),
+    chooseGridSystem(reading, options, reference),
     reference,
   ).flatMap((grid) => {
     const origin = findUtmSquareOrigin(grid.zone, letters);
