@@ -48,6 +48,10 @@ defineScreens("search", async ({ t, openPhone }) => {
   await phone.press("Google Maps");
   await phone.press("Close");
 
+  await phone.press(SEARCH_LABEL);
+  await captureQuery("datum", "56H KH 553 727", "Check the datum");
+  await phone.press("Close");
+
   await phone.page.getByRole("button", { name: /56H KH/ }).click();
   await phone.capture("own-position");
   await phone.press("Close");

@@ -12,7 +12,7 @@ import {
   usePanels,
   Z_INDEX,
 } from "../map/index.js";
-import { ImageMarker, ScenePrimitives } from "../scene/index.js";
+import { ImageMarker, MapChildren, ScenePrimitives } from "../scene/index.js";
 import { MARKER_IMAGES } from "./generated/marker-images.js";
 import { PIN_ANCHOR } from "./marker-svgs.js";
 import { getPinIdentifier, getPinStore } from "./pins.js";
@@ -44,23 +44,25 @@ export function SearchLayer() {
       {selectedCandidate?.precisionM && (
         <PrecisionSquare candidate={selectedCandidate} />
       )}
-      {candidates.map((candidate, index) => (
-        <ImageMarker
-          key={`${index}/${candidate === selectedCandidate}`}
-          identifier={getPinIdentifier(index)}
-          testID={getPinIdentifier(index)}
-          accessibilityLabel={candidate.text}
-          image={
-            MARKER_IMAGES[
-              candidate === selectedCandidate ? "selected" : "unselected"
-            ]
-          }
-          lat={candidate.lat}
-          lon={candidate.lon}
-          anchor={PIN_ANCHOR}
-          zIndex={Z_INDEX.tool + (candidate === selectedCandidate ? 11 : 10)}
-        />
-      ))}
+      <MapChildren>
+        {candidates.map((candidate, index) => (
+          <ImageMarker
+            key={`${index}/${candidate === selectedCandidate}`}
+            identifier={getPinIdentifier(index)}
+            testID={getPinIdentifier(index)}
+            accessibilityLabel={candidate.text}
+            image={
+              MARKER_IMAGES[
+                candidate === selectedCandidate ? "selected" : "unselected"
+              ]
+            }
+            lat={candidate.lat}
+            lon={candidate.lon}
+            anchor={PIN_ANCHOR}
+            zIndex={Z_INDEX.tool + (candidate === selectedCandidate ? 11 : 10)}
+          />
+        ))}
+      </MapChildren>
     </>
   );
 }

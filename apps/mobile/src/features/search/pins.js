@@ -9,6 +9,9 @@ const NO_PINS = { candidates: [], selectedCandidate: null };
 // The margin leaves room for a pin's head, and the zoom for the ground around it.
 const FIT_OPTIONS = { marginPt: 76, maxZoom: 16 };
 
+// One of several pins can be in a corner, where its label must clear the locate button.
+const CORNER_FIT_OPTIONS = { ...FIT_OPTIONS, bottomMarginPt: 108 };
+
 /** Holds the temporary pins that `SearchLayer` draws. */
 export const getPinStore = defineInstance(() => createStore(() => NO_PINS));
 
@@ -27,7 +30,10 @@ export function fitPositions(camera, positions) {
   const coordinates = positions
     .flatMap((position) => getCellCorners(position) ?? [position])
     .map(({ lat, lon }) => [lon, lat]);
-  camera.fitBounds(getCoordinateBounds(coordinates), FIT_OPTIONS);
+  camera.fitBounds(
+    getCoordinateBounds(coordinates),
+    positions.length > 1 ? CORNER_FIT_OPTIONS : FIT_OPTIONS,
+  );
 }
 
 /** Returns the marker identifier of the pin at `index`. */

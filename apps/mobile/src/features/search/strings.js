@@ -67,6 +67,11 @@ export const useStrings = defineStrings("search", {
       subtitle: "Check the grid system and the zone.",
       question: "Which zone?",
     },
+    datum: {
+      title: "Check the datum",
+      subtitle: "The same reference is about 200 m away on an older paper map.",
+      question: "Which position?",
+    },
     several: {
       title: "More than one position",
       subtitle: "The text gives several. Choose one.",
@@ -127,6 +132,8 @@ export const useStrings = defineStrings("search", {
     ignoredDatum:
       "Read as WGS 84, not {{datumName}}. It may be up to 200 m out.",
     distant: "This is a long way off. Check every letter and digit.",
+    phoneNumber:
+      "Read as a grid reference. Check that it is not a phone number.",
     viewport: "The link has no pin. This is the centre of its map.",
   },
 });

@@ -1,4 +1,16 @@
-/** Returns the one candidate of `result` if nothing about it is left for the user to confirm. */
-export function getCertainCandidate({ status, candidates: [candidate] }) {
-  return status === "ok" && !candidate.usesChosenGrid ? candidate : null;
+import { listGridSystemsAt } from "@flankline/core/coordinates";
+
+/** Returns the one candidate of `result` if neither its square nor its datum needs confirming. */
+export function getCertainCandidate({
+  status,
+  candidates: [candidate],
+  alternatives,
+}) {
+  if (status !== "ok") return null;
+
+  const hasOtherSquare = candidate.format === "local";
+  const hasOtherDatum = candidate.usesChosenGrid
+    ? listGridSystemsAt(candidate).some(({ isLegacy }) => isLegacy)
+    : alternatives.some(({ format }) => format === "mgrs");
+  return hasOtherSquare || hasOtherDatum ? null : candidate;
 }

@@ -1,10 +1,12 @@
 import {
   describeCandidateFormat,
   formatCoordinate,
+  getGridSystem,
 } from "@flankline/core/coordinates";
 
 /** Returns the key, under "chooser" in the strings, that explains why `result` needs a choice. */
 export function getChoiceKind({
+  status,
   candidates: [{ format }],
   positionCount,
   hasMorePositions,
@@ -12,7 +14,8 @@ export function getChoiceKind({
   if (hasMorePositions) return "truncated";
   if (positionCount > 1) return "several";
   if (format === "local") return "local";
-  return format === "utm" ? "gridded" : "readings";
+  if (format === "utm") return "gridded";
+  return status === "ok" ? "datum" : "readings";
 }
 
 const getZoneNumber = (squareName) => /\b(\d\d)[A-Z] /.exec(squareName)?.[1];
@@ -22,6 +25,10 @@ export function describeChoice(t, candidate, { choices, origin }) {
   if (candidate.isCorrection) return t("chooser.correction");
   if (choices.some(({ isCorrection }) => isCorrection))
     return t("chooser.asTyped");
+  if (candidate.format === "mgrs") {
+    const { datumName } = getGridSystem(candidate.grid.gridSystem);
+    return t("notes.grid", { gridName: datumName });
+  }
   if (candidate.format !== "local") return describeCandidateFormat(candidate);
 
   const originSquareName = formatCoordinate(origin, "grid", {

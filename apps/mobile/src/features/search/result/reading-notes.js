@@ -77,6 +77,7 @@ export function listReadingNotes(candidate, { origin, activeGrid }) {
       key: "notes.viewport",
       isWarning: true,
     },
+    candidate.mayBePhoneNumber && { key: "notes.phoneNumber", isWarning: true },
     measureDistanceM(origin, candidate) > DISTANT_M && {
       key: "notes.distant",
       isWarning: true,

@@ -38,6 +38,12 @@ test("MGRS over an AMG66 sheet says that the grids differ", () => {
   ).toEqual(["Read on WGS 84, but Katoomba is on AMG66"]);
 });
 
+test("ten digits without a space get a warning that they may be a phone number", () => {
+  expect(listNoteTexts("0412345678")).toContain(
+    "Read as a grid reference. Check that it is not a phone number.",
+  );
+});
+
 test("a mistyped band that is still valid gets a warning of its distance", () => {
   expect(listNoteTexts("56L KH 553 727")).toEqual([
     "This is a long way off. Check every letter and digit.",
