@@ -17,7 +17,9 @@ import { buildTextLabel } from "../scene/index.js";
 
 const SQUARE_INTERVAL_M = 100_000;
 const MIN_LABEL_SPACING_PT = 48;
-const MIN_NAMED_SQUARE_SIZE_PT = 72;
+
+// Smaller squares have no room for their names, and their lines number several hundred.
+const MIN_SQUARE_SIZE_PT = 72;
 
 // Lines reach past the screen, so that a short pan does not uncover their ends.
 const OVERSCAN_PT = 96;
@@ -32,7 +34,10 @@ const LINE_COLOURS = {
 
 /** Returns the line interval for a map view, or null when it is zoomed too far out for a grid. */
 export function getViewIntervalM({ centre, zoom }) {
-  return getGridIntervalM(getMetresPerPoint(centre.lat, zoom));
+  const metresPerPoint = getMetresPerPoint(centre.lat, zoom);
+  return SQUARE_INTERVAL_M / metresPerPoint >= MIN_SQUARE_SIZE_PT
+    ? getGridIntervalM(metresPerPoint)
+    : null;
 }
 
 function offsetCoordinate(coordinate, [rightPt, downPt], zoom) {
@@ -105,13 +110,10 @@ export function buildGridScene({ view, gridSystem, tone }) {
   const colour = LINE_COLOURS[tone];
 
   function listLabels() {
-    const spacingPt = intervalM / getMetresPerPoint(view.centre.lat, view.zoom);
-    if (intervalM === SQUARE_INTERVAL_M) {
-      return spacingPt >= MIN_NAMED_SQUARE_SIZE_PT
-        ? buildSquareLabels({ bounds: view.bounds, gridSystem })
-        : [];
-    }
+    if (intervalM === SQUARE_INTERVAL_M)
+      return buildSquareLabels({ bounds: view.bounds, gridSystem });
 
+    const spacingPt = intervalM / getMetresPerPoint(view.centre.lat, view.zoom);
     const labelIntervalM =
       spacingPt >= MIN_LABEL_SPACING_PT ? intervalM : 2 * intervalM;
     const labelledLines = lines.filter(
