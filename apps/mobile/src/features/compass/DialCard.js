@@ -6,7 +6,7 @@ import { Text, useTheme } from "../../ui/index.js";
 import { useRotationStyle } from "./use-eased-angle.js";
 
 /** The dial is drawn in a square of twice this radius, centred on the origin. */
-export const DIAL_RADIUS = 165;
+const DIAL_RADIUS = 165;
 export const DIAL_VIEW_BOX = `${-DIAL_RADIUS} ${-DIAL_RADIUS} ${2 * DIAL_RADIUS} ${2 * DIAL_RADIUS}`;
 
 const LABEL_RADIUS = 120;

@@ -1,6 +1,7 @@
 import Crosshair from "lucide-react-native/icons/crosshair";
+import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import { useState } from "react";
-import { IconTile, ListGroup, ListRow } from "../../ui/index.js";
+import { IconTile, ListGroup, ListRow, StatusLine } from "../../ui/index.js";
 import { CrewStatus } from "../crews/index.js";
 import { useFormatters } from "../preferences/index.js";
 import { useStrings } from "./strings.js";
@@ -13,6 +14,23 @@ export function TargetCard({ target }) {
   const { formatPosition } = useFormatters();
   const [isPicking, setIsPicking] = useState(false);
 
+  function describeTarget() {
+    if (target.crew) return <CrewStatus crew={target.crew} />;
+    if (target.isMissing) {
+      return (
+        <StatusLine
+          icon={TriangleAlert}
+          color="colorWarning"
+          text={t("missing")}
+        />
+      );
+    }
+
+    const position = formatPosition(target);
+    const isShape = ["line", "polygon", "circle"].includes(target.item?.type);
+    return isShape ? t("centre", { position }) : position;
+  }
+
   function getRowProps() {
     if (!target)
       return {
@@ -24,11 +42,7 @@ export function TargetCard({ target }) {
     return {
       leading: <TargetIcon target={target} />,
       title: target.name,
-      subtitle: target.crew ? (
-        <CrewStatus crew={target.crew} />
-      ) : (
-        formatPosition(target)
-      ),
+      subtitle: describeTarget(),
     };
   }
 

@@ -3,6 +3,8 @@ import { defineStrings } from "../../runtime/index.js";
 export const useStrings = defineStrings("compass", {
   title: "Compass",
   pin: "Dropped pin",
+  centre: "Centre · {{position}}",
+  missing: "No longer on this map. Pointing to where it last was.",
   noTarget: {
     title: "Choose a target",
     subtitle: "An item, crew or grid ref",

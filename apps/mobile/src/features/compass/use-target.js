@@ -1,26 +1,36 @@
 import { getItemCentre } from "@flankline/core/scene";
 import { useLocalSearchParams } from "expo-router";
-import { useMemo } from "react";
+import { useMemo, useState } from "react";
 import { useCrewPositions } from "../crews/index.js";
 import { useCurrentMap, useMapItem } from "../map-data/index.js";
 import { useStrings } from "./strings.js";
 
+const parseDegrees = (text) => (/\d/.test(text) ? Number(text) : NaN);
+
 /** A link can open this route, so its parameters may be anything. */
 function readPosition({ lat, lon }) {
-  const position = { lat: Number(lat), lon: Number(lon) };
-  const isValid =
-    lat !== "" &&
-    lon !== "" &&
-    Math.abs(position.lat) <= 90 &&
-    Math.abs(position.lon) <= 180;
-  return isValid ? position : null;
+  const position = { lat: parseDegrees(lat), lon: parseDegrees(lon) };
+  return Math.abs(position.lat) <= 90 && Math.abs(position.lon) <= 180
+    ? position
+    : null;
+}
+
+/** Returns `position`, or the last one that `targetId` had if it now has none. */
+function useLastKnownPosition(targetId, position) {
+  const [last, setLast] = useState(null);
+  if (!position) return last && last.targetId === targetId ? last : null;
+
+  const { lat, lon } = position;
+  if (last?.targetId !== targetId || last.lat !== lat || last.lon !== lon)
+    setLast({ targetId, lat, lon });
+  return position;
 }
 
 /**
- * Returns the route's target, or null. An `itemId` or a crew's `userId` is followed as it moves,
- * and the route's `lat` and `lon` stand in if it is gone.
+ * Returns the route's target, or null. An `itemId` or a crew's `userId` is followed as it moves.
+ * If it leaves the map, `isMissing` is set and the target stays where it was last seen.
  *
- * @returns {{ lat: number, lon: number, name: string, item?: object, crew?: object } | null}
+ * @returns {{ lat: number, lon: number, name: string, item?: object, crew?: object, isMissing: boolean } | null}
  */
 export function useTarget() {
   const t = useStrings();
@@ -30,8 +40,13 @@ export function useTarget() {
   const crew = useCrewPositions(useCurrentMap().id).find(
     ({ userId }) => userId === params.userId,
   );
+  const livePosition = crew ?? itemCentre;
+  const lastPosition = useLastKnownPosition(
+    `${params.userId}/${params.itemId}`,
+    livePosition,
+  );
 
-  const position = crew ?? itemCentre ?? readPosition(params);
+  const position = lastPosition ?? readPosition(params);
   return (
     position && {
       lat: position.lat,
@@ -39,6 +54,7 @@ export function useTarget() {
       name: params.name || t("pin"),
       item,
       crew,
+      isMissing: Boolean(params.userId || params.itemId) && !livePosition,
     }
   );
 }
