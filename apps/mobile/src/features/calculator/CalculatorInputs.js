@@ -6,7 +6,7 @@ import {
   SegmentedControl,
   SwitchRow,
 } from "../../ui/index.js";
-import { WEATHER_INPUT_NAMES } from "./calculation.js";
+import { listInputNames, WEATHER_INPUT_NAMES } from "./calculation.js";
 import { InputError, InputRow } from "./InputRow.js";
 import { useStrings } from "./strings.js";
 
@@ -23,16 +23,7 @@ export function CalculatorInputs({ control, values, setValues, calculation }) {
   );
 
   if (values.model === "mk5") {
-    return (
-      <ListGroup>
-        {[
-          ...WEATHER_INPUT_NAMES,
-          "droughtFactor",
-          "fuelLoadTonnesPerHa",
-          "slopeDeg",
-        ].map(renderInput)}
-      </ListGroup>
-    );
+    return <ListGroup>{listInputNames(values).map(renderInput)}</ListGroup>;
   }
 
   return (

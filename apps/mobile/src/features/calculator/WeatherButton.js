@@ -29,11 +29,13 @@ export function WeatherButton({ values, setValues }) {
   const t = useStrings();
   const camera = useMapCamera();
   const loadWeather = useWeatherLoader();
-  const { clock, network } = useServices();
+  const { clock, errorReporter, network } = useServices();
   const [{ weather, failureKey }, setOutcome] = useState({});
 
   const { isRunning, runAction: fillWeather } = useAction(async () => {
-    const loadedWeather = await loadWeather(camera.getView().centre);
+    const loadedWeather = await loadWeather(camera.getView().centre).catch(
+      (error) => void errorReporter.reportError(error),
+    );
     if (!loadedWeather)
       return setOutcome({
         failureKey: network.isOnline() ? "weather.failed" : "weather.offline",

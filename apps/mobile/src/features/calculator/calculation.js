@@ -57,7 +57,8 @@ export function formatRateOfSpread(rateKmh) {
   return rateKmh.toFixed(rateKmh < 9.995 ? 2 : 1);
 }
 
-function listInputNames({ model, isMoistureEstimated }) {
+/** Lists the numeric inputs that the form's model uses, in display order. */
+export function listInputNames({ model, isMoistureEstimated }) {
   if (model === "mk5")
     return [
       ...WEATHER_INPUT_NAMES,

@@ -48,7 +48,8 @@ export function NavigateButton({ target, ...buttonProps }) {
       grow
       icon={Navigation}
       label={t("navigate")}
-      onPress={() => router.push({ pathname: "/compass", params })}
+      // Unlike `push`, this opens one compass on a double tap.
+      onPress={() => router.navigate({ pathname: "/compass", params })}
       {...buttonProps}
     />
   );

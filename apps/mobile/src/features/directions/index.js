@@ -1,4 +1,3 @@
-export { DirectionsSheet } from "./DirectionsSheet.js";
 export {
   DirectionsButton,
   NavigateButton,

@@ -1,3 +1,6 @@
+// encodeURIComponent throws on half of an emoji, which a truncated name can end with.
+const LONE_SURROGATE = /[\uD800-\uDFFF]/gu;
+
 /** Apple Maps changed its directions link in iOS 18.4. */
 function hasUnifiedAppleLinks(systemVersion) {
   const [major, minor = 0] = String(systemVersion).split(".").map(Number);
@@ -6,7 +9,7 @@ function hasUnifiedAppleLinks(systemVersion) {
 
 /** Percent-encodes a `geo:` label, whose own parentheses would otherwise end it. */
 function encodeLabel(label) {
-  return encodeURIComponent(label)
+  return encodeURIComponent(label.replace(LONE_SURROGATE, ""))
     .replaceAll("(", "%28")
     .replaceAll(")", "%29");
 }

@@ -43,3 +43,12 @@ test.each([
     expect(findUrl(app, { platform, systemVersion })).toBe(expectedUrl);
   },
 );
+
+test("a name that ends in half an emoji still gives a geo link", () => {
+  const links = listNavigationLinks(
+    { ...TARGET, name: "Dam\uD83D" },
+    { platform: "android", systemVersion: 35 },
+  );
+
+  expect(links.at(-1).url).toBe("geo:0,0?q=-33.656500,150.346900(Dam)");
+});

@@ -4,8 +4,12 @@ import { parseCoordinateQuery } from "@flankline/core/coordinates";
 const INVITE_LINK =
   /^(?:https?:\/\/[^\s?#]+\/join\/|flankline:\/\/join\?code=)([2-9A-HJKMNP-Z]{8})\/?$/;
 const WEB_LINK = /^(?:https?:\/\/|www\.)\S+$/i;
-const OTHER_SCHEME =
-  /^(?!geo:|gr:|grid:|mgrs:|usng:|utm:|lat:|latitude:)[a-z][a-z\d+.-]+:\S/i;
+const POSITION_LABELS =
+  "geo|gr|grid|mgrs|usng|utm|gps|pos|position|loc|location|coords?|lat|latitude|lon|lng|long|longitude";
+const OTHER_SCHEME = new RegExp(
+  `^(?!(?:${POSITION_LABELS}):)[a-z][a-z\\d+.-]+:\\S`,
+  "i",
+);
 
 function readWebLink(text) {
   if (!WEB_LINK.test(text)) return null;

@@ -13,6 +13,7 @@ test.each([
   "geo:-33.657,150.361",
   "56H KH 553 727",
   "MGRS:56HKH553727",
+  "GPS:-33.657,150.361",
   "56H KH 5535 727",
   "https://maps.apple.com/?ll=-33.657,150.361",
 ])("%s goes to search", (text) => {
