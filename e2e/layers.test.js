@@ -86,8 +86,12 @@ test("a downloaded map works after a restart with no network", async (t) => {
     await phone.waitForText(/Downloaded (just now|\d+ min ago)/);
   });
 
-  await t.test("the items are drawn", () =>
-    map.getByLabel("Origin").first().waitFor(),
+  await t.test(
+    "the items are drawn, with the time of the last sync",
+    async () => {
+      await map.getByLabel("Origin").first().waitFor();
+      await phone.waitForText(/Offline · synced .*\d\d:\d\d/);
+    },
   );
 
   await t.test("incidents are drawn, with their age", async () => {

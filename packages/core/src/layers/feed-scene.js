@@ -10,7 +10,7 @@ import { getCameraMarkerId, INCIDENT_AREA_COLOURS } from "./marker-svgs.js";
 import { buildDarkLabel, buildWeatherScene } from "./weather-scene.js";
 
 /** Each of these is a native view on a phone, which stalls above a few hundred. */
-const PHONE_BUDGET = { areas: 40, incidents: 30, hotspots: 70, cameras: 16 };
+const PHONE_BUDGET = { areas: 24, incidents: 30, hotspots: 70, cameras: 16 };
 
 /**
  * @typedef {object} FeedMarker
@@ -55,6 +55,21 @@ function selectLargestAreas(incidents, view, maxCount) {
     .filter((area) => intersectsBounds(area.bounds, view.bounds))
     .sort((first, second) => getSize(second) - getSize(first))
     .slice(0, maxCount);
+}
+
+function buildAreaFill({ key, rings, colour, fillOpacity }) {
+  return { key, rings, fillColour: colour, fillOpacity };
+}
+
+function buildAreaOutline({ key, rings: [outerRing], colour }) {
+  return {
+    key: `${key}:outline`,
+    coordinates: outerRing,
+    colour,
+    opacity: 1,
+    widthPt: 2,
+    zIndex: 1,
+  };
 }
 
 function listIncidentMarkers(incidents, view, { t, budget }) {
@@ -124,13 +139,13 @@ function buildCountLabel({ key, lat, lon, selection }) {
 }
 
 /**
- * Turns the loaded feeds into what a map draws, each list from bottom to top. `labels` are scene
- * label primitives.
+ * Turns the loaded feeds into what a map draws, each list from bottom to top. All but `markers`
+ * are the primitives of `core/scene`.
  *
  * @param {Record<string, import("./feed-loader.js").FeedState>} feeds
  * @param {{ bounds: number[], zoom: number }} view
  * @param {{ t: Function, nowMs: number, units: string, weatherMode: string, tone?: string, budget?: object }} options
- * @returns {{ areas: object[], markers: FeedMarker[], labels: object[] }}
+ * @returns {{ polygons: object[], polylines: object[], markers: FeedMarker[], labels: object[] }}
  */
 export function buildFeedScene(feeds, view, options) {
   const context = { budget: PHONE_BUDGET, ...options };
@@ -142,8 +157,11 @@ export function buildFeedScene(feeds, view, options) {
     context,
   );
 
+  const areas = selectLargestAreas(incidents, view, context.budget.areas);
+
   return {
-    areas: selectLargestAreas(incidents, view, context.budget.areas),
+    polygons: areas.map(buildAreaFill),
+    polylines: areas.map(buildAreaOutline),
     markers: [
       ...weather.markers,
       ...listHotspotMarkers(listHotspots(feeds), view, context).reverse(),

@@ -41,26 +41,14 @@ function listHighlights(selected) {
 }
 
 /** What can be clicked goes above the items, or a drawn area would take its clicks. The rest goes below. */
-function splitScene({ areas, markers, labels }, selected) {
+function splitScene({ polygons, polylines, markers, labels }, selected) {
   const isClickable = ({ selection }) => Boolean(selection);
   const isDecoration = ({ selection }) => !selection;
 
   return {
     lowerScene: {
-      polygons: areas.map(({ key, rings, colour, fillOpacity }) => ({
-        key,
-        rings,
-        fillColour: colour,
-        fillOpacity,
-      })),
-      polylines: areas.flatMap(({ key, rings, colour }) =>
-        rings.map((coordinates, index) => ({
-          key: `${key}:${index}`,
-          coordinates,
-          colour,
-          widthPt: 2,
-        })),
-      ),
+      polygons,
+      polylines,
       markers: markers.filter(isDecoration).map(convertMarker),
       labels: labels.filter(isDecoration),
     },

@@ -1,8 +1,6 @@
 import { buildFeedScene } from "@flankline/core/layers";
-import { memo, useMemo } from "react";
-import { useServices } from "../../runtime/index.js";
+import { useMemo } from "react";
 import {
-  convertCoordinateToLatLng,
   useActivePanel,
   useMapPress,
   useMapTone,
@@ -10,7 +8,12 @@ import {
   usePanels,
   Z_INDEX,
 } from "../map/index.js";
-import { ImageMarker, LabelMarker } from "../scene/index.js";
+import {
+  ImageMarker,
+  LabelMarker,
+  MapChildren,
+  ScenePrimitives,
+} from "../scene/index.js";
 import { useFeedContext, useFeeds, useLayerSettings } from "./feed-hooks.js";
 import { MARKER_IMAGES } from "./generated/marker-images.js";
 
@@ -33,7 +36,7 @@ export function FeedLayer() {
   const context = useFeedContext();
   const { weatherMode } = useLayerSettings();
   const { openPanel } = usePanels();
-  const { areas, markers, labels } = useMemo(
+  const { polygons, polylines, markers, labels } = useMemo(
     () => buildFeedScene(feeds, view, { ...context, weatherMode, tone }),
     [feeds, view, context, weatherMode, tone],
   );
@@ -48,64 +51,33 @@ export function FeedLayer() {
 
   return (
     <>
-      {areas.map(({ key, rings, colour, fillOpacity }) => (
-        <IncidentArea
-          key={key}
-          rings={rings}
-          colour={colour}
-          fillOpacity={fillOpacity}
-        />
-      ))}
+      <ScenePrimitives scene={{ polygons, polylines }} zIndex={Z_INDEX.feed} />
       <SelectionMarker />
-      {markers.map((marker) => (
-        <ImageMarker
-          key={marker.key}
-          identifier={marker.key}
-          image={MARKER_IMAGES[marker.markerId]}
-          lat={marker.lat}
-          lon={marker.lon}
-          rotationDeg={marker.rotationDeg}
-          zIndex={getZIndex(marker)}
-          accessibilityLabel={marker.title}
-        />
-      ))}
-      {labels.map((label) => (
-        <LabelMarker
-          key={label.key}
-          identifier={label.key}
-          label={label}
-          zIndex={getZIndex(label) + 1}
-        />
-      ))}
+      <MapChildren>
+        {markers.map((marker) => (
+          <ImageMarker
+            key={marker.key}
+            identifier={marker.key}
+            image={MARKER_IMAGES[marker.markerId]}
+            lat={marker.lat}
+            lon={marker.lon}
+            rotationDeg={marker.rotationDeg}
+            zIndex={getZIndex(marker)}
+            accessibilityLabel={marker.title}
+          />
+        ))}
+        {labels.map((label) => (
+          <LabelMarker
+            key={label.key}
+            identifier={label.key}
+            label={label}
+            zIndex={getZIndex(label) + 1}
+          />
+        ))}
+      </MapChildren>
     </>
   );
 }
-
-const IncidentArea = memo(function IncidentArea({
-  rings,
-  colour,
-  fillOpacity,
-}) {
-  const { Polygon } = useServices().mapComponents;
-  const [outerRing, ...holes] = rings.map((ring) =>
-    ring.map(convertCoordinateToLatLng),
-  );
-  const alphaHex = Math.round(fillOpacity * 255)
-    .toString(16)
-    .padStart(2, "0");
-
-  return (
-    <Polygon
-      coordinates={outerRing}
-      holes={holes}
-      fillColor={colour + alphaHex}
-      strokeColor={colour}
-      strokeWidth={2}
-      tappable={false}
-      zIndex={Z_INDEX.feed}
-    />
-  );
-});
 
 function SelectionMarker() {
   const panel = useActivePanel();

@@ -22,7 +22,7 @@ const STYLE_IMAGES = {
 };
 const THUMBNAIL_ZOOM = 13;
 // Part of a fourth option stays in view, which shows that the row scrolls.
-const OPTION_WIDTH_FRACTION = 0.265;
+const OPTION_WIDTH_FRACTION = 0.272;
 
 /** Returns Google's basemaps and the server's, as rows that `filterLayerRows` accepts. */
 export function useBasemapOptions() {
