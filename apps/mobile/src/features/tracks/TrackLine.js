@@ -2,6 +2,7 @@ import { darkColors, lightColors } from "@flankline/core/design";
 import { memo } from "react";
 import { useServices } from "../../runtime/index.js";
 import { Z_INDEX } from "../map/index.js";
+import { MapChildren } from "../scene/index.js";
 
 const LINE_WIDTH_PT = 4;
 const CASING_WIDTH_PT = 7;
@@ -15,11 +16,15 @@ const COLORS_BY_TONE = {
 
 /** A track's line parts as map children, on ground that is `"light"` or `"dark"`. */
 export function TrackLine({ parts, tone }) {
-  return parts.map(
-    (part, index) =>
-      part.points.length > 1 && (
-        <LinePart key={index} part={part} tone={tone} />
-      ),
+  return (
+    <MapChildren reservedCount={2 * parts.length}>
+      {parts.map(
+        (part, index) =>
+          part.points.length > 1 && (
+            <LinePart key={index} part={part} tone={tone} />
+          ),
+      )}
+    </MapChildren>
   );
 }
 

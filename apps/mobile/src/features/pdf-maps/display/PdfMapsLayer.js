@@ -3,7 +3,7 @@ import { TILE_SIZE_PX } from "@flankline/tile-renderer";
 import { memo } from "react";
 import { LocalTileLayer } from "../../local-tiles/index.js";
 import { useMapToneOverride, useMapView, Z_INDEX } from "../../map/index.js";
-import { ImageMarker } from "../../scene/index.js";
+import { ImageMarker, MapChildren } from "../../scene/index.js";
 import { MARKER_IMAGES } from "../generated/marker-images.js";
 import {
   getSheetBounds,
@@ -41,21 +41,28 @@ export function PdfMapsLayer() {
     "sheet",
   );
 
-  return sheets.map((pdfMap, index) => {
-    const bounds = getSheetBounds(pdfMap);
-    if (sheets.length > MAX_UNCULLED_SHEET_COUNT && !isNearView(bounds, view))
-      return null;
+  const isCulled = (pdfMap) =>
+    sheets.length > MAX_UNCULLED_SHEET_COUNT &&
+    !isNearView(getSheetBounds(pdfMap), view);
+  const isTiny = (pdfMap) =>
+    measureWidthPt(getSheetBounds(pdfMap), view.zoom) < MIN_NOTICEABLE_WIDTH_PT;
+  const layers = sheets
+    .map((pdfMap, index) => ({ pdfMap, zIndex: Z_INDEX.pdfSheet + index }))
+    .filter(({ pdfMap }) => !isCulled(pdfMap));
 
-    const isTiny = measureWidthPt(bounds, view.zoom) < MIN_NOTICEABLE_WIDTH_PT;
-    return (
-      <SheetLayer
-        key={pdfMap.id}
-        pdfMap={pdfMap}
-        isTiny={isTiny}
-        zIndex={Z_INDEX.pdfSheet + index}
-      />
-    );
-  });
+  // A sheet is remounted when its zIndex changes: moved on Android, it would get its first options back.
+  return (
+    <MapChildren reservedCount={2 * layers.length}>
+      {layers.map(({ pdfMap, zIndex }) => (
+        <SheetLayer
+          key={`${zIndex}-${pdfMap.id}`}
+          pdfMap={pdfMap}
+          isTiny={isTiny(pdfMap)}
+          zIndex={zIndex}
+        />
+      ))}
+    </MapChildren>
+  );
 }
 
 const SheetLayer = memo(function SheetLayer({ pdfMap, isTiny, zIndex }) {
