@@ -19,6 +19,7 @@ import {
 } from "../../ui/index.js";
 import { useMapPhotos, useMaps } from "../map-data/index.js";
 import { usePdfMaps } from "../pdf-maps/index.js";
+import { useRecordingState } from "../tracks/index.js";
 import { useStrings } from "./strings.js";
 
 const getFirstRunStore = definePersistedStore("firstRun", {
@@ -32,6 +33,7 @@ export function FirstRunCard() {
   const store = useInstance(getFirstRunStore);
   const { isDismissed } = useInstanceState(getFirstRunStore);
   const maps = useMaps();
+  const recordingState = useRecordingState();
   const photos = useMapPhotos();
   const pdfMaps = usePdfMaps();
 
@@ -40,7 +42,7 @@ export function FirstRunCard() {
     maps[0].itemCount > 0 ||
     photos.length > 0 ||
     pdfMaps.length > 0;
-  if (isDismissed || hasContent) return null;
+  if (isDismissed || hasContent || recordingState) return null;
 
   return (
     <Card floating style={styles.card}>

@@ -11,6 +11,7 @@ import { ReadOnlyBanner } from "../maps/index.js";
 import { SyncStatus, useSyncSummary } from "../sync/index.js";
 import { RecordingBar } from "../tracks/index.js";
 import { FirstRunCard } from "./FirstRunCard.js";
+import { LayerFailureBanner } from "./IsolatedLayers.js";
 import { MapDock } from "./MapDock.js";
 import { MenuSheet } from "./MenuSheet.js";
 import { useStrings } from "./strings.js";
@@ -58,6 +59,7 @@ function Notices() {
     <>
       <RecordingBar />
       <SharingIndicator />
+      <LayerFailureBanner />
       <DraftBanner />
       <ReadOnlyBanner floating />
       <LayerNotices />

@@ -36,7 +36,7 @@ export function MapHeader({
       />
       <TitleCard onPress={onTitlePress} style={styles.card}>
         <View style={styles.text}>
-          <Text variant="headline" numberOfLines={1}>
+          <Text variant="headline" numberOfLines={1} ellipsizeMode="middle">
             {title}
           </Text>
           <Subtitle>{subtitle}</Subtitle>
