@@ -94,7 +94,7 @@ function GridLayer() {
 }
 
 function RingLayer({ centre, intervalIndex }) {
-  const { zoom } = useMapView();
+  const view = useMapView();
   const tone = useMapTone();
   const { units } = usePreferences();
   const scene = useMemo(
@@ -102,10 +102,10 @@ function RingLayer({ centre, intervalIndex }) {
       buildRingScene({
         centre,
         interval: listRingIntervals(units)[intervalIndex],
-        zoom,
+        view: { ...view, headingDeg: 0 },
         tone,
       }),
-    [centre, units, intervalIndex, zoom, tone],
+    [centre, units, intervalIndex, view, tone],
   );
   return <SceneLayer scene={scene} zIndex={Z_INDEX.grid} />;
 }
