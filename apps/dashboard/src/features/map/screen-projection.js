@@ -24,12 +24,17 @@ export function createScreenProjection({ centre, zoom, widthPx, heightPx }) {
 
     /** Adds a subpath to a canvas context. It stays continuous across the antimeridian. */
     tracePath(context, coordinates) {
-      let previousX = centreX;
-      getMercatorPath(coordinates).forEach(([x, y], index) => {
-        previousX = x - Math.round(x - previousX);
-        if (index === 0) context.moveTo(convertX(previousX), convertY(y));
-        else context.lineTo(convertX(previousX), convertY(y));
-      });
+      const path = getMercatorPath(coordinates);
+      let x = centreX;
+      for (let index = 0; index < path.length; index++) {
+        const point = path[index];
+        x =
+          Math.abs(point[0] - x) > 0.5
+            ? point[0] - Math.round(point[0] - x)
+            : point[0];
+        if (index === 0) context.moveTo(convertX(x), convertY(point[1]));
+        else context.lineTo(convertX(x), convertY(point[1]));
+      }
     },
   };
 }

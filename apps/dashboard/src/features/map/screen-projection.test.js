@@ -20,6 +20,19 @@ test("a position across the antimeridian is drawn beside the centre", () => {
   );
 });
 
+test("a path stays continuous across the antimeridian", () => {
+  const xValues = [];
+  const recordX = (x) => xValues.push(Math.round(x));
+
+  projection.tracePath({ moveTo: recordX, lineTo: recordX }, [
+    [178, 0],
+    [-179, 0],
+    [-178, 0],
+  ]);
+
+  assert.deepEqual(xValues, [390, 420, 430]);
+});
+
 test("north is up", () => {
   assert.deepEqual(
     projection.projectCoordinate([179, 1]).map(Math.round),
