@@ -45,6 +45,7 @@ test("acceptance 4: a point added offline reaches a second phone within 30 s of 
   const [owner, editor] = await signInPhones("editor@example.org");
   await owner.openRoute("/items");
   await editor.setDevice({ isOnline: false });
+  await editor.waitForText(/Offline · synced .*\d\d:\d\d/);
   await drawPoint(editor, "Falling tree");
   await editor.waitForText("Offline · 1 edit waiting");
 

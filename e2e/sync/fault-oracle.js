@@ -79,8 +79,10 @@ function isSuperseded(action, { actions, sentEdits, appliedEdits }) {
   const isOverwritten = laterOwnActions.some(
     ({ field }) => field === action.field,
   );
+  // An item that the server refused, and its author then deleted, rightly exists nowhere.
   const wasDeletedUnshared =
-    appliedEdits.length === 0 && laterOwnActions.at(-1)?.op === "delete";
+    appliedEdits.length === 0 &&
+    (laterOwnActions.at(-1) ?? action).op === "delete";
   if (isOverwritten || wasDeletedUnshared) return true;
 
   // Only a name may lose to another phone without going under "Not sent".

@@ -2,6 +2,7 @@ import { formatAge, formatClockTime } from "@flankline/core/units";
 import { useInstanceState } from "../../runtime/index.js";
 import { useCurrentMap } from "../map-data/index.js";
 import { useActivePanel, useMapPress, usePanels } from "../map/index.js";
+import { MapChildren } from "../scene/index.js";
 import { CrewMarker } from "./CrewMarker.js";
 import { CrewTracks } from "./CrewTracks.js";
 import { useSavedCrews } from "./use-crew-positions.js";
@@ -46,23 +47,25 @@ export function CrewLayer() {
     <>
       <CrewTracks userId={selectedUserId} />
       {selectedCrew && <PastPositionMarker crew={selectedCrew} />}
-      {crews
-        .filter((crew) => !crew.isOwn && crew.freshness !== "expired")
-        .map((crew) => (
-          <CrewMarker
-            key={crew.userId}
-            identifier={getMarkerId(crew)}
-            variant={crew.freshness}
-            lat={crew.lat}
-            lon={crew.lon}
-            label={
-              crew.freshness === "live"
-                ? crew.name
-                : `${crew.name} · ${formatAge(crew.ageMs)}`
-            }
-            vehicleType={crew.vehicleType}
-          />
-        ))}
+      <MapChildren>
+        {crews
+          .filter((crew) => !crew.isOwn && crew.freshness !== "expired")
+          .map((crew) => (
+            <CrewMarker
+              key={crew.userId}
+              identifier={getMarkerId(crew)}
+              variant={crew.freshness}
+              lat={crew.lat}
+              lon={crew.lon}
+              label={
+                crew.freshness === "live"
+                  ? crew.name
+                  : `${crew.name} · ${formatAge(crew.ageMs)}`
+              }
+              vehicleType={crew.vehicleType}
+            />
+          ))}
+      </MapChildren>
     </>
   );
 }

@@ -50,6 +50,9 @@ export const CrewMarker = memo(function CrewMarker({
 
   return (
     <Marker
+      // A new appearance is a new marker, so that its snapshot, size and anchor always agree.
+      key={appearanceKey}
+      stopPropagation
       identifier={identifier}
       accessibilityLabel={label}
       coordinate={convertPositionToLatLng({ lat, lon })}
@@ -57,7 +60,7 @@ export const CrewMarker = memo(function CrewMarker({
       zIndex={tokens.zIndex}
       tracksViewChanges={tracksViewChanges}
     >
-      <View key={appearanceKey} collapsable={false} style={styles.marker}>
+      <View collapsable={false} style={styles.marker}>
         <View style={[styles.pill, { backgroundColor: theme[tokens.fill] }]}>
           <Icon
             icon={variant === "stale" ? Clock : VEHICLE_ICONS[vehicleType]}

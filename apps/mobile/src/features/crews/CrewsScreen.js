@@ -56,9 +56,7 @@ function CrewList({ map }) {
   const crews = useCrewPositions(map.id);
   const liveSummary = useLiveCrewSummary();
   const { fix } = usePosition();
-  const isDisconnected = ["offline", "failing", "expired"].includes(
-    useSyncSummary().condition,
-  );
+  const { isDisconnected } = useSyncSummary();
 
   return (
     <Screen title={t("title")}>

@@ -4,7 +4,7 @@ import {
   useIsMapLoaded,
   useMapItems,
 } from "../map-data/index.js";
-import { useMapCamera } from "../map/index.js";
+import { useActivePanel, useMapCamera } from "../map/index.js";
 import { getCombinedBounds } from "./item-bounds.js";
 
 const MAX_FIT_ZOOM = 15;
@@ -14,6 +14,7 @@ export function CurrentMapFitter() {
   const camera = useMapCamera();
   const { id: mapId, isDownloaded } = useCurrentMap();
   const isReady = useIsMapLoaded() && isDownloaded;
+  const isPanelOpen = useActivePanel() !== null;
   const items = useMapItems();
   const fittedMapIdRef = useRef(camera.isPositioned() ? mapId : null);
 
@@ -21,9 +22,10 @@ export function CurrentMapFitter() {
     if (!isReady || fittedMapIdRef.current === mapId) return;
 
     fittedMapIdRef.current = mapId;
-    if (items.length > 0)
+    // An open panel owns the camera: a fit would move a crosshair or leave a search result.
+    if (items.length > 0 && !isPanelOpen)
       camera.fitBounds(getCombinedBounds(items), { maxZoom: MAX_FIT_ZOOM });
-  }, [camera, isReady, items, mapId]);
+  }, [camera, isPanelOpen, isReady, items, mapId]);
 
   return null;
 }

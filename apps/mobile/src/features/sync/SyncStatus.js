@@ -1,3 +1,4 @@
+import { formatDateTime } from "@flankline/core/units";
 import CloudAlert from "lucide-react-native/icons/cloud-alert";
 import CloudCheck from "lucide-react-native/icons/cloud-check";
 import CloudDownload from "lucide-react-native/icons/cloud-download";
@@ -7,9 +8,12 @@ import LogIn from "lucide-react-native/icons/log-in";
 import RefreshCw from "lucide-react-native/icons/refresh-cw";
 import Smartphone from "lucide-react-native/icons/smartphone";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
+import { useInstanceState, useServices } from "../../runtime/index.js";
 import { StatusLine } from "../../ui/index.js";
 import { useCurrentMap } from "../map-data/index.js";
+import { useSession } from "../session/index.js";
 import { useStrings } from "./strings.js";
+import { getLastSyncStore } from "./sync-instance.js";
 import { useSyncSummary } from "./use-sync-summary.js";
 
 /** The icon, text colour and banner tone of each sync condition. */
@@ -54,13 +58,25 @@ export function MapSyncStatus({ map, detail, ...lineProps }) {
   );
 }
 
+/** Returns text such as "synced 14:32", or null if the account has never synced on this phone. */
+function useLastSyncText() {
+  const t = useStrings();
+  const { clock } = useServices();
+  const { user } = useSession();
+  const { accountId, syncedAt } = useInstanceState(getLastSyncStore);
+  return accountId === user?.id
+    ? t("status.syncedAt", { time: formatDateTime(syncedAt, clock.now()) })
+    : null;
+}
+
 /** The map header's second line: new notices if there are any, otherwise the current map's state. */
 export function SyncStatus({ detail }) {
   const t = useStrings();
   const map = useCurrentMap();
-  const { noticeCount, unsentCount, failure } = useSyncSummary();
+  const { noticeCount, unsentCount, isDisconnected } = useSyncSummary();
+  const lastSyncText = useLastSyncText();
 
-  if (noticeCount > 0 && !failure) {
+  if (noticeCount > 0 && !isDisconnected) {
     const text =
       unsentCount > 0
         ? t("status.notSent", { count: unsentCount })
@@ -76,12 +92,13 @@ export function SyncStatus({ detail }) {
     );
   }
 
+  const isOutdated = isDisconnected && map.kind === "shared";
   const readOnlyDetail =
     map.readOnlyReason && t(`status.${map.readOnlyReason}`);
   return (
     <MapSyncStatus
       map={map}
-      detail={detail || readOnlyDetail}
+      detail={isOutdated ? lastSyncText : detail || readOnlyDetail}
       weight={map.kind === "shared" ? 500 : 400}
       numberOfLines={1}
     />

@@ -1,8 +1,11 @@
+import isEqual from "fast-deep-equal";
 import { createStore } from "zustand/vanilla";
 import { MapDataError } from "../map-data/index.js";
 import { createAccountSync } from "./account-sync.js";
 import { createMapSocket } from "./map-socket.js";
 import { createSyncScheduler, INITIAL_SYNC_STATE } from "./sync-scheduler.js";
+
+const MINUTE_MS = 60_000;
 
 /** Returns the number of edits that `maps` have still to send. */
 export const countPendingEdits = (maps) =>
@@ -116,13 +119,25 @@ function startAccount({
 
 /** Sends pending edits and pulls changes for whichever account is signed in. */
 export function createSyncEngine(dependencies) {
-  const { session, mapData } = dependencies;
+  const { session, mapData, lastSyncStore } = dependencies;
   const store = createStore(() => INITIAL_SYNC_STATE);
   const eventListeners = new Set();
   let account = null;
 
   const emitEvent = (socketEvent) =>
     eventListeners.forEach((listener) => listener(socketEvent));
+
+  function saveSyncTime({ lastSyncedAt }) {
+    if (lastSyncedAt === null) return;
+
+    const lastSync = {
+      accountId: account.id,
+      syncedAt: lastSyncedAt - (lastSyncedAt % MINUTE_MS),
+    };
+    if (!isEqual(lastSync, lastSyncStore.getState()))
+      lastSyncStore.setState(lastSync);
+  }
+  store.subscribe(saveSyncTime);
 
   function setAccount(accountId) {
     if (accountId === (account?.id ?? null)) return;

@@ -20,6 +20,7 @@ export const useStrings = defineStrings("sync", {
     notSent_other: "{{count, number}} edits not sent",
     notices_one: "{{count}} sync notice",
     notices_other: "{{count, number}} sync notices",
+    syncedAt: "synced {{time}}",
     archived: "archived",
     viewer: "view only",
   },

@@ -27,6 +27,7 @@ export function useSyncSummary() {
       pendingCount,
     }),
     pendingCount,
+    isDisconnected: engineState.failure !== null || sessionStatus === "expired",
     noticeCount: newNotices.length,
     unsentCount: notices.filter((notice) => notice.unsentEdit).length,
     needsAttention:
