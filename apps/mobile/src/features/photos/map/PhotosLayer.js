@@ -14,12 +14,12 @@ import {
   usePanels,
   Z_INDEX,
 } from "../../map/index.js";
-import { ImageMarker, LabelMarker } from "../../scene/index.js";
+import { ImageMarker, LabelMarker, MapChildren } from "../../scene/index.js";
 import { MARKER_IMAGES } from "../generated/marker-images.js";
 import { usePhotoLabel, useSortedPhotos } from "../photo-hooks.js";
 
 /** Each group costs up to two native markers. */
-const MAX_GROUP_COUNT = 60;
+const MAX_GROUP_COUNT = 30;
 const CONE_ANCHOR = { x: 0.5, y: 1 };
 const MARKER_RADIUS_PT = 15;
 const COUNT_OFFSET_PT = 22;
@@ -74,13 +74,17 @@ export function PhotosLayer() {
     return Boolean(photos);
   });
 
-  return groups.map((photos) => (
-    <PhotoMarkers
-      key={getMarkerId(photos)}
-      photos={photos}
-      isSelected={photos[0].id === panelParams.photoId}
-    />
-  ));
+  return (
+    <MapChildren reservedCount={2 * groups.length}>
+      {groups.map((photos) => (
+        <PhotoMarkers
+          key={getMarkerId(photos)}
+          photos={photos}
+          isSelected={photos[0].id === panelParams.photoId}
+        />
+      ))}
+    </MapChildren>
+  );
 }
 
 function buildCountLabel(photos) {
