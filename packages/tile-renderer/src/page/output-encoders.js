@@ -46,7 +46,7 @@ function createTileEncoder() {
   const context = createCanvasContext(TILE_SIZE_PX, TILE_SIZE_PX);
   const tiles = [];
 
-  return function encodeTile({ pixels, regions, checkpoint, progress }) {
+  return function encodeTile({ pixels, regions, ...status }) {
     if (regions.some((region) => !region.isOpaque)) reduceColourDepth(pixels);
     putPixels(context, pixels);
     tiles.push(...regions.map((region) => encodeRegion(context, region)));
@@ -57,8 +57,8 @@ function createTileEncoder() {
     );
     const isBatchFull =
       tiles.length >= BATCH_TILE_COUNT || base64Length >= BATCH_BASE64_LENGTH;
-    if (!isBatchFull && progress < 1) return null;
-    return { tiles: tiles.splice(0), checkpoint, progress };
+    if (!isBatchFull && status.progress < 1) return null;
+    return { tiles: tiles.splice(0), ...status };
   };
 }
 

@@ -102,6 +102,7 @@ export async function renderTiles(
         regions: listTileRegions(footprint, image.tile),
         checkpoint: step.stopRow,
         progress: completedCount / steps.length,
+        totalTileCount: steps.length,
       });
     }
   }
