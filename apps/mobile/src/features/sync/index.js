@@ -1,4 +1,4 @@
-export { getSyncEngine, startSync } from "./sync-instance.js";
+export { getLastSyncStore, getSyncEngine, startSync } from "./sync-instance.js";
 export { MapSyncStatus, SyncStatus } from "./SyncStatus.js";
 export { useSyncSummary } from "./use-sync-summary.js";
 export { SyncButton } from "./SyncButton.js";

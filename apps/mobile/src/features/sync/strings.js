@@ -140,6 +140,11 @@ export const useStrings = defineStrings("sync", {
       message: "An item has as many photos as the Owner’s plan allows.",
       summary: "Too many photos on the item",
     },
+    track_limit: {
+      title: "Track limit reached on “{{map}}”",
+      message: "It has as many track times as its Owner’s plan allows.",
+      summary: "Too many tracks on the map",
+    },
     refused: {
       title_one: "“{{name}}” was not accepted",
       title_other: "{{count, number}} edits were not accepted",
