@@ -48,6 +48,10 @@ async function visitFirstTrack(phone) {
   await startTrack(phone, "Resume");
 
   await walkRoute(phone, { legCount: 30, bearingDeg: 260, turnDeg: -1 });
+  await phone.press("Pause");
+  await walkRoute(phone, { legCount: 5, bearingDeg: 230, turnDeg: 0 });
+  await startTrack(phone, "Resume");
+  await walkRoute(phone, { legCount: 10, bearingDeg: 200, turnDeg: 0 });
   await phone.press("Back");
   await phone.capture("home-foreground-only");
   await phone.press("Stop");

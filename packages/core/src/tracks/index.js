@@ -1,7 +1,7 @@
 export { buildElevationProfile } from "./elevation-profile.js";
-export { MAX_TRACK_ACCURACY_M } from "./recording-rules.js";
+export { MAX_TRACK_ACCURACY_M, MAX_TRACK_GAP_MS } from "./recording-rules.js";
 export {
-  buildLineCoordinates,
+  buildLinePaths,
   extendTrackLine,
   groupSegments,
 } from "./track-line.js";

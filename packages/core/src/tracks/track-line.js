@@ -61,23 +61,32 @@ export function sampleEvenly(values, maxCount) {
   );
 }
 
+/** Returns the points that a segment's line goes through, or none if it has no movement. */
+function listLinePoints(segment) {
+  const vertices = segment.filter((point) => point.isVertex);
+  if (vertices.length < 2) return [];
+  return segment.at(-1).isVertex ? vertices : [...vertices, segment.at(-1)];
+}
+
 /**
- * Returns the `[lon, lat]` coordinates of a track's line item: the path whose length the summary
- * measures, with segments joined. A segment with no movement is left out, so the result can be empty.
+ * Returns a path of `[lon, lat]` coordinates for each segment that has movement. Together they
+ * have the length that the summary measures.
  *
  * @param {import("./track-summary.js").RecordedPoint[]} points
- * @param {number} maxVertexCount
+ * @param {number} maxVertexCount For all paths together. Each path keeps its two ends.
  */
-export function buildLineCoordinates(points, maxVertexCount) {
-  const vertices = groupSegments(points).flatMap((segment) => {
-    const segmentVertices = segment.filter((point) => point.isVertex);
-    if (segmentVertices.length < 2) return [];
-    return segment.at(-1).isVertex
-      ? segmentVertices
-      : [...segmentVertices, segment.at(-1)];
-  });
-  return sampleEvenly(vertices, maxVertexCount).map((point) => [
-    point.smoothedLon,
-    point.smoothedLat,
-  ]);
+export function buildLinePaths(points, maxVertexCount) {
+  const paths = groupSegments(points)
+    .map(listLinePoints)
+    .filter((path) => path.length > 0);
+  const endCount = 2 * paths.length;
+  const innerCount = paths.flat().length - endCount;
+  const keptFraction =
+    Math.max(0, maxVertexCount - endCount) / Math.max(1, innerCount);
+
+  return paths.map((path) =>
+    sampleEvenly(path, 2 + Math.floor((path.length - 2) * keptFraction)).map(
+      (point) => [point.smoothedLon, point.smoothedLat],
+    ),
+  );
 }

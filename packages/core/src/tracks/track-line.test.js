@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { createSimulatedWalk } from "@flankline/dev/fakes/simulated-walk.js";
 import { measureLengthM } from "../measurement/index.js";
-import { buildLineCoordinates, extendTrackLine } from "./track-line.js";
+import { buildLinePaths, extendTrackLine } from "./track-line.js";
 import { appendFixes, EMPTY_TRACK_SUMMARY } from "./track-summary.js";
 
 function buildPoint(pointIndex, { segmentIndex = 0, isVertex = true } = {}) {
@@ -19,6 +19,7 @@ const buildVertices = (count) =>
   Array.from({ length: count }, (_, index) => buildPoint(index));
 const listPointIndexes = (parts) =>
   parts.map((part) => part.points.map((point) => point.pointIndex));
+const listLongitudes = (paths) => paths.map((path) => path.map(([lon]) => lon));
 
 test("the latest point replaces an end that is not a vertex", () => {
   const parts = extendTrackLine(
@@ -63,7 +64,7 @@ test("the line item is as long as the track", () => {
   );
 
   assert.equal(
-    measureLengthM(buildLineCoordinates(points, 1000)).toFixed(3),
+    measureLengthM(buildLinePaths(points, 1000)[0]).toFixed(3),
     summary.lengthM.toFixed(3),
   );
 });
@@ -75,16 +76,24 @@ test("the line item leaves out a segment with no movement", () => {
     buildPoint(2, { segmentIndex: 1 }),
   ];
 
-  assert.deepEqual(buildLineCoordinates(points, 1000), [
-    [1, 0],
-    [2, 0],
+  assert.deepEqual(listLongitudes(buildLinePaths(points, 1000)), [[1, 2]]);
+});
+
+test("the line item does not join its segments", () => {
+  const points = [
+    ...buildVertices(2),
+    buildPoint(2, { segmentIndex: 1 }),
+    buildPoint(3, { segmentIndex: 1 }),
+  ];
+
+  assert.deepEqual(listLongitudes(buildLinePaths(points, 1000)), [
+    [0, 1],
+    [2, 3],
   ]);
 });
 
 test("a line over the vertex limit keeps both ends", () => {
-  assert.deepEqual(buildLineCoordinates(buildVertices(9), 3), [
-    [0, 0],
-    [4, 0],
-    [8, 0],
+  assert.deepEqual(listLongitudes(buildLinePaths(buildVertices(10), 4)), [
+    [0, 3, 6, 9],
   ]);
 });

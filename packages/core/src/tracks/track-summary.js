@@ -1,4 +1,9 @@
-import { measureDistanceM, wrapLongitude } from "../measurement/index.js";
+import { measureDistanceM } from "../measurement/index.js";
+import {
+  getMovementThresholdM,
+  startFilter,
+  updateFilter,
+} from "./position-filter.js";
 import {
   isLongGap,
   isUsableFix,
@@ -11,27 +16,21 @@ import {
  * @typedef {object} LineFields
  * @property {number} pointIndex
  * @property {number} segmentIndex
- * @property {number} smoothedLat The moving average at this point, through which the line is drawn.
+ * @property {number} smoothedLat The filtered position, through which the line is drawn.
  * @property {number} smoothedLon
- * @property {boolean} isVertex
+ * @property {boolean} isVertex Whether it is further from the last vertex than GPS error explains.
  * @typedef {TrackPoint & LineFields} RecordedPoint
  *
  * @typedef {object} TrackSummary All that is needed to extend a track. Its size is constant.
  * @property {number} pointCount
  * @property {number} segmentCount
  * @property {number} movingSegmentCount The segments that have a length.
- * @property {number} lengthM
+ * @property {number} lengthM Along each segment's vertices, to its last point.
  * @property {object | null} openSegment Null before the first point and after a pause.
  */
 
-// Points are kept as received, but length is measured only between vertices. A point becomes a
-// vertex when a moving average of the fixes has travelled further than GPS error explains.
-const AVERAGE_WEIGHT = 0.3;
-const MAX_LAG_ACCURACY_FACTOR = 2;
-const MIN_MOVEMENT_M = 10;
-const MOVING_ACCURACY_FACTOR = 3;
-const STATIONARY_ACCURACY_FACTOR = 6;
-const MAX_STATIONARY_SPEED_MPS = 0.3;
+/** A segment's first fix is often its worst, and the better ones that follow are not movement. */
+const VERTEX_ACCURACY_FACTOR = 2;
 
 /** @type {TrackSummary} */
 export const EMPTY_TRACK_SUMMARY = {
@@ -42,37 +41,11 @@ export const EMPTY_TRACK_SUMMARY = {
   openSegment: null,
 };
 
-/** The lag behind the fix is limited, or the average would cut a vehicle's corners. */
-function updateAverage(average, fix) {
-  const maxLagM = Math.max(1, MAX_LAG_ACCURACY_FACTOR * fix.acc);
-  const weight = Math.max(
-    AVERAGE_WEIGHT,
-    1 - maxLagM / measureDistanceM(average, fix),
-  );
-  return {
-    lat: average.lat + weight * (fix.lat - average.lat),
-    lon: wrapLongitude(
-      average.lon + weight * wrapLongitude(fix.lon - average.lon),
-    ),
-    acc: average.acc + weight * (fix.acc - average.acc),
-  };
-}
-
-/** Android reports a speed of 0 when it has none, so a low speed only raises the threshold. */
-function getMovementThresholdM(average, fix) {
-  const isStationary =
-    Number.isFinite(fix.speed) && fix.speed <= MAX_STATIONARY_SPEED_MPS;
-  const factor = isStationary
-    ? STATIONARY_ACCURACY_FACTOR
-    : MOVING_ACCURACY_FACTOR;
-  return Math.max(MIN_MOVEMENT_M, factor * average.acc);
-}
-
 function startSegment(summary, fix) {
   const openSegment = {
-    lastFix: fix,
+    filter: startFilter(fix),
     lastPoint: fix,
-    average: fix,
+    isLastPointVertex: true,
     vertex: fix,
     lengthAtVertexM: summary.lengthM,
     hasMoved: false,
@@ -85,37 +58,42 @@ function startSegment(summary, fix) {
   };
 }
 
-function smoothSegment(summary, fix) {
-  const average = updateAverage(summary.openSegment.average, fix);
-  return {
-    ...summary,
-    openSegment: { ...summary.openSegment, lastFix: fix, average },
-  };
+function filterFix(summary, fix) {
+  const filter = updateFilter(summary.openSegment.filter, fix);
+  return { ...summary, openSegment: { ...summary.openSegment, filter } };
 }
 
-function extendSegment(summary, fix) {
+function recordLastFix(summary) {
+  const { filter, vertex, lengthAtVertexM, hasMoved } = summary.openSegment;
+  const distanceFromVertexM = measureDistanceM(vertex, filter.position);
+  const thresholdM = Math.max(
+    getMovementThresholdM(filter),
+    VERTEX_ACCURACY_FACTOR * vertex.acc,
+  );
   const pointCount = summary.pointCount + 1;
-  const segment = { ...summary.openSegment, lastPoint: fix };
-  const distanceFromVertexM = measureDistanceM(segment.vertex, segment.average);
-  const lengthM = segment.lengthAtVertexM + distanceFromVertexM;
+  const lengthM = lengthAtVertexM + distanceFromVertexM;
+  const segment = {
+    ...summary.openSegment,
+    lastPoint: filter.lastFix,
+    isLastPointVertex: distanceFromVertexM >= thresholdM,
+  };
 
-  if (distanceFromVertexM < getMovementThresholdM(segment.average, fix)) {
+  if (!segment.isLastPointVertex) {
     return {
       ...summary,
       pointCount,
-      lengthM: segment.hasMoved ? lengthM : summary.lengthM,
+      lengthM: hasMoved ? lengthM : summary.lengthM,
       openSegment: segment,
     };
   }
 
   const openSegment = {
     ...segment,
-    vertex: segment.average,
+    vertex: filter.position,
     lengthAtVertexM: lengthM,
     hasMoved: true,
   };
-  const movingSegmentCount =
-    summary.movingSegmentCount + (segment.hasMoved ? 0 : 1);
+  const movingSegmentCount = summary.movingSegmentCount + (hasMoved ? 0 : 1);
   return { ...summary, pointCount, movingSegmentCount, lengthM, openSegment };
 }
 
@@ -129,9 +107,9 @@ function buildRecordedPoint({ pointCount, segmentCount, openSegment }) {
     acc,
     pointIndex: pointCount - 1,
     segmentIndex: segmentCount - 1,
-    smoothedLat: openSegment.average.lat,
-    smoothedLon: openSegment.average.lon,
-    isVertex: openSegment.vertex === openSegment.average,
+    smoothedLat: openSegment.filter.position.lat,
+    smoothedLon: openSegment.filter.position.lon,
+    isVertex: openSegment.isLastPointVertex,
   };
 }
 
@@ -153,9 +131,9 @@ export function appendFixes(initialSummary, fixes) {
     if (!previousPoint || isLongGap(fix, previousPoint)) {
       summary = startSegment(summary, fix);
     } else {
-      summary = smoothSegment(summary, fix);
+      summary = filterFix(summary, fix);
       if (!shouldRecordPoint(fix, previousPoint)) continue;
-      summary = extendSegment(summary, fix);
+      summary = recordLastFix(summary);
     }
 
     points.push(buildRecordedPoint(summary));
@@ -169,14 +147,11 @@ export function appendFixes(initialSummary, fixes) {
  * @returns {{ summary: TrackSummary, points: RecordedPoint[] }} `points` holds that fix unless it was already kept.
  */
 export function closeSegment(summary) {
-  const { lastFix, lastPoint } = summary.openSegment ?? {};
-  if (lastFix?.t === lastPoint?.t)
+  const { filter, lastPoint } = summary.openSegment ?? {};
+  if (filter?.lastFix.t === lastPoint?.t)
     return { summary: { ...summary, openSegment: null }, points: [] };
 
-  const extended = extendSegment(
-    { ...summary, openSegment: { ...summary.openSegment, average: lastFix } },
-    lastFix,
-  );
+  const extended = recordLastFix(summary);
   return {
     summary: { ...extended, openSegment: null },
     points: [buildRecordedPoint(extended)],

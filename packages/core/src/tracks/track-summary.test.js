@@ -159,7 +159,58 @@ for (const [errorKind, correlation] of [
       assertBetween(measureTrackM(fixes), 0, 20);
     }
   });
+
+  test(`ten minutes standing still after a walk adds under 20 m with ${errorKind} error`, () => {
+    for (let seed = 1; seed <= 20; seed++) {
+      const walk = createSimulatedWalk({ seed, correlation, accuracyM: 15 });
+      const walkFixes = walk.walkDistance({ distanceM: 200 });
+      const allFixes = [...walkFixes, ...walk.standStill({ durationS: 600 })];
+
+      assertBetween(
+        measureTrackM(allFixes) - measureTrackM(walkFixes),
+        -20,
+        20,
+      );
+    }
+  });
 }
+
+test("one fix that jumps 300 m adds no length", () => {
+  const fixes = createSimulatedWalk().walkDistance({ distanceM: 200 });
+  fixes[70] = { ...fixes[70], ...computeDestination(fixes[70], 300, 0) };
+
+  assertBetween(measureTrackM(fixes), 180, 220);
+});
+
+test("a poor first fix is not the start of a movement", () => {
+  const laterFixes = Array.from({ length: 60 }, (_, index) =>
+    buildFix({ atS: index + 1 }),
+  );
+
+  assert.equal(
+    measureTrackM([buildFix({ atS: 0, northM: 45, acc: 40 }), ...laterFixes]),
+    0,
+  );
+});
+
+test("a crew that slows to 0.2 m/s is still measured", () => {
+  const walk = createSimulatedWalk();
+  const fixes = [
+    ...walk.walkDistance({ distanceM: 100 }),
+    ...walk.walkDistance({ distanceM: 400, speedMps: 0.2 }),
+  ];
+
+  assertBetween(measureTrackM(fixes), 460, 540);
+});
+
+test("a flight at 120 m/s is followed", () => {
+  const fixes = createSimulatedWalk().walkDistance({
+    distanceM: 12_000,
+    speedMps: 120,
+  });
+
+  assertBetween(measureTrackM(fixes), 11_800, 12_000);
+});
 
 test("a phone that always reports a speed of 0 still measures a walk", () => {
   const fixes = createSimulatedWalk().walkDistance({ distanceM: 200 });

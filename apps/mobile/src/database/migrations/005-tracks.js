@@ -1,4 +1,4 @@
-/** `summary` and `thumbnail_line` hold JSON. At most one track is unsaved at a time. */
+/** `summary` and `thumbnail_paths` hold JSON. At most one track is unsaved at a time. */
 export const TRACKS_SQL = `
   CREATE TABLE tracks (
     id TEXT PRIMARY KEY,
@@ -10,7 +10,7 @@ export const TRACKS_SQL = `
     item_id TEXT NOT NULL,
     map_id TEXT,
     name TEXT,
-    thumbnail_line TEXT
+    thumbnail_paths TEXT
   );
   CREATE UNIQUE INDEX tracks_unsaved ON tracks (state <> 'saved') WHERE state <> 'saved';
 

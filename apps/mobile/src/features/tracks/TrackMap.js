@@ -1,5 +1,5 @@
 import { getCoordinateBounds } from "@flankline/core/measurement";
-import { useEffect, useMemo, useRef, useState } from "react";
+import { Fragment, useEffect, useMemo, useRef, useState } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useServices } from "../../runtime/index.js";
 import { useTheme } from "../../ui/index.js";
@@ -43,15 +43,15 @@ export function TrackMap({ line, isFinished, children }) {
     convertToNativeCamera(homeCamera.getView()),
   );
   const [widthPt, setWidthPt] = useState(0);
-  const [isReady, setIsReady] = useState(false);
+  const [readyCount, setReadyCount] = useState(0);
   const camera = useMemo(
     () => fitCameraToLine(line, widthPt, heightPt),
     [line, widthPt, heightPt],
   );
 
   useEffect(() => {
-    if (isReady && camera) mapRef.current.setCamera(camera);
-  }, [isReady, camera]);
+    if (readyCount > 0 && camera) mapRef.current.setCamera(camera);
+  }, [readyCount, camera]);
 
   return (
     <View
@@ -69,10 +69,11 @@ export function TrackMap({ line, isFinished, children }) {
         initialCamera={initialCamera}
         scrollEnabled={false}
         toolbarEnabled={false}
-        onMapReady={() => setIsReady(true)}
+        onMapReady={() => setReadyCount((count) => count + 1)}
       >
-        {isReady && (
-          <>
+        {/* After another screen, Android rebuilds the map and gives a kept line its first points. */}
+        {readyCount > 0 && (
+          <Fragment key={readyCount}>
             <TrackLine parts={line} tone={theme.name} />
             <EndMarker image={MARKER_IMAGES.start} point={line[0]?.points[0]} />
             {isFinished && (
@@ -82,7 +83,7 @@ export function TrackMap({ line, isFinished, children }) {
               />
             )}
             {children}
-          </>
+          </Fragment>
         )}
       </MapView>
     </View>

@@ -9,12 +9,12 @@
  * @property {string} itemId Chosen in advance, so that a repeated save creates one line item.
  * @property {string | null} mapId
  * @property {string | null} name
- * @property {number[][] | null} thumbnailLine A few `[lon, lat]` coordinates for the list.
+ * @property {number[][][] | null} thumbnailPaths A few `[lon, lat]` coordinates of each part, for the list.
  */
 
 const SELECT_TRACKS_SQL = `
   SELECT id, state, started_at AS startedAt, resumed_at AS resumedAt, duration_ms AS durationMs,
-    summary, item_id AS itemId, map_id AS mapId, name, thumbnail_line AS thumbnailLine
+    summary, item_id AS itemId, map_id AS mapId, name, thumbnail_paths AS thumbnailPaths
   FROM tracks`;
 
 const SELECT_POINTS_SQL = `
@@ -26,7 +26,7 @@ const parseTrack = (row) =>
   row && {
     ...row,
     summary: JSON.parse(row.summary),
-    thumbnailLine: JSON.parse(row.thumbnailLine),
+    thumbnailPaths: JSON.parse(row.thumbnailPaths),
   };
 const parsePoint = (row) => ({ ...row, isVertex: Boolean(row.isVertex) });
 
@@ -75,15 +75,15 @@ export async function writeTrack(database, track, points = []) {
     summary,
     itemId,
     mapId,
-    thumbnailLine,
+    thumbnailPaths,
   } = track;
 
   await database.transaction(async (transaction) => {
     await transaction.run(
-      `INSERT INTO tracks (id, state, started_at, resumed_at, duration_ms, summary, item_id, map_id, name, thumbnail_line)
+      `INSERT INTO tracks (id, state, started_at, resumed_at, duration_ms, summary, item_id, map_id, name, thumbnail_paths)
        VALUES (?1, ?2, ?3, ?4, ?5, ?6, ?7, ?8, ?9, ?10)
        ON CONFLICT (id) DO UPDATE SET state = ?2, resumed_at = ?4, duration_ms = ?5, summary = ?6,
-         item_id = ?7, map_id = ?8, name = ?9, thumbnail_line = ?10`,
+         item_id = ?7, map_id = ?8, name = ?9, thumbnail_paths = ?10`,
       [
         id,
         state,
@@ -94,7 +94,7 @@ export async function writeTrack(database, track, points = []) {
         itemId,
         mapId,
         track.name,
-        JSON.stringify(thumbnailLine),
+        JSON.stringify(thumbnailPaths),
       ],
     );
     for (const {

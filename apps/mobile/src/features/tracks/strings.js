@@ -28,6 +28,10 @@ export const useStrings = defineStrings("tracks", {
     message:
       "To record while locked, open Settings and allow location all the time.",
   },
+  noAccess: {
+    title: "Location is off, so nothing is being recorded",
+    message: "Turn on precise location for Flankline to continue this track.",
+  },
   storage: {
     title: "The track is not being stored",
     message:
@@ -58,9 +62,8 @@ export const useStrings = defineStrings("tracks", {
     private: "Stays on this phone",
     submit: "Save to {{map}}",
     done: "Saved to {{map}}",
-    joinedTitle: "Recorded in {{count}} parts",
-    joinedMessage:
-      "The line joins them with straight stretches, which you can edit after saving.",
+    summary_one: "{{distance}} in {{duration}}",
+    summary_other: "{{distance}} in {{duration}} · {{count}} parts",
     noMapTitle: "No map to save to",
     noMapMessage:
       "You can’t edit any of your maps. The track is kept while you create one.",

@@ -1,17 +1,17 @@
 import { radii } from "@flankline/core/design";
 import { projectToMercator, wrapLongitude } from "@flankline/core/measurement";
 import { StyleSheet, View } from "react-native";
-import { Circle, Polyline, Svg } from "react-native-svg";
+import { Circle, Path, Svg } from "react-native-svg";
 import { TerrainBackdrop, useTheme } from "../../../ui/index.js";
 
 const SIZE_PT = 48;
 const LINE_EXTENT_PT = 32;
 
-function fitCoordinates(coordinates) {
-  const [originLon] = coordinates[0];
-  const projected = coordinates.map(([lon, lat]) =>
-    projectToMercator([wrapLongitude(lon - originLon), lat]),
-  );
+function fitPaths(paths) {
+  const [originLon] = paths[0][0];
+  const projectCoordinate = ([lon, lat]) =>
+    projectToMercator([wrapLongitude(lon - originLon), lat]);
+  const projected = paths.flat().map(projectCoordinate);
   const ranges = [0, 1].map((axis) => {
     const values = projected.map((point) => point[axis]);
     const [min, max] = [Math.min(...values), Math.max(...values)];
@@ -21,25 +21,25 @@ function fitCoordinates(coordinates) {
   const scale =
     LINE_EXTENT_PT /
     Math.max(ranges[0].extent, ranges[1].extent, Number.EPSILON);
-  return projected.map((point) =>
-    point.map(
+  const fitCoordinate = (coordinate) =>
+    projectCoordinate(coordinate).map(
       (value, axis) => SIZE_PT / 2 + (value - ranges[axis].centre) * scale,
-    ),
-  );
+    );
+  return paths.map((path) => path.map(fitCoordinate));
 }
 
-/** The shape of a track, north up, from its `[lon, lat]` coordinates. */
-export function TrackThumbnail({ coordinates }) {
+/** The shape of a track, north up, from its paths of `[lon, lat]` coordinates. */
+export function TrackThumbnail({ paths }) {
   const { colorText, colorSurface } = useTheme();
-  const points = fitCoordinates(coordinates);
-  const [startX, startY] = points[0];
+  const fittedPaths = fitPaths(paths);
+  const [startX, startY] = fittedPaths[0][0];
 
   return (
     <TerrainBackdrop style={styles.tile}>
       <View aria-hidden>
         <Svg width={SIZE_PT} height={SIZE_PT}>
-          <Polyline
-            points={points.join(" ")}
+          <Path
+            d={fittedPaths.map((path) => `M${path.join("L")}`).join("")}
             fill="none"
             stroke={colorText}
             strokeWidth={2}

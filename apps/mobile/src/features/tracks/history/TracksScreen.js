@@ -77,7 +77,7 @@ const SavedTrackList = memo(function SavedTrackList({ tracks }) {
           <ListRow
             key={track.id}
             chevron
-            leading={<TrackThumbnail coordinates={track.thumbnailLine} />}
+            leading={<TrackThumbnail paths={track.thumbnailPaths} />}
             title={track.name}
             subtitle={`${formatDistance(track.summary.lengthM)} · ${formatStart(track.startedAt)}`}
             onPress={() =>

@@ -56,6 +56,17 @@ test("a banner shows while background location is refused", async () => {
   ).toBeOnTheScreen();
 });
 
+test("a banner shows when location is turned off during a recording", async () => {
+  const services = await pressRecord();
+
+  services.simulator.setState({ locationAccess: "disabled" });
+  await act(getPositionTracker(services).refreshSubscriptions);
+
+  expect(
+    screen.getByText("Location is off, so nothing is being recorded"),
+  ).toBeOnTheScreen();
+});
+
 test.each(["denied", "approximate"])(
   "%s location opens the explanation and records nothing",
   async (locationAccess) => {

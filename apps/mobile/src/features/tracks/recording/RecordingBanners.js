@@ -1,4 +1,5 @@
 import { radii, spacing } from "@flankline/core/design";
+import { useRouter } from "expo-router";
 import Settings from "lucide-react-native/icons/settings";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import { View } from "react-native";
@@ -11,15 +12,17 @@ import {
   Touchable,
 } from "../../../ui/index.js";
 import { useStrings } from "../strings.js";
-import {
-  getTrackRecorder,
-  useHasBackgroundAccess,
-} from "./recorder-instance.js";
+import { getTrackRecorder, useRecordingAccess } from "./recorder-instance.js";
+
+/** Larger text would cover the map. The Tracks screen shows the same words at full size. */
+export const MAX_FONT_SCALE_OVER_MAP = 1.4;
 
 /** Warns of whatever could lose part of the recording. */
 export function RecordingBanners({ isOverMap }) {
   const t = useStrings();
-  const hasBackgroundAccess = useHasBackgroundAccess();
+  const router = useRouter();
+  const { openSettings } = useServices().linking;
+  const access = useRecordingAccess();
   const hasUnwrittenChanges = useInstanceState(
     getTrackRecorder,
     (state) => state.hasUnwrittenChanges,
@@ -34,28 +37,46 @@ export function RecordingBanners({ isOverMap }) {
           message={t("storage.message")}
         />
       )}
-      {!hasBackgroundAccess && <ForegroundOnlyBanner isOverMap={isOverMap} />}
+      {access === "none" && (
+        <AccessBanner
+          isOverMap={isOverMap}
+          title={t("noAccess.title")}
+          message={t("noAccess.message")}
+          onPress={() => router.push("/location-access")}
+        />
+      )}
+      {access === "foreground" && (
+        <AccessBanner
+          isOverMap={isOverMap}
+          title={t("foreground.title")}
+          message={t("foreground.message")}
+          onPress={openSettings}
+        />
+      )}
     </>
   );
 }
 
-function ForegroundOnlyBanner({ isOverMap }) {
-  const t = useStrings();
+function AccessBanner({ isOverMap, title, message, onPress }) {
   const styles = useStyles();
-  const { openSettings } = useServices().linking;
 
   return (
     <Touchable
-      accessibilityHint={t("foreground.message")}
+      accessibilityHint={message}
       style={[styles.banner, isOverMap && styles.floating]}
-      onPress={openSettings}
+      onPress={onPress}
     >
       <Icon icon={TriangleAlert} size={20} color="colorWarning" />
       <View style={styles.text}>
-        <Text variant="label" weight={500} color="colorWarning">
-          {t("foreground.title")}
+        <Text
+          variant="label"
+          weight={500}
+          color="colorWarning"
+          {...(isOverMap && { maxFontSizeMultiplier: MAX_FONT_SCALE_OVER_MAP })}
+        >
+          {title}
         </Text>
-        {!isOverMap && <Text variant="label">{t("foreground.message")}</Text>}
+        {!isOverMap && <Text variant="label">{message}</Text>}
       </View>
       <Icon icon={Settings} size={20} color="colorWarning" />
     </Touchable>

@@ -10,7 +10,10 @@ import {
   Touchable,
 } from "../../../ui/index.js";
 import { getTrackRecorder } from "./recorder-instance.js";
-import { RecordingBanners } from "./RecordingBanners.js";
+import {
+  MAX_FONT_SCALE_OVER_MAP,
+  RecordingBanners,
+} from "./RecordingBanners.js";
 import { useRecordingStatus } from "./use-recording-status.js";
 
 const ICON_COLORS = {
@@ -47,10 +50,18 @@ function TrackStatus({ track }) {
       >
         <Icon icon={icon} size={20} color={ICON_COLORS[state]} />
         <View style={styles.text}>
-          <Text variant="control" color="colorOnReadout">
+          <Text
+            variant="control"
+            color="colorOnReadout"
+            maxFontSizeMultiplier={MAX_FONT_SCALE_OVER_MAP}
+          >
             {label}
           </Text>
-          <Text tabular color="colorOnReadout">{`${time} · ${distance}`}</Text>
+          <Text
+            tabular
+            color="colorOnReadout"
+            maxFontSizeMultiplier={MAX_FONT_SCALE_OVER_MAP}
+          >{`${time} · ${distance}`}</Text>
         </View>
       </Touchable>
       <IconButton color="colorOnReadout" haptic="impact" {...pauseButton} />

@@ -14,14 +14,14 @@ import { OwnPositionLayer } from "../../position/index.js";
 import { ElevationProfile } from "../ElevationProfile.js";
 import { useStrings } from "../strings.js";
 import { TrackMap } from "../TrackMap.js";
-import { useHasBackgroundAccess } from "./recorder-instance.js";
+import { useRecordingAccess } from "./recorder-instance.js";
 import { RecordingBanners } from "./RecordingBanners.js";
 import { useRecordingStatus } from "./use-recording-status.js";
 
 /** The unsaved track with its map, figures and controls. */
 export function RecordingCard({ track, line, onStop }) {
   const t = useStrings();
-  const hasBackgroundAccess = useHasBackgroundAccess();
+  const access = useRecordingAccess();
   const { state, icon, label, time, distance, accuracy, pauseButton } =
     useRecordingStatus(track);
   const isPaused = state === "paused";
@@ -47,7 +47,7 @@ export function RecordingCard({ track, line, onStop }) {
         />
         <ElevationProfile line={line} />
         {isPaused && <StatusLine icon={icon} text={t("pausedHint")} />}
-        {!isPaused && hasBackgroundAccess && (
+        {!isPaused && access === "background" && (
           <StatusLine
             icon={CircleCheck}
             color="colorSuccess"

@@ -4,7 +4,7 @@ import { useMapTone } from "../../map/index.js";
 import { TrackLine } from "../TrackLine.js";
 import {
   getTrackRecorder,
-  useHasBackgroundAccess,
+  useRecordingAccess,
   useRecordingState,
 } from "./recorder-instance.js";
 
@@ -13,8 +13,9 @@ const KEEP_AWAKE_TAG = "track-recording";
 /** Without "always" permission, the automatic screen lock would end the recording. */
 function useKeepAwakeWhileNeeded() {
   const { keepAwake } = useServices();
-  const hasBackgroundAccess = useHasBackgroundAccess();
-  const isNeeded = useRecordingState() === "recording" && !hasBackgroundAccess;
+  const access = useRecordingAccess();
+  const isNeeded =
+    useRecordingState() === "recording" && access === "foreground";
 
   useEffect(() => {
     if (!isNeeded) return;

@@ -3,7 +3,9 @@ import {
   closeSegment,
   EMPTY_TRACK_SUMMARY,
   extendTrackLine,
+  MAX_TRACK_GAP_MS,
 } from "@flankline/core/tracks";
+import pLimit from "p-limit";
 import { createStore } from "zustand/vanilla";
 import {
   deleteTrack,
@@ -22,6 +24,18 @@ export function getTrackDurationMs({ durationMs, resumedAt }, nowMs) {
     : durationMs + Math.max(0, nowMs - resumedAt);
 }
 
+/** Leaves out the time for which the app was not running, as with a flat battery. */
+function excludeDowntime(track, nowMs) {
+  if (track.state !== "recording") return track;
+
+  const lastPointTimeMs = track.summary.openSegment?.lastPoint.t ?? 0;
+  const stoppedAt = Math.max(track.resumedAt, lastPointTimeMs);
+  if (nowMs - stoppedAt <= MAX_TRACK_GAP_MS) return track;
+
+  const durationMs = getTrackDurationMs(track, stoppedAt);
+  return { ...track, durationMs, resumedAt: nowMs };
+}
+
 /**
  * Records one track at a time, writing each point to SQLite as it arrives. It needs no UI. `store`
  * holds the unsaved `track`, its drawn `line`, and whether the last write failed.
@@ -38,16 +52,13 @@ export function createTrackRecorder({
   const getTrack = () => store.getState().track;
   let unwrittenPoints = [];
   let stopListening = null;
-  let queueTail = Promise.resolve();
 
-  /** Runs operations one at a time, so that a fix cannot arrive in the middle of a pause or a save. */
-  function serializeCalls(operation) {
-    return (...parameters) => {
-      const result = queueTail.then(() => operation(...parameters));
-      queueTail = result.catch(() => {});
-      return result;
-    };
-  }
+  // One operation runs at a time, so that a fix cannot arrive in the middle of a pause or a save.
+  const runExclusively = pLimit(1);
+  const serializeCalls =
+    (operation) =>
+    (...parameters) =>
+      runExclusively(operation, ...parameters);
 
   async function writeChanges() {
     await writeTrack(database, getTrack(), unwrittenPoints);
@@ -108,7 +119,7 @@ export function createTrackRecorder({
     if (!track) return;
 
     store.setState({
-      track,
+      track: excludeDowntime(track, clock.now()),
       line: extendTrackLine([], await selectLinePoints(database, track.id)),
     });
     updateGpsUse();
@@ -125,7 +136,7 @@ export function createTrackRecorder({
       summary: EMPTY_TRACK_SUMMARY,
       mapId: null,
       name: null,
-      thumbnailLine: null,
+      thumbnailPaths: null,
     };
     await changeTrack({ ...track, state: "recording", resumedAt: clock.now() });
   }

@@ -1,3 +1,4 @@
+import { measureLengthM } from "@flankline/core/measurement";
 import { createSimulatedWalk } from "@flankline/dev/fakes/simulated-walk.js";
 import { createTestServices } from "../../../../test/services.js";
 import { getMapData, startMapData } from "../../map-data/index.js";
@@ -106,6 +107,15 @@ test("the time of a pause is not counted", async () => {
   expect(getTrackDurationMs(getTrack(), nowMs + 5_000)).toBe(65_000);
 });
 
+test("the time for which the phone was off is not counted", async () => {
+  await walkDistance(100);
+  nowMs += 3_600_000;
+
+  await launchRecorder();
+
+  expect(getTrackDurationMs(getTrack(), nowMs)).toBe(101_000);
+});
+
 test("pausing stops background location", async () => {
   await positionTracker.refreshSubscriptions();
   const stopUpdates = jest.spyOn(services.backgroundLocation, "stopUpdates");
@@ -145,6 +155,23 @@ test("saving adds a line item with the chosen symbol", async () => {
 
   expect(await listItems()).toMatchObject([
     { type: "line", name: "East flank", symbolCode: "aahs-fire-edge" },
+  ]);
+});
+
+test("the line item leaves out the distance travelled during a pause", async () => {
+  await walkDistance(100);
+  await recorder.pauseRecording();
+  await walkDistance(60);
+  await recorder.startRecording();
+  await walkDistance(100);
+
+  await saveRecording();
+
+  const [{ geometry }] = await listItems();
+  expect(geometry.type).toBe("MultiLineString");
+  expect(geometry.coordinates.map((path) => measureLengthM(path))).toEqual([
+    expect.closeTo(100, -1),
+    expect.closeTo(100, -1),
   ]);
 });
 

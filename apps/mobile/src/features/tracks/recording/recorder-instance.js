@@ -24,10 +24,13 @@ export function useRecordingState() {
   return useInstanceState(getTrackRecorder, (state) => state.track?.state);
 }
 
-/** Returns whether location is allowed while the app is closed. */
-export function useHasBackgroundAccess() {
-  return useInstanceState(
-    getPositionTracker,
-    (state) => state.hasBackgroundAccess,
-  );
+function selectRecordingAccess({ access, hasBackgroundAccess }) {
+  if (access === null) return null;
+  if (access !== "granted") return "none";
+  return hasBackgroundAccess ? "background" : "foreground";
+}
+
+/** Returns when fixes can arrive: `"none"`, `"foreground"` or `"background"`. It is null until known. */
+export function useRecordingAccess() {
+  return useInstanceState(getPositionTracker, selectRecordingAccess);
 }

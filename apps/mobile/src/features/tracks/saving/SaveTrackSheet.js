@@ -2,7 +2,6 @@ import { MAX_NAME_LENGTH } from "@flankline/core/sync";
 import { formatDuration } from "@flankline/core/units";
 import { useRouter } from "expo-router";
 import Check from "lucide-react-native/icons/check";
-import Spline from "lucide-react-native/icons/spline";
 import { useServices } from "../../../runtime/index.js";
 import {
   Banner,
@@ -31,7 +30,11 @@ export function SaveTrackSheet({ track, otherActions, onSave, onClose }) {
   const refreshTracks = useRefreshTracks();
   const form = useSaveForm(track);
   const { map } = form;
-  const { lengthM, movingSegmentCount } = track.summary;
+  const subtitle = t("save.summary", {
+    count: track.summary.movingSegmentCount,
+    distance: formatDistance(track.summary.lengthM),
+    duration: formatDuration(track.durationMs),
+  });
 
   const saving = useAction(async () => {
     try {
@@ -70,7 +73,7 @@ export function SaveTrackSheet({ track, otherActions, onSave, onClose }) {
   return (
     <BottomSheet
       title={t("save.title")}
-      subtitle={`${formatDistance(lengthM)} · ${formatDuration(track.durationMs)}`}
+      subtitle={subtitle}
       footer={footer}
       onClose={onClose}
     >
@@ -78,14 +81,6 @@ export function SaveTrackSheet({ track, otherActions, onSave, onClose }) {
         <SaveFields form={form} />
       ) : (
         <Banner title={t("save.noMapTitle")} message={t("save.noMapMessage")} />
-      )}
-      {movingSegmentCount > 1 && (
-        <Banner
-          tone="neutral"
-          icon={Spline}
-          title={t("save.joinedTitle", { count: movingSegmentCount })}
-          message={t("save.joinedMessage")}
-        />
       )}
     </BottomSheet>
   );

@@ -1,5 +1,5 @@
 import { MAX_VERTEX_COUNT } from "@flankline/core/sync";
-import { buildLineCoordinates, groupSegments } from "@flankline/core/tracks";
+import { buildLinePaths, groupSegments } from "@flankline/core/tracks";
 import { selectPoints, writeTrack } from "../repository.js";
 
 const THUMBNAIL_VERTEX_COUNT = 40;
@@ -18,10 +18,11 @@ export async function saveTrackToMap(
   { mapId, ...itemFields },
 ) {
   const points = await selectPoints(database, track.id);
-  const geometry = {
-    type: "LineString",
-    coordinates: buildLineCoordinates(points, MAX_VERTEX_COUNT),
-  };
+  const paths = buildLinePaths(points, MAX_VERTEX_COUNT);
+  const geometry =
+    paths.length === 1
+      ? { type: "LineString", coordinates: paths[0] }
+      : { type: "MultiLineString", coordinates: paths };
 
   // The map's copy of the points is identified by its item, because a track can be saved again.
   await mapData.saveTrack(mapId, {
@@ -30,12 +31,11 @@ export async function saveTrackToMap(
     segments: groupSegments(points),
   });
 
-  const thumbnailLine = buildLineCoordinates(points, THUMBNAIL_VERTEX_COUNT);
   await writeTrack(database, {
     ...track,
     state: "saved",
     mapId,
     name: itemFields.name,
-    thumbnailLine,
+    thumbnailPaths: buildLinePaths(points, THUMBNAIL_VERTEX_COUNT),
   });
 }

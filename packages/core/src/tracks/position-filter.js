@@ -1,0 +1,92 @@
+import { measureDistanceM, wrapLongitude } from "../measurement/index.js";
+
+/**
+ * @typedef {{ lat: number, lon: number, acc: number }} Estimate
+ *
+ * @typedef {object} PositionFilter Separates movement from GPS error.
+ * @property {object} lastFix
+ * @property {Estimate} average The moving average of the fixes.
+ * @property {Estimate} position The average, held in place while the phone is stationary.
+ * @property {number} speedMps The moving average of the reported speed.
+ * @property {boolean} reportsSpeed Android gives 0 when it has no speed, so 0 alone proves nothing.
+ */
+
+const AVERAGE_WEIGHT = 0.3;
+const MAX_LAG_ACCURACY_FACTOR = 2;
+const MIN_MOVEMENT_M = 10;
+const MOVING_ACCURACY_FACTOR = 3;
+const STATIONARY_ACCURACY_FACTOR = 6;
+const MAX_STATIONARY_SPEED_MPS = 0.3;
+
+/** Faster than a road vehicle, so that a phone with no reported speed still follows one. */
+const MAX_UNREPORTED_SPEED_MPS = 50;
+
+function isImpossibleJump(lastFix, fix) {
+  const elapsedS = Math.abs(fix.t - lastFix.t) / 1000;
+  const maxSpeedMps = (fix.speed ?? 0) + MAX_UNREPORTED_SPEED_MPS;
+  const maxDistanceM = maxSpeedMps * elapsedS + lastFix.acc + fix.acc;
+  return measureDistanceM(lastFix, fix) > maxDistanceM;
+}
+
+/** The lag behind the fix is limited, or the average would cut a vehicle's corners. */
+function updateAverage(average, fix) {
+  const maxLagM = Math.max(1, MAX_LAG_ACCURACY_FACTOR * fix.acc);
+  const weight = Math.max(
+    AVERAGE_WEIGHT,
+    1 - maxLagM / measureDistanceM(average, fix),
+  );
+  return {
+    lat: average.lat + weight * (fix.lat - average.lat),
+    lon: wrapLongitude(
+      average.lon + weight * wrapLongitude(fix.lon - average.lon),
+    ),
+    acc: average.acc + weight * (fix.acc - average.acc),
+  };
+}
+
+const isStationary = ({ speedMps }) => speedMps <= MAX_STATIONARY_SPEED_MPS;
+
+/** Returns the distance beyond which a change of position is movement, and not GPS error. */
+export function getMovementThresholdM(filter) {
+  const factor = isStationary(filter)
+    ? STATIONARY_ACCURACY_FACTOR
+    : MOVING_ACCURACY_FACTOR;
+  return Math.max(MIN_MOVEMENT_M, factor * filter.average.acc);
+}
+
+/** @returns {PositionFilter} */
+export function startFilter(fix) {
+  return {
+    lastFix: fix,
+    average: fix,
+    position: fix,
+    speedMps: 0,
+    reportsSpeed: false,
+  };
+}
+
+/**
+ * @param {PositionFilter} filter
+ * @returns {PositionFilter}
+ */
+export function updateFilter(filter, fix) {
+  if (isImpossibleJump(filter.lastFix, fix)) return { ...filter, lastFix: fix };
+
+  const motion = {
+    average: updateAverage(filter.average, fix),
+    speedMps:
+      filter.speedMps + AVERAGE_WEIGHT * ((fix.speed ?? 0) - filter.speedMps),
+  };
+  const isDrift =
+    filter.reportsSpeed &&
+    isStationary(motion) &&
+    measureDistanceM(filter.position, motion.average) <
+      getMovementThresholdM(motion);
+
+  return {
+    ...motion,
+    lastFix: fix,
+    position: isDrift ? filter.position : motion.average,
+    reportsSpeed: filter.reportsSpeed || !isStationary(motion),
+  };
+}
