@@ -7,11 +7,14 @@ const DISK_FULL_PATTERN =
   /ENOSPC|No space left|enough space|out of space|Code=640/i;
 const HTTP_STATUS_PATTERN = /response has status:? (\d{3})/;
 
-function openFile(source) {
-  return URI_PATTERN.test(source)
-    ? new File(source)
-    : new File(Paths.document, source);
+/** `Paths.join` leaves brackets and other characters unescaped, which Android's `java.net.URI` rejects. */
+function getUri(path) {
+  return Paths.document.uri + path.split("/").map(encodeURIComponent).join("/");
 }
+
+const openFile = (source) =>
+  new File(URI_PATTERN.test(source) ? source : getUri(source));
+const openDirectory = (path) => new Directory(getUri(path));
 
 /** Returns the File or Directory that exists at `source`, or null. */
 function findEntry(source) {
@@ -19,19 +22,19 @@ function findEntry(source) {
   if (file.exists) return file;
   if (URI_PATTERN.test(source)) return null;
 
-  const directory = new Directory(Paths.document, source);
+  const directory = openDirectory(source);
   return directory.exists ? directory : null;
 }
 
-function createDirectory(directory) {
+function createDirectory(path) {
+  const directory = openDirectory(path);
   directory.create({ intermediates: true, idempotent: true });
   return directory;
 }
 
 function prepareDestination(path) {
-  const file = new File(Paths.document, path);
-  createDirectory(file.parentDirectory);
-  return file;
+  createDirectory(path.split("/").slice(0, -1).join("/"));
+  return openFile(path);
 }
 
 /** Runs `write`, adding `code` or `status` to the errors that callers handle. */
@@ -83,10 +86,8 @@ async function downloadFile(url, path, options) {
  * create parent directories and overwrite; on a full disk they reject with the code `disk_full`.
  */
 export function createFileSystem() {
-  const documentUri = Paths.document.uri;
-
   return {
-    getUri: (path) => Paths.join(documentUri, path),
+    getUri,
     readBytes: async (source) => openFile(source).bytes(),
     readBase64: async (source) => openFile(source).base64(),
     readText: async (source) => openFile(source).text(),
@@ -107,17 +108,13 @@ export function createFileSystem() {
       ),
     /** Keeps the file's display name, which an Android content URI does not contain. */
     copyIntoDirectory: (source, path) =>
-      runWrite(() =>
-        openFile(source).copy(
-          createDirectory(new Directory(Paths.document, path)),
-        ),
-      ),
+      runWrite(() => openFile(source).copy(createDirectory(path))),
     deletePath: async (path) => findEntry(path)?.delete(),
     downloadFile: (url, path, options) =>
       runWrite(() => downloadFile(url, path, options)),
     hasPath: async (path) => findEntry(path) !== null,
     async listDirectory(path) {
-      const directory = new Directory(Paths.document, path);
+      const directory = openDirectory(path);
       return directory.exists
         ? directory.list().map((entry) => entry.name)
         : [];

@@ -25,6 +25,12 @@ describe.each([
     );
   });
 
+  test("a URI escapes the characters that Android rejects", () => {
+    expect(fileSystem.getUri("a/ops[1]^.pdf")).toMatch(
+      /\w\/a\/ops%5B1%5D%5E\.pdf$/,
+    );
+  });
+
   test("a range stops at the end of the file", async () => {
     await fileSystem.writeBytes("a/b", new Uint8Array([1, 2, 3]));
 
