@@ -5,6 +5,13 @@ import {
   waitForOpenedSheet,
 } from "../pdf-maps/pdf-actions.js";
 
+function setFreeBytes(phone, freeBytes) {
+  return phone.runInApp(
+    ({ services }, byteCount) => services.fileSystem.setFreeBytes(byteCount),
+    freeBytes,
+  );
+}
+
 /** Holds tile writes after the next `writeCount`, so that a conversion stays part-way for its picture. */
 async function holdTileWrites(phone, writeCount) {
   await phone.runInApp(({ services: { fileSystem } }, count) => {
@@ -60,6 +67,17 @@ async function visitFailures(phone) {
   await phone.setDevice({ isOnline: true });
 }
 
+async function visitOverviewFailure(phone) {
+  await phone.waitForText("Not enough space on this phone");
+  await phone.capture("overview-failed");
+  await phone.press("Back");
+  await phone.capture("library-failed");
+
+  await setFreeBytes(phone, 1e9);
+  await phone.press(/^Kestrel Ridge operations/);
+  await phone.press("Try again");
+}
+
 async function visitImport(phone) {
   await pickPdf(
     phone,
@@ -83,7 +101,10 @@ async function visitImport(phone) {
   await phone.capture("review");
   const captureAndRelease = await holdTileWrites(phone, 18);
   await phone.press("Add this map");
+  await phone.page.waitForFunction(() => window.isTileWriteHeld);
+  await setFreeBytes(phone, 0);
   await captureAndRelease("preparing");
+  await visitOverviewFailure(phone);
   await waitForOpenedSheet(phone);
   await phone.capture("sheet");
 
@@ -120,14 +141,12 @@ async function visitConversion(phone) {
   await phone.runInApp(({ services, getFeature }) =>
     getFeature("session").getSession(services).restorePurchases(),
   );
-  await phone.runInApp(({ services }) =>
-    services.fileSystem.setFreeBytes(20e6),
-  );
+  await setFreeBytes(phone, 20e6);
   await phone.press("Convert to full detail");
   await phone.waitForText("Not enough space on this phone");
   await phone.capture("disk-full");
 
-  await phone.runInApp(({ services }) => services.fileSystem.setFreeBytes(1e9));
+  await setFreeBytes(phone, 1e9);
   const captureAndRelease = await holdTileWrites(phone, 90);
   await phone.press("Try again");
   await captureAndRelease("converting");

@@ -20,20 +20,20 @@ export function inspectSamplePdf() {
 /** Starts the PDF maps' engines as a launch does. Pass an earlier result as `services` to relaunch. */
 export async function launchPdfMaps({ isPro = false, services } = {}) {
   const deviceServices = services ?? (await createTestServices());
-  const library = createPdfLibrary(deviceServices);
+  const pdfLibrary = createPdfLibrary(deviceServices);
   const tileRenderer = createTileRenderer(deviceServices);
   const renderer = createScriptedRenderer(tileRenderer);
   const conversionQueue = createConversionQueue({
     ...deviceServices,
-    library,
+    pdfLibrary,
     tileRenderer,
     isPro: () => isPro,
   });
 
-  await library.loadPdfMaps();
+  await pdfLibrary.loadPdfMaps();
   return {
     ...deviceServices,
-    library,
+    pdfLibrary,
     tileRenderer,
     renderer,
     conversionQueue,
@@ -41,7 +41,7 @@ export async function launchPdfMaps({ isPro = false, services } = {}) {
   };
 }
 
-/** Adds a page of the sample to `dependencies.library`, queued for its overview, and returns its id. */
+/** Adds a page of the sample to the library, queued for its overview, and returns its id. */
 export async function addSampleSheet(
   dependencies,
   { name = "Operations", pageIndex = 0 } = {},

@@ -1,6 +1,5 @@
 import { useServices } from "../../runtime/index.js";
-import { EnlargedTiles } from "./EnlargedTiles.js";
-import { useTileZIndex } from "./use-tile-z-index.js";
+import { IosTileLayer } from "./IosTileLayer.js";
 
 /**
  * Draws the extensionless `z/x/y` files under `directoryPath`, enlarged beyond `maxZoom`.
@@ -40,26 +39,5 @@ function AndroidTileLayer({
       zIndex={zIndex}
       opacity={opacity}
     />
-  );
-}
-
-function IosTileLayer({ directoryUri, bounds, maxZoom, zIndex }) {
-  const { UrlTile } = useServices().mapComponents;
-  const tileZIndex = useTileZIndex(zIndex);
-
-  return (
-    <>
-      <UrlTile
-        urlTemplate={`${directoryUri}/{z}/{x}/{y}`}
-        maximumZ={maxZoom}
-        zIndex={tileZIndex}
-      />
-      <EnlargedTiles
-        directoryUri={directoryUri}
-        bounds={bounds}
-        maxZoom={maxZoom}
-        isBasemap={zIndex < 0}
-      />
-    </>
   );
 }

@@ -50,8 +50,8 @@ function useOffsetDescription({ relation, distanceM, bearingDeg }) {
 }
 
 /** "You are on this map", or the distance and direction to it. `offset` is from `measureOffset`. */
-export function OffsetBadge({ offset }) {
-  return <Badge {...useOffsetDescription(offset)} />;
+export function OffsetBadge({ offset, style }) {
+  return <Badge {...useOffsetDescription(offset)} style={style} />;
 }
 
 /** The same as `OffsetBadge`, as a line of text. */
@@ -66,7 +66,6 @@ export function OffsetLine({ offset }) {
       text={text}
       color={TEXT_COLORS[tone]}
       weight={500}
-      numberOfLines={1}
     />
   );
 }

@@ -16,7 +16,7 @@ export const getPdfLibrary = defineInstance(createPdfLibrary);
 export const getConversionQueue = defineInstance((services) =>
   createConversionQueue({
     ...services,
-    library: getPdfLibrary(services),
+    pdfLibrary: getPdfLibrary(services),
     tileRenderer: getTileRenderer(services),
     isPro: () => getSession(services).getPlan().isPro,
   }),
@@ -40,10 +40,17 @@ export function usePdfMap(id) {
   );
 }
 
+/** Returns why a sheet's last conversion failed, or undefined. */
+export function useConversionFailure(id) {
+  return useInstanceState(getConversionQueue, ({ failures }) =>
+    failures.find(({ pdfMapId }) => pdfMapId === id),
+  );
+}
+
 /** Returns a function that changes how a sheet is shown. The change applies even if it cannot be saved. */
 export function useDisplayChange() {
-  const library = useInstance(getPdfLibrary);
+  const pdfLibrary = useInstance(getPdfLibrary);
   const { errorReporter } = useServices();
   return (id, changes) =>
-    library.updatePdfMap(id, changes).catch(errorReporter.reportError);
+    pdfLibrary.updatePdfMap(id, changes).catch(errorReporter.reportError);
 }

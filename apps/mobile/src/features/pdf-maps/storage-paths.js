@@ -24,12 +24,12 @@ export const getTileDirectory = (pdfMap, detail) =>
   `${getSheetDirectory(pdfMap)}/${detail}`;
 
 /**
- * Returns the two `z/x/y` directories that draw a ready sheet as it is shown. No address is in both,
- * and either may be missing. A tile layer cannot be clipped, so the tiles around the neatline are
- * stored both with margins and without.
+ * Returns the two `z/x/y` directories that draw a ready sheet as it is shown, the lower one first.
+ * No address is in both, and either may be missing. A tile layer cannot be clipped, so the tiles
+ * around the neatline are stored both with margins and without.
  */
 export function listShownTileDirectories(pdfMap) {
-  const tileSets = ["interior", pdfMap.hasMargins ? "margin" : "edge"];
+  const tileSets = [pdfMap.hasMargins ? "margin" : "edge", "interior"];
   return tileSets.map(
     (tileSet) => `${getTileDirectory(pdfMap, pdfMap.detail)}/${tileSet}`,
   );

@@ -16,27 +16,26 @@ import { getConversionQueue } from "../pdf-map-instances.js";
 import { getThumbnailPath } from "../storage-paths.js";
 import { useStrings } from "../strings.js";
 
-/** Why a conversion stopped. `pdfMap` is undefined when the overview failed, which removes the sheet. */
+/** Why a sheet's conversion stopped, with the choice to try again or give it up. */
 export function ConversionFailure({ failure, pdfMap }) {
   const t = useStrings();
   const goBack = useGoBack();
   const { isPro } = usePlan();
   const conversionQueue = useInstance(getConversionQueue);
-  const retrying = useAction(() =>
-    conversionQueue.queueFullDetail(failure.pdfMapId),
-  );
-  const canRetry = Boolean(pdfMap) && isPro;
+  const hasOverview = pdfMap.detail !== null;
+  const canRetry = !hasOverview || isPro;
 
-  function dismissFailure() {
-    conversionQueue.dismissFailure(failure.pdfMapId);
-    // With neither a sheet nor a failure, the screen closes by itself.
-    if (pdfMap) goBack();
-  }
+  const retrying = useAction(() => conversionQueue.retryConversion(pdfMap.id));
+  const cancelling = useAction(async () => {
+    // A sheet with no overview is deleted, which closes the screen.
+    if (hasOverview) goBack();
+    await conversionQueue.cancelConversion(pdfMap.id);
+  });
 
   return (
     <Screen
       surface
-      title={t(pdfMap ? "progress.full" : "import.title")}
+      title={t(hasOverview ? "progress.full" : "import.title")}
       footer={
         <>
           {canRetry && (
@@ -48,20 +47,20 @@ export function ConversionFailure({ failure, pdfMap }) {
           )}
           <Button
             variant={canRetry ? "text" : "primary"}
-            label={t("progress.dismiss")}
-            onPress={dismissFailure}
+            label={t(hasOverview ? "offer.keep" : "import.cancel")}
+            onPress={cancelling.runAction}
           />
         </>
       }
     >
       <PageStage
-        page={pdfMap?.page}
-        path={pdfMap?.hasThumbnail && getThumbnailPath(pdfMap)}
+        page={pdfMap.page}
+        path={pdfMap.hasThumbnail && getThumbnailPath(pdfMap)}
         warningIcon={TriangleAlert}
-        caption={failure.name}
+        caption={pdfMap.name}
       />
       <FailureDetails failure={failure} />
-      {pdfMap && (
+      {hasOverview && (
         <StatusLine
           icon={CircleCheck}
           color="colorSuccess"

@@ -12,18 +12,18 @@ export function ConversionNotifier() {
   const t = useStrings();
   const router = useRouter();
   const isWatching = usePathname() === PROGRESS_PATHNAME;
-  const library = useInstance(getPdfLibrary);
+  const pdfLibrary = useInstance(getPdfLibrary);
   const conversionQueue = useInstance(getConversionQueue);
   const showSnackbar = useSnackbar();
   const openSheet = useOpenSheet();
 
   const handleLibraryChange = useEffectEvent((state, previousState) => {
     const pendingSheets = previousState.pdfMaps.filter(
-      (pdfMap) => !pdfMap.detail,
+      (pdfMap) => !pdfMap.detail && !conversionQueue.hasFailed(pdfMap),
     );
     const pdfMap =
       pendingSheets.length === 1
-        ? library.getPdfMap(pendingSheets[0].id)
+        ? pdfLibrary.getPdfMap(pendingSheets[0].id)
         : undefined;
     if (isWatching || !pdfMap?.detail) return;
 
@@ -44,7 +44,9 @@ export function ConversionNotifier() {
 
     showSnackbar({
       tone: "warning",
-      message: t("progress.failedBanner", { name: failure.name }),
+      message: t("progress.failedNotice", {
+        name: pdfLibrary.getPdfMap(failure.pdfMapId).name,
+      }),
       action: {
         label: t("progress.details"),
         onPress: () => router.push(getProgressRoute(failure.pdfMapId)),
@@ -52,7 +54,10 @@ export function ConversionNotifier() {
     });
   });
 
-  useEffect(() => library.store.subscribe(handleLibraryChange), [library]);
+  useEffect(
+    () => pdfLibrary.store.subscribe(handleLibraryChange),
+    [pdfLibrary],
+  );
   useEffect(
     () => conversionQueue.store.subscribe(handleQueueChange),
     [conversionQueue],

@@ -21,6 +21,7 @@ import { PageStage } from "../PageStage.js";
 import { getConversionQueue } from "../pdf-map-instances.js";
 import { SUBSCRIPTION_ROUTE } from "../routes.js";
 import { convertToPercent } from "../sheet-text.js";
+import { SlowWorkNotice } from "../SlowWorkNotice.js";
 import { getThumbnailPath } from "../storage-paths.js";
 import { useStrings } from "../strings.js";
 import { describeTimeLeft, listConversionSteps } from "./progress-text.js";
@@ -45,18 +46,7 @@ export function ConversionProgress({ pdfMap }) {
       actions={detail === "full" && <Badge tone="accent" label={t("pro")} />}
       footer={<ProgressActions pdfMap={pdfMap} />}
     >
-      {detail === "overview" && !isPro && (
-        <Banner
-          tone="neutral"
-          icon={ScanSearch}
-          title={t("offer.bannerTitle")}
-          message={t("offer.bannerMessage")}
-          action={{
-            label: t("offer.seePro"),
-            onPress: () => router.push(SUBSCRIPTION_ROUTE),
-          }}
-        />
-      )}
+      {activity && <SlowWorkNotice key={progress} />}
       <PageStage
         page={pdfMap.page}
         path={pdfMap.hasThumbnail && getThumbnailPath(pdfMap)}
@@ -81,6 +71,18 @@ export function ConversionProgress({ pdfMap }) {
         <ProgressBar label={pdfMap.name} progress={progress} />
         <ProgressSteps steps={listConversionSteps(pdfMap, activity)} />
       </View>
+      {detail === "overview" && !isPro && (
+        <Banner
+          tone="neutral"
+          icon={ScanSearch}
+          title={t("offer.bannerTitle")}
+          message={t("offer.bannerMessage")}
+          action={{
+            label: t("offer.seePro"),
+            onPress: () => router.push(SUBSCRIPTION_ROUTE),
+          }}
+        />
+      )}
     </Screen>
   );
 }

@@ -1,9 +1,8 @@
 import { useIsFocused, useLocalSearchParams } from "expo-router";
 import { useEffect, useEffectEvent } from "react";
-import { useInstanceState } from "../../../runtime/index.js";
 import { useGoBack } from "../../../ui/index.js";
 import { useOpenSheet } from "../display/use-open-sheet.js";
-import { getConversionQueue, usePdfMap } from "../pdf-map-instances.js";
+import { useConversionFailure, usePdfMap } from "../pdf-map-instances.js";
 import { ConversionFailure } from "./ConversionFailure.js";
 import { ConversionOffer } from "./ConversionOffer.js";
 import { ConversionProgress } from "./ConversionProgress.js";
@@ -12,15 +11,13 @@ import { ConversionProgress } from "./ConversionProgress.js";
 export function PdfProgressScreen() {
   const { pdfMapId, next } = useLocalSearchParams();
   const pdfMap = usePdfMap(pdfMapId);
-  const failure = useInstanceState(getConversionQueue, ({ failures }) =>
-    failures.find((other) => other.pdfMapId === pdfMapId),
-  );
+  const failure = useConversionFailure(pdfMapId);
   const isFocused = useIsFocused();
   const openSheet = useOpenSheet();
   const goBack = useGoBack();
 
   const isReadyToOpen = next === "open" && Boolean(pdfMap?.detail);
-  const isFinished = isReadyToOpen || (!pdfMap && !failure);
+  const isFinished = isReadyToOpen || !pdfMap;
   const leaveScreen = useEffectEvent(() =>
     isReadyToOpen ? openSheet(pdfMapId) : goBack(),
   );
@@ -29,8 +26,8 @@ export function PdfProgressScreen() {
     if (isFocused && isFinished) leaveScreen();
   }, [isFocused, isFinished]);
 
-  if (failure) return <ConversionFailure failure={failure} pdfMap={pdfMap} />;
   if (!pdfMap) return null;
+  if (failure) return <ConversionFailure failure={failure} pdfMap={pdfMap} />;
   if (pdfMap.detail === "overview" && !pdfMap.conversion && !isReadyToOpen)
     return <ConversionOffer pdfMap={pdfMap} />;
   return <ConversionProgress pdfMap={pdfMap} />;

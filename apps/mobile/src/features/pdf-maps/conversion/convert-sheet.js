@@ -11,7 +11,7 @@ export const THUMBNAIL_SIZE_PX = 560;
 
 /** Returns the `conversion` field that queues a sheet for `"overview"` or `"full"` tiles. */
 export function buildConversion(detail, queuedAt) {
-  return { detail, queuedAt, progress: 0, tileCount: 0 };
+  return { detail, queuedAt, progress: 0 };
 }
 
 /**
@@ -23,7 +23,7 @@ export function buildConversion(detail, queuedAt) {
  * @param {(step: "drawing" | "saving", progress: number) => void} options.onProgress
  */
 export async function convertSheet(
-  { library, tileRenderer, fileSystem },
+  { pdfLibrary, tileRenderer, fileSystem },
   { pdfMap, signal, onProgress },
 ) {
   const { id, page, viewport } = pdfMap;
@@ -32,16 +32,16 @@ export async function convertSheet(
 
   // On a full disk, partial tiles can be deleted while their checkpoint cannot be cleared.
   const canResume = await fileSystem.hasPath(tileDirectory);
-  let conversion = canResume
+  const conversion = canResume
     ? pdfMap.conversion
     : buildConversion(detail, queuedAt);
 
   async function saveThumbnail({ base64 }) {
     await fileSystem.writeBase64(getThumbnailPath(pdfMap), base64);
-    await library.updatePdfMap(id, { hasThumbnail: true });
+    await pdfLibrary.updatePdfMap(id, { hasThumbnail: true });
   }
 
-  async function saveTiles({ tiles, checkpoint, progress }) {
+  async function saveTiles({ tiles, checkpoint, progress, totalTileCount }) {
     await Promise.all(
       tiles.map(({ tileSet, z, x, y, base64 }) =>
         fileSystem.writeBase64(
@@ -50,13 +50,9 @@ export async function convertSheet(
         ),
       ),
     );
-    conversion = {
-      ...conversion,
-      checkpoint,
-      progress,
-      tileCount: conversion.tileCount + tiles.length,
-    };
-    await library.updatePdfMap(id, { conversion });
+    await pdfLibrary.updatePdfMap(id, {
+      conversion: { ...conversion, checkpoint, progress, totalTileCount },
+    });
     onProgress("drawing", progress);
   }
 
@@ -85,7 +81,7 @@ export async function convertSheet(
 
   onProgress("saving", 1);
   const tilesSizeBytes = await fileSystem.getSizeBytes(tileDirectory);
-  await library.updatePdfMap(id, {
+  await pdfLibrary.updatePdfMap(id, {
     detail,
     maxZoom,
     tilesSizeBytes,

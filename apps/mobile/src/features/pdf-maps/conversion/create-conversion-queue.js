@@ -23,10 +23,11 @@ function compareQueued({ conversion: first }, { conversion: second }) {
 /**
  * Converts queued sheets one at a time while the app is in the foreground. The queue is the sheets'
  * `conversion` fields, so it survives a restart. `store` holds the `active` job and the `failures`.
+ * A failed overview is tried again on request and at the next launch.
  */
 export function createConversionQueue(dependencies) {
   const {
-    library,
+    pdfLibrary,
     tileRenderer,
     fileSystem,
     appState,
@@ -41,10 +42,12 @@ export function createConversionQueue(dependencies) {
   let isStarted = false;
   let terminationCount = 0;
 
+  const hasFailed = ({ id }) =>
+    store.getState().failures.some(({ pdfMapId }) => pdfMapId === id);
   const findNext = () =>
-    library
+    pdfLibrary
       .listPdfMaps()
-      .filter((pdfMap) => pdfMap.conversion)
+      .filter((pdfMap) => pdfMap.conversion && !hasFailed(pdfMap))
       .sort(compareQueued)[0];
   const canRunNext = () =>
     isStarted && appState.isActive() && findNext() !== undefined;
@@ -55,23 +58,30 @@ export function createConversionQueue(dependencies) {
     }));
   }
 
-  /** Deletes a conversion's partial tiles, and the sheet itself if it has no overview yet. */
-  async function discardConversion(pdfMapId) {
-    const pdfMap = library.getPdfMap(pdfMapId);
+  /** Deletes a conversion's partial tiles. An overview stays queued, because its sheet needs one. */
+  async function resetConversion(pdfMapId) {
+    const pdfMap = pdfLibrary.getPdfMap(pdfMapId);
     if (!pdfMap?.conversion) return;
 
+    const { detail, queuedAt } = pdfMap.conversion;
+    const conversion =
+      detail === "overview" ? buildConversion(detail, queuedAt) : null;
     try {
-      if (pdfMap.detail)
-        await library.updatePdfMap(pdfMapId, { conversion: null });
-      else await library.deletePdfMap(pdfMapId);
+      await pdfLibrary.updatePdfMap(pdfMapId, { conversion });
     } finally {
-      await fileSystem.deletePath(
-        getTileDirectory(pdfMap, pdfMap.conversion.detail),
-      );
+      await fileSystem.deletePath(getTileDirectory(pdfMap, detail));
     }
   }
 
-  async function handleError({ id, name }, error) {
+  /** Also deletes the sheet itself if it has no overview yet. */
+  async function discardConversion(pdfMapId) {
+    if (pdfLibrary.getPdfMap(pdfMapId)?.detail) await resetConversion(pdfMapId);
+    else await pdfLibrary.deletePdfMap(pdfMapId);
+    dismissFailure(pdfMapId);
+  }
+
+  /** The sheet keeps its PDF for another try, because there may be no signal to download it again. */
+  async function handleError({ id }, error) {
     if (error.code === "renderer_terminated") {
       if (appState.isActive()) terminationCount += 1;
       if (terminationCount < MAX_TERMINATION_COUNT) return;
@@ -80,11 +90,10 @@ export function createConversionQueue(dependencies) {
     terminationCount = 0;
     const failure = {
       pdfMapId: id,
-      name,
       ...convertErrorToFailure(error, errorReporter),
     };
     store.setState(({ failures }) => ({ failures: [...failures, failure] }));
-    await discardConversion(id);
+    await resetConversion(id);
   }
 
   async function runConversion(job) {
@@ -111,7 +120,8 @@ export function createConversionQueue(dependencies) {
         onProgress: handleProgress,
       });
       if (
-        library.listDocumentSheets(pdfMap).length <= MAX_AUTOMATIC_SHEET_COUNT
+        pdfLibrary.listDocumentSheets(pdfMap).length <=
+        MAX_AUTOMATIC_SHEET_COUNT
       )
         await queueFullDetail(pdfMap.id);
     } catch (error) {
@@ -163,17 +173,23 @@ export function createConversionQueue(dependencies) {
 
   /** Queues the full-detail conversion of a sheet that has its overview. It needs Pro. */
   async function queueFullDetail(pdfMapId) {
-    const pdfMap = library.getPdfMap(pdfMapId);
+    const pdfMap = pdfLibrary.getPdfMap(pdfMapId);
     if (!isPro() || pdfMap?.detail !== "overview" || pdfMap.conversion) return;
 
-    dismissFailure(pdfMapId);
-    await library.updatePdfMap(pdfMapId, {
+    await pdfLibrary.updatePdfMap(pdfMapId, {
       conversion: buildConversion("full", clock.now()),
     });
     processQueue();
   }
 
-  /** Resolves once the conversion has stopped and its partial tiles are deleted. */
+  /** Queues a failed conversion again. */
+  async function retryConversion(pdfMapId) {
+    dismissFailure(pdfMapId);
+    await queueFullDetail(pdfMapId);
+    processQueue();
+  }
+
+  /** Ends a queued, running or failed conversion. Resolves once it has stopped and its partial tiles are deleted. */
   async function cancelConversion(pdfMapId) {
     if (activeJob?.pdfMap.id !== pdfMapId) return discardConversion(pdfMapId);
 
@@ -184,7 +200,7 @@ export function createConversionQueue(dependencies) {
 
   /** Cancels every sheet of `pdfMap`'s PDF that has no overview yet. */
   async function cancelImport(pdfMap) {
-    const pendingSheets = library
+    const pendingSheets = pdfLibrary
       .listDocumentSheets(pdfMap)
       .filter(({ detail }) => !detail);
 
@@ -216,6 +232,7 @@ export function createConversionQueue(dependencies) {
     queueFullDetail,
     cancelConversion,
     cancelImport,
-    dismissFailure,
+    retryConversion,
+    hasFailed,
   };
 }

@@ -4,11 +4,11 @@ import {
   listStoredFiles,
 } from "../../../../test/pdf-maps.js";
 
-let phone;
+let app;
 
 afterEach(async () => {
-  phone.stopQueue();
-  await phone.renderer.waitUntilIdle();
+  app.stopQueue();
+  await app.renderer.waitUntilIdle();
 });
 
 function sendTile(job, checkpoint = 1) {
@@ -27,36 +27,36 @@ function sendTile(job, checkpoint = 1) {
 }
 
 async function finishNextJob(maxZoom = 14) {
-  const job = await phone.renderer.waitForJob();
+  const job = await app.renderer.waitForJob();
   await sendTile(job);
   job.sendResult({ maxZoom });
 }
 
 /** Leaves a Pro phone with one sheet whose full conversion has written its first tile. */
 async function startFullConversion() {
-  phone = await launchPdfMaps({ isPro: true });
-  const id = await addSampleSheet(phone);
+  app = await launchPdfMaps({ isPro: true });
+  const id = await addSampleSheet(app);
   await finishNextJob();
 
-  const job = await phone.renderer.waitForJob();
+  const job = await app.renderer.waitForJob();
   await sendTile(job, 4);
   return { id, job };
 }
 
 const listSheetEntries = async (id) =>
-  (await phone.fileSystem.listDirectory(`pdf-maps/sheets/${id}`)).sort();
+  (await app.fileSystem.listDirectory(`pdf-maps/sheets/${id}`)).sort();
 const listFailureCodes = () =>
-  phone.conversionQueue.store.getState().failures.map(({ code }) => code);
+  app.conversionQueue.store.getState().failures.map(({ code }) => code);
 
 test("a free user's sheet gets the overview and no more", async () => {
-  phone = await launchPdfMaps();
-  const id = await addSampleSheet(phone);
+  app = await launchPdfMaps();
+  const id = await addSampleSheet(app);
 
   await finishNextJob();
-  await phone.renderer.waitUntilIdle();
-  await phone.conversionQueue.queueFullDetail(id);
+  await app.renderer.waitUntilIdle();
+  await app.conversionQueue.queueFullDetail(id);
 
-  expect(phone.library.getPdfMap(id)).toMatchObject({
+  expect(app.pdfLibrary.getPdfMap(id)).toMatchObject({
     detail: "overview",
     maxZoom: 14,
     conversion: null,
@@ -66,7 +66,7 @@ test("a free user's sheet gets the overview and no more", async () => {
 test("a half-finished conversion leaves the sheet on its overview", async () => {
   const { id } = await startFullConversion();
 
-  expect(phone.library.getPdfMap(id)).toMatchObject({
+  expect(app.pdfLibrary.getPdfMap(id)).toMatchObject({
     detail: "overview",
     maxZoom: 14,
     conversion: { detail: "full", progress: 0.4 },
@@ -77,9 +77,9 @@ test("a finished conversion replaces the overview", async () => {
   const { id, job } = await startFullConversion();
 
   job.sendResult({ maxZoom: 15 });
-  await phone.renderer.waitUntilIdle();
+  await app.renderer.waitUntilIdle();
 
-  expect(phone.library.getPdfMap(id)).toMatchObject({
+  expect(app.pdfLibrary.getPdfMap(id)).toMatchObject({
     detail: "full",
     maxZoom: 15,
   });
@@ -89,43 +89,43 @@ test("a finished conversion replaces the overview", async () => {
 test("cancelling a conversion deletes its tiles and keeps the overview", async () => {
   const { id } = await startFullConversion();
 
-  await phone.conversionQueue.cancelConversion(id);
+  await app.conversionQueue.cancelConversion(id);
 
   expect(await listSheetEntries(id)).toEqual(["overview", "thumbnail.jpg"]);
 });
 
 test("the pages of a map book get only their overviews until full detail is asked for", async () => {
-  phone = await launchPdfMaps({ isPro: true });
+  app = await launchPdfMaps({ isPro: true });
   for (let sheetCount = 0; sheetCount < 11; sheetCount++)
-    await addSampleSheet(phone);
+    await addSampleSheet(app);
 
   await finishNextJob();
-  await phone.renderer.waitForJob();
+  await app.renderer.waitForJob();
 
-  expect(phone.library.listPdfMaps()[0]).toMatchObject({
+  expect(app.pdfLibrary.listPdfMaps()[0]).toMatchObject({
     detail: "overview",
     conversion: null,
   });
 });
 
 test("cancelling an import of two pages leaves no file", async () => {
-  phone = await launchPdfMaps();
-  const id = await addSampleSheet(phone);
-  await addSampleSheet(phone, { pageIndex: 1 });
-  await sendTile(await phone.renderer.waitForJob());
+  app = await launchPdfMaps();
+  const id = await addSampleSheet(app);
+  await addSampleSheet(app, { pageIndex: 1 });
+  await sendTile(await app.renderer.waitForJob());
 
-  await phone.conversionQueue.cancelImport(phone.library.getPdfMap(id));
-  await phone.renderer.waitUntilIdle();
+  await app.conversionQueue.cancelImport(app.pdfLibrary.getPdfMap(id));
+  await app.renderer.waitUntilIdle();
 
-  expect(listStoredFiles(phone)).toEqual([]);
+  expect(listStoredFiles(app)).toEqual([]);
 });
 
 test("a conversion resumes from its checkpoint after the WebView is killed", async () => {
   await startFullConversion();
 
-  await phone.tileRenderer.closeSession();
+  await app.tileRenderer.closeSession();
 
-  expect((await phone.renderer.waitForJob()).parameters).toMatchObject({
+  expect((await app.renderer.waitForJob()).parameters).toMatchObject({
     detail: "full",
     checkpoint: 4,
   });
@@ -133,11 +133,11 @@ test("a conversion resumes from its checkpoint after the WebView is killed", asy
 
 test("a conversion resumes from its checkpoint after a relaunch", async () => {
   await startFullConversion();
-  phone.stopQueue();
+  app.stopQueue();
 
-  phone = await launchPdfMaps({ isPro: true, services: phone });
+  app = await launchPdfMaps({ isPro: true, services: app });
 
-  expect((await phone.renderer.waitForJob()).parameters).toMatchObject({
+  expect((await app.renderer.waitForJob()).parameters).toMatchObject({
     detail: "full",
     checkpoint: 4,
   });
@@ -145,35 +145,35 @@ test("a conversion resumes from its checkpoint after a relaunch", async () => {
 
 test("a checkpoint whose tiles are gone is not resumed", async () => {
   const { id } = await startFullConversion();
-  await phone.fileSystem.deletePath(`pdf-maps/sheets/${id}/full`);
+  await app.fileSystem.deletePath(`pdf-maps/sheets/${id}/full`);
 
-  await phone.tileRenderer.closeSession();
+  await app.tileRenderer.closeSession();
 
   expect(
-    (await phone.renderer.waitForJob()).parameters.checkpoint,
+    (await app.renderer.waitForJob()).parameters.checkpoint,
   ).toBeUndefined();
 });
 
 test("a WebView that is killed in the background is mounted again in the foreground", async () => {
   await startFullConversion();
-  phone.simulator.setState({ isAppActive: false });
-  await phone.tileRenderer.closeSession();
-  await phone.renderer.waitUntilIdle();
+  app.simulator.setState({ isAppActive: false });
+  await app.tileRenderer.closeSession();
+  await app.renderer.waitUntilIdle();
 
-  phone.simulator.setState({ isAppActive: true });
+  app.simulator.setState({ isAppActive: true });
 
-  expect((await phone.renderer.waitForJob()).parameters.checkpoint).toBe(4);
+  expect((await app.renderer.waitForJob()).parameters.checkpoint).toBe(4);
 });
 
 test("three kills with no progress end the conversion", async () => {
   await startFullConversion();
 
-  await phone.tileRenderer.closeSession();
+  await app.tileRenderer.closeSession();
   for (let killCount = 1; killCount < 3; killCount++) {
-    await phone.renderer.waitForJob();
-    await phone.tileRenderer.closeSession();
+    await app.renderer.waitForJob();
+    await app.tileRenderer.closeSession();
   }
-  await phone.renderer.waitUntilIdle();
+  await app.renderer.waitUntilIdle();
 
   expect(listFailureCodes()).toEqual(["out_of_memory"]);
 });
@@ -181,9 +181,9 @@ test("three kills with no progress end the conversion", async () => {
 test("a new sheet's overview interrupts a full conversion", async () => {
   await startFullConversion();
 
-  await addSampleSheet(phone, { pageIndex: 1 });
+  await addSampleSheet(app, { pageIndex: 1 });
 
-  expect((await phone.renderer.waitForJob()).parameters).toMatchObject({
+  expect((await app.renderer.waitForJob()).parameters).toMatchObject({
     detail: "overview",
     page: { index: 1 },
   });
@@ -191,11 +191,11 @@ test("a new sheet's overview interrupts a full conversion", async () => {
 
 test("an interrupted conversion continues before a later one", async () => {
   await startFullConversion();
-  await addSampleSheet(phone, { pageIndex: 1 });
+  await addSampleSheet(app, { pageIndex: 1 });
 
   await finishNextJob();
 
-  expect((await phone.renderer.waitForJob()).parameters).toMatchObject({
+  expect((await app.renderer.waitForJob()).parameters).toMatchObject({
     page: { index: 0 },
     checkpoint: 4,
   });
@@ -203,63 +203,90 @@ test("an interrupted conversion continues before a later one", async () => {
 
 test("a conversion that would not fit is refused before it starts", async () => {
   const { id } = await startFullConversion();
-  await phone.conversionQueue.cancelConversion(id);
-  phone.fileSystem.setFreeBytes(10e6);
+  await app.conversionQueue.cancelConversion(id);
+  app.fileSystem.setFreeBytes(10e6);
 
-  await phone.conversionQueue.queueFullDetail(id);
-  await phone.renderer.waitUntilIdle();
+  await app.conversionQueue.queueFullDetail(id);
+  await app.renderer.waitUntilIdle();
 
   expect(listFailureCodes()).toEqual(["disk_full"]);
 });
 
 test("a disk that fills during a conversion leaves only the overview", async () => {
   const { id, job } = await startFullConversion();
-  phone.fileSystem.setFreeBytes(0);
+  app.fileSystem.setFreeBytes(0);
 
   await sendTile(job, 5);
-  await phone.renderer.waitUntilIdle();
+  await app.renderer.waitUntilIdle();
 
   expect(listFailureCodes()).toEqual(["disk_full"]);
   expect(await listSheetEntries(id)).toEqual(["overview", "thumbnail.jpg"]);
 });
 
-test("a render that hangs fails and leaves no file", async () => {
-  phone = await launchPdfMaps();
-  await addSampleSheet(phone);
-  const job = await phone.renderer.waitForJob();
-  phone.tileRenderer.store.getState().session.client.setSuspended(true);
+test("a render that hangs fails and leaves no tile", async () => {
+  app = await launchPdfMaps();
+  const id = await addSampleSheet(app);
+  const job = await app.renderer.waitForJob();
+  app.tileRenderer.store.getState().session.client.setSuspended(true);
 
   jest.useFakeTimers();
-  phone.tileRenderer.store.getState().session.client.setSuspended(false);
+  app.tileRenderer.store.getState().session.client.setSuspended(false);
   await sendTile(job);
   jest.runOnlyPendingTimers();
   jest.useRealTimers();
-  await phone.renderer.waitUntilIdle();
+  await app.renderer.waitUntilIdle();
 
   expect(listFailureCodes()).toEqual(["render_timeout"]);
-  expect(listStoredFiles(phone)).toEqual([]);
+  expect(await listSheetEntries(id)).toEqual(["thumbnail.jpg"]);
+});
+
+describe("a failed overview", () => {
+  let id;
+
+  beforeEach(async () => {
+    app = await launchPdfMaps();
+    id = await addSampleSheet(app);
+    (await app.renderer.waitForJob()).sendError("out_of_memory");
+    await app.renderer.waitUntilIdle();
+  });
+
+  test("can be tried again without another import", async () => {
+    await app.conversionQueue.retryConversion(id);
+    await finishNextJob();
+    await app.renderer.waitUntilIdle();
+
+    expect(app.pdfLibrary.getPdfMap(id).detail).toBe("overview");
+  });
+
+  test("leaves no file and no failure once it is cancelled", async () => {
+    await app.conversionQueue.cancelConversion(id);
+
+    expect(listStoredFiles(app)).toEqual([]);
+    expect(listFailureCodes()).toEqual([]);
+  });
 });
 
 test("a failed sheet does not stop the next one", async () => {
-  phone = await launchPdfMaps();
-  await addSampleSheet(phone, { name: "First" });
-  await addSampleSheet(phone, { name: "Second", pageIndex: 1 });
+  app = await launchPdfMaps();
+  await addSampleSheet(app, { name: "First" });
+  await addSampleSheet(app, { name: "Second", pageIndex: 1 });
 
-  (await phone.renderer.waitForJob()).sendError("damaged");
+  (await app.renderer.waitForJob()).sendError("damaged");
   await finishNextJob();
-  await phone.renderer.waitUntilIdle();
+  await app.renderer.waitUntilIdle();
 
-  expect(phone.library.listPdfMaps()).toMatchObject([
+  expect(app.pdfLibrary.listPdfMaps()).toMatchObject([
+    { name: "First", detail: null },
     { name: "Second", detail: "overview" },
   ]);
 });
 
 test("the screen stays awake only while a conversion runs", async () => {
   const { job } = await startFullConversion();
-  expect([...phone.deviceLog.keepAwakeTags]).toEqual(["pdf-conversion"]);
+  expect([...app.deviceLog.keepAwakeTags]).toEqual(["pdf-conversion"]);
 
   job.sendResult({ maxZoom: 15 });
-  await phone.renderer.waitUntilIdle();
+  await app.renderer.waitUntilIdle();
 
-  expect([...phone.deviceLog.keepAwakeTags]).toEqual([]);
+  expect([...app.deviceLog.keepAwakeTags]).toEqual([]);
 });

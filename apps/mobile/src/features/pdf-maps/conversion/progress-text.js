@@ -35,8 +35,11 @@ export function listConversionSteps(
         zone: crs.utmZone.zone,
       })
     : crs.datumName;
-  const tiles = conversion?.tileCount
-    ? translate("progress.tiles", { count: conversion.tileCount })
+  const tiles = conversion?.totalTileCount
+    ? translate("progress.tiles", {
+        done: Math.round(conversion.progress * conversion.totalTileCount),
+        total: conversion.totalTileCount,
+      })
     : undefined;
 
   return [

@@ -1,7 +1,7 @@
 import { containsPosition, getBoundsCentre } from "@flankline/core/measurement";
 import { TILE_SIZE_PX } from "@flankline/tile-renderer";
 import { memo } from "react";
-import { LocalTileLayer } from "../../local-tiles/index.js";
+import { LocalTileLayer, useOpaqueArea } from "../../local-tiles/index.js";
 import { useMapToneOverride, useMapView, Z_INDEX } from "../../map/index.js";
 import { ImageMarker, MapChildren } from "../../scene/index.js";
 import { MARKER_IMAGES } from "../generated/marker-images.js";
@@ -13,12 +13,10 @@ import {
 } from "../sheet-geometry.js";
 import { listShownTileDirectories } from "../storage-paths.js";
 import { useShownSheets } from "./shown-sheets.js";
+import { listTiledSheets } from "./tiled-sheets.js";
 
 const MIN_NOTICEABLE_WIDTH_PT = 14;
-
-/** Each sheet costs two native tile layers, so with more than this only those near the view are mounted. */
-const MAX_UNCULLED_SHEET_COUNT = 8;
-
+const TILE_LAYERS_PER_SHEET = 2;
 const MIN_GROUND_OPACITY = 0.5;
 
 function isGroundOfView(pdfMap, view) {
@@ -30,7 +28,7 @@ function isGroundOfView(pdfMap, view) {
   );
 }
 
-/** The PDF maps that are switched on. */
+/** The PDF maps that are switched on. A marker stands for one that is too small to see or has no tiles. */
 export function PdfMapsLayer() {
   const sheets = useShownSheets();
   const view = useMapView();
@@ -41,54 +39,58 @@ export function PdfMapsLayer() {
     "sheet",
   );
 
-  const isCulled = (pdfMap) =>
-    sheets.length > MAX_UNCULLED_SHEET_COUNT &&
-    !isNearView(getSheetBounds(pdfMap), view);
-  const isTiny = (pdfMap) =>
-    measureWidthPt(getSheetBounds(pdfMap), view.zoom) < MIN_NOTICEABLE_WIDTH_PT;
-  const layers = sheets
-    .map((pdfMap, index) => ({ pdfMap, zIndex: Z_INDEX.pdfSheet + index }))
-    .filter(({ pdfMap }) => !isCulled(pdfMap));
+  const tiledSheets = listTiledSheets(sheets, view);
+  const markedSheets = sheets.filter((pdfMap) => {
+    const bounds = getSheetBounds(pdfMap);
+    return tiledSheets.includes(pdfMap)
+      ? measureWidthPt(bounds, view.zoom) < MIN_NOTICEABLE_WIDTH_PT
+      : isNearView(bounds, view);
+  });
+  const childCount =
+    TILE_LAYERS_PER_SHEET * tiledSheets.length + markedSheets.length;
 
-  // A sheet is remounted when its zIndex changes: moved on Android, it would get its first options back.
   return (
-    <MapChildren reservedCount={2 * layers.length}>
-      {layers.map(({ pdfMap, zIndex }) => (
-        <SheetLayer
-          key={`${zIndex}-${pdfMap.id}`}
-          pdfMap={pdfMap}
-          isTiny={isTiny(pdfMap)}
-          zIndex={zIndex}
+    <MapChildren reservedCount={childCount}>
+      {tiledSheets.map((pdfMap) => {
+        const zIndex =
+          Z_INDEX.pdfSheet + TILE_LAYERS_PER_SHEET * sheets.indexOf(pdfMap);
+        // A new zIndex remounts the sheet: moved on Android, it would get its first options back.
+        return (
+          <SheetTiles
+            key={`${zIndex}-${pdfMap.id}`}
+            pdfMap={pdfMap}
+            zIndex={zIndex}
+          />
+        );
+      })}
+      {markedSheets.map((pdfMap) => (
+        <ImageMarker
+          key={pdfMap.id}
+          image={MARKER_IMAGES.sheet}
+          {...getBoundsCentre(getSheetBounds(pdfMap))}
+          // Above every tile layer: on iOS, one whose zIndex passed the marker's would reset its icon.
+          zIndex={Z_INDEX.grid}
+          accessibilityLabel={pdfMap.name}
         />
       ))}
     </MapChildren>
   );
 }
 
-const SheetLayer = memo(function SheetLayer({ pdfMap, isTiny, zIndex }) {
+const SheetTiles = memo(function SheetTiles({ pdfMap, zIndex }) {
   const bounds = getSheetBounds(pdfMap);
+  useOpaqueArea({ bounds, maxZoom: pdfMap.maxZoom, zIndex });
 
-  return (
-    <>
-      {listShownTileDirectories(pdfMap).map((directoryPath) => (
-        <LocalTileLayer
-          key={directoryPath}
-          directoryPath={directoryPath}
-          bounds={bounds}
-          maxZoom={pdfMap.maxZoom}
-          tileSizePx={TILE_SIZE_PX}
-          opacity={pdfMap.opacity}
-          zIndex={zIndex}
-        />
-      ))}
-      {isTiny && (
-        <ImageMarker
-          image={MARKER_IMAGES.sheet}
-          {...getBoundsCentre(bounds)}
-          zIndex={zIndex}
-          accessibilityLabel={pdfMap.name}
-        />
-      )}
-    </>
-  );
+  // The SDK can fill a missing tile from a lower zoom, so the interior lies above the border's layer.
+  return listShownTileDirectories(pdfMap).map((directoryPath, index) => (
+    <LocalTileLayer
+      key={directoryPath}
+      directoryPath={directoryPath}
+      bounds={bounds}
+      maxZoom={pdfMap.maxZoom}
+      tileSizePx={TILE_SIZE_PX}
+      opacity={pdfMap.opacity}
+      zIndex={zIndex + index}
+    />
+  ));
 });

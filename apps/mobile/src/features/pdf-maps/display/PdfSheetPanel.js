@@ -2,7 +2,7 @@ import ArrowLeft from "lucide-react-native/icons/arrow-left";
 import EllipsisVertical from "lucide-react-native/icons/ellipsis-vertical";
 import { useRouter } from "expo-router";
 import { useEffect, useEffectEvent, useState } from "react";
-import { Dock, Subtitle } from "../../../ui/index.js";
+import { Banner, Dock, Subtitle } from "../../../ui/index.js";
 import {
   MapHeader,
   MapOverlay,
@@ -63,7 +63,14 @@ function OpenedSheet({ pdfMap, onClose }) {
             onTitlePress={() => setIsMenuOpen(true)}
           />
         }
-        notices={<DetailNotice pdfMap={pdfMap} />}
+        notices={
+          <>
+            {pdfMap.viewport.crs.isDatumAssumed && (
+              <Banner floating title={t("sheet.datumAssumed")} />
+            )}
+            <DetailNotice pdfMap={pdfMap} />
+          </>
+        }
         footer={
           <Dock readout={<PositionReadout />}>
             <SheetControls pdfMap={pdfMap} onFit={handleFit} onDone={onClose} />

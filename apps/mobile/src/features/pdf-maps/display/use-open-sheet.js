@@ -8,12 +8,12 @@ import { getProgressRoute } from "../routes.js";
 export function useOpenSheet() {
   const { clock } = useServices();
   const router = useRouter();
-  const library = useInstance(getPdfLibrary);
+  const pdfLibrary = useInstance(getPdfLibrary);
   const { openPanel } = usePanels();
   const changeDisplay = useDisplayChange();
 
   return function openSheet(pdfMapId) {
-    if (!library.getPdfMap(pdfMapId)?.detail) {
+    if (!pdfLibrary.getPdfMap(pdfMapId)?.detail) {
       router.push(getProgressRoute(pdfMapId, { opensWhenReady: true }));
       return;
     }

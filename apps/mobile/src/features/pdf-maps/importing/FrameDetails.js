@@ -1,6 +1,7 @@
 import { MAX_NAME_LENGTH } from "@flankline/core/sync";
 import Pencil from "lucide-react-native/icons/pencil";
 import { useState } from "react";
+import { StyleSheet } from "react-native";
 import {
   Banner,
   ListGroup,
@@ -65,7 +66,10 @@ export function FrameDetails({
                   subtitle={formatGroundSize(frame.viewport, units)}
                   selected={isSelected}
                   trailing={
-                    isSelected && offset && <OffsetBadge offset={offset} />
+                    isSelected &&
+                    offset && (
+                      <OffsetBadge offset={offset} style={styles.badge} />
+                    )
                   }
                   onPress={() => onSelectViewport(page, frame.viewport)}
                 />
@@ -109,3 +113,8 @@ export function FrameDetails({
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  // Large text wraps the badge, which would otherwise take the whole row.
+  badge: { maxWidth: 170 },
+});

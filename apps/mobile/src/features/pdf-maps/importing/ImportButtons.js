@@ -76,6 +76,6 @@ export function ImportButtons({ label, variant, onChoose }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", gap: spacing.sm },
+  row: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
   pickButton: { flex: 1 },
 });

@@ -11,6 +11,7 @@ import {
 } from "../../../ui/index.js";
 import { PageStage } from "../PageStage.js";
 import { joinDetails } from "../sheet-text.js";
+import { SlowWorkNotice } from "../SlowWorkNotice.js";
 import { useStrings } from "../strings.js";
 import { ImportButtons } from "./ImportButtons.js";
 import { ImportFailure } from "./ImportFailure.js";
@@ -99,6 +100,7 @@ function ImportReading({
         />
       )}
       <ProgressSteps steps={isLink ? [downloadStep, readStep] : [readStep]} />
+      {!isDownloading && <SlowWorkNotice />}
     </Screen>
   );
 }

@@ -42,7 +42,7 @@ function getPageGeometry({
  * @returns {Promise<import("../library/repository.js").PdfMap[]>}
  */
 export async function addSheets(
-  { library, fileSystem, idGenerator, clock },
+  { pdfLibrary, fileSystem, idGenerator, clock },
   review,
   frames,
 ) {
@@ -54,7 +54,7 @@ export async function addSheets(
   );
   await assertFreeSpace(fileSystem, overviewBytes + fileSizeBytes);
 
-  const [sibling] = library.listDocumentSheets(review);
+  const [sibling] = pdfLibrary.listDocumentSheets(review);
   const nowMs = clock.now();
   const pdfMaps = frames.map(({ name, page, viewport }) => ({
     id: idGenerator.createId(),
@@ -89,9 +89,9 @@ export async function addSheets(
     if (!sibling)
       await fileSystem.copyFile(pdfPath, getDocumentPath(pdfMaps[0]));
 
-    await library.addPdfMaps(pdfMaps);
+    await pdfLibrary.addPdfMaps(pdfMaps);
   } catch (error) {
-    await library.deleteOrphanedFiles();
+    await pdfLibrary.deleteOrphanedFiles();
     throw error;
   }
   return pdfMaps;

@@ -71,10 +71,10 @@ export function createPdfImport(dependencies, origin) {
     const { title, pages } = await client.inspect({ source }, { signal });
     const fingerprint = await fileSystem.computeChecksum(pdfPath);
     const hasMap = pages.some((page) => page.mainViewport);
-    const outcome = hasMap
+    const statusFields = hasMap
       ? { status: "review" }
       : { status: "failed", failure: { code: "not_georeferenced" } };
-    store.setState({ title, pages, fingerprint, ...outcome });
+    store.setState({ title, pages, fingerprint, ...statusFields });
 
     // A page that cannot be drawn must not block the others. If it is added, its conversion says why.
     const pageIndexes = hasMap ? pages.map((page) => page.index) : [0];

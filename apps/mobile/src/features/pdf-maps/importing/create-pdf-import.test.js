@@ -8,25 +8,25 @@ import { createPdfImport } from "./create-pdf-import.js";
 
 const LINK = "https://maps.example.org/ops.pdf";
 
-let phone;
+let app;
 
 beforeEach(async () => {
-  phone = await launchPdfMaps();
-  phone.stopQueue();
+  app = await launchPdfMaps();
+  app.stopQueue();
 });
 
 async function pickFile({
   fileName = "ops.pdf",
   bytes = new Uint8Array([1, 2, 3]),
 } = {}) {
-  const source = await phone.fileSystem.addExternalFile(fileName, bytes);
-  return createPdfImport(phone, { source, fileName });
+  const source = await app.fileSystem.addExternalFile(fileName, bytes);
+  return createPdfImport(app, { source, fileName });
 }
 
 async function answerInspection(pdfImport, inspection) {
   const reading = pdfImport.readPdf();
-  (await phone.renderer.waitForJob()).sendResult(inspection);
-  (await phone.renderer.waitForJob()).sendResult({});
+  (await app.renderer.waitForJob()).sendResult(inspection);
+  (await app.renderer.waitForJob()).sendResult({});
   await reading;
 }
 
@@ -67,29 +67,29 @@ describe("bad files", () => {
     const pdfImport = await pickFile();
     const failureCode = readFailureCode(pdfImport);
 
-    (await phone.renderer.waitForJob()).sendError(code);
+    (await app.renderer.waitForJob()).sendError(code);
     expect(await failureCode).toBe(code);
 
     await pdfImport.closeImport();
-    expect(listStoredFiles(phone)).toEqual([]);
+    expect(listStoredFiles(app)).toEqual([]);
   });
 
   test("a file over 250 MB is refused before it is copied", async () => {
-    jest.spyOn(phone.fileSystem, "getSizeBytes").mockResolvedValue(270e6);
+    jest.spyOn(app.fileSystem, "getSizeBytes").mockResolvedValue(270e6);
 
     expect(await readFailureCode(await pickFile())).toBe("file_too_large");
-    expect(listStoredFiles(phone)).toEqual([]);
+    expect(listStoredFiles(app)).toEqual([]);
   });
 
   test("a nearly full disk is refused before the file is copied", async () => {
-    phone.fileSystem.setFreeBytes(1e6);
+    app.fileSystem.setFreeBytes(1e6);
 
     expect(await readFailureCode(await pickFile())).toBe("disk_full");
-    expect(listStoredFiles(phone)).toEqual([]);
+    expect(listStoredFiles(app)).toEqual([]);
   });
 
   test("a file that has gone is unreadable", async () => {
-    const pdfImport = createPdfImport(phone, {
+    const pdfImport = createPdfImport(app, {
       source: "temporary/gone.pdf",
       fileName: "gone.pdf",
     });
@@ -100,12 +100,12 @@ describe("bad files", () => {
 
 describe("links", () => {
   const mockDownload = (download) =>
-    jest.spyOn(phone.fileSystem, "downloadFile").mockImplementation(download);
+    jest.spyOn(app.fileSystem, "downloadFile").mockImplementation(download);
 
   test("a link cannot be downloaded offline", async () => {
-    phone.simulator.setState({ isOnline: false });
+    app.simulator.setState({ isOnline: false });
 
-    expect(await readFailureCode(createPdfImport(phone, { link: LINK }))).toBe(
+    expect(await readFailureCode(createPdfImport(app, { link: LINK }))).toBe(
       "link_offline",
     );
   });
@@ -117,7 +117,7 @@ describe("links", () => {
       ),
     );
 
-    expect(await readFailureCode(createPdfImport(phone, { link: LINK }))).toBe(
+    expect(await readFailureCode(createPdfImport(app, { link: LINK }))).toBe(
       "link_refused",
     );
   });
@@ -128,16 +128,16 @@ describe("links", () => {
       if (signal.aborted) throw new Error("The operation was aborted.");
     });
 
-    expect(await readFailureCode(createPdfImport(phone, { link: LINK }))).toBe(
+    expect(await readFailureCode(createPdfImport(app, { link: LINK }))).toBe(
       "file_too_large",
     );
   });
 
   test("a link to a web page says so", async () => {
-    mockDownload((url, path) => phone.fileSystem.writeText(path, "<html>"));
-    const failureCode = readFailureCode(createPdfImport(phone, { link: LINK }));
+    mockDownload((url, path) => app.fileSystem.writeText(path, "<html>"));
+    const failureCode = readFailureCode(createPdfImport(app, { link: LINK }));
 
-    (await phone.renderer.waitForJob()).sendError("not_pdf");
+    (await app.renderer.waitForJob()).sendError("not_pdf");
 
     expect(await failureCode).toBe("link_not_pdf");
   });
@@ -152,7 +152,7 @@ describe("adding", () => {
 
     const { fingerprint } = second.store.getState();
     expect(
-      findImportedSheet(phone.library.listPdfMaps(), {
+      findImportedSheet(app.pdfLibrary.listPdfMaps(), {
         ...getFrame(second, 0),
         fingerprint,
       }),
@@ -167,7 +167,7 @@ describe("adding", () => {
 
     const { fingerprint } = second.store.getState();
     expect(
-      findImportedSheet(phone.library.listPdfMaps(), {
+      findImportedSheet(app.pdfLibrary.listPdfMaps(), {
         ...getFrame(second, 0),
         fingerprint,
       }),
@@ -199,7 +199,7 @@ describe("adding", () => {
 
     await pdfImport.closeImport();
 
-    expect(listStoredFiles(phone)).toEqual([
+    expect(listStoredFiles(app)).toEqual([
       expect.stringMatching(/^pdf-maps\/documents\/\w+\/ops\.pdf$/),
     ]);
   });

@@ -3,6 +3,9 @@ const BARE_ADDRESS_PATTERN = /^[\w-]+(?:\.[\w-]+)+(?::\d+)?\/\S/;
 const GOOGLE_DRIVE_PATTERN = /^https:\/\/drive\.google\.com\/file\/d\/([\w-]+)/;
 const DROPBOX_PATTERN = /^(https:\/\/(?:www\.)?dropbox\.com\/.*[?&]dl=)0/;
 
+/** Browsers accept these in a link, but Android's `java.net.URI` does not. */
+const ILLEGAL_CHARACTER_PATTERN = /[\s"<>[\\\]^`{|}]|%(?![0-9a-f]{2})/gi;
+
 /** These services' share links open a viewer page, not the file. */
 function convertToDirectLink(url) {
   const driveMatch = GOOGLE_DRIVE_PATTERN.exec(url);
@@ -25,7 +28,7 @@ export function parsePdfLink(text) {
     /^\S+/.exec(link);
   const normalizedUrl = url
     .replace(/^https?/i, (scheme) => scheme.toLowerCase())
-    .replace(/\s/g, encodeURIComponent);
+    .replace(ILLEGAL_CHARACTER_PATTERN, encodeURIComponent);
   return convertToDirectLink(normalizedUrl);
 }
 

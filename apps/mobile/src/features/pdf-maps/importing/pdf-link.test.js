@@ -28,6 +28,11 @@ test.each([
     "https://example.org/Div%20A%20ops.pdf",
   ],
   [
+    "brackets and a stray percent sign",
+    "https://example.org/ops[80%].pdf",
+    "https://example.org/ops%5B80%25%5D.pdf",
+  ],
+  [
     "a signed link",
     "https://example.org/ops.pdf?key=a%2Fb&n=1",
     "https://example.org/ops.pdf?key=a%2Fb&n=1",

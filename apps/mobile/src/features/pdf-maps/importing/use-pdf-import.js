@@ -11,7 +11,7 @@ export function usePdfImport(origin) {
   const pdfImport = useMemo(() => {
     const dependencies = {
       ...services,
-      library: getPdfLibrary(services),
+      pdfLibrary: getPdfLibrary(services),
       tileRenderer: getTileRenderer(services),
       conversionQueue: getConversionQueue(services),
     };

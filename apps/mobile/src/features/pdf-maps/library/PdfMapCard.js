@@ -5,6 +5,7 @@ import Clock from "lucide-react-native/icons/clock";
 import EllipsisVertical from "lucide-react-native/icons/ellipsis-vertical";
 import Eye from "lucide-react-native/icons/eye";
 import LoaderCircle from "lucide-react-native/icons/loader-circle";
+import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useInstanceState, useServices } from "../../../runtime/index.js";
@@ -19,7 +20,10 @@ import {
 import { useOpenSheet } from "../display/use-open-sheet.js";
 import { OffsetBadge } from "../OffsetBadge.js";
 import { PageThumbnail } from "../PageThumbnail.js";
-import { getConversionQueue } from "../pdf-map-instances.js";
+import {
+  getConversionQueue,
+  useConversionFailure,
+} from "../pdf-map-instances.js";
 import { locateOnPageImage } from "../sheet-geometry.js";
 import { convertToPercent, formatScale, joinDetails } from "../sheet-text.js";
 import { getThumbnailPath } from "../storage-paths.js";
@@ -57,9 +61,7 @@ export function PdfMapCard({ pdfMap, position, offset }) {
         </View>
         <View style={styles.details}>
           <View>
-            <Text variant="headline" numberOfLines={2}>
-              {pdfMap.name}
-            </Text>
+            <Text variant="headline">{pdfMap.name}</Text>
             <Subtitle>
               {joinDetails(
                 formatScale(pdfMap.viewport),
@@ -87,13 +89,24 @@ export function PdfMapCard({ pdfMap, position, offset }) {
   );
 }
 
-function SheetState({ pdfMap: { id, conversion, isVisible } }) {
+function SheetState({ pdfMap: { id, detail, conversion, isVisible } }) {
   const t = useStrings();
+  const failure = useConversionFailure(id);
   const isConverting = useInstanceState(
     getConversionQueue,
     ({ active }) => active?.pdfMapId === id,
   );
 
+  if (failure) {
+    return (
+      <StatusLine
+        icon={TriangleAlert}
+        text={t(detail ? "library.fullFailed" : "library.overviewFailed")}
+        color="colorWarning"
+        weight={500}
+      />
+    );
+  }
   if (conversion && isConverting) {
     return (
       <StatusLine

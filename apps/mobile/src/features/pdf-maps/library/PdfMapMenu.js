@@ -31,14 +31,14 @@ import { useSharePdf } from "../use-share-pdf.js";
 /** A sheet's actions. It stays mounted while closed, because Rename and Delete open after it. */
 export function PdfMapMenu({ pdfMap, isOpen, isOverMap, onClose }) {
   const t = useStrings();
-  const library = useInstance(getPdfLibrary);
+  const pdfLibrary = useInstance(getPdfLibrary);
   const conversionQueue = useInstance(getConversionQueue);
   const [dialog, setDialog] = useState(null);
   const closeDialog = () => setDialog(null);
 
   async function deleteSheet() {
     await conversionQueue.cancelConversion(pdfMap.id);
-    await library.deletePdfMap(pdfMap.id);
+    await pdfLibrary.deletePdfMap(pdfMap.id);
   }
 
   if (dialog === "rename") {
@@ -48,7 +48,7 @@ export function PdfMapMenu({ pdfMap, isOpen, isOverMap, onClose }) {
         label={t("review.name")}
         initialValue={pdfMap.name}
         maxLength={MAX_NAME_LENGTH}
-        onSubmit={(text) => library.updatePdfMap(pdfMap.id, { name: text })}
+        onSubmit={(text) => pdfLibrary.updatePdfMap(pdfMap.id, { name: text })}
         onClose={closeDialog}
       />
     );

@@ -1,15 +1,13 @@
 import { spacing } from "@flankline/core/design";
 import { formatByteSize } from "@flankline/core/units";
-import { useRouter } from "expo-router";
 import FileText from "lucide-react-native/icons/file-text";
-import { FlatList, StyleSheet, View } from "react-native";
+import { FlatList, StyleSheet } from "react-native";
 import {
   definePersistedStore,
   useInstance,
   useInstanceState,
 } from "../../../runtime/index.js";
 import {
-  Banner,
   EmptyState,
   Screen,
   SegmentedControl,
@@ -19,8 +17,7 @@ import { usePosition } from "../../position/index.js";
 import { AdBanner } from "../../subscription/index.js";
 import { ImportButtons } from "../importing/ImportButtons.js";
 import { useStartPdfImport } from "../importing/pending-import.js";
-import { getConversionQueue, usePdfMaps } from "../pdf-map-instances.js";
-import { getProgressRoute } from "../routes.js";
+import { usePdfMaps } from "../pdf-map-instances.js";
 import { useStrings } from "../strings.js";
 import {
   listLibraryEntries,
@@ -48,7 +45,6 @@ export function PdfMapsScreen() {
   if (pdfMaps.length === 0) {
     return (
       <Screen surface title={t("library.title")} footer={footer}>
-        <FailureBanners />
         <EmptyState
           icon={FileText}
           title={t("library.emptyTitle")}
@@ -63,6 +59,7 @@ export function PdfMapsScreen() {
       variant="label"
       color="colorTextSecondary"
       align="right"
+      maxFontSizeMultiplier={1.4}
       style={styles.storage}
     >
       {t("library.storage", {
@@ -96,46 +93,21 @@ function SheetList({ pdfMaps }) {
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.list}
       ListHeaderComponent={
-        <View style={styles.header}>
-          <FailureBanners />
-          <SegmentedControl
-            label={t("library.sort")}
-            options={SORT_ORDERS.map((value) => ({
-              value,
-              label: t(`library.${value}`),
-            }))}
-            value={sortOrder}
-            onChange={(value) => sortStore.setState({ sortOrder: value })}
-          />
-        </View>
+        <SegmentedControl
+          label={t("library.sort")}
+          options={SORT_ORDERS.map((value) => ({
+            value,
+            label: t(`library.${value}`),
+          }))}
+          value={sortOrder}
+          onChange={(value) => sortStore.setState({ sortOrder: value })}
+        />
       }
     />
   );
 }
 
-function FailureBanners() {
-  const t = useStrings();
-  const router = useRouter();
-  const failures = useInstanceState(
-    getConversionQueue,
-    (state) => state.failures,
-  );
-
-  return failures.map((failure) => (
-    <Banner
-      key={failure.pdfMapId}
-      title={t("progress.failedBanner", { name: failure.name })}
-      message={t(`failure.${failure.code}.title`)}
-      action={{
-        label: t("progress.details"),
-        onPress: () => router.push(getProgressRoute(failure.pdfMapId)),
-      }}
-    />
-  ));
-}
-
 const styles = StyleSheet.create({
-  storage: { maxWidth: "50%", marginRight: spacing.xs },
+  storage: { maxWidth: "42%", marginRight: spacing.xs },
   list: { paddingHorizontal: spacing.lg, paddingVertical: spacing.xs, gap: 10 },
-  header: { gap: 10 },
 });

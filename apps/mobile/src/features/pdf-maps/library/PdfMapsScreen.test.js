@@ -19,9 +19,9 @@ beforeEach(async () => {
   services = await createTestServices({
     device: { position: { lat: -33.64, lon: 150.2 } },
   });
-  const library = getPdfLibrary(services);
-  pdfMapId = await addSampleSheet({ ...services, library });
-  await library.updatePdfMap(pdfMapId, {
+  const pdfLibrary = getPdfLibrary(services);
+  pdfMapId = await addSampleSheet({ ...services, pdfLibrary });
+  await pdfLibrary.updatePdfMap(pdfMapId, {
     detail: "overview",
     maxZoom: 14,
     conversion: null,

@@ -6,28 +6,28 @@ import {
 import { createPdfLibrary } from "./create-pdf-library.js";
 import { listLibraryEntries, measureStorageBytes } from "./library-order.js";
 
-let phone;
+let app;
 
 beforeEach(async () => {
-  phone = await launchPdfMaps();
-  phone.stopQueue();
+  app = await launchPdfMaps();
+  app.stopQueue();
 });
 
 async function reloadLibrary() {
-  const library = createPdfLibrary(phone);
-  await library.loadPdfMaps();
-  return library;
+  const pdfLibrary = createPdfLibrary(app);
+  await pdfLibrary.loadPdfMaps();
+  return pdfLibrary;
 }
 
 function listSortedNames(sortOrder, position = null) {
-  return listLibraryEntries(phone.library.listPdfMaps(), {
+  return listLibraryEntries(app.pdfLibrary.listPdfMaps(), {
     sortOrder,
     position,
   }).map(({ pdfMap }) => pdfMap.name);
 }
 
 test("a sheet's name and display survive a relaunch", async () => {
-  const id = await addSampleSheet(phone);
+  const id = await addSampleSheet(app);
   const changes = {
     name: "Division B",
     isVisible: false,
@@ -35,43 +35,43 @@ test("a sheet's name and display survive a relaunch", async () => {
     opacity: 0.6,
   };
 
-  await phone.library.updatePdfMap(id, changes);
+  await app.pdfLibrary.updatePdfMap(id, changes);
 
   expect((await reloadLibrary()).getPdfMap(id)).toMatchObject(changes);
 });
 
 test("deleting one of a PDF's sheets keeps the original", async () => {
-  const id = await addSampleSheet(phone);
-  await addSampleSheet(phone, { pageIndex: 1 });
+  const id = await addSampleSheet(app);
+  await addSampleSheet(app, { pageIndex: 1 });
 
-  await phone.library.deletePdfMap(id);
+  await app.pdfLibrary.deletePdfMap(id);
 
-  expect(await phone.fileSystem.hasPath("pdf-maps/documents/abc/ops.pdf")).toBe(
+  expect(await app.fileSystem.hasPath("pdf-maps/documents/abc/ops.pdf")).toBe(
     true,
   );
 });
 
 test("deleting a PDF's last sheet leaves no file", async () => {
-  await phone.library.deletePdfMap(await addSampleSheet(phone));
+  await app.pdfLibrary.deletePdfMap(await addSampleSheet(app));
 
-  expect(listStoredFiles(phone)).toEqual([]);
+  expect(listStoredFiles(app)).toEqual([]);
 });
 
 test("a launch deletes the files that no sheet uses", async () => {
-  const id = await addSampleSheet(phone);
-  await phone.library.updatePdfMap(id, { detail: "full", conversion: null });
+  const id = await addSampleSheet(app);
+  await app.pdfLibrary.updatePdfMap(id, { detail: "full", conversion: null });
   for (const path of [
     "documents/old/a.pdf",
     "sheets/old/thumbnail.jpg",
     `sheets/${id}/overview/0`,
     `sheets/${id}/full/0`,
   ]) {
-    await phone.fileSystem.writeText(`pdf-maps/${path}`, "x");
+    await app.fileSystem.writeText(`pdf-maps/${path}`, "x");
   }
 
   await reloadLibrary();
 
-  expect(listStoredFiles(phone)).toEqual([
+  expect(listStoredFiles(app)).toEqual([
     "pdf-maps/documents/abc/ops.pdf",
     `pdf-maps/sheets/${id}/full/0`,
     `pdf-maps/sheets/${id}/thumbnail.jpg`,
@@ -79,30 +79,30 @@ test("a launch deletes the files that no sheet uses", async () => {
 });
 
 test("storage counts a shared original once", async () => {
-  await phone.library.updatePdfMap(await addSampleSheet(phone), {
+  await app.pdfLibrary.updatePdfMap(await addSampleSheet(app), {
     tilesSizeBytes: 30,
   });
-  await phone.library.updatePdfMap(
-    await addSampleSheet(phone, { pageIndex: 1 }),
+  await app.pdfLibrary.updatePdfMap(
+    await addSampleSheet(app, { pageIndex: 1 }),
     { tilesSizeBytes: 4 },
   );
 
-  expect(measureStorageBytes(phone.library.listPdfMaps())).toBe(1034);
+  expect(measureStorageBytes(app.pdfLibrary.listPdfMaps())).toBe(1034);
 });
 
 test("A to Z sorts page numbers by value", async () => {
-  await addSampleSheet(phone, { name: "Book, page 10" });
-  await addSampleSheet(phone, { name: "Book, page 2" });
+  await addSampleSheet(app, { name: "Book, page 10" });
+  await addSampleSheet(app, { name: "Book, page 2" });
 
   expect(listSortedNames("name")).toEqual(["Book, page 2", "Book, page 10"]);
 });
 
 test("Nearest puts the sheet that the user is on first", async () => {
-  await phone.library.updatePdfMap(
-    await addSampleSheet(phone, { name: "Whole fire" }),
+  await app.pdfLibrary.updatePdfMap(
+    await addSampleSheet(app, { name: "Whole fire" }),
     { createdAt: 0 },
   );
-  await addSampleSheet(phone, { name: "Detail", pageIndex: 1 });
+  await addSampleSheet(app, { name: "Detail", pageIndex: 1 });
 
   expect(listSortedNames("nearest", { lat: -33.625, lon: 150.37 })).toEqual([
     "Whole fire",

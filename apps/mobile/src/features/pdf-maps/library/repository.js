@@ -12,7 +12,7 @@
  * @property {"overview" | "full" | null} detail The finished tiles; null until the overview exists.
  * @property {number | null} maxZoom
  * @property {number} tilesSizeBytes
- * @property {{ detail: string, queuedAt: number, progress: number, tileCount: number, checkpoint?: number } | null} conversion
+ * @property {{ detail: string, queuedAt: number, progress: number, totalTileCount?: number, checkpoint?: number } | null} conversion
  * @property {boolean} isVisible
  * @property {boolean} hasMargins
  * @property {number} opacity
