@@ -1,14 +1,19 @@
 import { test } from "node:test";
 import { openDashboard, startDashboardServer } from "../harness/dashboard.js";
 
-/** Centres the map with the search box, then clicks its centre from the keyboard. */
+/** Centres the map with the search box, then presses Enter on it until the marker there has loaded. */
 async function selectPosition({ page, press, waitForMap }, coordinates) {
   const searchBox = page.getByPlaceholder("Grid ref or coordinates");
   await searchBox.fill(coordinates);
   await searchBox.press("Enter");
   await press("Close");
   await waitForMap();
-  await page.getByTestId("map").locator("canvas").first().press("Enter");
+  await page.waitForFunction(() => {
+    document
+      .querySelector(".maplibregl-canvas")
+      .dispatchEvent(new KeyboardEvent("keydown", { key: "Enter" }));
+    return window.location.search.includes("selected=feed");
+  });
 }
 
 for (const theme of ["light", "dark"]) {
