@@ -2,7 +2,7 @@
 import { mkdir, writeFile } from "node:fs/promises";
 import { createRequire } from "node:module";
 import { renderItemIconSvg } from "@flankline/core/scene";
-import { SYMBOL_SETS, SYMBOLS } from "@flankline/core/symbols";
+import { listItemBands, SYMBOL_SETS, SYMBOLS } from "@flankline/core/symbols";
 import { Resvg } from "@resvg/resvg-js";
 
 const OUTPUT_DIRECTORY = new URL("../screenshots/", import.meta.url);
@@ -11,16 +11,21 @@ const CELL_WIDTH_PT = 136;
 const CELL_HEIGHT_PT = 92;
 const ICON_SIZE = { widthPt: 124, heightPt: 60 };
 
+/** Every NWCG line and point takes the same bands, so one of each shows them. */
+const BANDED_CODES = ["nwcg-completed-hand-line", "nwcg-culvert"];
+
 const fontFile = createRequire(import.meta.url).resolve(
   "@expo-google-fonts/rubik/400Regular/Rubik_400Regular.ttf",
 );
 
 function listVariants({ code, geometry, statuses }) {
-  return (statuses.length > 0 ? statuses : [""]).map((status) => ({
-    type: geometry,
-    symbolCode: code,
-    status,
-  }));
+  const item = { type: geometry, symbolCode: code };
+  const bands = BANDED_CODES.includes(code) ? listItemBands(item) : [];
+
+  return [
+    ...(statuses.length > 0 ? statuses : [""]),
+    ...bands.map(({ status }) => status),
+  ].map((status) => ({ ...item, status }));
 }
 
 function renderCell(item, index) {

@@ -61,3 +61,8 @@ export function containsBox(outer, inner) {
     inner.maxY <= outer.maxY
   );
 }
+
+/** Returns the longer side of a Box. */
+export function getBoxSize({ minX, minY, maxX, maxY }) {
+  return Math.max(maxX - minX, maxY - minY);
+}

@@ -1,11 +1,12 @@
 import { clusterEntries, locateEntry } from "./clustering.js";
 import {
-  createLabelPlacer,
   drawLabelItem,
   listMarkerNameOptions,
   listShapeNameOptions,
 } from "./label-layer.js";
+import { createLabelPlacer } from "./label-placement.js";
 import {
+  drawBandMarkers,
   drawClusterLabel,
   drawItemMarker,
   drawSelectedMarkers,
@@ -69,7 +70,7 @@ function drawGroups(groups, viewport, labelPlacer, tone) {
     .filter(isCluster)
     .map((group) => drawClusterLabel(group, viewport, tone));
   const markerGroups = singleGroups.filter((group) => !isText(group));
-  labelPlacer.reserve([
+  labelPlacer.reserveSpace([
     ...labels,
     ...markerGroups.map(({ x, y }) => ({ coordinate: [x, y] })),
   ]);
@@ -80,7 +81,7 @@ function drawGroups(groups, viewport, labelPlacer, tone) {
       [group.x, group.y],
       tone,
     );
-    if (labelPlacer.place(label)) labels.push(label);
+    if (labelPlacer.placeLabel(label)) labels.push(label);
     else markerGroups.push(group);
   }
   return { labels, markerGroups };
@@ -91,27 +92,14 @@ function placeNames(sources, listOptions, labelPlacer, maxCount) {
   const names = [];
   for (const source of sources) {
     if (names.length >= maxCount) break;
-    const label = listOptions(source).find(labelPlacer.place);
+    const label = listOptions(source).find(labelPlacer.placeLabel);
     if (label) names.push(label);
   }
   return names;
 }
 
-/**
- * Turns the items in a view into at most `maxPrimitiveCount` primitives. An item that is too small
- * or one too many is counted in a cluster, never left out. docs/SYMBOLS.md lists the fields.
- *
- * @param {{ entries: object[] }} index From `createSceneIndex`.
- * @param {object} view
- * @param {number[]} view.bounds
- * @param {number} view.zoom
- * @param {number} [view.headingDeg] The bearing at the top of the screen.
- * @param {"light" | "dark"} [view.tone] The brightness of the basemap.
- * @param {string} [view.selectedItemId] Highlighted, and never clustered.
- * @param {boolean} [view.showsNames]
- * @param {number} [view.maxPrimitiveCount]
- */
-export function buildScene(
+/** Yields between the costly steps, and returns the scene. */
+function* generateScene(
   index,
   {
     bounds,
@@ -147,14 +135,17 @@ export function buildScene(
     style,
   );
   const selectedMarkers = selectedGroups.flatMap(drawSelectedMarkers);
-  labelPlacer.reserve(selectedMarkers);
+  labelPlacer.reserveSpace(selectedMarkers);
   spentCount += primitiveCount + selectedMarkers.length;
+  yield;
 
   const groups = clusterEntries(
     markerEntries.concat(undrawnEntries),
     viewport,
     getBudget(SHARE_AFTER_MARKERS),
   );
+  yield;
+
   const { labels, markerGroups } = drawGroups(
     groups,
     viewport,
@@ -162,6 +153,12 @@ export function buildScene(
     tone,
   );
   spentCount += groups.length;
+
+  const bandMarkers = markerGroups
+    .flatMap(drawBandMarkers)
+    .slice(0, getBudget(SHARE_AFTER_NAMES));
+  spentCount += bandMarkers.length;
+  yield;
 
   const getNameBudget = () => (showsNames ? getBudget(SHARE_AFTER_NAMES) : 0);
   const markerNames = placeNames(
@@ -171,6 +168,8 @@ export function buildScene(
     getNameBudget(),
   );
   spentCount += markerNames.length;
+  yield;
+
   const shapeNames = placeNames(
     drawings,
     (drawing) => listShapeNameOptions(drawing, viewport, tone),
@@ -178,6 +177,7 @@ export function buildScene(
     getNameBudget(),
   );
   spentCount += shapeNames.length;
+  yield;
 
   const { stamps, guides } = thinStamps(drawings, getBudget(1));
   const worldScene = {
@@ -188,6 +188,7 @@ export function buildScene(
     ].sort((first, second) => first.zIndex - second.zIndex),
     markers: [
       ...stamps,
+      ...bandMarkers,
       ...markerGroups.map(drawItemMarker),
       ...selectedMarkers,
     ],
@@ -196,4 +197,36 @@ export function buildScene(
   return mapSceneCoordinates(worldScene, (point) =>
     unprojectWorldPoint(point, viewport),
   );
+}
+
+/**
+ * Turns the items in a view into at most `maxPrimitiveCount` primitives. An item that is too small
+ * or one too many is counted in a cluster, never left out. docs/SYMBOLS.md lists the fields.
+ *
+ * @param {{ entries: object[] }} index From `createSceneIndex`.
+ * @param {object} view
+ * @param {number[]} view.bounds
+ * @param {number} view.zoom
+ * @param {number} [view.headingDeg] The bearing at the top of the screen.
+ * @param {"light" | "dark"} [view.tone] The brightness of the basemap.
+ * @param {string} [view.selectedItemId] Highlighted, and never clustered.
+ * @param {boolean} [view.showsNames]
+ * @param {number} [view.maxPrimitiveCount]
+ */
+export function buildScene(index, view) {
+  const steps = generateScene(index, view);
+  let step = steps.next();
+  while (!step.done) step = steps.next();
+  return step.value;
+}
+
+/** As `buildScene`, but awaits `yieldToEventLoop` between steps, for an export of a whole map. */
+export async function buildSceneInSteps(index, view, yieldToEventLoop) {
+  const steps = generateScene(index, view);
+  let step = steps.next();
+  while (!step.done) {
+    await yieldToEventLoop();
+    step = steps.next();
+  }
+  return step.value;
 }

@@ -5,11 +5,12 @@ import { buildRingScene, listRingIntervals } from "./distance-rings.js";
 
 const CENTRE = { lat: -33.65, lon: 150.35 };
 
-function buildRings({ units = "metric", zoom = 14 } = {}) {
+function buildRings({ units = "metric", obstacles, ...view } = {}) {
   return buildRingScene({
     centre: CENTRE,
     interval: listRingIntervals(units)[2],
-    zoom,
+    view: { centre: CENTRE, zoom: 14, headingDeg: 0, ...view },
+    obstacles,
     tone: "light",
   });
 }
@@ -48,4 +49,22 @@ test("imperial rings are round in miles", () => {
 
 test("rings too close on screen are labelled alternately", () => {
   assert.deepEqual(listTexts(buildRings({ zoom: 13 })), ["1 km", "2 km"]);
+});
+
+test("a label moves along its ring to clear a marker", () => {
+  const { coordinate } = buildRings().labels[1];
+
+  const { labels } = buildRings({ obstacles: [{ coordinate }] });
+
+  assert.equal(labels[1].text, "1 km");
+  assert.notDeepEqual(labels[1].coordinate, coordinate);
+});
+
+test("labels lie towards a view that is north of the rings", () => {
+  const { labels } = buildRings({ centre: { lat: -33.63, lon: 150.35 } });
+
+  assert.deepEqual(
+    labels[1].coordinate.map((degrees) => degrees.toFixed(3)),
+    ["150.350", "-33.641"],
+  );
 });

@@ -1,4 +1,4 @@
-export { buildScene } from "./build-scene.js";
+export { buildScene, buildSceneInSteps } from "./build-scene.js";
 export { buildRingScene, listRingIntervals } from "./distance-rings.js";
 export { findItemsAt } from "./hit-test.js";
 export { getItemBounds, getItemCentre } from "./item-geometry.js";
@@ -7,6 +7,7 @@ export {
   listLegendEntries,
   renderItemIconSvg,
 } from "./item-icons.js";
+export { chooseClearLabels } from "./label-placement.js";
 export { buildPillLabel, buildTextLabel } from "./labels.js";
 export { createSceneIndex, createSceneIndexInSteps } from "./scene-index.js";
 export { findNearestSegment, findSelfCrossing } from "./segments.js";

@@ -1,5 +1,7 @@
 import {
   describeItemSymbol,
+  getBandMarkerId,
+  getItemBand,
   getItemColour,
   getItemMarkerId,
   getItemMarkerRotationDeg,
@@ -16,6 +18,24 @@ const AREA_INSET_PT = 4;
 const LINE_INSET_PT = 2;
 const END_STAMP_INSET_PT = 9;
 const CIRCLE_VERTEX_COUNT = 32;
+const BANDED_SYMBOL_SCALE = 0.72;
+
+function drawPointSample(item, coordinate, sizePt) {
+  const marker = {
+    key: "icon",
+    coordinate,
+    sizePt,
+    markerId: getItemMarkerId(item),
+    rotationDeg: getItemMarkerRotationDeg(item),
+  };
+  const band = getItemBand(item);
+  if (!band) return [marker];
+
+  return [
+    { key: "band", coordinate, sizePt, markerId: getBandMarkerId(band) },
+    { ...marker, sizePt: sizePt * BANDED_SYMBOL_SCALE },
+  ];
+}
 
 /** A one-sided pattern is shifted, so that the pattern and not its line is centred. */
 function traceLineSample(item, widthPt, heightPt) {
@@ -74,20 +94,8 @@ export function buildItemIcon(
   const coordinate = [widthPt / 2, heightPt / 2];
   const sizePt = Math.min(widthPt, heightPt);
 
-  if (item.type === "point") {
-    return {
-      ...empty,
-      markers: [
-        {
-          key: "icon",
-          coordinate,
-          sizePt,
-          markerId: getItemMarkerId(item),
-          rotationDeg: getItemMarkerRotationDeg(item),
-        },
-      ],
-    };
-  }
+  if (item.type === "point")
+    return { ...empty, markers: drawPointSample(item, coordinate, sizePt) };
   if (item.type === "label") {
     return {
       ...empty,
@@ -141,7 +149,7 @@ export function listLegendEntries(items) {
   for (const item of items.filter(({ type }) => type !== "label")) {
     const symbol = getItemSymbol(item);
     const key = symbol
-      ? `${symbol.code}/${getItemStatus(item)}`
+      ? `${symbol.code}/${getItemBand(item)?.status ?? getItemStatus(item)}`
       : `${item.type}/${getItemColour(item)}`;
     if (entriesByKey.has(key)) continue;
     entriesByKey.set(key, {

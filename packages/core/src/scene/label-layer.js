@@ -1,11 +1,8 @@
-import RBush from "rbush";
 import { getItemColour, getItemSymbol } from "../symbols/index.js";
-import { buildCentredBox } from "./boxes.js";
 import { findInteriorPoint } from "./item-geometry.js";
 import { buildTextLabel } from "./labels.js";
 import { findPathMidpoint } from "./line-patterns.js";
 
-const MARKER_OBSTACLE_SIZE_PT = 28;
 const POINT_NAME_OFFSET_PT = 25;
 const SELECTED_NAME_OFFSET_PT = 34;
 const LINE_NAME_OFFSET_PT = 16;
@@ -13,42 +10,6 @@ const LABEL_ITEM_FONT_SIZE_PT = 15;
 /** A pattern already says what a shape is, so its name waits until there is room to spare. */
 const MIN_NAMED_SYMBOL_SHAPE_SIZE_PT = 320;
 const MIN_NAMED_PLAIN_SHAPE_SIZE_PT = 60;
-
-/** Tracks the screen space in use. Text stays upright, so boxes are compared in the rotated frame. */
-export function createLabelPlacer(headingDeg) {
-  const occupied = new RBush();
-  const cos = Math.cos((headingDeg * Math.PI) / 180);
-  const sin = Math.sin((headingDeg * Math.PI) / 180);
-
-  function getScreenBox({
-    coordinate,
-    offsetYPt = 0,
-    widthPt = MARKER_OBSTACLE_SIZE_PT,
-    heightPt = widthPt,
-  }) {
-    const [x, y] = coordinate;
-    return buildCentredBox(
-      x * cos + y * sin,
-      y * cos - x * sin + offsetYPt,
-      widthPt,
-      heightPt,
-    );
-  }
-
-  return {
-    /** Marks the space of markers and pills as used. */
-    reserve(primitives) {
-      occupied.load(primitives.map(getScreenBox));
-    },
-    /** Takes a label's space and returns true, unless some of it is in use. */
-    place(label) {
-      const box = getScreenBox(label);
-      if (occupied.collides(box)) return false;
-      occupied.insert(box);
-      return true;
-    },
-  };
-}
 
 function buildNameLabel(item, coordinate, tone, fields) {
   return buildTextLabel({
@@ -69,7 +30,7 @@ export function drawLabelItem(item, coordinate, tone) {
   });
 }
 
-/** Lists the places for a marker's name, best first: below it, then above it. */
+/** Lists the candidate labels for a marker's name, best first: below it, then above it. */
 export function listMarkerNameOptions(
   { x, y, entries },
   { tone, selectedItemId },
@@ -83,7 +44,7 @@ export function listMarkerNameOptions(
   return [below, { ...below, offsetYPt: -offsetYPt }];
 }
 
-/** Lists the places for the name of a drawn line or area. */
+/** Lists the candidate labels for the name of a drawn line or area. */
 export function listShapeNameOptions({ entry, shape }, viewport, tone) {
   const { item, outlines, fillRings } = shape;
   const minSizePt = getItemSymbol(item)
@@ -93,11 +54,9 @@ export function listShapeNameOptions({ entry, shape }, viewport, tone) {
 
   if (fillRings.length > 0)
     return [buildNameLabel(item, findInteriorPoint(fillRings), tone)];
-  return outlines
-    .slice(0, 1)
-    .map((outline) =>
-      buildNameLabel(item, findPathMidpoint(outline), tone, {
-        offsetYPt: LINE_NAME_OFFSET_PT,
-      }),
-    );
+  return outlines.slice(0, 1).map((outline) =>
+    buildNameLabel(item, findPathMidpoint(outline), tone, {
+      offsetYPt: LINE_NAME_OFFSET_PT,
+    }),
+  );
 }

@@ -2,6 +2,8 @@ import { darkColors, lightColors } from "../design/index.js";
 import { unprojectFromMercator, wrapLongitude } from "../measurement/index.js";
 import {
   describeItemSymbol,
+  getBandMarkerId,
+  getItemBand,
   getItemMarkerId,
   getItemMarkerRotationDeg,
   getMarkerDrawing,
@@ -24,7 +26,7 @@ const CLUSTER_STYLES = {
 };
 
 // Stamps are at 0.
-const Z_INDEX = { item: 2, selectionDisc: 4, selectedItem: 5 };
+const Z_INDEX = { band: 0, item: 2, selectionDisc: 4, selectedItem: 5 };
 
 function buildMarker(key, { x, y, entries }, markerId, zIndex) {
   const { sizePt } = getMarkerDrawing(markerId);
@@ -46,6 +48,17 @@ export function drawItemMarker(group) {
     rotationDeg: getItemMarkerRotationDeg(item),
     description: describeItemSymbol(item),
   };
+}
+
+/** Returns the repair status disc under a Group of one point, if it has one. */
+export function drawBandMarkers(group) {
+  const { item } = group.entries[0];
+  const band = item.type === "point" && getItemBand(item);
+  if (!band) return [];
+
+  return [
+    buildMarker(`${item.id}/band`, group, getBandMarkerId(band), Z_INDEX.band),
+  ];
 }
 
 /** Returns the marker of a Group of one item on a hi-vis disc, above all other markers. */

@@ -4,11 +4,17 @@ import {
   projectToMercator,
   TILE_SIZE_PT,
 } from "../measurement/index.js";
-import { buildCentredBox, measureBox, uniteBoxes } from "./boxes.js";
+import {
+  buildCentredBox,
+  getBoxSize,
+  measureBox,
+  uniteBoxes,
+} from "./boxes.js";
 
 /**
  * @typedef {object} IndexedPath
  * @property {number[][]} points Web Mercator, continuous across the antimeridian.
+ * @property {import("./boxes.js").Box} box
  * @property {object[]} chunks The index range, Box and longest segment of each run of CHUNK_SIZE segments.
  *
  * @typedef {import("./boxes.js").Box & { item: object, x: number, y: number, size: number, isShape: boolean }} Entry
@@ -54,7 +60,8 @@ function indexPath(points) {
   const chunks = [];
   for (let index = 0; index < points.length - 1; index += CHUNK_SIZE)
     chunks.push(indexChunk(points, index));
-  return { points, chunks };
+  const box = chunks.map((chunk) => chunk.box).reduce(uniteBoxes);
+  return { points, chunks, box };
 }
 
 function indexGeometry({ type, coordinates }) {
@@ -74,7 +81,7 @@ function buildEntry(item, box, paths) {
     maxY,
     x: (minX + maxX) / 2,
     y: (minY + maxY) / 2,
-    size: Math.max(maxX - minX, maxY - minY),
+    size: getBoxSize(box),
     isShape: item.type !== "point" && item.type !== "label",
   };
 }
@@ -85,9 +92,7 @@ function createEntry(item) {
     const paths = indexGeometry(geometry);
     return buildEntry(
       item,
-      paths
-        .flatMap(({ chunks }) => chunks.map(({ box }) => box))
-        .reduce(uniteBoxes),
+      paths.map(({ box }) => box).reduce(uniteBoxes),
       paths,
     );
   }

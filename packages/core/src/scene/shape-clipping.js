@@ -37,13 +37,13 @@ function clipRings(rings, clipBounds) {
  *
  * @returns {import("./shape-drawing.js").ClippedShape & { paths: number[][][] }} `paths` is unclipped.
  */
-export function clipShape(entry, viewport) {
+export function clipShape(entry, viewport, maxHoleCount) {
   const { item } = entry;
   const { minX, minY, maxX, maxY } = viewport.box;
   const clipBounds = [minX, minY, maxX, maxY].map(
     (edge) => edge * viewport.scale,
   );
-  const paths = getWorldPaths(entry, viewport);
+  const paths = getWorldPaths(entry, viewport, maxHoleCount);
   // Simplification can collapse a tiny hole, which Android would reject.
   const rings =
     item.type === "line" ? [] : paths.filter((path) => path.length >= 4);

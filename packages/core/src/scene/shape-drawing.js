@@ -1,6 +1,7 @@
 import { lightColors } from "../design/index.js";
 import {
   adaptColourToTone,
+  getItemBand,
   getItemStroke,
   getItemStyle,
   getStampMarkerId,
@@ -23,9 +24,10 @@ const HATCH_HALO_WIDTH_PT = 1.4;
 const HATCH_HALO_OPACITY = 0.25;
 const HATCH_OPACITY = { light: 0.6, dark: 0.3 };
 const SELECTION_WIDTH_PT = 15;
+const BAND_OPACITY = 0.7;
 const GUIDE_WIDTH_PT = 1.5;
 
-const Z_INDEX = { hatch: 1, selection: 3, outline: 4, line: 8 };
+const Z_INDEX = { hatch: 1, selection: 3, outline: 4, band: 7, line: 8 };
 
 function buildPolylines(item, layerName, paths, style) {
   return paths.map((coordinates, index) => ({
@@ -112,6 +114,18 @@ function drawStrokes({ item, outlines }, strokes, tone) {
   });
 }
 
+function drawBand({ item, outlines }) {
+  const band = getItemBand(item);
+  if (!band) return [];
+
+  return buildPolylines(item, "band", outlines, {
+    colour: band.colour,
+    opacity: BAND_OPACITY,
+    widthPt: band.widthPt,
+    zIndex: Z_INDEX.band,
+  });
+}
+
 function drawStamps({ item, outlines }, stamp, tone) {
   const { stampId, alternateStampId = stampId } = stamp;
 
@@ -141,6 +155,7 @@ export function drawPatternedShape(shape, tone) {
     polygons: drawFill(shape, style, tone),
     polylines: [
       ...drawHatches(shape, hatches, tone),
+      ...drawBand(shape),
       ...drawStrokes(shape, strokes, tone),
     ].sort((first, second) => first.zIndex - second.zIndex),
     markers: stamp ? drawStamps(shape, stamp, tone) : [],

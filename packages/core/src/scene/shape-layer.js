@@ -8,6 +8,8 @@ import {
 
 /** Patterns may use this share of the budget. The rest buys many more single strokes. */
 const PATTERNED_SHARE = 0.6;
+/** Each hole costs up to six primitives, and a mapped perimeter can have hundreds of unburnt islands. */
+const BUDGET_PER_HOLE = 12;
 const VERTICES_PER_PRIMITIVE = 70;
 /** One huge perimeter must not use up the vertices of every shape after it. */
 const MAX_CHARGED_VERTEX_COUNT = 1500;
@@ -48,6 +50,7 @@ function countVertices({ polylines, markers }) {
 export function drawShapeLayer(entries, viewport, maxPrimitiveCount, options) {
   const drawings = [];
   const undrawnEntries = [];
+  const maxHoleCount = Math.floor(maxPrimitiveCount / BUDGET_PER_HOLE);
   let primitiveCount = 0;
   let vertexCount = 0;
 
@@ -58,7 +61,7 @@ export function drawShapeLayer(entries, viewport, maxPrimitiveCount, options) {
   function drawWithinBudget(entry) {
     if (!hasBudget(1, 1)) return null;
 
-    const shape = clipShape(entry, viewport);
+    const shape = clipShape(entry, viewport, maxHoleCount);
     const patterned =
       hasBudget(PATTERNED_SHARE, 1) && drawPatterned(shape, options);
     if (patterned && hasBudget(PATTERNED_SHARE, countPrimitives(patterned)))

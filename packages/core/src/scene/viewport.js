@@ -4,7 +4,7 @@ import {
   TILE_SIZE_PT,
   unprojectFromMercator,
 } from "../measurement/index.js";
-import { intersectsBox } from "./boxes.js";
+import { getBoxSize, intersectsBox } from "./boxes.js";
 import { getEntryPaths } from "./scene-index.js";
 
 /**
@@ -101,10 +101,26 @@ function simplifyPath({ points, chunks }, offsetX, viewport) {
   ]);
 }
 
-/** Returns a shape's paths in world points, without the detail that the viewport cannot show. */
-export function getWorldPaths(entry, viewport) {
+function selectLargestHoles(holes, offsetX, viewport, maxHoleCount) {
+  return holes
+    .filter(({ box }) => intersectsBox(box, offsetX, viewport.box))
+    .sort((first, second) => getBoxSize(second.box) - getBoxSize(first.box))
+    .slice(0, maxHoleCount);
+}
+
+/**
+ * Returns a shape's paths in world points, without the detail that the viewport cannot show. Of an
+ * area's holes, it keeps the `maxHoleCount` largest in view.
+ */
+export function getWorldPaths(entry, viewport, maxHoleCount = Infinity) {
   const offsetX = getWorldOffset(entry, viewport);
-  return getEntryPaths(entry).map((path) =>
+  const [firstPath, ...otherPaths] = getEntryPaths(entry);
+  const keptPaths =
+    entry.item.type === "line"
+      ? otherPaths
+      : selectLargestHoles(otherPaths, offsetX, viewport, maxHoleCount);
+
+  return [firstPath, ...keptPaths].map((path) =>
     simplifyPath(path, offsetX, viewport),
   );
 }

@@ -3,14 +3,17 @@ export { getItemColour, ITEM_COLOURS } from "./item-colours.js";
 export {
   describeItemSymbol,
   formatStatus,
+  getItemBand,
   getItemStatus,
   getItemStroke,
   getItemStyle,
   getItemSymbol,
   getSymbolGeometry,
+  listItemBands,
 } from "./item-symbols.js";
 export { renderMarkerGroup, renderMarkerSvg } from "./marker-svg.js";
 export {
+  getBandMarkerId,
   getItemMarkerId,
   getItemMarkerRotationDeg,
   getMarkerDrawing,

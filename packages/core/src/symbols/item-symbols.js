@@ -1,4 +1,5 @@
 import { defineSimpleStyle } from "./catalogue/line-layers.js";
+import { REPAIR_BANDS, STRATEGIC_BANDS } from "./catalogue/nwcg-bands.js";
 import { getItemColour, ITEM_COLOURS } from "./item-colours.js";
 import { getSymbol } from "./symbol-catalogue.js";
 
@@ -11,6 +12,11 @@ const SYMBOL_GEOMETRY_BY_ITEM_TYPE = {
   line: "line",
   polygon: "polygon",
   circle: "polygon",
+};
+const NWCG_BANDS_BY_GEOMETRY = {
+  point: REPAIR_BANDS,
+  line: [...STRATEGIC_BANDS, ...REPAIR_BANDS],
+  polygon: [],
 };
 const PLAIN_NAMES_BY_ITEM_TYPE = {
   point: "Point",
@@ -37,6 +43,17 @@ export function getItemStatus(item) {
   return statuses.includes(item.status) ? item.status : (statuses[0] ?? null);
 }
 
+/** Lists the Bands that an item's symbol can take. Only NWCG lines and points have any. */
+export function listItemBands(item) {
+  const symbol = getItemSymbol(item);
+  return symbol?.set === "NWCG" ? NWCG_BANDS_BY_GEOMETRY[symbol.geometry] : [];
+}
+
+/** Returns the Band that an item's `status` names, or undefined. */
+export function getItemBand(item) {
+  return listItemBands(item).find(({ status }) => status === item.status);
+}
+
 /** Formats a status for display: "Not defendable". */
 export function formatStatus(status) {
   return status[0].toUpperCase() + status.slice(1).replaceAll("-", " ");
@@ -47,7 +64,7 @@ export function describeItemSymbol(item) {
   const symbol = getItemSymbol(item);
   if (!symbol) return PLAIN_NAMES_BY_ITEM_TYPE[item.type];
 
-  const status = getItemStatus(item);
+  const status = getItemStatus(item) ?? getItemBand(item)?.status;
   return status
     ? `${symbol.name} (${formatStatus(status).toLowerCase()})`
     : symbol.name;

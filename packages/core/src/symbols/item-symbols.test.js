@@ -55,3 +55,14 @@ test("a colour that is not #RRGGBB gives the default", () => {
     "#1668B8",
   );
 });
+
+test("describeItemSymbol names an NWCG repair status", () => {
+  assert.equal(
+    describeItemSymbol({
+      type: "point",
+      symbolCode: "nwcg-culvert",
+      status: "repair-needed",
+    }),
+    "Culvert (repair needed)",
+  );
+});

@@ -1,4 +1,5 @@
 import { lightColors } from "../design/index.js";
+import { REPAIR_BANDS } from "./catalogue/nwcg-bands.js";
 import { STAMPS } from "./catalogue/stamps.js";
 import { WHITE } from "./drawing/colours.js";
 import { traceCircle, traceRoundedSquare } from "./drawing/paths.js";
@@ -26,6 +27,7 @@ const SYMBOL_SIZE_PT = 34;
 const SYMBOL_CANVAS_UNITS = 56;
 const SYMBOL_HALO_UNITS = 4.6;
 const STAMP_HALO_PT = 2.4;
+const BAND_SIZE_PT = 42;
 
 function buildDrawing(sizePt, canvasUnits, shapes) {
   return {
@@ -72,6 +74,18 @@ export function getStampMarkerId(stampId, tone) {
   return `stamp-${stampId}--${tone}`;
 }
 
+/** Returns the id of the marker that draws a Band under a point. */
+export function getBandMarkerId({ status }) {
+  return joinMarkerId("band", status);
+}
+
+function buildBandDrawing({ colour, isRing }) {
+  const shape = isRing
+    ? strokePath(traceCircle(18.5), 4, colour)
+    : fillPath(traceCircle(20.5), colour);
+  return buildDrawing(BAND_SIZE_PT, BAND_SIZE_PT, [shape]);
+}
+
 function buildAllDrawings() {
   const drawings = new Map();
 
@@ -94,6 +108,8 @@ function buildAllDrawings() {
       buildSymbolDrawing([fillPath(traceRoundedSquare(17, 5), value)]),
     );
   }
+  for (const band of REPAIR_BANDS)
+    drawings.set(getBandMarkerId(band), buildBandDrawing(band));
   for (const [stampId, { sizePt, shapes }] of Object.entries(STAMPS)) {
     for (const [tone, haloColour] of Object.entries(HALO_COLOURS)) {
       const tonedShapes = addHalo(

@@ -10,7 +10,7 @@ const ROW_HEIGHT_PT = 65;
 const MAX_VISIBLE_ROW_COUNT = 4.5;
 
 /** Offers the items that overlap at a tap. */
-export function ItemChooserPanel({ itemIds }) {
+export function ItemChooserPanel({ itemIds, pressPosition }) {
   const t = useStrings();
   const mapItems = useMapItems();
   const { openPanel } = usePanels();
@@ -34,7 +34,9 @@ export function ItemChooserPanel({ itemIds }) {
       <View style={{ height, flexShrink: 1 }}>
         <ItemList
           items={items}
-          onSelect={({ id }) => openPanel("item", { itemId: id })}
+          onSelect={({ id }) =>
+            openPanel("item", { itemId: id, pressPosition })
+          }
         />
       </View>
     </MapSheet>

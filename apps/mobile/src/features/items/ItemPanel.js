@@ -26,7 +26,7 @@ import { useStrings } from "./strings.js";
 import { useItemCamera } from "./use-item-camera.js";
 
 /** The detail of an item of the current map, with `photoStrip` under its notes. It closes if the item is deleted. */
-export function ItemPanel({ itemId, photoStrip }) {
+export function ItemPanel({ itemId, ...detailProps }) {
   const item = useMapItem(itemId);
   const isMissing = useIsMapLoaded() && !item;
   const { closePanel } = usePanels();
@@ -35,29 +35,28 @@ export function ItemPanel({ itemId, photoStrip }) {
     if (isMissing) closePanel();
   }, [isMissing, closePanel]);
 
-  return item && <ItemDetail item={item} photoStrip={photoStrip} />;
+  return item && <ItemDetail item={item} {...detailProps} />;
 }
 
 /** The same drawing means different things in different sets, so the set is always named. */
 function useItemSubtitle(item) {
   const t = useStrings();
   const { clock } = useServices();
+  const time = formatDateTime(item.updatedAt, clock.now());
+  const timeKey = item.updatedAt > item.createdAt ? "edited" : "added";
   const lines = [
     [describeItemSymbol(item), SYMBOL_SET_NAMES[getItemSymbol(item)?.set]],
-    [
-      item.authorName,
-      t("edited", { time: formatDateTime(item.updatedAt, clock.now()) }),
-    ],
+    [item.authorName, t(timeKey, { time })],
   ];
 
   return lines.map((parts) => parts.filter(Boolean).join(" · ")).join("\n");
 }
 
-function ItemDetail({ item, photoStrip }) {
+function ItemDetail({ item, pressPosition, photoStrip }) {
   const { canEdit } = useCurrentMap();
   const subtitle = useItemSubtitle(item);
   const centre = useMemo(() => getItemCentre(item), [item]);
-  useItemCamera(item);
+  useItemCamera(item, pressPosition);
 
   return (
     <MapSheet

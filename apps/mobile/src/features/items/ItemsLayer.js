@@ -1,5 +1,6 @@
 import { findItemsAt } from "@flankline/core/scene";
-import { useMemo } from "react";
+import { useEffect, useMemo } from "react";
+import { useInstance } from "../../runtime/index.js";
 import { useEditedItemId } from "../draw/index.js";
 import { useMapItems } from "../map-data/index.js";
 import {
@@ -11,38 +12,44 @@ import {
 import {
   findPressedPrimitive,
   ScenePrimitives,
+  useItemChildBudget,
   useItemScene,
 } from "../scene/index.js";
+import { getItemsSceneStore } from "./items-scene-store.js";
 
+/** While these are open, names would take the taps meant for the map. */
 const SKETCH_PANEL_NAMES = ["draw", "measure"];
-/** While sketching, names would take the taps meant for the map, and the handles need native views. */
-const SKETCHING_SCENE_OPTIONS = { showsNames: false, maxPrimitiveCount: 250 };
 
 const MAX_LISTED_CLUSTER_SIZE = 5;
 const CLUSTER_ZOOM_STEP = 2;
 const MAX_CLUSTER_ZOOM = 19;
 
+/** A name reports its anchor, which may be nearer to another item, so its own item always comes first. */
+function listPressedItemIds(primitive, index, { position, zoom }) {
+  if (primitive?.cluster) return primitive.cluster.itemIds;
+
+  const itemIds = findItemsAt(index, { position, zoom }).map(({ id }) => id);
+  return primitive ? [...new Set([primitive.itemId, ...itemIds])] : itemIds;
+}
+
 function useItemPresses(scene, index) {
   const camera = useMapCamera();
   const { openPanel } = usePanels();
 
-  function openItems(itemIds) {
-    if (itemIds.length === 1) openPanel("item", { itemId: itemIds[0] });
-    else openPanel("itemChooser", { itemIds });
+  function openItems(itemIds, pressPosition) {
+    if (itemIds.length === 1)
+      openPanel("item", { itemId: itemIds[0], pressPosition });
+    else openPanel("itemChooser", { itemIds, pressPosition });
   }
 
   useMapPress((press) => {
     const { position } = press;
     const { zoom } = camera.getView();
     const primitive = findPressedPrimitive(scene, press);
-    // iOS reports "unknown" for a marker with no identifier.
-    const isOtherLayersMarker =
-      !primitive && press.markerId && press.markerId !== "unknown";
+    const isOtherLayersMarker = !primitive && press.markerId;
     if (isOtherLayersMarker) return false;
 
-    const itemIds =
-      primitive?.cluster?.itemIds ??
-      findItemsAt(index, { position, zoom }).map(({ id }) => id);
+    const itemIds = listPressedItemIds(primitive, index, { position, zoom });
     if (itemIds.length === 0) return false;
 
     const canSeparate =
@@ -51,7 +58,7 @@ function useItemPresses(scene, index) {
       zoom < MAX_CLUSTER_ZOOM;
     if (canSeparate)
       camera.moveTo({ centre: position, zoom: zoom + CLUSTER_ZOOM_STEP });
-    else openItems(itemIds);
+    else openItems(itemIds, position);
     return true;
   });
 }
@@ -60,20 +67,20 @@ function useItemPresses(scene, index) {
 export function ItemsLayer() {
   const mapItems = useMapItems();
   const panel = useActivePanel();
+  const sceneStore = useInstance(getItemsSceneStore);
   const editedItemId = useEditedItemId();
   const items = useMemo(
     () => mapItems.filter(({ id }) => id !== editedItemId),
     [mapItems, editedItemId],
   );
 
-  const selectedItemId = panel?.name === "item" ? panel.params.itemId : null;
-  const { scene, index } = useItemScene(
-    items,
-    SKETCH_PANEL_NAMES.includes(panel?.name)
-      ? SKETCHING_SCENE_OPTIONS
-      : { selectedItemId },
-  );
+  const { scene, index } = useItemScene(items, {
+    selectedItemId: panel?.name === "item" ? panel.params.itemId : null,
+    showsNames: !SKETCH_PANEL_NAMES.includes(panel?.name),
+    maxPrimitiveCount: useItemChildBudget(),
+  });
   useItemPresses(scene, index);
+  useEffect(() => sceneStore.setState({ scene }), [sceneStore, scene]);
 
-  return <ScenePrimitives scene={scene} />;
+  return <ScenePrimitives scene={scene} reservedCount={0} />;
 }

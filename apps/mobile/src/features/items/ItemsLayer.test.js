@@ -5,6 +5,7 @@ import { createTestServices } from "../../../test/services.js";
 import { getMapData, startMapData } from "../map-data/index.js";
 import { getMapCamera } from "../map/index.js";
 import { getPositionTracker, OwnPositionLayer } from "../position/index.js";
+import { ScenePrimitives } from "../scene/index.js";
 import { startSession } from "../session/index.js";
 import { ItemsLayer } from "./ItemsLayer.js";
 
@@ -36,7 +37,7 @@ function buildItems(itemCount) {
 }
 
 /** Renders the layer with map components that record their mounts and renders. */
-async function renderLayer(itemCount) {
+async function renderLayer(itemCount, otherLayer) {
   const recording = { mountedCount: 0, renderedProps: [] };
   function MapChild(props) {
     useEffect(() => {
@@ -69,6 +70,7 @@ async function renderLayer(itemCount) {
     <>
       <ItemsLayer />
       <OwnPositionLayer />
+      {otherLayer}
     </>,
     services,
   );
@@ -86,10 +88,19 @@ async function renderLayer(itemCount) {
 
 afterEach(() => jest.useRealTimers());
 
-test("2,000 items in view mount at most 400 map children", async () => {
-  const { recording } = await renderLayer(2000);
+test("1,000 items and 200 markers of other layers mount at most 400 map children", async () => {
+  const markers = Array.from({ length: 200 }, (_, index) => ({
+    key: `hotspot/${index}`,
+    coordinate: [134, -27],
+    markerId: "plain--red",
+  }));
 
-  expect(recording.mountedCount).toBeGreaterThan(100);
+  const { recording } = await renderLayer(
+    1000,
+    <ScenePrimitives scene={{ markers }} />,
+  );
+
+  expect(recording.mountedCount).toBeGreaterThan(300);
   expect(recording.mountedCount).toBeLessThanOrEqual(400);
 });
 

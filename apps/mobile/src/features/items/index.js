@@ -5,3 +5,4 @@ export { ItemPanel } from "./ItemPanel.js";
 export { ItemRow } from "./ItemRow.js";
 export { ItemsLayer } from "./ItemsLayer.js";
 export { ItemsScreen } from "./ItemsScreen.js";
+export { useItemObstacles } from "./items-scene-store.js";

@@ -1,6 +1,7 @@
 import { defineStrings } from "../../runtime/index.js";
 
 export const useStrings = defineStrings("items", {
+  added: "Added {{time}}",
   edited: "Edited {{time}}",
   stats: {
     lengthM: "Length",

@@ -1,5 +1,6 @@
 import { buildRingScene, getItemCentre } from "@flankline/core/scene";
 import { memo } from "react";
+import { useItemObstacles } from "../items/index.js";
 import { useMapTone, useMapView, Z_INDEX } from "../map/index.js";
 import { usePosition } from "../position/index.js";
 import { ScenePrimitives } from "../scene/index.js";
@@ -26,13 +27,15 @@ function OwnPositionRings() {
 
 const Rings = memo(function Rings({ lat, lon }) {
   const { intervals, intervalIndex } = useRings();
-  const { zoom } = useMapView();
+  const view = useMapView();
+  const obstacles = useItemObstacles();
   const tone = useMapTone();
   const scene = buildRingScene({
     centre: { lat, lon },
     interval: intervals[intervalIndex],
-    zoom,
+    view,
     tone,
+    obstacles,
   });
 
   return <ScenePrimitives scene={scene} zIndex={RINGS_Z_INDEX} />;

@@ -21,7 +21,7 @@ export const ImageMarker = memo(function ImageMarker({
   // Android has no `icon`, and on iOS `image` costs a view per marker.
   const imageProps = platform === "ios" ? { icon: image } : { image };
 
-  // React Native reorders siblings by zIndex, which MapChildren explains is unsafe.
+  // A changed zIndex would move the native view, which on iOS loses its icon.
   return (
     <Marker
       key={markerProps.zIndex}

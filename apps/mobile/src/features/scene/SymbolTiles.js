@@ -10,7 +10,7 @@ const SET_OPTIONS = SYMBOL_SETS.map((set) => ({
   label: SYMBOL_SET_NAMES[set],
 }));
 const MIN_TILE_WIDTH_PT = 88;
-const ICON_SIZE_PT = 34;
+const ICON_SIZE_PT = 30;
 const SAMPLE_WIDTH_PT = 60;
 
 /** Chooses between the AAHS, NWCG and agency sets. */
@@ -68,7 +68,9 @@ const styles = StyleSheet.create({
   tile: {
     flexGrow: 1,
     justifyContent: "flex-start",
+    gap: 2,
     paddingTop: 6,
+    paddingBottom: 2,
     paddingHorizontal: 0,
   },
 });
