@@ -59,7 +59,10 @@ async function captureItems(phone) {
   await phone.capture("edit-form");
   await phone.press("Edit shape");
   await phone.capture("edit-line");
-  await phone.page.getByTestId("vertex-handle").nth(2).dispatchEvent("click");
+  await phone.page
+    .getByLabel(/^Point \d+$/)
+    .nth(2)
+    .dispatchEvent("click");
   await phone.capture("edit-vertex");
   await phone.press("Close");
   await phone.press("Close");
@@ -82,6 +85,8 @@ async function captureDrawing(phone) {
     .getByLabel("Grid ref or coordinates")
     .fill("56H KH 5435 732");
   await phone.press("Use this position");
+  await phone.capture("draw-coordinate-error");
+  await phone.page.getByLabel("Grid ref or coordinates").fill("55H FA 543 732");
   await phone.capture("draw-coordinate");
   await phone.press("Close");
 
@@ -97,6 +102,14 @@ async function captureDrawing(phone) {
   await phone.capture("save-point");
   await phone.press("See all");
   await phone.capture("save-picker");
+  await phone.press("Close");
+  await phone.press("NWCG", "radio");
+  await phone.press("Drop Point", "radio");
+  await phone.press("Repair status: None");
+  await phone.press("Repair needed", "radio");
+  await phone.capture("save-repair-status");
+  await phone.press("AAHS", "radio");
+  await phone.press("See all");
   await phone.press("Fire Direction", "radio");
   await phone.page.getByLabel("Notes").fill("Running up the gully");
   await phone.capture("save-direction");

@@ -2,6 +2,7 @@ import { useEffectEvent, useLayoutEffect, useState } from "react";
 import { Button, Text } from "../../ui/index.js";
 import { useMapItem } from "../map-data/index.js";
 import { MapSheet, useMapCamera, usePanels } from "../map/index.js";
+import { useSession } from "../session/index.js";
 import { useDraft, useDrawing } from "./drawing-instance.js";
 import { LeaveSheet } from "./LeaveSheet.js";
 import { SaveForm } from "./SaveForm.js";
@@ -12,7 +13,12 @@ import { useStrings } from "./strings.js";
  * Draws a new item, saves a point at `position`, or edits the item `itemId`. With neither, it
  * resumes an unfinished drawing; with one, it asks before it replaces that drawing.
  */
-export function DrawPanel({ itemId, position, name }) {
+export function DrawPanel(props) {
+  // Each account has its own Draft.
+  return <DraftStarter key={useSession().user?.id} {...props} />;
+}
+
+function DraftStarter({ itemId, position, name }) {
   const drawing = useDrawing();
   const draft = useDraft();
   const item = useMapItem(itemId);

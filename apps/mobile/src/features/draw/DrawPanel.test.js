@@ -3,9 +3,11 @@ import { Text } from "react-native";
 import { renderWithServices } from "../../../test/render.js";
 import { createTestServices } from "../../../test/services.js";
 import { getMapData, startMapData } from "../map-data/index.js";
+import { getPositionTracker } from "../position/index.js";
 import { startSession } from "../session/index.js";
 import { DrawPanel } from "./DrawPanel.js";
 
+const NOW_MS = 1_800_000_000_000;
 const WATER_POINT = {
   type: "point",
   name: "Water Point",
@@ -14,13 +16,26 @@ const WATER_POINT = {
   geometry: { type: "Point", coordinates: [134, -27] },
 };
 
-async function renderPanel({ savedItems = [], position, editedIndex } = {}) {
-  const services = await createTestServices({ device: { hasFix: false } });
+async function renderPanel({
+  savedItems = [],
+  position,
+  editedIndex,
+  fix,
+} = {}) {
+  const services = await createTestServices({
+    device: { hasFix: false },
+    clock: { now: () => NOW_MS },
+  });
   await startSession(services);
   await startMapData(services);
   const mapData = getMapData(services);
   const mapId = mapData.getCurrentMap().id;
   const { itemIds } = await mapData.importItems(mapId, savedItems);
+
+  if (fix)
+    await getPositionTracker(services).receiveFixes([
+      { ...fix, t: services.clock.now() },
+    ]);
 
   renderWithServices(
     <DrawPanel position={position} itemId={itemIds[editedIndex]} />,
@@ -30,7 +45,7 @@ async function renderPanel({ savedItems = [], position, editedIndex } = {}) {
   return { listItems: () => mapData.listItems(mapId) };
 }
 
-const press = (name, role = "button") =>
+const pressControl = (name, role = "button") =>
   fireEventAsync.press(screen.getByRole(role, { name }));
 
 afterEach(() => jest.useRealTimers());
@@ -38,33 +53,58 @@ afterEach(() => jest.useRealTimers());
 test("a point is saved at a typed coordinate", async () => {
   const { listItems } = await renderPanel();
 
-  await press("Coordinate");
+  await pressControl("Coordinate");
   await fireEventAsync.changeText(
     screen.getByLabelText("Grid ref or coordinates"),
     "-33.6526, 150.351",
   );
-  await press("Use this position");
-  await press("Save to My map");
+  await pressControl("Use this position");
+  await pressControl("Save to My map");
 
   expect(await listItems()).toMatchObject([
     { geometry: { coordinates: [150.351, -33.6526] } },
   ]);
 });
 
+test("a hazard at the user's position is saved in three taps after Draw", async () => {
+  const { listItems } = await renderPanel({
+    fix: { lat: -33.65, lon: 150.35, acc: 4 },
+  });
+
+  await pressControl("My position");
+  await pressControl("Tree Down", "radio");
+  await pressControl("Save to My map");
+
+  expect(await listItems()).toMatchObject([
+    {
+      symbolCode: "aahs-tree-down",
+      geometry: { coordinates: [150.35, -33.65] },
+    },
+  ]);
+});
+
+test("My position with a poor GPS fix states its accuracy", async () => {
+  await renderPanel({ fix: { lat: -33.65, lon: 150.35, acc: 180 } });
+
+  await pressControl("My position");
+
+  expect(screen.getByText(/±180\sm/)).toBeOnTheScreen();
+});
+
 test("My position without a GPS fix says so", async () => {
   await renderPanel();
 
-  await press("My position");
+  await pressControl("My position");
 
   expect(screen.getByText(/No GPS fix yet/)).toBeOnTheScreen();
 });
 
 test("a label needs text", async () => {
   await renderPanel();
-  await press("Label");
-  await press("Add point");
+  await pressControl("Label");
+  await pressControl("Add point");
 
-  await press("Save to My map");
+  await pressControl("Save to My map");
 
   expect(
     screen.getByText("Type the text to show on the map"),
@@ -75,7 +115,7 @@ test("saving at the item limit opens Subscription", async () => {
   const savedItems = Array(200).fill(WATER_POINT);
   await renderPanel({ savedItems, position: { lat: -27, lon: 134 } });
 
-  await press("Save to My map");
+  await pressControl("Save to My map");
 
   expect(await screen.findByText("Subscription")).toBeOnTheScreen();
 });
@@ -86,8 +126,8 @@ test("an item named after its symbol is renamed with a new symbol", async () => 
     editedIndex: 0,
   });
 
-  await press("Helipad", "radio");
-  await press("Save changes");
+  await pressControl("Helipad", "radio");
+  await pressControl("Save changes");
 
   expect(await listItems()).toMatchObject([{ name: "Helipad" }]);
 });

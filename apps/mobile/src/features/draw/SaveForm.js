@@ -1,10 +1,11 @@
-import { getItemCentre } from "@flankline/core/scene";
+import { intersectsBounds } from "@flankline/core/measurement";
+import { getItemBounds, getItemCentre } from "@flankline/core/scene";
 import { getItemSymbol } from "@flankline/core/symbols";
 import { MAX_NAME_LENGTH, MAX_NOTES_LENGTH } from "@flankline/core/sync";
 import ArrowLeftRight from "lucide-react-native/icons/arrow-left-right";
 import Check from "lucide-react-native/icons/check";
 import Move from "lucide-react-native/icons/move";
-import { useEffect, useMemo } from "react";
+import { useEffect, useEffectEvent, useMemo } from "react";
 import { useController, useForm, useWatch } from "react-hook-form";
 import { Banner, Button, ButtonRow, TextField } from "../../ui/index.js";
 import { describeMapDataError, useCurrentMap } from "../map-data/index.js";
@@ -19,16 +20,21 @@ import { ColourField } from "./ColourField.js";
 import { getDefaultName, getDraftShape } from "./draft-model.js";
 import { useDrawing } from "./drawing-instance.js";
 import { useStrings } from "./strings.js";
-import { DirectionField, StatusField, SymbolField } from "./SymbolField.js";
+import {
+  BandField,
+  DirectionField,
+  StatusField,
+  SymbolField,
+} from "./SymbolField.js";
 import { useSaveDraft } from "./use-draft-actions.js";
 import { useShapeSummary } from "./use-shape-summary.js";
 
-const MAX_HEIGHT_FRACTION = 0.84;
+const MAX_HEIGHT_FRACTION = 0.85;
 
 /** Returns a form whose every change is written to the Draft. */
 function useDraftForm() {
   const drawing = useDrawing();
-  const form = useForm({ defaultValues: drawing.formStore.getState().fields });
+  const form = useForm({ defaultValues: drawing.getFields() });
   const { subscribe } = form;
 
   useEffect(
@@ -40,6 +46,22 @@ function useDraftForm() {
     [subscribe, drawing],
   );
   return form;
+}
+
+/** Centres the shape above the form. Of a saved line or area, the part that the user was looking at stays. */
+function useFormCamera(draft, shape) {
+  const camera = useMapCamera();
+
+  const showShape = useEffectEvent(() => {
+    const { centre, bounds } = camera.getView();
+    const isSavedPath = draft.original && shape.geometry.type !== "Point";
+    const keepsCentre =
+      isSavedPath && intersectsBounds(bounds, getItemBounds(shape));
+    camera.moveTo({
+      centre: keepsCentre ? centre : getItemCentre(shape),
+    });
+  });
+  useEffect(() => showShape(), []);
 }
 
 function FormTextField({ control, name, rules, ...props }) {
@@ -58,7 +80,6 @@ function FormTextField({ control, name, rules, ...props }) {
 export function SaveForm({ draft, onLeave }) {
   const t = useStrings();
   const map = useCurrentMap();
-  const camera = useMapCamera();
   const { changeSketch, showShapeStep } = useDrawing();
   const { control, handleSubmit, setValue } = useDraftForm();
   const { runAction: saveDraft, isRunning, error } = useSaveDraft();
@@ -71,10 +92,7 @@ export function SaveForm({ draft, onLeave }) {
   const canFlip = getItemSymbol(item)?.isDirectional;
   const isCrossed = Boolean(findSketchCrossing(draft.sketch));
 
-  useEffect(
-    () => camera.moveTo({ centre: getItemCentre(shape) }),
-    [camera, shape],
-  );
+  useFormCamera(draft, shape);
   // A stray touch above the form must not open another panel.
   useMapPress(() => true);
   useMapLongPress(() => true);
@@ -170,6 +188,7 @@ export function SaveForm({ draft, onLeave }) {
         />
       )}
       <StatusField item={item} onChange={changeFields} />
+      <BandField item={item} onChange={changeFields} />
       <DirectionField item={item} onChange={changeFields} />
       <ColourField item={item} onChange={changeFields} />
       <FormTextField

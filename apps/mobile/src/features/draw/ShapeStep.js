@@ -10,7 +10,7 @@ const SINGLE_VERTEX_TYPES = ["point", "label"];
 function getHintKey(sketch) {
   const { type, vertices, selectedIndex } = sketch;
   if (selectedIndex !== null) return "move";
-  if (type === "circle") return ["centre", "edge", "move"][vertices.length];
+  if (type === "circle") return ["centre", "edge", "resize"][vertices.length];
   if (vertices.length === 0) return "add";
   if (SINGLE_VERTEX_TYPES.includes(type)) return "move";
   return countMissingVertices(sketch) > 0 ? "missing" : "adjust";

@@ -1,8 +1,10 @@
 import { spacing } from "@flankline/core/design";
 import {
   formatStatus,
+  getItemBand,
   getItemStatus,
   getItemSymbol,
+  listItemBands,
   listStatusOptions,
 } from "@flankline/core/symbols";
 import { formatBearing } from "@flankline/core/units";
@@ -10,7 +12,7 @@ import LayoutGrid from "lucide-react-native/icons/layout-grid";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useServices } from "../../runtime/index.js";
-import { Icon, Section, Slider } from "../../ui/index.js";
+import { Icon, Section, Select, Slider } from "../../ui/index.js";
 import { useCurrentMap, useMapData } from "../map-data/index.js";
 import {
   GridTile,
@@ -80,7 +82,7 @@ export function SymbolField({ item, isNewItem, onChange }) {
           onPress={() => setIsPickerOpen(true)}
         >
           <View style={styles.tileIcon}>
-            <Icon icon={LayoutGrid} size={26} />
+            <Icon icon={LayoutGrid} size={22} />
           </View>
         </GridTile>
       </TileGrid>
@@ -114,10 +116,36 @@ export function StatusField({ item, onChange }) {
             selected={
               symbolCode === item.symbolCode && status === getItemStatus(item)
             }
-            onPress={() => onChange({ symbolCode, status })}
+            // Completing a planned NWCG line changes its code, and keeps its band.
+            onPress={() =>
+              onChange({ symbolCode, status: status ?? item.status })
+            }
           />
         ))}
       </TileGrid>
+    </Section>
+  );
+}
+
+/** Chooses the colour band of an NWCG line or point. It renders nothing for any other item. */
+export function BandField({ item, onChange }) {
+  const t = useStrings();
+  const bands = listItemBands(item);
+  if (bands.length === 0) return null;
+
+  const title = t(`form.bands.${item.type}`);
+  const options = bands.map(({ status }) => ({
+    value: status,
+    label: formatStatus(status),
+  }));
+  return (
+    <Section title={title}>
+      <Select
+        label={title}
+        options={[{ value: null, label: t("form.noBand") }, ...options]}
+        value={getItemBand(item)?.status ?? null}
+        onChange={(status) => onChange({ status })}
+      />
     </Section>
   );
 }

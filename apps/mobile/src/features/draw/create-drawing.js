@@ -2,6 +2,7 @@ import {
   buildNewItem,
   createEditDraft,
   createNewDraft,
+  getDraftShape,
   hasUnsavedWork,
   listItemChanges,
   pickItemFields,
@@ -9,31 +10,25 @@ import {
 } from "./draft-model.js";
 import { addRecentSymbol, buildInitialFields } from "./symbol-suggestions.js";
 
-/**
- * Holds the one Draft and saves it. The stores are persisted, so the Draft outlives the process.
- * The form's fields have their own store, so that a keystroke does not rewrite a long line.
- */
-export function createDrawing({ draftStore, formStore, mapData, idGenerator }) {
-  const getDraft = () => draftStore.getState().draft;
-  const getFields = () => formStore.getState().fields;
+/** Starts, changes and saves the Draft in `draftStorage`. */
+export function createDrawing({
+  draftStorage,
+  recentSymbolStore,
+  mapData,
+  idGenerator,
+}) {
+  const { getDraft, getFields, setFields, discardDraft } = draftStorage;
   const changeDraft = (changes) =>
-    draftStore.setState({ draft: { ...getDraft(), ...changes } });
+    draftStorage.setDraft({ ...getDraft(), ...changes });
 
   function startDraft(draft, fields) {
-    formStore.setState({ fields });
     // If the app is killed between saving the item and clearing the Draft, this id prevents a duplicate.
-    draftStore.setState({
-      draft: { ...draft, newItemId: idGenerator.createId() },
-    });
-  }
-
-  function discardDraft() {
-    draftStore.setState({ draft: null });
-    formStore.setState({ fields: null });
+    const newItemId = idGenerator.createId();
+    draftStorage.replaceDraft({ ...draft, newItemId }, fields);
   }
 
   function completeFields(type, fields) {
-    const { recentSymbols } = formStore.getState();
+    const { recentSymbols } = recentSymbolStore.getState();
     return buildInitialFields({
       type,
       set: mapData.getCurrentMap().settings.symbolSet,
@@ -67,9 +62,10 @@ export function createDrawing({ draftStore, formStore, mapData, idGenerator }) {
   }
 
   return {
-    draftStore,
-    formStore,
+    subscribe: draftStorage.subscribe,
     getDraft,
+    getFields,
+    setFields,
     discardDraft,
     hasUnsavedWork: () => hasUnsavedWork(getDraft(), getFields()),
 
@@ -85,15 +81,11 @@ export function createDrawing({ draftStore, formStore, mapData, idGenerator }) {
       startDraft(createEditDraft(item, position), pickItemFields(item)),
     changeSketch: (update) =>
       changeDraft({ sketch: update(getDraft().sketch) }),
-    setFields: (fields) => formStore.setState({ fields }),
     showShapeStep: () => changeDraft({ step: "shape" }),
 
     showDetailsStep() {
       const { sketch, original } = getDraft();
-      if (!original)
-        formStore.setState({
-          fields: completeFields(sketch.type, getFields()),
-        });
+      if (!original) setFields(completeFields(sketch.type, getFields()));
       changeDraft({ step: "details" });
     },
 
@@ -103,7 +95,7 @@ export function createDrawing({ draftStore, formStore, mapData, idGenerator }) {
       const fields = getFields();
       const itemId = await writeItem(mapData.getCurrentMap().id, draft, fields);
 
-      formStore.setState(({ recentSymbols }) => ({
+      recentSymbolStore.setState(({ recentSymbols }) => ({
         recentSymbols: addRecentSymbol(recentSymbols, {
           ...fields,
           type: draft.sketch.type,
@@ -116,7 +108,8 @@ export function createDrawing({ draftStore, formStore, mapData, idGenerator }) {
     /** Saves the edited line as two, cut at its selected vertex. Returns the second's id, and `undoSplit`. */
     async splitLine() {
       const draft = getDraft();
-      const { id, mapId, geometry } = draft.original;
+      const { id, mapId } = draft.original;
+      const { geometry } = getDraftShape(draft);
       const [firstGeometry, secondGeometry] = splitDraftLine(draft);
 
       const [secondLine] = await mapData.changeItems(mapId, {

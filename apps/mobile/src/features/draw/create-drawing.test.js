@@ -1,6 +1,6 @@
 import { createTestServices } from "../../../test/services.js";
 import { getMapData, startMapData } from "../map-data/index.js";
-import { startSession } from "../session/index.js";
+import { getSession, startSession } from "../session/index.js";
 import { flipSketch } from "../sketch/index.js";
 import { getDrawing } from "./drawing-instance.js";
 
@@ -28,9 +28,11 @@ async function startPhone(overrides) {
     mapData,
     mapId,
     drawing,
+    signIn: (id) =>
+      getSession(services).signIn({ token: "token", user: { id } }),
     listItems: () => mapData.listItems(mapId),
     changeFields: (changes) =>
-      drawing.setFields({ ...drawing.formStore.getState().fields, ...changes }),
+      drawing.setFields({ ...drawing.getFields(), ...changes }),
   };
 }
 
@@ -66,20 +68,49 @@ test("a draft is kept when the map is at its item limit", async () => {
   expect(drawing.getDraft().sketch.vertices).toEqual([A]);
 });
 
-test("a draft that outlives its own save does not make a duplicate", async () => {
-  const { drawing, listItems } = await startPhone();
+test("a draft whose item was written just before a kill does not make a duplicate", async () => {
+  const { drawing, mapData, mapId, listItems } = await startPhone();
   drawing.startNewItem({ position: POSITION });
-  const [draftState, formState] = [
-    drawing.draftStore.getState(),
-    drawing.formStore.getState(),
-  ];
-  await drawing.saveDraft();
-  drawing.draftStore.setState(draftState);
-  drawing.formStore.setState(formState);
+  await mapData.createItem(mapId, {
+    id: drawing.getDraft().newItemId,
+    type: "point",
+    geometry: { type: "Point", coordinates: A },
+  });
 
   await drawing.saveDraft();
 
   expect(await listItems()).toHaveLength(1);
+});
+
+test("one account's draft is hidden from another", async () => {
+  const { drawing, signIn } = await startPhone();
+  await signIn("first-user");
+  drawing.startNewItem({ position: POSITION });
+
+  await signIn("second-user");
+
+  expect(drawing.getDraft()).toBeNull();
+});
+
+test("an account's draft survives another account's drawing", async () => {
+  const { drawing, signIn } = await startPhone();
+  await signIn("first-user");
+  drawing.startNewItem({ position: POSITION, name: "Dam" });
+  await signIn("second-user");
+  drawing.startNewItem({ position: POSITION, name: "Hut" });
+
+  await signIn("first-user");
+
+  expect(drawing.getFields().name).toBe("Dam");
+});
+
+test("a draft that was started signed out is kept after signing in", async () => {
+  const { drawing, signIn } = await startPhone();
+  drawing.startNewItem({ position: POSITION, name: "Dam" });
+
+  await signIn("first-user");
+
+  expect(drawing.getFields().name).toBe("Dam");
 });
 
 test("an item with no name takes its symbol's", async () => {
@@ -100,7 +131,7 @@ test("the next point starts with the last saved symbol", async () => {
 
   drawing.startNewItem({ position: POSITION });
 
-  expect(drawing.formStore.getState().fields.symbolCode).toBe("aahs-hydrant");
+  expect(drawing.getFields().symbolCode).toBe("aahs-hydrant");
 });
 
 test("saving a new name keeps a geometry that changed meanwhile", async () => {
@@ -180,13 +211,19 @@ test("editing a track changes only its part nearest to the map centre", async ()
 });
 
 describe("splitLine", () => {
-  async function splitAtMiddleVertex() {
-    const phone = await startEditing(LINE);
-    phone.drawing.changeSketch((sketch) => ({ ...sketch, selectedIndex: 1 }));
-    const { undoSplit } = await phone.drawing.splitLine();
+  async function splitAtMiddleVertex(editSketch = (sketch) => sketch) {
+    const { drawing, listItems } = await startEditing({
+      ...LINE,
+      attributes: { Division: "A" },
+    });
+    drawing.changeSketch((sketch) => ({
+      ...editSketch(sketch),
+      selectedIndex: 1,
+    }));
+    const { undoSplit } = await drawing.splitLine();
     const listPaths = async () =>
-      (await phone.listItems()).map(({ geometry }) => geometry.coordinates);
-    return { undoSplit, listPaths };
+      (await listItems()).map(({ geometry }) => geometry.coordinates);
+    return { undoSplit, listItems, listPaths };
   }
 
   test("gives two lines that share the selected vertex", async () => {
@@ -198,11 +235,17 @@ describe("splitLine", () => {
     ]);
   });
 
-  test("can be undone", async () => {
-    const { undoSplit, listPaths } = await splitAtMiddleVertex();
+  test("copies imported attributes to the second line", async () => {
+    const { listItems } = await splitAtMiddleVertex();
+
+    expect((await listItems())[1].attributes).toEqual({ Division: "A" });
+  });
+
+  test("Undo rejoins the line with the edits made before the split", async () => {
+    const { undoSplit, listPaths } = await splitAtMiddleVertex(flipSketch);
 
     await undoSplit();
 
-    expect(await listPaths()).toEqual([[A, B, C]]);
+    expect(await listPaths()).toEqual([[C, B, A]]);
   });
 });

@@ -1,9 +1,8 @@
-import { computeDestination } from "@flankline/core/measurement";
 import { findNearestSegment } from "@flankline/core/scene";
 import { describeItemSymbol, getItemSymbol } from "@flankline/core/symbols";
 import {
+  buildCircleVertices,
   convertSketchToShape,
-  convertVertexToPosition,
   createSketch,
 } from "../sketch/index.js";
 
@@ -26,7 +25,6 @@ const FIELD_NAMES = [
   "rotationDeg",
   "colour",
 ];
-const RADIUS_HANDLE_BEARING_DEG = 90;
 
 /** Returns the Draft of a new item, ready for its form if it starts from `position`. */
 export function createNewDraft(position) {
@@ -54,14 +52,9 @@ function convertItemToSketch({ type, geometry, radiusM }, partIndex) {
     return createSketch(type, coordinates[0].slice(0, -1), "nearestEdge");
   if (type === "line")
     return createSketch(type, listLineParts(geometry)[partIndex]);
-  if (type !== "circle") return createSketch(type, [coordinates]);
-
-  const edge = computeDestination(
-    convertVertexToPosition(coordinates),
-    radiusM,
-    RADIUS_HANDLE_BEARING_DEG,
-  );
-  return createSketch(type, [coordinates, [edge.lon, edge.lat]]);
+  if (type === "circle")
+    return createSketch(type, buildCircleVertices(coordinates, radiusM));
+  return createSketch(type, [coordinates]);
 }
 
 /** Returns the Draft that edits `item`. Of a line in several parts, it takes the one nearest to `position`. */
@@ -135,9 +128,13 @@ export function getDefaultName(item) {
   return getItemSymbol(item)?.name ?? describeItemSymbol(item);
 }
 
-/** Returns the fields of the item that a Draft creates. */
+/** Returns the fields of the item that a Draft creates. A copy of an imported item keeps its attributes. */
 export function buildNewItem(draft, fields) {
-  const item = { ...getDraftShape(draft), ...fields };
+  const item = {
+    ...getDraftShape(draft),
+    ...fields,
+    attributes: draft.original?.attributes,
+  };
   return { ...item, name: fields.name.trim() || getDefaultName(item) };
 }
 

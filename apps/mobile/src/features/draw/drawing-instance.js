@@ -1,24 +1,31 @@
-import { useStore } from "zustand";
+import { useSyncExternalStore } from "react";
 import {
   defineInstance,
   definePersistedStore,
   useInstance,
+  useInstanceState,
 } from "../../runtime/index.js";
 import { getMapData } from "../map-data/index.js";
 import { useActivePanel } from "../map/index.js";
+import { getSession } from "../session/index.js";
 import { createDrawing } from "./create-drawing.js";
+import { createDraftStorage } from "./draft-storage.js";
 
-const getDraftStore = definePersistedStore("draw-draft", { draft: null });
-const getFormStore = definePersistedStore("draw-form", {
-  fields: null,
+const getDraftStore = definePersistedStore("drafts", {});
+const getFieldsStore = definePersistedStore("draftFields", {});
+const getRecentSymbolStore = definePersistedStore("recentSymbols", {
   recentSymbols: [],
 });
 
 /** Returns the `createDrawing` instance of a services object. */
 export const getDrawing = defineInstance((services) =>
   createDrawing({
-    draftStore: getDraftStore(services),
-    formStore: getFormStore(services),
+    draftStorage: createDraftStorage({
+      draftStore: getDraftStore(services),
+      fieldsStore: getFieldsStore(services),
+      session: getSession(services),
+    }),
+    recentSymbolStore: getRecentSymbolStore(services),
     mapData: getMapData(services),
     idGenerator: services.idGenerator,
   }),
@@ -28,22 +35,27 @@ export const getDrawing = defineInstance((services) =>
 export const useDrawing = () => useInstance(getDrawing);
 
 /** Returns the Draft, or null. */
-export const useDraft = () =>
-  useStore(useDrawing().draftStore, (state) => state.draft);
+export function useDraft() {
+  const { subscribe, getDraft } = useDrawing();
+  return useSyncExternalStore(subscribe, getDraft);
+}
 
 /** Returns the Draft's form values, or null before its form has opened. */
-export const useDraftFields = () =>
-  useStore(useDrawing().formStore, (state) => state.fields);
+export function useDraftFields() {
+  const { subscribe, getFields } = useDrawing();
+  return useSyncExternalStore(subscribe, getFields);
+}
 
 /** Returns the symbols of the last saved items, newest first. */
 export const useRecentSymbols = () =>
-  useStore(useDrawing().formStore, (state) => state.recentSymbols);
+  useInstanceState(getRecentSymbolStore, (state) => state.recentSymbols);
 
 /** Returns the id of the saved item that the open Draw panel shows in its edited form, or null. */
 export function useEditedItemId() {
   const isOpen = useActivePanel()?.name === "draw";
-  return useStore(
-    useDrawing().draftStore,
-    ({ draft }) => (isOpen && draft?.original?.id) || null,
+  const { subscribe, getDraft } = useDrawing();
+  return useSyncExternalStore(
+    subscribe,
+    () => (isOpen && getDraft()?.original?.id) || null,
   );
 }

@@ -5,28 +5,28 @@ import {
 import Check from "lucide-react-native/icons/check";
 import MapPin from "lucide-react-native/icons/map-pin";
 import { useState } from "react";
+import { View } from "react-native";
 import { useServices } from "../../runtime/index.js";
-import {
-  BottomSheet,
-  Button,
-  ListGroup,
-  ListRow,
-  TextField,
-} from "../../ui/index.js";
-import { useGridSystem } from "../grid/index.js";
+import { BottomSheet, Button, ListRow, TextField } from "../../ui/index.js";
+import { useActiveGrid, useOpenSheetGrid } from "../grid/index.js";
 import { useMapView } from "../map/index.js";
 import { useFormatters } from "../preferences/index.js";
+import { ReadingNotes } from "../search/index.js";
 import { useStrings } from "./strings.js";
 
-/** Asks for a position in any format that search accepts, and passes it to `onSelect`. */
+/** Asks for a position in any format that search accepts, shows how it is read, and passes it to `onSelect`. */
 export function CoordinateSheet({ onSelect, onClose }) {
   const t = useStrings();
   const { haptics } = useServices();
-  const { centre } = useMapView();
-  const { formatOffset } = useFormatters();
-  const gridSystem = useGridSystem();
+  const origin = { ...useMapView().centre, source: "centre" };
+  const activeGrid = useActiveGrid(useOpenSheetGrid());
   const [text, setText] = useState("");
-  const [result, setResult] = useState(null);
+  const [isRefused, setIsRefused] = useState(false);
+  const result = parseCoordinateQuery(text, {
+    reference: origin,
+    gridSystem: activeGrid.gridSystem,
+    sheetZone: activeGrid.sheet?.zone,
+  });
 
   function selectCandidate({ lat, lon }) {
     onClose();
@@ -35,22 +35,20 @@ export function CoordinateSheet({ onSelect, onClose }) {
 
   function changeText(nextText) {
     setText(nextText);
-    setResult(null);
+    setIsRefused(false);
   }
 
   function submitText() {
-    const parsed = parseCoordinateQuery(text, {
-      reference: centre,
-      gridSystem,
-    });
-    if (parsed.status === "ok") return selectCandidate(parsed.candidates[0]);
+    if (result.status === "ok") return selectCandidate(result.candidates[0]);
 
     haptics.playHaptic("warning");
-    setResult(parsed);
+    setIsRefused(true);
   }
 
-  function describeResult() {
+  function describeRefusal() {
+    if (!isRefused || result.status === "ok") return undefined;
     if (result.status === "ambiguous") return t("coordinate.ambiguous");
+
     const { title, message } = describeQueryError(result);
     return `${title}. ${message}`;
   }
@@ -70,8 +68,8 @@ export function CoordinateSheet({ onSelect, onClose }) {
       <TextField
         autoFocus
         label={t("coordinate.label")}
-        hint={t("coordinate.hint")}
-        error={result && describeResult()}
+        hint={result.status === "invalid" ? t("coordinate.hint") : undefined}
+        error={describeRefusal()}
         autoCapitalize="characters"
         autoCorrect={false}
         returnKeyType="done"
@@ -79,19 +77,31 @@ export function CoordinateSheet({ onSelect, onClose }) {
         onChangeText={changeText}
         onSubmitEditing={submitText}
       />
-      <ListGroup plain>
-        {result?.candidates.map((candidate, index) => (
-          <ListRow
-            key={index}
-            icon={MapPin}
-            title={candidate.text}
-            subtitle={t("coordinate.offset", {
-              offset: formatOffset(centre, candidate),
-            })}
-            onPress={() => selectCandidate(candidate)}
-          />
-        ))}
-      </ListGroup>
+      {result.candidates.map((candidate, index) => (
+        <CandidateRow
+          key={index}
+          candidate={candidate}
+          search={{ origin, activeGrid }}
+          onPress={() => selectCandidate(candidate)}
+        />
+      ))}
     </BottomSheet>
+  );
+}
+
+function CandidateRow({ candidate, search, onPress }) {
+  const t = useStrings();
+  const offset = useFormatters().formatOffset(search.origin, candidate);
+
+  return (
+    <View>
+      <ListRow
+        icon={MapPin}
+        title={candidate.text}
+        subtitle={t("coordinate.offset", { offset })}
+        onPress={onPress}
+      />
+      <ReadingNotes candidate={candidate} search={search} />
+    </View>
   );
 }

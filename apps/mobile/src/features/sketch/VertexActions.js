@@ -11,37 +11,38 @@ import { useStrings } from "./strings.js";
 export function VertexActions({ sketch, onChange, onMove, onSplit }) {
   const t = useStrings();
   const { type, vertices, selectedIndex } = sketch;
-  const hasSides =
-    (type === "line" || type === "polygon") && vertices.length > 1;
+  const isPath = type === "line" || type === "polygon";
   const isInsideLine =
     type === "line" && selectedIndex > 0 && selectedIndex < vertices.length - 1;
 
   return (
     <>
-      <ToolRow>
-        {hasSides && (
+      {isPath && (
+        <ToolRow>
+          {vertices.length > 1 && (
+            <ToolButton
+              icon={CirclePlus}
+              label={t("vertex.insert")}
+              haptic="impact"
+              onPress={() => onChange(insertVertex)}
+            />
+          )}
           <ToolButton
-            icon={CirclePlus}
-            label={t("vertex.insert")}
+            icon={CircleMinus}
+            label={t("vertex.remove")}
             haptic="impact"
-            onPress={() => onChange(insertVertex)}
+            onPress={() => onChange(removeVertex)}
           />
-        )}
-        <ToolButton
-          icon={CircleMinus}
-          label={t("vertex.remove")}
-          haptic="impact"
-          onPress={() => onChange(removeVertex)}
-        />
-        {onSplit && isInsideLine && (
-          <ToolButton
-            icon={Scissors}
-            label={t("vertex.split")}
-            haptic="impact"
-            onPress={onSplit}
-          />
-        )}
-      </ToolRow>
+          {onSplit && isInsideLine && (
+            <ToolButton
+              icon={Scissors}
+              label={t("vertex.split")}
+              haptic="impact"
+              onPress={onSplit}
+            />
+          )}
+        </ToolRow>
+      )}
       <ButtonRow>
         <Button grow icon={Move} label={t("moveHere")} onPress={onMove} />
         <Button

@@ -1,10 +1,11 @@
 import { useMemo } from "react";
 import { useServices } from "../../runtime/index.js";
 import { convertLatLngToPosition, useMapView, Z_INDEX } from "../map/index.js";
-import { ImageMarker } from "../scene/index.js";
+import { ImageMarker, MapChildren } from "../scene/index.js";
 import { MARKER_IMAGES } from "./generated/marker-images.js";
 import { moveVertex } from "./sketch-model.js";
 import { getLeadingVertex, listHandleIndexes } from "./sketch-scene.js";
+import { useStrings } from "./strings.js";
 
 const IDENTIFIER_PREFIX = "vertex:";
 const HANDLE_Z_INDEX = Z_INDEX.tool + 10;
@@ -27,6 +28,7 @@ function getHandleImage(sketch, index) {
 
 /** A draggable handle on each vertex in view. */
 export function VertexHandles({ sketch, onChange }) {
+  const t = useStrings();
   const { haptics } = useServices();
   const view = useMapView();
   const indexes = useMemo(
@@ -41,11 +43,11 @@ export function VertexHandles({ sketch, onChange }) {
     onChange((current) => moveVertex(current, index, [lon, lat]));
   }
 
-  return indexes.map((index) => (
+  const handles = indexes.map((index) => (
     <ImageMarker
       key={index}
       identifier={IDENTIFIER_PREFIX + index}
-      testID="vertex-handle"
+      accessibilityLabel={t("vertex.label", { number: index + 1 })}
       image={getHandleImage(sketch, index)}
       lat={sketch.vertices[index][1]}
       lon={sketch.vertices[index][0]}
@@ -54,4 +56,5 @@ export function VertexHandles({ sketch, onChange }) {
       onDragEnd={(dragEvent) => handleDragEnd(index, dragEvent)}
     />
   ));
+  return <MapChildren>{handles}</MapChildren>;
 }

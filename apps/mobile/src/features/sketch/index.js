@@ -1,4 +1,5 @@
 export {
+  buildCircleVertices,
   changeSketchType,
   clearSketch,
   convertSketchToShape,

@@ -1,4 +1,8 @@
-import { measureDistanceM, wrapLongitude } from "@flankline/core/measurement";
+import {
+  computeDestination,
+  measureDistanceM,
+  wrapLongitude,
+} from "@flankline/core/measurement";
 import { findNearestSegment } from "@flankline/core/scene";
 
 /**
@@ -21,6 +25,7 @@ const VERTEX_COUNT_RANGES = {
 
 /** Nearer than this, a placement is a repeated press and not a new vertex. */
 const MIN_VERTEX_SPACING_M = 0.1;
+const RADIUS_HANDLE_BEARING_DEG = 90;
 
 /** @returns {Sketch} */
 export function createSketch(type, vertices = [], insertAt = "end") {
@@ -53,6 +58,16 @@ export function findMidpoint(from, to) {
     wrapLongitude(from[0] + wrapLongitude(to[0] - from[0]) / 2),
     (from[1] + to[1]) / 2,
   ];
+}
+
+/** Returns the two vertices of a circle's sketch. */
+export function buildCircleVertices(centre, radiusM) {
+  const edge = computeDestination(
+    convertVertexToPosition(centre),
+    radiusM,
+    RADIUS_HANDLE_BEARING_DEG,
+  );
+  return [centre, [edge.lon, edge.lat]];
 }
 
 /** Returns how many more vertices a sketch needs before it can be saved. */
@@ -94,8 +109,19 @@ function findInsertionIndex({ vertices, insertAt }, vertex) {
   return findNearestSegment([...vertices, vertices[0]], vertex).index + 1;
 }
 
-/** Moves the vertex at `index`. */
+/** Moves the vertex at `index`. A circle's centre takes the circle with it, and its edge cannot reach its centre. */
 export function moveVertex(sketch, index, vertex) {
+  if (sketch.type === "circle" && isSketchFull(sketch)) {
+    const [centre, edge] = sketch.vertices;
+    if (index === 0)
+      return replaceVertices(
+        sketch,
+        0,
+        2,
+        buildCircleVertices(vertex, measureLegM(centre, edge)),
+      );
+    if (measureLegM(centre, vertex) < MIN_VERTEX_SPACING_M) return sketch;
+  }
   return replaceVertices(sketch, index, 1, [vertex]);
 }
 

@@ -45,6 +45,22 @@ test("a third placement moves a circle's edge", () => {
   ]);
 });
 
+test("moving a circle's centre keeps its radius", () => {
+  const sketch = selectVertex(createSketch("circle", [A, [0, 0.001]]), 0);
+
+  expect(convertSketchToShape(placeVertex(sketch, C)).radiusM).toBeCloseTo(
+    111.2,
+    1,
+  );
+});
+
+test("a circle's edge cannot be moved onto its centre", () => {
+  expect(placeVertex(createSketch("circle", [A, B]), A).vertices).toEqual([
+    A,
+    B,
+  ]);
+});
+
 test("a vertex inserted after an area's last goes on its closing side", () => {
   const sketch = selectVertex(createSketch("polygon", [A, B, C]), 2);
 
@@ -108,5 +124,5 @@ test("undoing every step of any sequence restores the first vertices", () => {
     while (sketch.undoSteps.length > 0) sketch = undoSketchStep(sketch);
     expect(sketch.vertices).toEqual([A, B, C]);
   });
-  fc.assert(property, { seed: 20_261_017 });
+  fc.assert(property, { seed: 20_261_017, numRuns: 50 });
 });

@@ -6,7 +6,7 @@ import {
   projectToMercator,
   TILE_SIZE_PT,
 } from "@flankline/core/measurement";
-import { buildPillLabel } from "@flankline/core/scene";
+import { buildPillLabel, chooseClearLabels } from "@flankline/core/scene";
 import { HALO_COLOURS } from "@flankline/core/symbols";
 import {
   convertVertexToPosition,
@@ -110,8 +110,9 @@ export function drawSketchShape(sketch, crosshair, tone) {
   };
 }
 
-/** Returns a pill with the length of each `[from, to]` leg that is in view and long enough to carry one. */
-export function drawLegLabels(legs, { bounds, zoom }, formatDistance) {
+/** Returns a pill with the length of each `[from, to]` leg that is in view and has room for one, the last legs first. */
+export function drawLegLabels(legs, view, formatDistance) {
+  const { bounds, zoom } = view;
   const labels = legs.flatMap(([from, to], index) => {
     const coordinate = findMidpoint(from, to);
     const lengthM = measureLegM(from, to);
@@ -133,7 +134,8 @@ export function drawLegLabels(legs, { bounds, zoom }, formatDistance) {
       offsetYPt: isLevel ? LEG_LABEL_OFFSET_PT : 0,
     });
   });
-  return labels.slice(-MAX_LEG_LABEL_COUNT);
+  const optionLists = labels.reverse().map((label) => [label]);
+  return chooseClearLabels(optionLists, view).slice(0, MAX_LEG_LABEL_COUNT);
 }
 
 /** Lists the vertices that get a handle. Of a long path, only those in view that can be told apart do. */

@@ -7,6 +7,7 @@ export const useStrings = defineStrings("sketch", {
   myPosition: "My position",
   typeCoordinate: "Coordinate",
   noFix: "No GPS fix yet. Aim with the crosshair instead.",
+  poorFix: "GPS is only good to ±{{distance}}. Check the position.",
   readout: {
     crosshair: "Crosshair",
     length: "Length",
@@ -19,6 +20,7 @@ export const useStrings = defineStrings("sketch", {
   },
   crossing: "The outline crosses itself",
   vertex: {
+    label: "Point {{number}}",
     insert: "Insert point",
     remove: "Remove point",
     split: "Split here",

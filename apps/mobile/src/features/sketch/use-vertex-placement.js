@@ -2,10 +2,13 @@ import { useInstance, useServices } from "../../runtime/index.js";
 import { useSnackbar } from "../../ui/index.js";
 import { useMapCamera, useMapLongPress, useMapPress } from "../map/index.js";
 import { getPositionTracker } from "../position/index.js";
+import { useFormatters } from "../preferences/index.js";
 import { isLabelPress } from "../scene/index.js";
 import { placeVertex, selectVertex } from "./sketch-model.js";
 import { useStrings } from "./strings.js";
 import { getPressedVertexIndex } from "./VertexHandles.js";
+
+const POOR_ACCURACY_M = 50;
 
 /** Turns map taps into vertices, and returns the other ways to place one. `onPlace` runs after each. */
 export function useVertexPlacement({ onChange, onPlace }) {
@@ -14,6 +17,8 @@ export function useVertexPlacement({ onChange, onPlace }) {
   const camera = useMapCamera();
   const tracker = useInstance(getPositionTracker);
   const showSnackbar = useSnackbar();
+  const { formatDistance } = useFormatters();
+  const showWarning = (message) => showSnackbar({ message, tone: "warning" });
 
   function placePosition({ lat, lon }, { isAiming }) {
     haptics.playHaptic("impact");
@@ -55,8 +60,11 @@ export function useVertexPlacement({ onChange, onPlace }) {
 
     placeAtOwnPosition() {
       const fix = tracker.getCurrentFix();
-      if (fix) placeAndShow(fix);
-      else showSnackbar({ message: t("noFix"), tone: "warning" });
+      if (!fix) return showWarning(t("noFix"));
+
+      placeAndShow(fix);
+      if (fix.acc > POOR_ACCURACY_M)
+        showWarning(t("poorFix", { distance: formatDistance(fix.acc) }));
     },
   };
 }

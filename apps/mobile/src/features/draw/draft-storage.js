@@ -1,0 +1,42 @@
+const SIGNED_OUT_KEY = "signedOut";
+
+/**
+ * Stores one Draft per account, because a Draft can hold an item of a shared map. One that was
+ * started signed out stays available after signing in.
+ *
+ * The form's fields have their own store, so that a keystroke does not rewrite a long line.
+ */
+export function createDraftStorage({ draftStore, fieldsStore, session }) {
+  const getAccountKey = () =>
+    session.store.getState().user?.id ?? SIGNED_OUT_KEY;
+  const getActiveKey = () =>
+    draftStore.getState()[getAccountKey()] ? getAccountKey() : SIGNED_OUT_KEY;
+
+  // A Draft is deleted before its fields and written after them, so a kill never mismatches the two.
+  function deleteDraft(key) {
+    draftStore.setState({ [key]: undefined });
+    fieldsStore.setState({ [key]: undefined });
+  }
+  session.subscribeToAccountDeletion(deleteDraft);
+
+  return {
+    getDraft: () => draftStore.getState()[getActiveKey()] ?? null,
+    getFields: () => fieldsStore.getState()[getActiveKey()] ?? null,
+    setDraft: (draft) => draftStore.setState({ [getActiveKey()]: draft }),
+    setFields: (fields) => fieldsStore.setState({ [getActiveKey()]: fields }),
+    discardDraft: () => deleteDraft(getActiveKey()),
+
+    replaceDraft(draft, fields) {
+      deleteDraft(getActiveKey());
+      fieldsStore.setState({ [getAccountKey()]: fields });
+      draftStore.setState({ [getAccountKey()]: draft });
+    },
+
+    subscribe(listener) {
+      const unsubscribeFunctions = [draftStore, fieldsStore, session.store].map(
+        (store) => store.subscribe(listener),
+      );
+      return () => unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
+    },
+  };
+}
