@@ -21,7 +21,7 @@ export function applyTextScale(scale) {
   }
 
   const elements = [
-    ...document.querySelectorAll('[style*="font-size"]'),
+    ...document.querySelectorAll('[style*="font-size"]:not(svg *)'),
   ].filter((element) => findProp(element, "allowFontScaling") !== false);
 
   for (const element of elements) {

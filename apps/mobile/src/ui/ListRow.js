@@ -53,7 +53,7 @@ export function ListRow({
       >
         {icon ? <Icon icon={icon} color={titleColor} /> : leading}
         <View style={styles.text}>
-          <Text variant="headline" color={titleColor} numberOfLines={2}>
+          <Text variant="headline" color={titleColor} numberOfLines={3}>
             {title}
           </Text>
           <Subtitle>{subtitle}</Subtitle>

@@ -3,7 +3,15 @@ import { Text as NativeText, StyleSheet } from "react-native";
 import { useTheme } from "./theme.js";
 import { getFontStyle } from "./typography.js";
 
-const MAX_FONT_SCALE = 2;
+// As in the platforms' own type scales, text that is already large grows less.
+const MAX_FONT_SCALES = {
+  display: 1.3,
+  titleLarge: 1.4,
+  title: 1.4,
+  coordinate: 1.5,
+  headline: 1.8,
+};
+const DEFAULT_MAX_FONT_SCALE = 2;
 
 /** Text in a type scale `variant`. `color` is a token name; `weight` is 400, 500 or 600. */
 export function Text({
@@ -19,7 +27,7 @@ export function Text({
 
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? DEFAULT_MAX_FONT_SCALE}
       style={[
         getFontStyle(variant, weight),
         {

@@ -12,7 +12,7 @@ import { DARK_MAP_STYLE, LIGHT_MAP_STYLE } from "./google-map-styles.js";
 import { convertLatLngToPosition } from "./lat-lng.js";
 import { getMapCamera, useMapCamera } from "./map-camera-hooks.js";
 import { convertToNativeCamera } from "./map-camera.js";
-import { getPressHandlers } from "./map-presses.js";
+import { getPressHandlers, MapLayerContext } from "./map-presses.js";
 
 const MAP_TYPES = {
   terrain: "terrain",
@@ -38,13 +38,15 @@ export function MapCanvas({ hidesGoogleTiles, children }) {
   const [initialCamera] = useState(() =>
     convertToNativeCamera(camera.getView()),
   );
-  const [isReady, setIsReady] = useState(false);
+  // Android recreates its map after another screen, and restores each child with its first props.
+  const [readyCount, setReadyCount] = useState(0);
+  const isReady = readyCount > 0;
 
   useEffect(() => {
-    if (!isReady) return;
+    if (readyCount === 0) return;
     camera.attachMap(mapRef.current, { isMotionReduced });
     return () => camera.attachMap(null);
-  }, [camera, isReady, isMotionReduced]);
+  }, [camera, readyCount, isMotionReduced]);
 
   useEffect(() => {
     // Android runs view commands before the prop updates of the same frame.
@@ -74,7 +76,7 @@ export function MapCanvas({ hidesGoogleTiles, children }) {
       position: convertLatLngToPosition(nativeEvent.coordinate),
       markerId: getMarkerId(nativeEvent),
     };
-    pressHandlers[kind].some((handler) => handler(press));
+    pressHandlers[kind].some((listener) => listener.handlePress(press));
   }
 
   function handlePress(pressEvent) {
@@ -107,7 +109,7 @@ export function MapCanvas({ hidesGoogleTiles, children }) {
         showsIndoors={false}
         toolbarEnabled={false}
         moveOnMarkerPress={false}
-        onMapReady={() => setIsReady(true)}
+        onMapReady={() => setReadyCount((count) => count + 1)}
         onRegionChangeStart={handleRegionChangeStart}
         onRegionChange={handleRegionChange}
         onRegionChangeComplete={camera.handleIdle}
@@ -116,7 +118,11 @@ export function MapCanvas({ hidesGoogleTiles, children }) {
         onMarkerPress={handleMarkerPress}
         onLongPress={(pressEvent) => dispatchPress("longPress", pressEvent)}
       >
-        {isReady && children}
+        {isReady && (
+          <MapLayerContext key={readyCount} value>
+            {children}
+          </MapLayerContext>
+        )}
       </MapView>
     </View>
   );

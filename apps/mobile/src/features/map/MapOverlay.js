@@ -123,10 +123,12 @@ export function MapSheet({
   ...sheetProps
 }) {
   const { closePanel } = usePanels();
-  const windowHeightPt = useWindowDimensions().height;
+  const { height: windowHeightPt, fontScale } = useWindowDimensions();
   const size = fullHeight
     ? { height: windowHeightPt }
-    : { maxHeight: windowHeightPt * maxHeightFraction };
+    : {
+        maxHeight: windowHeightPt * maxHeightFraction * Math.max(1, fontScale),
+      };
 
   return (
     <MapOverlay

@@ -1,7 +1,10 @@
-import { useEffect, useRef } from "react";
+import { createContext, useContext, useEffect, useRef } from "react";
 import { defineInstance, useInstance } from "../../runtime/index.js";
 
-/** The handlers of each kind of press, newest first. */
+/** True inside the map, and false in a panel over it. */
+export const MapLayerContext = createContext(false);
+
+/** The handlers of each kind of press: a panel's before the layers', and newest first. */
 export const getPressHandlers = defineInstance(() => ({
   press: [],
   longPress: [],
@@ -9,6 +12,7 @@ export const getPressHandlers = defineInstance(() => ({
 
 function usePressHandler(kind, handler) {
   const handlers = useInstance(getPressHandlers)[kind];
+  const isLayer = useContext(MapLayerContext);
   // React 19.2's useEffectEvent keeps its first closure inside a memo component.
   const handlerRef = useRef(handler);
 
@@ -17,14 +21,18 @@ function usePressHandler(kind, handler) {
   });
 
   useEffect(() => {
-    const listener = (press) => handlerRef.current(press);
+    const listener = {
+      isLayer,
+      handlePress: (press) => handlerRef.current(press),
+    };
     handlers.unshift(listener);
+    handlers.sort((first, second) => first.isLayer - second.isLayer);
     return () => void handlers.splice(handlers.indexOf(listener), 1);
-  }, [handlers]);
+  }, [handlers, isLayer]);
 }
 
 /**
- * Handles taps on the map. The handler mounted last runs first, and returns true to consume the
+ * Handles taps on the map. A handler returns true to consume the
  * tap. The SDK gives a tap on a marker to that marker, so `position` is then the marker's.
  *
  * @param {(press: { position: { lat: number, lon: number }, markerId?: string }) => boolean | void} handler

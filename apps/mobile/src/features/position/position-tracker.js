@@ -77,6 +77,8 @@ export function createPositionTracker({
     if (shouldRun === isBackgroundRunning) return;
     // Android refuses to start a foreground service from the background.
     if (shouldRun && !appState.isActive()) return;
+    // With location services off, Android reports success and never delivers a fix.
+    if (shouldRun && store.getState().access !== "granted") return;
 
     if (shouldRun) await backgroundLocation.startUpdates(notification);
     else await backgroundLocation.stopUpdates();
