@@ -1,7 +1,10 @@
 import { test } from "node:test";
 import { openDashboard, startDashboardServer } from "../harness/dashboard.js";
 
-/** Centres the map with the search box, then presses Enter on it until the marker there has loaded. */
+/**
+ * Searches for a position, then presses Enter at the map's centre until the marker there has loaded.
+ * A result is shown clear of the toolbar, so `coordinates` are about 90 m south of the marker.
+ */
 async function selectPosition({ page, press, waitForMap }, coordinates) {
   const searchBox = page.getByPlaceholder("Grid ref or coordinates");
   await searchBox.fill(coordinates);
@@ -48,12 +51,12 @@ for (const theme of ["light", "dark"]) {
     await dashboard.capture("layers-forecast");
     await dashboard.press("Close");
 
-    await selectPosition(dashboard, "-33.67399, 150.35031");
+    await selectPosition(dashboard, "-33.67479, 150.35031");
     await dashboard.waitForText("Taken");
     await dashboard.capture("layers-cameras");
     await dashboard.press("Close");
 
-    await selectPosition(dashboard, "-33.64152, 150.29157");
+    await selectPosition(dashboard, "-33.64232, 150.29157");
     await dashboard.waitForText("Out of control");
     await dashboard.capture("layers-incident");
   });
