@@ -43,6 +43,7 @@ CREATE TABLE "maps" (
 	"owner_id" uuid NOT NULL,
 	"symbol_set" "symbol_set" NOT NULL,
 	"sequence" bigint DEFAULT 0 NOT NULL,
+	"lost_sequence_ranges" jsonb DEFAULT '[]'::jsonb NOT NULL,
 	"item_count" integer DEFAULT 0 NOT NULL,
 	"invite_code" text NOT NULL,
 	"invite_expires_at" timestamp with time zone NOT NULL,

@@ -1,3 +1,5 @@
+import { existsSync } from "node:fs";
+import { join } from "node:path";
 import { z } from "zod";
 
 const httpUrl = z
@@ -7,6 +9,13 @@ const httpUrl = z
 const commaSeparatedList = z
   .string()
   .transform((text) => text.split(",").map((entry) => entry.trim()));
+
+const dashboardDirectory = z
+  .string()
+  .refine(
+    (directory) => existsSync(join(directory, "index.html")),
+    "must be a dashboard build, with an index.html",
+  );
 
 const configSchema = z
   .object({
@@ -21,7 +30,7 @@ const configSchema = z
       .default("info"),
     TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
     CORS_ORIGINS: commaSeparatedList.default([]),
-    DASHBOARD_DIRECTORY: z.string().optional(),
+    DASHBOARD_DIRECTORY: dashboardDirectory.optional(),
     LAYERS_CONFIG_FILE: z.string().optional(),
 
     SMTP_URL: z.url({ protocol: /^smtps?$/ }),
@@ -65,6 +74,7 @@ function requireTogether(names) {
   );
 }
 
+/** The environment is invalid. The message lists each variable at fault. */
 export class ConfigError extends Error {}
 
 /**

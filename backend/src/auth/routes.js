@@ -1,4 +1,5 @@
 import { z } from "@hono/zod-openapi";
+import { runTransaction } from "../database/database.js";
 import { getClientAddress } from "../http/client-address.js";
 import { defineRoute } from "../http/route-definition.js";
 import { emailSchema, timestampSchema } from "../http/schemas.js";
@@ -113,7 +114,7 @@ export function registerAuthRoutes(app, dependencies) {
       const user = c.get("user");
       const sessionId = c.get("sessionId");
 
-      await database.transaction(async (transaction) => {
+      await runTransaction(database, async (transaction) => {
         await deleteSession(transaction, sessionId);
         await publishEvent(transaction, {
           type: "sessions.revoked",

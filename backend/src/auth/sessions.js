@@ -9,9 +9,6 @@ const DAY_MS = 86_400_000;
 // A volunteer may not open the app between fire seasons, and may have no signal when they do.
 const SESSION_LIFETIME_MS = 365 * DAY_MS;
 
-// One edit makes every member of a map pull within a few milliseconds of each other.
-const LOOKUP_DELAY_MS = 4;
-
 function defineSessionLookup(name, column) {
   const selectSessions = definePreparedQuery(name, (database) =>
     database
@@ -31,7 +28,7 @@ function defineSessionLookup(name, column) {
     const rowsByKey = new Map(rows.map((row) => [row.key, row]));
     return keys.map((key) => rowsByKey.get(key));
   }
-  return defineBatchedLookup(loadSessions, { delayMs: LOOKUP_DELAY_MS });
+  return defineBatchedLookup(loadSessions);
 }
 
 const lookUpByTokenHash = defineSessionLookup(

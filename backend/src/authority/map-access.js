@@ -19,27 +19,31 @@ export const mapAccessColumns = {
 
 const rolesByUserId = sql`(
   select json_object_agg(user_id, role) from effective_roles
-  where map_id = ${sql.placeholder("mapId")} and user_id = any(${sql.placeholder("userIds")})
+  where map_id = ${maps.id} and user_id = any(${sql.placeholder("userIds")})
 )`;
 
-const selectMapWithRoles = definePreparedQuery("map_with_roles", (database) =>
+const selectMapsWithRoles = definePreparedQuery("maps_with_roles", (database) =>
   database
     .select({ map: maps, owner: mapAccessColumns.owner, rolesByUserId })
     .from(maps)
     .innerJoin(users, eq(users.id, maps.ownerId))
-    .where(eq(maps.id, sql.placeholder("mapId"))),
+    .where(sql`${maps.id} = any(${sql.placeholder("mapIds")})`),
+);
+
+const lockMapRow = definePreparedQuery("lock_map", (database) =>
+  database
+    .select({ id: maps.id })
+    .from(maps)
+    .where(eq(maps.id, sql.placeholder("mapId")))
+    .for("no key update"),
 );
 
 const lookUpMapAccess = defineBatchedLookup(async (database, requests) => {
-  async function selectMap(mapId) {
-    const userIds = requests
-      .filter((request) => request.mapId === mapId)
-      .map(({ userId }) => userId);
-    const [row] = await selectMapWithRoles(database, { mapId, userIds });
-    return [mapId, row];
-  }
-  const mapIds = new Set(requests.map(({ mapId }) => mapId));
-  const rowsByMapId = new Map(await Promise.all([...mapIds].map(selectMap)));
+  const rows = await selectMapsWithRoles(database, {
+    mapIds: [...new Set(requests.map(({ mapId }) => mapId))],
+    userIds: requests.map(({ userId }) => userId),
+  });
+  const rowsByMapId = new Map(rows.map((row) => [row.map.id, row]));
 
   return requests.map(({ mapId, userId }) => {
     const row = rowsByMapId.get(mapId);
@@ -70,9 +74,7 @@ export async function loadMapAccess(database, { mapId, userId }) {
  * These are two statements so that the second sees what the lock's previous holder wrote.
  */
 export async function lockMapAccess(transaction, { mapId, userId }) {
-  await transaction.execute(
-    sql`select from maps where id = ${mapId} for no key update`,
-  );
+  await lockMapRow(transaction, { mapId });
   return loadMapAccess(transaction, { mapId, userId });
 }
 

@@ -1,4 +1,5 @@
 import { and, eq, sql } from "drizzle-orm";
+import { runTransaction } from "../database/database.js";
 import { ApiError } from "../http/api-error.js";
 import { publishMemberChanges } from "../members/events.js";
 import { listUserMapIds } from "../members/queries.js";
@@ -48,7 +49,7 @@ async function retirePurchase(transaction, { store, purchaseId, userId, now }) {
 export function recordPurchase(database, { store, purchase, userId, now }) {
   const { purchaseId, statusAt, isRevoked, replacedPurchaseId } = purchase;
 
-  return database.transaction(async (transaction) => {
+  return runTransaction(database, async (transaction) => {
     await transaction
       .insert(purchases)
       .values({ store, purchaseId, userId, statusAt, expiresAt: 0 })

@@ -1,18 +1,14 @@
 import DataLoader from "dataloader";
 
 /**
- * Defines a lookup whose concurrent calls share one query. Nothing is cached: that query starts
+ * Defines a lookup whose calls in one tick share one query. Nothing is cached: that query starts
  * after every call that it answers, so a result is never older than its request.
  *
  * @param {(database: object, keys: unknown[]) => Promise<unknown[]>} loadBatch Returns a value per key, in order.
- * @param {{ delayMs?: number }} [options] How long to collect calls; by default, the current tick.
  * @returns {(database: object, key: unknown) => Promise<unknown>}
  */
-export function defineBatchedLookup(loadBatch, { delayMs } = {}) {
+export function defineBatchedLookup(loadBatch) {
   const loaders = new WeakMap();
-  const batchScheduleFn = delayMs
-    ? (dispatch) => setTimeout(dispatch, delayMs)
-    : undefined;
 
   return (database, key) => {
     if (!loaders.has(database)) {
@@ -20,7 +16,6 @@ export function defineBatchedLookup(loadBatch, { delayMs } = {}) {
         database,
         new DataLoader((keys) => loadBatch(database, keys), {
           cache: false,
-          batchScheduleFn,
         }),
       );
     }

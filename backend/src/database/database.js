@@ -2,6 +2,7 @@ import { drizzle } from "drizzle-orm/node-postgres";
 import pg from "pg";
 
 const CONNECTION_TIMEOUT_MS = 10_000;
+const CASING = "snake_case";
 
 /** Opens a connection pool. Close it with `database.$client.end()`. */
 export function createDatabase({ config, logger }) {
@@ -18,11 +19,11 @@ export function createDatabase({ config, logger }) {
   pool.on("error", logConnectionError);
   pool.on("connect", (client) => client.on("error", logConnectionError));
 
-  return drizzle({ client: pool, casing: "snake_case" });
+  return drizzle({ client: pool, casing: CASING });
 }
 
 /**
- * Defines a query that is compiled and planned once per database or transaction.
+ * Defines a query that is compiled and planned once per connection.
  * For queries that run on every request, where building the SQL costs more than running it.
  *
  * @param {string} name Unique statement name.
@@ -37,4 +38,23 @@ export function definePreparedQuery(name, buildQuery) {
       statements.set(database, buildQuery(database).prepare(name));
     return statements.get(database).execute(parameters);
   };
+}
+
+const connectionsByClient = new WeakMap();
+
+/**
+ * Like `database.transaction`, but `runQueries` gets the same object each time for a pooled
+ * connection, so its prepared queries are not compiled again in every transaction.
+ */
+export async function runTransaction(database, runQueries) {
+  const client = await database.$client.connect();
+  if (!connectionsByClient.has(client))
+    connectionsByClient.set(client, drizzle({ client, casing: CASING }));
+  const connection = connectionsByClient.get(client);
+
+  try {
+    return await connection.transaction(() => runQueries(connection));
+  } finally {
+    client.release();
+  }
 }

@@ -22,7 +22,7 @@ function describeSuccess(response, responseType) {
 }
 
 function limitBodySize(maxSize) {
-  return bodyLimit({
+  const countBodyBytes = bodyLimit({
     maxSize,
     onError() {
       throw new ApiError(
@@ -32,6 +32,12 @@ function limitBodySize(maxSize) {
       );
     },
   });
+
+  // Node enforces Content-Length, and `bodyLimit` would first convert the body to a web stream.
+  return (c, next) =>
+    Number(c.req.header("Content-Length")) <= maxSize
+      ? next()
+      : countBodyBytes(c, next);
 }
 
 /**

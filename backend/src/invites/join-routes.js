@@ -2,6 +2,7 @@ import { z } from "@hono/zod-openapi";
 import { NONCE, secureHeaders } from "hono/secure-headers";
 import { requireSession } from "../auth/middleware.js";
 import { loadMapAccess, lockMapAccess } from "../authority/index.js";
+import { runTransaction } from "../database/database.js";
 import { ApiError } from "../http/api-error.js";
 import { getClientAddress } from "../http/client-address.js";
 import { defineRoute } from "../http/route-definition.js";
@@ -108,7 +109,7 @@ export function registerJoinRoutes(app, dependencies) {
       const { mapId } = await resolveInvite(c);
       const member = { mapId, userId: c.get("user").id };
 
-      await database.transaction(async (transaction) => {
+      await runTransaction(database, async (transaction) => {
         await lockMapAccess(transaction, member);
         await raiseUserGrant(transaction, {
           ...member,

@@ -4,6 +4,7 @@ import {
   authorizeMapAction,
   getPlanLimits,
 } from "../authority/index.js";
+import { runTransaction } from "../database/database.js";
 import { generateInvite } from "../invites/invite-code.js";
 import { upsertUserGrant } from "../members/queries.js";
 import { deletePhotoFiles, listPhotoKeys } from "../photos/photo-files.js";
@@ -32,7 +33,7 @@ export async function createMap(
     ...generateInvite(now),
   };
 
-  await database.transaction(async (transaction) => {
+  await runTransaction(database, async (transaction) => {
     const { owner, mapCount, activeMapCount } = await lockOwnerUsage(
       transaction,
       userId,

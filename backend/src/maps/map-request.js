@@ -1,4 +1,5 @@
 import { assertPermitted, lockMapAccess } from "../authority/index.js";
+import { runTransaction } from "../database/database.js";
 import { publishMemberChanges } from "../members/events.js";
 
 /** Describes the signed-in user's `action` on the map that the path names. */
@@ -18,7 +19,7 @@ export function getMapRequest(c, action) {
  * @param {(transaction: object, map: object) => Promise<unknown>} applyChange
  */
 export function changeMap(database, request, applyChange) {
-  return database.transaction(async (transaction) => {
+  return runTransaction(database, async (transaction) => {
     const access = await lockMapAccess(transaction, request);
     assertPermitted(access, request.action);
 

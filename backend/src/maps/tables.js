@@ -2,6 +2,7 @@ import {
   bigint,
   index,
   integer,
+  jsonb,
   pgEnum,
   pgTable,
   text,
@@ -24,6 +25,8 @@ export const maps = pgTable(
     symbolSet: symbolSet().notNull(),
     /** The sync cursor. It is only incremented under this row's lock. */
     sequence: bigint({ mode: "number" }).notNull().default(0),
+    /** Exclusive `[start, end]` ranges of sequence numbers that were lost in a database restore. */
+    lostSequenceRanges: jsonb().notNull().default([]),
     itemCount: integer().notNull().default(0),
     inviteCode: text().notNull().unique("maps_invite_code_unique"),
     inviteExpiresAt: epochTimestamp().notNull(),

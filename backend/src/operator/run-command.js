@@ -1,6 +1,7 @@
 import { eq } from "drizzle-orm";
 import { publishMemberChanges } from "../members/events.js";
 import { listUserMapIds } from "../members/queries.js";
+import { markDatabaseRestored } from "../sync/database-restore.js";
 import { updateUser } from "../users/queries.js";
 import { serializeUser } from "../users/schemas.js";
 import { users } from "../users/tables.js";
@@ -13,25 +14,15 @@ const COMMAND_CHANGES = new Map([
   ["revoke-agency", { agencyAuthorised: false }],
 ]);
 
+const USAGE = [
+  `Usage: npm run operator -- <${[...COMMAND_CHANGES.keys()].join("|")}> <email>`,
+  "       npm run operator -- mark-restored",
+].join("\n");
+
+/** A command that cannot run as typed. The message is for the operator. */
 export class UsageError extends Error {}
 
-/**
- * Runs an operator command on an existing account.
- *
- * @param {object} dependencies
- * @param {string[]} commandLine The command and the account's email address.
- * @returns {Promise<string>} The account's resulting state.
- */
-export async function runOperatorCommand(
-  { database, clock },
-  [command, email],
-) {
-  if (!COMMAND_CHANGES.has(command) || !email) {
-    throw new UsageError(
-      `Usage: npm run operator -- <${[...COMMAND_CHANGES.keys()].join("|")}> <email>`,
-    );
-  }
-
+async function runAccountCommand({ database, clock }, command, email) {
   let [user] = await database
     .select()
     .from(users)
@@ -52,4 +43,22 @@ export async function runOperatorCommand(
 
   const { plan, agencyAuthorised } = serializeUser(user, clock.now());
   return `${user.email}: plan=${plan} agencyAuthorised=${agencyAuthorised}`;
+}
+
+/**
+ * Runs an operator command.
+ *
+ * @param {object} dependencies
+ * @param {string[]} commandLine The command, and for an account command its email address.
+ * @returns {Promise<string>} The outcome, for the terminal.
+ */
+export async function runOperatorCommand(dependencies, [command, email]) {
+  if (command === "mark-restored") {
+    const { database, clock } = dependencies;
+    const mapCount = await markDatabaseRestored(database, clock.now());
+    return `Maps marked as restored: ${mapCount}`;
+  }
+
+  if (!COMMAND_CHANGES.has(command) || !email) throw new UsageError(USAGE);
+  return runAccountCommand(dependencies, command, email);
 }

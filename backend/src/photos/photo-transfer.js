@@ -3,16 +3,16 @@ import {
   authorizeMapAction,
   lockMapAccess,
 } from "../authority/index.js";
+import { runTransaction } from "../database/database.js";
 import { ApiError } from "../http/api-error.js";
 import { PROTOCOL_LIMITS } from "../protocol-limits.js";
-import { loadEntities } from "../sync/queries.js";
+import { findEntity } from "../sync/queries.js";
 import { writeEntities } from "../sync/write-entities.js";
 import { detectImageType } from "./image-type.js";
 import { buildPhotoKey } from "./photo-files.js";
 
 async function loadPhoto(database, { mapId, photoId }) {
-  const entities = await loadEntities(database, mapId, [photoId]);
-  const photo = entities.get(photoId);
+  const photo = await findEntity(database, mapId, photoId);
   if (photo?.entity !== "photo")
     throw new ApiError(
       404,
@@ -41,7 +41,7 @@ function assertAcceptableImage(bytes) {
 
 /** Advances the photo's sequence but not its version, so that no queued edit of it becomes stale. */
 function markPhotoUploaded(database, request) {
-  return database.transaction(async (transaction) => {
+  return runTransaction(database, async (transaction) => {
     const { map } = await lockMapAccess(transaction, request);
     const photo = await loadPhoto(transaction, request);
 

@@ -1,4 +1,4 @@
-import { and, eq, lt, sql } from "drizzle-orm";
+import { and, eq, sql } from "drizzle-orm";
 import { effectiveRoles } from "../members/tables.js";
 import { personColumns, selectPersonName } from "../users/queries.js";
 import { users } from "../users/tables.js";
@@ -16,27 +16,6 @@ const positionColumns = {
   accuracyM: livePositions.accuracyM,
   isSharing,
 };
-
-/** Adds fixes, each with `mapId` and `userId`, to the history. Repeated fixes are ignored. */
-export async function insertHistory(database, fixes) {
-  await database.insert(positionHistory).values(fixes).onConflictDoNothing();
-}
-
-/** Makes a fix the live position and returns it, or returns undefined if the stored one is as new. */
-export async function upsertLivePosition(database, fix) {
-  const row = { headingDeg: null, speed: null, accuracyM: null, ...fix };
-
-  const [position] = await database
-    .insert(livePositions)
-    .values(row)
-    .onConflictDoUpdate({
-      target: [livePositions.mapId, livePositions.userId],
-      set: row,
-      setWhere: lt(livePositions.at, fix.at),
-    })
-    .returning(positionColumns);
-  return position;
-}
 
 /** Ends sharing for a map, a user or both, and returns the positions that were being shared. */
 export function markPositionsStopped(database, { mapId, userId, now }) {

@@ -10,13 +10,13 @@ const KEEP_ALIVE_DELAY_MS = 10_000;
  * SQL that sends an event to every server instance. Inside a transaction it is delivered on commit.
  * PostgreSQL limits the payload to 8000 bytes, so an event carries ids or a position, never an item.
  */
-export function buildEventQuery(event) {
-  return sql`select pg_notify(${CHANNEL}, ${JSON.stringify(event)})`;
+export function buildEventCall(eventJson) {
+  return sql`pg_notify(${CHANNEL}, ${eventJson})`;
 }
 
-/** Runs `buildEventQuery`. */
+/** Runs `buildEventCall` as its own statement. */
 export async function publishEvent(database, event) {
-  await database.execute(buildEventQuery(event));
+  await database.execute(sql`select ${buildEventCall(JSON.stringify(event))}`);
 }
 
 /**

@@ -4,24 +4,35 @@ import {
   getMapLimits,
   lockMapAccess,
 } from "../authority/index.js";
+import { runTransaction } from "../database/database.js";
 import { evaluateBatch } from "./evaluate-batch.js";
 import { parseEdit } from "./parse-edit.js";
 import {
   addPersonNames,
   countPhotosByItem,
-  loadAppliedVersions,
-  loadEntities,
+  countTrackChunks,
+  loadEditTargets,
 } from "./queries.js";
-
 import { writeEntities } from "./write-entities.js";
+
+/** Photos and track chunks are counted only for a batch that has some. */
+async function loadQuota(transaction, { access: { map, owner }, edits, now }) {
+  const kinds = new Set(edits.map((edit) => edit.entity));
+
+  return createContentQuota({
+    limits: getMapLimits(owner, now),
+    itemCount: map.itemCount,
+    photoCounts: kinds.has("photo")
+      ? await countPhotosByItem(transaction, map.id)
+      : new Map(),
+    trackChunkCount: kinds.has("trackChunk")
+      ? await countTrackChunks(transaction, map.id)
+      : 0,
+  });
+}
 
 async function lockBatchState(transaction, { mapId, userId, edits, now }) {
   const access = await lockMapAccess(transaction, { mapId, userId });
-  const hasPhotos = edits.some((edit) => edit.entity === "photo");
-  const photoCounts = hasPhotos
-    ? await countPhotosByItem(transaction, mapId)
-    : new Map();
-  const limits = getMapLimits(access.owner, now);
 
   return {
     mapId,
@@ -30,21 +41,8 @@ async function lockBatchState(transaction, { mapId, userId, edits, now }) {
     sequence: access.map.sequence,
     canRead: !findRefusal(access, "read"),
     refusal: findRefusal(access, "edit"),
-    quota: createContentQuota({
-      limits,
-      itemCount: access.map.itemCount,
-      photoCounts,
-    }),
-    entities: await loadEntities(
-      transaction,
-      mapId,
-      edits.map((edit) => edit.entityId),
-    ),
-    appliedVersions: await loadAppliedVersions(
-      transaction,
-      mapId,
-      edits.map((edit) => edit.id),
-    ),
+    quota: await loadQuota(transaction, { access, edits, now }),
+    ...(await loadEditTargets(transaction, mapId, edits)),
   };
 }
 
@@ -77,7 +75,8 @@ export async function pushEdits(
   const parsedEdits = edits.map(parseEdit);
   const validEdits = parsedEdits.map(({ edit }) => edit).filter(Boolean);
 
-  const { state, results, sequence } = await database.transaction(
+  const { state, results, sequence } = await runTransaction(
+    database,
     async (transaction) => {
       const batchState = await lockBatchState(transaction, {
         mapId,

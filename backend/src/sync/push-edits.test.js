@@ -6,6 +6,8 @@ import {
   buildItemEdit,
   buildItemEdits,
   buildPhotoEdit,
+  buildTrackChunkEdit,
+  createMap,
   createMapWithMember,
 } from "../../test-support/fixtures.js";
 import { createTestServer, START_TIME } from "../../test-support/server.js";
@@ -241,6 +243,22 @@ test("an item of a free map holds five photos", async (t) => {
   const response = await pushEdits(buildAttachedPhotoEdit(), buildPhotoEdit());
 
   assert.deepEqual(listOutcomes(response), ["photo_limit", "applied"]);
+});
+
+test("a free map holds 1000 track chunks", async (t) => {
+  const { owner, path } = await createMap(await createTestServer(t));
+  const buildChunkEdits = (length) =>
+    Array.from({ length }, () => buildTrackChunkEdit([START_TIME]));
+  await owner.post(`${path}/edits`, {
+    edits: buildChunkEdits(999),
+    omitAppliedEntities: true,
+  });
+
+  const response = await owner.post(`${path}/edits`, {
+    edits: buildChunkEdits(2),
+  });
+
+  assert.deepEqual(listOutcomes(response), ["applied", "track_limit"]);
 });
 
 test("a batch of more than 1000 edits is refused with the limit", async (t) => {

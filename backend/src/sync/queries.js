@@ -7,28 +7,55 @@ import { appliedEdits, entities } from "./tables.js";
  * Looks up each id by primary key. `limit 1` keeps that plan: statistics lag behind a bulk import,
  * and the planner would otherwise scan the whole map for every batch.
  */
-async function selectByIds(database, table, { mapId, ids }) {
+function buildIdLookup(table, mapId, ids) {
+  return sql`
+    unnest(${sql.param(ids)}::uuid[]) as requested (id),
+    lateral (select * from ${table} where id = requested.id and map_id = ${mapId} limit 1) as found
+  `;
+}
+
+/**
+ * Loads by id the `entities` that `edits` refer to, and the `appliedVersions` that those
+ * of them which were applied before produced.
+ */
+export async function loadEditTargets(database, mapId, edits) {
+  const entityIds = edits.map((edit) => edit.entityId);
+  const editIds = edits.map((edit) => edit.id);
+
   const { rows } = await database.execute(sql`
-    select found.*
-    from unnest(${sql.param(ids)}::uuid[]) as requested (id),
-      lateral (select * from ${table} where id = requested.id and map_id = ${mapId} limit 1) as found
+    select found.id, document, null as version from ${buildIdLookup(entities, mapId, entityIds)}
+    union all
+    select found.id, null, version from ${buildIdLookup(appliedEdits, mapId, editIds)}
   `);
-  return rows;
+
+  const targets = { entities: new Map(), appliedVersions: new Map() };
+  for (const { id, document, version } of rows) {
+    if (document) targets.entities.set(id, JSON.parse(document));
+    else targets.appliedVersions.set(id, version);
+  }
+  return targets;
 }
 
-/** A map's entities among `entityIds`, by id. */
-export async function loadEntities(database, mapId, entityIds) {
-  const rows = await selectByIds(database, entities, { mapId, ids: entityIds });
-  return new Map(rows.map((row) => [row.id, JSON.parse(row.document)]));
+/** One entity of a map, or undefined. */
+export async function findEntity(database, mapId, entityId) {
+  const [row] = await database
+    .select({ document: entities.document })
+    .from(entities)
+    .where(and(eq(entities.id, entityId), eq(entities.mapId, mapId)));
+  return row && JSON.parse(row.document);
 }
 
-/** The version that each already applied edit among `editIds` produced, by id. */
-export async function loadAppliedVersions(database, mapId, editIds) {
-  const rows = await selectByIds(database, appliedEdits, {
-    mapId,
-    ids: editIds,
-  });
-  return new Map(rows.map((row) => [row.id, row.version]));
+function matchUndeletedEntities(mapId, kind) {
+  return and(
+    eq(entities.mapId, mapId),
+    eq(entities.kind, kind),
+    eq(entities.deleted, false),
+  );
+}
+
+/** The number of a map's track chunks. */
+export function countTrackChunks(database, mapId) {
+  return database.$count(entities, matchUndeletedEntities(mapId, "trackChunk"));
 }
 
 /** The number of a map's photos by item id, with null for unattached photos. */
@@ -36,13 +63,7 @@ export async function countPhotosByItem(database, mapId) {
   const rows = await database
     .select({ itemId: entities.itemId, photoCount: count() })
     .from(entities)
-    .where(
-      and(
-        eq(entities.mapId, mapId),
-        eq(entities.kind, "photo"),
-        eq(entities.deleted, false),
-      ),
-    )
+    .where(matchUndeletedEntities(mapId, "photo"))
     .groupBy(entities.itemId);
   return new Map(rows.map((row) => [row.itemId, row.photoCount]));
 }

@@ -1,6 +1,6 @@
 import { sql } from "drizzle-orm";
 import { definePreparedQuery } from "../database/database.js";
-import { ApiError } from "../http/api-error.js";
+import { assertKnownCursor } from "./database-restore.js";
 
 const MAX_PAGE_BYTES = 4 * 1024 * 1024;
 
@@ -65,18 +65,10 @@ export function createChangesReader(database) {
     };
   }
 
-  return async function readChanges({
-    map: { id: mapId, sequence: until },
-    since,
-    limit,
-    historyStart,
-  }) {
-    if (since > until)
-      throw new ApiError(
-        409,
-        "cursor_ahead",
-        `since must be at most ${until}, got ${since}`,
-      );
+  return async function readChanges({ map, since, limit, historyStart }) {
+    assertKnownCursor(map, since);
+
+    const { id: mapId, sequence: until } = map;
     if (since === until)
       return { changesJson: "[]", cursor: until, hasMore: false };
 

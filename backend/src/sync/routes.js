@@ -1,5 +1,6 @@
 import { requireSession } from "../auth/middleware.js";
 import { authorizeMapAction, getHistoryStart } from "../authority/index.js";
+import { batchRequests } from "../http/request-batching.js";
 import { defineRoute, describeJsonResponse } from "../http/route-definition.js";
 import { getMapRequest } from "../maps/map-request.js";
 import { mapParamsSchema, serializeMap } from "../maps/schemas.js";
@@ -13,6 +14,9 @@ import {
   editResultsSchema,
   editSchema,
 } from "./schemas.js";
+
+// One edit makes every member of its map pull within a few milliseconds of each other.
+const PULL_BATCH_INTERVAL_MS = 30;
 
 const CONFLICT_ERROR = {
   code: "edit_conflict",
@@ -84,6 +88,7 @@ export function registerSyncRoutes(app, dependencies) {
       operationId: "getChanges",
       summary:
         "Get a page of the entities that changed after a cursor, deletions included",
+      middleware: [batchRequests(PULL_BATCH_INTERVAL_MS), mapRoute.middleware],
       query: changesQuerySchema,
       response: changesPageSchema,
       errors: [403, 404, 409],

@@ -1,49 +1,70 @@
 import { sql } from "drizzle-orm";
-import { buildEventQuery } from "../realtime/event-bus.js";
+import { definePreparedQuery } from "../database/database.js";
+import { buildEventCall } from "../realtime/event-bus.js";
 
-/** One array parameter for a whole batch, where Drizzle would bind a parameter per value. */
-function bindArray(rows, key) {
-  return sql.param(rows.map((row) => row[key]));
+const { placeholder } = sql;
+
+// Each column is one array parameter, so the statement is the same for a batch of any length.
+const entityUpsert = sql`
+  insert into entities (
+    map_id, document, id, kind, deleted, sequence,
+    author_id, updated_by_id, item_id, first_point_at, last_point_at
+  )
+  select ${placeholder("mapId")}::uuid, * from unnest(
+    string_to_array(${placeholder("documentLines")}, chr(10)),
+    ${placeholder("entityIds")}::uuid[],
+    ${placeholder("kinds")}::entity_kind[],
+    ${placeholder("deletedFlags")}::boolean[],
+    ${placeholder("sequences")}::bigint[],
+    ${placeholder("authorIds")}::uuid[],
+    ${placeholder("editorIds")}::uuid[],
+    ${placeholder("itemIds")}::uuid[],
+    ${placeholder("firstPointTimes")}::bigint[],
+    ${placeholder("lastPointTimes")}::bigint[]
+  )
+  on conflict (id, map_id) do update set
+    document = excluded.document,
+    deleted = excluded.deleted,
+    sequence = excluded.sequence,
+    updated_by_id = excluded.updated_by_id,
+    item_id = excluded.item_id,
+    first_point_at = excluded.first_point_at,
+    last_point_at = excluded.last_point_at
+`;
+
+const editInsert = sql`
+  insert into applied_edits (map_id, id, version)
+  select ${placeholder("mapId")}::uuid, *
+  from unnest(${placeholder("editIds")}::uuid[], ${placeholder("editVersions")}::integer[])
+`;
+
+const mapUpdate = sql`
+  update maps set
+    sequence = ${placeholder("sequence")},
+    item_count = ${placeholder("itemCount")},
+    updated_at = ${placeholder("updatedAt")}
+  where id = ${placeholder("mapId")}
+  returning id
+`;
+
+const writeBatch = definePreparedQuery("write_batch", (database) =>
+  database
+    .with(
+      database.$with("stored_entities", {}).as(entityUpsert),
+      database.$with("recorded_edits", {}).as(editInsert),
+      database.$with("updated_map", {}).as(mapUpdate),
+    )
+    .select({ notification: buildEventCall(placeholder("eventJson")) })
+    .from(sql`updated_map`),
+);
+
+function listValues(rows, key) {
+  return rows.map((row) => row[key]);
 }
 
 function measureTimeRange({ points }) {
   const times = points?.map((point) => point.t);
   return times ? { first: Math.min(...times), last: Math.max(...times) } : {};
-}
-
-function buildEntityUpsert(mapId, entities) {
-  const timeRanges = entities.map(measureTimeRange);
-  // JSON has no raw line breaks, and lines need none of the escaping that a text array does.
-  const documentLines = entities
-    .map((entity) => JSON.stringify(entity))
-    .join("\n");
-
-  return sql`
-    insert into entities (
-      map_id, document, id, kind, deleted, sequence,
-      author_id, updated_by_id, item_id, first_point_at, last_point_at
-    )
-    select ${mapId}::uuid, * from unnest(
-      string_to_array(${documentLines}, chr(10)),
-      ${bindArray(entities, "id")}::uuid[],
-      ${bindArray(entities, "entity")}::entity_kind[],
-      ${bindArray(entities, "deleted")}::boolean[],
-      ${bindArray(entities, "sequence")}::bigint[],
-      ${bindArray(entities, "authorId")}::uuid[],
-      ${bindArray(entities, "updatedById")}::uuid[],
-      ${bindArray(entities, "itemId")}::uuid[],
-      ${bindArray(timeRanges, "first")}::bigint[],
-      ${bindArray(timeRanges, "last")}::bigint[]
-    )
-    on conflict (id, map_id) do update set
-      document = excluded.document,
-      deleted = excluded.deleted,
-      sequence = excluded.sequence,
-      updated_by_id = excluded.updated_by_id,
-      item_id = excluded.item_id,
-      first_point_at = excluded.first_point_at,
-      last_point_at = excluded.last_point_at
-  `;
 }
 
 /**
@@ -61,20 +82,26 @@ export async function writeEntities(
   { map, entities, edits = [] },
 ) {
   const { id: mapId, sequence, itemCount, updatedAt } = map;
+  const timeRanges = entities.map(measureTimeRange);
 
-  await transaction.execute(sql`
-    with
-      stored_entities as (${buildEntityUpsert(mapId, entities)}),
-      recorded_edits as (
-        insert into applied_edits (map_id, id, version)
-        select ${mapId}::uuid, *
-        from unnest(${bindArray(edits, "id")}::uuid[], ${bindArray(edits, "version")}::integer[])
-      ),
-      updated_map as (
-        update maps
-        set sequence = ${sequence}, item_count = ${itemCount}, updated_at = ${new Date(updatedAt)}
-        where id = ${mapId}
-      )
-    ${buildEventQuery({ type: "item.changed", mapId, sequence })}
-  `);
+  await writeBatch(transaction, {
+    mapId,
+    sequence,
+    itemCount,
+    updatedAt: new Date(updatedAt),
+    // JSON has no raw line breaks, and lines need none of the escaping that a text array does.
+    documentLines: entities.map((entity) => JSON.stringify(entity)).join("\n"),
+    entityIds: listValues(entities, "id"),
+    kinds: listValues(entities, "entity"),
+    deletedFlags: listValues(entities, "deleted"),
+    sequences: listValues(entities, "sequence"),
+    authorIds: listValues(entities, "authorId"),
+    editorIds: listValues(entities, "updatedById"),
+    itemIds: listValues(entities, "itemId"),
+    firstPointTimes: listValues(timeRanges, "first"),
+    lastPointTimes: listValues(timeRanges, "last"),
+    editIds: listValues(edits, "id"),
+    editVersions: listValues(edits, "version"),
+    eventJson: JSON.stringify({ type: "item.changed", mapId, sequence }),
+  });
 }

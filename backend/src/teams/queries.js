@@ -1,4 +1,5 @@
 import { and, eq, getTableColumns, sql } from "drizzle-orm";
+import { runTransaction } from "../database/database.js";
 import { maps } from "../maps/tables.js";
 import { teamGrants } from "../members/tables.js";
 import { personColumns, selectPersonName } from "../users/queries.js";
@@ -54,7 +55,7 @@ export async function loadTeamDetail(database, team) {
 
 /** Creates a team whose first member is its owner. */
 export function insertTeam(database, { name, ownerId, now }) {
-  return database.transaction(async (transaction) => {
+  return runTransaction(database, async (transaction) => {
     const [team] = await transaction
       .insert(teams)
       .values({ name, ownerId })

@@ -1,4 +1,5 @@
 import { authorizeTeamAction } from "../authority/index.js";
+import { runTransaction } from "../database/database.js";
 import { publishMemberChanges } from "../members/events.js";
 import { listTeamMaps, lockTeam } from "./queries.js";
 
@@ -19,7 +20,7 @@ export function getTeamRequest(c, action) {
  * @param {(transaction: object, team: object) => Promise<unknown>} applyChange
  */
 export function changeTeam(database, request, applyChange) {
-  return database.transaction(async (transaction) => {
+  return runTransaction(database, async (transaction) => {
     await lockTeam(transaction, request.teamId);
     const team = await authorizeTeamAction(transaction, request);
 

@@ -1,4 +1,5 @@
 import { and, desc, eq, ne } from "drizzle-orm";
+import { runTransaction } from "../database/database.js";
 import { deleteMapRows, updateMap } from "../maps/queries.js";
 import { maps } from "../maps/tables.js";
 import { publishMemberChanges } from "../members/events.js";
@@ -90,7 +91,7 @@ async function releaseTeams(transaction, userId) {
 export async function deleteAccount(dependencies, userId) {
   const { database, clock } = dependencies;
 
-  const photoKeys = await database.transaction(async (transaction) => {
+  const photoKeys = await runTransaction(database, async (transaction) => {
     await publishEvent(transaction, { type: "sessions.revoked", userId });
     await publishMemberChanges(
       transaction,
