@@ -86,7 +86,7 @@ async function captureDrawing(phone) {
     .fill("56H KH 5435 732");
   await phone.press("Use this position");
   await phone.capture("draw-coordinate-error");
-  await phone.page.getByLabel("Grid ref or coordinates").fill("55H FA 543 732");
+  await phone.page.getByLabel("Grid ref or coordinates").fill("55H CU 543 732");
   await phone.capture("draw-coordinate");
   await phone.press("Close");
 

@@ -50,6 +50,7 @@ export function createDrawing({
         mapId,
         original.id,
         listItemChanges(draft, fields),
+        { original },
       );
       return original.id;
     }
@@ -118,6 +119,7 @@ export function createDrawing({
             ...listItemChanges(draft, getFields()),
             id,
             geometry: firstGeometry,
+            original: draft.original,
           },
         ],
         create: [

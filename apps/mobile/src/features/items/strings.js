@@ -37,7 +37,7 @@ export const useStrings = defineStrings("items", {
   },
   list: {
     title: "Items",
-    filter: "Filter by name, symbol or notes",
+    filter: "Name, symbol or notes",
     sortBy: "Sort by",
     orders: { distance: "Nearest", recent: "Newest", name: "Name" },
     count_one: "1 item",

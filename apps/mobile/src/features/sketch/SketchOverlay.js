@@ -1,21 +1,11 @@
-import { radii, spacing } from "@flankline/core/design";
-import Keyboard from "lucide-react-native/icons/keyboard";
-import MapPinPlus from "lucide-react-native/icons/map-pin-plus";
 import Move from "lucide-react-native/icons/move";
 import Plus from "lucide-react-native/icons/plus";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import Undo2 from "lucide-react-native/icons/undo-2";
-import { useState } from "react";
 import { View } from "react-native";
-import {
-  Button,
-  ButtonRow,
-  createThemedStyles,
-  Dock,
-  StatusLine,
-} from "../../ui/index.js";
+import { Button, ButtonRow, Dock, StatusLine } from "../../ui/index.js";
 import { MapHeader, MapOverlay } from "../map/index.js";
-import { CoordinateSheet } from "./CoordinateSheet.js";
+import { PositionSources } from "./PositionSources.js";
 import { isSketchFull, undoSketchStep } from "./sketch-model.js";
 import { findSketchCrossing } from "./sketch-preview.js";
 import { SketchReadout } from "./SketchReadout.js";
@@ -45,32 +35,9 @@ export function SketchOverlay({
   onClose,
 }) {
   const t = useStrings();
-  const styles = useStyles();
-  const [isTyping, setIsTyping] = useState(false);
   const { placeAndShow, placeAtCrosshair, placeAtOwnPosition } =
     useVertexPlacement({ onChange, onPlace });
   const isFull = isSketchFull(sketch);
-
-  const sources = (
-    <View style={styles.sources}>
-      <Button
-        small
-        variant="secondary"
-        icon={MapPinPlus}
-        label={t("myPosition")}
-        style={styles.source}
-        onPress={placeAtOwnPosition}
-      />
-      <Button
-        small
-        variant="secondary"
-        icon={Keyboard}
-        label={t("typeCoordinate")}
-        style={styles.source}
-        onPress={() => setIsTyping(true)}
-      />
-    </View>
-  );
 
   // A banner would cover the shape that it asks the user to fix.
   const crossingWarning = findSketchCrossing(sketch) && (
@@ -117,43 +84,25 @@ export function SketchOverlay({
     );
 
   return (
-    <>
-      <MapOverlay
-        crosshair
-        onBack={onClose}
-        header={
-          <MapHeader
-            title={title}
-            subtitle={crossingWarning ?? subtitle}
-            onButtonPress={onClose}
-          />
-        }
-        notices={sources}
-        footer={
-          <Dock readout={<SketchReadout sketch={sketch} />}>{controls}</Dock>
-        }
-      />
-      {isTyping && (
-        <CoordinateSheet
-          onSelect={placeAndShow}
-          onClose={() => setIsTyping(false)}
+    <MapOverlay
+      crosshair
+      onBack={onClose}
+      header={
+        <MapHeader
+          title={title}
+          subtitle={crossingWarning ?? subtitle}
+          onButtonPress={onClose}
         />
-      )}
-    </>
+      }
+      notices={
+        <PositionSources
+          onOwnPosition={placeAtOwnPosition}
+          onCoordinate={placeAndShow}
+        />
+      }
+      footer={
+        <Dock readout={<SketchReadout sketch={sketch} />}>{controls}</Dock>
+      }
+    />
   );
 }
-
-const useStyles = createThemedStyles((theme) => ({
-  sources: {
-    flexDirection: "row",
-    flexWrap: "wrap",
-    gap: spacing.sm,
-    pointerEvents: "box-none",
-  },
-  source: {
-    ...theme.elevationFloating,
-    paddingHorizontal: spacing.md,
-    borderRadius: radii.full,
-    backgroundColor: theme.colorSurface,
-  },
-}));

@@ -17,6 +17,7 @@ function renderHandle(radius, fill) {
   return `<circle r="${radius + 2.5}" fill="${colorSurface}" fill-opacity="0.7"/><circle r="${radius}" fill="${fill}" stroke="${colorPrimary}" stroke-width="2.6"/>`;
 }
 
+/** The vertex handles and the crossing mark, for `build:assets` to render. */
 export const MARKER_SVGS = {
   vertex: renderSvg(renderHandle(8, colorSurface)),
   "leading-vertex": renderSvg(renderHandle(8, colorAccent)),
