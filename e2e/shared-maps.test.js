@@ -11,17 +11,22 @@ const phones = await Promise.all([
   openPhone({ after }, { server }),
 ]);
 
+/** Returns a phone to the home screen, online and signed out. */
+async function resetPhone(phone) {
+  await phone.setDevice({ isOnline: true, isAppActive: true });
+  await phone.runInApp(async ({ services, getFeature, router }) => {
+    if (router.canDismiss()) router.dismissAll();
+    getFeature("map").getPanelStore(services).setState({ panel: null });
+    await getFeature("session").getSession(services).signOut();
+  });
+}
+
 async function showExerciseMap(phone, email) {
   const { token, user } = await server.signIn(email);
-  await phone.setDevice({ isOnline: true, isAppActive: true });
+  await resetPhone(phone);
   await phone.runInApp(
-    async ({ services, getFeature, router }, account) => {
-      const session = getFeature("session").getSession(services);
-      if (router.canDismiss()) router.dismissAll();
-      getFeature("map").getPanelStore(services).setState({ panel: null });
-      await session.signOut();
-      await session.signIn(account);
-    },
+    ({ services, getFeature }, account) =>
+      getFeature("session").getSession(services).signIn(account),
     { token, user },
   );
 
@@ -98,6 +103,50 @@ test("acceptance 6: after the Owner archives a map, an Editor cannot add items b
       ({ properties }) => properties.name === "Main fire",
     ),
   );
+});
+
+test("acceptance 8: a member of a team with the Editor role can edit the map", async () => {
+  await server.createUser({ email: "member@example.org" });
+  const owner = await showExerciseMap(phones[0], "owner@example.org");
+
+  await owner.openRoute("/teams");
+  await owner.press("Create a team");
+  await owner.page.getByLabel("Team name").fill("Night shift");
+  await owner.press("Create team");
+  await owner.press("Add a member");
+  await owner.page.getByLabel("Email").fill("member@example.org");
+  await owner.press("Add to this team");
+  await owner.press("Give access to a map");
+  await owner.press("Kestrel Ridge exercise");
+  await owner.page.getByLabel("Role of Night shift: Editor").waitFor();
+  await owner.openRoute("/items");
+
+  const member = await showExerciseMap(phones[1], "member@example.org");
+  await drawPoint(member, "Night staging");
+
+  const itemRow = owner.page.getByRole("button", { name: /Night staging/ });
+  assert.match(await itemRow.innerText(), /Night staging/);
+});
+
+test("an invite link leads a new user through sign-in to the shared map", async () => {
+  const { apiClient } = await server.signIn("owner@example.org");
+  const { code } = await apiClient.getInvite(server.exerciseMapId);
+  const phone = phones[1];
+  await resetPhone(phone);
+  await phone.openRoute(`/join?code=${code}`);
+
+  await phone.press("Sign in");
+  await phone.page.getByLabel("Email").fill("recruit@example.org");
+  await phone.press("Send me a code");
+  await phone.waitForText("Enter your code");
+  await phone.page
+    .getByLabel("Sign-in code")
+    .fill(await server.readSignInCode("recruit@example.org"));
+  await phone.press("Continue");
+  await phone.press("Join this map");
+
+  const header = phone.page.getByRole("button", { name: /Synced/ });
+  assert.match(await header.innerText(), /Kestrel Ridge exercise/);
 });
 
 test("a locked phone's shared position reaches another phone's crew list", async () => {

@@ -5,7 +5,7 @@ import * as coreSync from "@flankline/core/sync";
 import { startDevServer } from "@flankline/dev/server/index.js";
 import { PLAN_LIMITS } from "../apps/mobile/src/features/session/index.js";
 import { openCrew, openTestPhone, syncPhones } from "./sync/crew-fixture.js";
-import { OLD_TRACK } from "./sync/shared-map-fixture.js";
+import { OLD_TRACK, POINT_FIELDS } from "./sync/shared-map-fixture.js";
 
 const server = await startDevServer({ seed: false });
 after(() => server.stop());
@@ -134,14 +134,57 @@ test("a free Editor has the item limit of the map's Pro Owner", async (t) => {
   assert.equal(editor.mapData.getMap(mapId).limits.itemsPerMap, 10_000);
 });
 
-test("deleting an account removes its maps from the phone's database", async (t) => {
-  const { editor } = await openCrew(t, server);
+test("sharing a private map sends its items, photos and track times", async (t) => {
+  const account = await server.createUser({ plan: "pro" });
+  const phone = await openTestPhone(t, server, { account });
+  const mapId = phone.mapData.getCurrentMap().id;
+  const item = await phone.mapData.saveTrack(mapId, OLD_TRACK);
+  await phone.mapData.createPhoto(mapId, {
+    itemId: item.id,
+    lat: -33.6,
+    lon: 150.3,
+    takenAt: 2000,
+  });
+
+  await phone.mapData.shareMap(mapId);
+  await syncPhones(phone);
+
+  assert.deepEqual(phone.listNotices(), []);
+  const { mapData } = await openTestPhone(t, server, { account });
+  assert.deepEqual((await mapData.listItems(mapId))[0].geometry, item.geometry);
+  assert.equal((await mapData.listPhotos(mapId))[0].itemId, item.id);
+  assert.deepEqual(
+    await mapData.getTrackSegments(mapId, item.id),
+    OLD_TRACK.segments,
+  );
+});
+
+test("a share that was interrupted after the server's reply completes at the next sync", async (t) => {
+  const phone = await openTestPhone(t, server, {
+    account: await server.createUser({}),
+  });
+  const { id, name } = phone.mapData.getCurrentMap();
+  await phone.mapData.createItem(id, POINT_FIELDS);
+  await phone.session.apiClient.createMap({ id, name });
+
+  await syncPhones(phone);
+
+  assert.equal((await phone.session.apiClient.getMap(id)).itemCount, 1);
+});
+
+test("deleting an account leaves its id nowhere in the phone's database", async (t) => {
+  const { mapId, editor, editorUser } = await openCrew(t, server);
+  await editor.mapData.createItem(mapId, POINT_FIELDS);
   await syncPhones(editor);
 
   await editor.session.deleteAccount();
 
-  assert.deepEqual(
-    await editor.services.database.all("SELECT id FROM map_entities"),
-    [],
+  const { database } = editor.services;
+  const tables = await database.all(
+    "SELECT name FROM sqlite_master WHERE type = 'table'",
   );
+  const rows = await Promise.all(
+    tables.map(({ name }) => database.all(`SELECT * FROM ${name}`)),
+  );
+  assert.doesNotMatch(JSON.stringify(rows), new RegExp(editorUser.id));
 });

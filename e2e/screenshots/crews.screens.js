@@ -21,8 +21,7 @@ defineScreens("crews", async ({ t, openPhone }) => {
   await phone.capture("sharing");
   await phone.press("Close");
 
-  await phone.openRoute("/crews");
-  await phone.press(/^Ridge 2/);
+  await phone.page.getByTestId("map").getByText("Ridge 2").click();
   await phone.page.getByRole("slider").click();
   await phone.capture("track");
 

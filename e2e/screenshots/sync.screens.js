@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { defineScreens, startServer } from "../harness/index.js";
 
-/** Makes four edits, and returns the item of the last one. */
+/** Makes four edits, and returns the items of the last two. */
 function editItems(phone) {
   return phone.runInApp(async ({ services, getFeature }) => {
     const mapData = getFeature("map-data").getMapData(services);
@@ -22,9 +22,10 @@ function editItems(phone) {
     await mapData.updateItem(mapId, points[1].id, {
       notes: "Draught from the east bank only",
     });
-    return mapData.updateItem(mapId, points[2].id, {
+    await mapData.updateItem(mapId, points[2].id, {
       notes: "Two tankers still here until 18:00.",
     });
+    return points.slice(1, 3);
   });
 }
 
@@ -40,13 +41,22 @@ defineScreens("sync", async ({ t, openPhone }) => {
   await phone.capture("synced");
 
   await phone.setDevice({ isOnline: false });
-  const item = await editItems(phone);
+  const [changedItem, deletedItem] = await editItems(phone);
   const { apiClient } = await server.signIn("editor@example.org");
   await apiClient.pushEdits(server.exerciseMapId, [
     {
       id: randomUUID(),
       entity: "item",
-      entityId: item.id,
+      entityId: changedItem.id,
+      op: "update",
+      payload: { notes: "Dam is dry. Fill at the hall." },
+      baseVersion: 1,
+      updatedAt: Date.now() - 60_000,
+    },
+    {
+      id: randomUUID(),
+      entity: "item",
+      entityId: deletedItem.id,
       op: "delete",
       baseVersion: 1,
       updatedAt: Date.now(),
@@ -55,6 +65,9 @@ defineScreens("sync", async ({ t, openPhone }) => {
   await phone.setDevice({ isOnline: true });
   await phone.waitForText("Synced at");
   await phone.capture("notice");
+  await phone.press(/Ridge 2’s version/);
+  await phone.capture("replaced");
+  await phone.press("Close");
 
   await phone.setDevice({ isOnline: false });
   await editItems(phone);

@@ -30,14 +30,19 @@ export function createRandomEditor({ mapId, pickElement }) {
     }));
   }
 
-  async function updateItem({ mapData }, itemId) {
+  async function updateItem({ mapData }, original) {
     const field = pickElement(EDITED_FIELDS);
     const value = buildUniqueValue(field);
-    await mapData.updateItem(mapId, itemId, { [field]: value });
-    return [{ itemId, field, value }];
+    await mapData.updateItem(
+      mapId,
+      original.id,
+      { [field]: value },
+      { original },
+    );
+    return [{ itemId: original.id, field, value, seenValue: original[field] }];
   }
 
-  async function deleteItem(phone, itemId) {
+  async function deleteItem(phone, { id: itemId }) {
     await phone.mapData.deleteItem(mapId, itemId);
     lastDeletedIds.set(phone, itemId);
     return [{ itemId, op: "delete" }];
@@ -64,7 +69,7 @@ export function createRandomEditor({ mapId, pickElement }) {
     if (items.length === 0) return createItem(phone);
     return pickElement(weightedEdits)(
       phone,
-      pickElement(items.slice(0, CONTENDED_ITEM_COUNT)).id,
+      pickElement(items.slice(0, CONTENDED_ITEM_COUNT)),
     );
   };
 }

@@ -3,9 +3,9 @@ import { isDeepStrictEqual } from "node:util";
 
 /**
  * Something that a user did and their phone confirmed: `op`, or a `value`, unique in the run,
- * written to `field`.
+ * written to `field` in place of `seenValue`.
  *
- * @typedef {{ phoneIndex: number, itemId: string, op?: "delete" | "restore", field?: string, value?: unknown }} Action
+ * @typedef {{ phoneIndex: number, itemId: string, op?: "delete" | "restore", field?: string, value?: unknown, seenValue?: unknown }} Action
  */
 
 /** The fields that the simulation writes. */
@@ -70,6 +70,39 @@ function assertHistoryMatches(entity, appliedEdits) {
     summarizeItems([entity]),
   );
   assert.equal(history.at(-1).op === "delete", entity.deleted);
+}
+
+/** Asserts that whoever overwrote an applied note or geometry wrote it, saw it or has it under "Not sent". */
+function assertNoUnseenOverwrite(
+  entity,
+  field,
+  { actions, appliedEdits, phoneStates },
+) {
+  const values = appliedEdits
+    .filter(
+      ({ entityId, payload }) => entityId === entity.id && field in payload,
+    )
+    .map(({ payload }) => payload[field]);
+
+  values.slice(1).forEach((newValue, previousIndex) => {
+    const { phoneIndex } = actions.find(({ value }) =>
+      isDeepStrictEqual(value, newValue),
+    );
+    const knownValues = [
+      ...actions
+        .filter((action) => action.phoneIndex === phoneIndex)
+        .flatMap(({ value, seenValue }) => [value, seenValue]),
+      ...phoneStates[phoneIndex].notices.map(
+        ({ unsentEdit }) => unsentEdit?.payload[field],
+      ),
+    ];
+    assert.ok(
+      knownValues.some((value) =>
+        isDeepStrictEqual(value, values[previousIndex]),
+      ),
+      `${field} ${JSON.stringify(values[previousIndex])} was overwritten unseen by phone ${phoneIndex}`,
+    );
+  });
 }
 
 function isSuperseded(action, { actions, sentEdits, appliedEdits }) {
@@ -144,8 +177,15 @@ export function verifyRun({ actions, network, serverEntities, phoneStates }) {
     assert.deepEqual(summarizeItems(items), expectedItems);
 
   const appliedEdits = listAppliedEdits(network);
-  for (const entity of serverEntities)
+  for (const entity of serverEntities) {
     assertHistoryMatches(entity, appliedEdits);
+    for (const field of ["notes", "geometry"])
+      assertNoUnseenOverwrite(entity, field, {
+        actions,
+        appliedEdits,
+        phoneStates,
+      });
+  }
 
   return actions.map((action) => {
     const isForItem = ({ entityId }) => entityId === action.itemId;
@@ -153,7 +193,9 @@ export function verifyRun({ actions, network, serverEntities, phoneStates }) {
       actions: actions.filter(({ itemId }) => itemId === action.itemId),
       sentEdits: network.sentEdits.filter(isForItem),
       appliedEdits: appliedEdits.filter(isForItem),
-      notices: phoneStates[action.phoneIndex].notices.filter(isForItem),
+      notices: phoneStates[action.phoneIndex].notices.filter(
+        (notice) => isForItem(notice) && !notice.isActorsWork,
+      ),
     });
   });
 }

@@ -8,6 +8,7 @@
  * @property {number} baseVersion A version that the server confirmed, or 0 for a new entity.
  * @property {number} updatedAt Epoch milliseconds on the server's clock.
  * @property {Record<string, number>} [fieldUpdatedAt] Overrides `updatedAt` for single fields.
+ * @property {object} [seenFields] The positions and notes that an update's author meant to replace. Not sent.
  * @property {{ authorId: string, authorName: string }} [author] Of a create. The server ignores it.
  * @property {number} [queueIndex] The position in the map's queue.
  * @property {number} [attempts] Incremented before each request. Above 0 the edit is immutable.

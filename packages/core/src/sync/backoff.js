@@ -1,5 +1,5 @@
 const INITIAL_BACKOFF_MS = 1_000;
-export const MAX_BACKOFF_MS = 300_000;
+const MAX_BACKOFF_MS = 300_000;
 
 /**
  * Returns the delay after `attemptCount` consecutive failures. The jitter, from half to all of the

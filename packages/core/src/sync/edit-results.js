@@ -2,15 +2,17 @@ import { applyEdit } from "./apply-edit.js";
 import { omitDefaultFields, pickFields } from "./entity-fields.js";
 import { receiveServerEntity, resolveRecord } from "./entity-record.js";
 import { mergeEdit } from "./merge-edit.js";
+import { buildReplacementNotice, pickSeenFields } from "./replaced-work.js";
 
 /**
  * Something that the user must be told about one of their edits.
  *
  * @typedef {object} EditNotice
- * @property {string} reason A merge's reason, or the server's rejection code.
+ * @property {string} reason A merge's reason, "replaced", or the server's rejection code.
  * @property {string | null} actorName Who made the conflicting change.
- * @property {object} fields The entity as the user last saw it.
- * @property {{ op: string, payload: object } | null} unsentEdit What the server did not apply.
+ * @property {boolean} [isActorsWork] The user's edit won, and the notice keeps the actor's version.
+ * @property {object} fields The entity as the losing side last saw it.
+ * @property {{ op: string, payload: object } | null} unsentEdit The work that is not on the map.
  *
  * @typedef {{ record: import("./entity-record.js").EntityRecord, notices: EditNotice[] }} Settlement
  */
@@ -34,6 +36,25 @@ function settleApplied(record, { version }) {
   return { record: { ...record, base, edits }, notices: [] };
 }
 
+/** Returns the notice for a merge's `reason`, with the losing side's work. */
+function buildMergeNotice(record, edit, { reason, lostFields }, serverEntity) {
+  const actorName = serverEntity.updatedByName;
+  if (reason !== "deletion_kept") {
+    const payload = pickFields(edit.payload, lostFields);
+    return buildNotice(record, reason, { op: edit.op, payload }, actorName);
+  }
+
+  const wasUndone = !resolveRecord(record).deleted;
+  if (wasUndone) return null;
+  return {
+    reason,
+    actorName,
+    isActorsWork: true,
+    fields: omitDefaultFields(record.entity, serverEntity),
+    unsentEdit: { op: "restore", payload: {} },
+  };
+}
+
 /** Merges the whole queue, because the later edits will be rebased past `serverEntity` too. */
 function settleConflict(record, { entity: serverEntity }, createId) {
   const edits = [];
@@ -42,29 +63,18 @@ function settleConflict(record, { entity: serverEntity }, createId) {
 
   for (const edit of record.edits) {
     const merge = mergeEdit({ edit, serverEntity: mergedEntity });
-    if (merge.edit) {
-      edits.push({ ...merge.edit, id: createId(), attempts: 0 });
-      mergedEntity = applyEdit(mergedEntity, merge.edit);
-    }
-    if (merge.reason) {
-      const lostEdit = {
-        op: edit.op,
-        payload: pickFields(edit.payload, merge.lostFields),
-      };
-      const unsentEdit = merge.reason === "deletion_kept" ? null : lostEdit;
-      notices.push(
-        buildNotice(
-          record,
-          merge.reason,
-          unsentEdit,
-          serverEntity.updatedByName,
-        ),
-      );
-    }
+    if (merge.reason)
+      notices.push(buildMergeNotice(record, edit, merge, mergedEntity));
+    if (!merge.edit) continue;
+
+    notices.push(buildReplacementNotice(merge.edit, mergedEntity));
+    const seenFields = pickSeenFields(mergedEntity, merge.edit.payload);
+    edits.push({ ...merge.edit, seenFields, id: createId(), attempts: 0 });
+    mergedEntity = applyEdit(mergedEntity, merge.edit);
   }
   return {
     record: receiveServerEntity({ ...record, edits }, serverEntity),
-    notices,
+    notices: notices.filter(Boolean),
   };
 }
 
@@ -79,10 +89,16 @@ function settleRejected(record, { code }) {
 
   // The later edits have nothing to apply to, so they become part of the unsent create.
   const entity = resolveRecord(record);
+  if (entity.deleted) {
+    // The tombstone lets Undo create the entity again.
+    const base = record.base ?? { ...entity, version: 0 };
+    return { record: { ...record, base, edits: [] }, notices: [] };
+  }
+
   const unsentEdit = { op, payload: omitDefaultFields(record.entity, entity) };
   return {
     record: { ...record, edits: [] },
-    notices: entity.deleted ? [] : [buildNotice(record, code, unsentEdit)],
+    notices: [buildNotice(record, code, unsentEdit)],
   };
 }
 

@@ -1,10 +1,12 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { rejectPendingEdits, settleEdit } from "./edit-results.js";
+import { queueEdit } from "./entity-record.js";
 
 const createId = () => "new-id";
 const buildEdit = (payload, fields) => ({
   id: "old-id",
+  entity: "item",
   op: "update",
   payload,
   baseVersion: 1,
@@ -109,4 +111,58 @@ test("a rejected create is kept with the changes made to it since", () => {
     notices.map(({ unsentEdit }) => unsentEdit),
     [{ op: "create", payload: { name: "A", notes: "B" } }],
   );
+});
+
+function listKeptEdits(edits, serverFields) {
+  const entity = { version: 2, fieldUpdatedAt: {}, ...serverFields };
+  const { notices } = settleEdit(
+    buildRecord(edits),
+    { status: "conflict", entity },
+    createId,
+  );
+  return notices.map(({ unsentEdit }) => unsentEdit);
+}
+
+const NOTE_EDIT = buildEdit(
+  { notes: "Mine" },
+  { seenFields: { notes: "Seen" } },
+);
+
+test("a note that a newer edit replaces unseen is kept", () => {
+  assert.deepEqual(listKeptEdits([NOTE_EDIT], { notes: "Theirs" }), [
+    { op: "update", payload: { notes: "Theirs" } },
+  ]);
+});
+
+test("a note that its replacement's author saw is not kept", () => {
+  assert.deepEqual(listKeptEdits([NOTE_EDIT], { notes: "Seen" }), []);
+});
+
+test("a change that loses to the user's deletion can be restored", () => {
+  assert.deepEqual(listKeptEdits([buildEdit({}, { op: "delete" })]), [
+    { op: "restore", payload: {} },
+  ]);
+});
+
+test("a stale deletion that the user undid gives no notice", () => {
+  const edits = ["delete", "restore"].map((op) => buildEdit({}, { op }));
+
+  assert.deepEqual(listKeptEdits(edits), []);
+});
+
+test("undoing the deletion of an item that the server refused creates it again", () => {
+  const { record } = settleEdit(
+    buildRecord(
+      [
+        buildEdit({ name: "A" }, { op: "create" }),
+        buildEdit({}, { op: "delete" }),
+      ],
+      null,
+    ),
+    { status: "rejected", code: "item_limit" },
+  );
+
+  const [{ op, payload }] = queueEdit(record, { op: "restore" }).edits;
+
+  assert.deepEqual([op, payload], ["create", { name: "A" }]);
 });

@@ -1,4 +1,5 @@
 import { applyEdit, getFieldTime } from "./apply-edit.js";
+import { omitDefaultFields } from "./entity-fields.js";
 
 /**
  * What a client stores for one entity. Records are immutable.
@@ -33,6 +34,7 @@ function combineEdits(previousEdit, edit) {
   return {
     ...previousEdit,
     payload: { ...previousEdit.payload, ...edit.payload },
+    seenFields: { ...edit.seenFields, ...previousEdit.seenFields },
     updatedAt: edit.updatedAt,
     fieldUpdatedAt: Object.fromEntries(
       retainedFields.map((field) => [field, getFieldTime(previousEdit, field)]),
@@ -54,8 +56,23 @@ function coalesceEdits(previousEdit, edit) {
     : [previousEdit, edit];
 }
 
+/** The server cannot restore an entity whose create it refused. */
+function queueAsCreate(record, edit) {
+  const { authorId, authorName } = record.base;
+  const createEdit = {
+    ...edit,
+    op: "create",
+    payload: omitDefaultFields(record.entity, record.base),
+    author: { authorId, authorName },
+  };
+  return { ...record, base: null, edits: [createEdit] };
+}
+
 /** Returns `record` with `edit` queued, coalesced with the previous edit if that was never sent. */
 export function queueEdit(record, edit) {
+  if (edit.op === "restore" && record.base?.version === 0)
+    return queueAsCreate(record, edit);
+
   const previousEdit = record.edits.at(-1);
   if (!previousEdit) return { ...record, edits: [edit] };
   return {

@@ -33,10 +33,22 @@ test("two unsent updates become one that keeps each field's time", () => {
   assert.deepEqual(edits.reduce(queueEdit, RECORD).edits, [
     buildEdit({
       payload: { name: "A", notes: "B" },
+      seenFields: {},
       updatedAt: 200,
       fieldUpdatedAt: { name: 100 },
     }),
   ]);
+});
+
+test("two unsent updates of a note remember the note before the first", () => {
+  const edits = [
+    buildEdit({ payload: { notes: "B" }, seenFields: { notes: "A" } }),
+    buildEdit({ payload: { notes: "C" }, seenFields: { notes: "B" } }),
+  ];
+
+  const [{ seenFields }] = edits.reduce(queueEdit, RECORD).edits;
+
+  assert.deepEqual(seenFields, { notes: "A" });
 });
 
 test("an edit that was sent is never changed", () => {

@@ -1,5 +1,5 @@
 export { applyEdit } from "./apply-edit.js";
-export { computeBackoffMs, MAX_BACKOFF_MS } from "./backoff.js";
+export { computeBackoffMs } from "./backoff.js";
 export { selectEditBatch } from "./edit-batch.js";
 export { rejectPendingEdits, settleEdit } from "./edit-results.js";
 export {
@@ -23,5 +23,6 @@ export {
 } from "./entity-validation.js";
 export { mergeEdit } from "./merge-edit.js";
 export { getPositionFreshness } from "./position-freshness.js";
+export { buildReplacementNotice, pickSeenFields } from "./replaced-work.js";
 export { buildTrackChunks, joinTrackChunks } from "./track-chunks.js";
 export { splitHistoryAtGaps } from "./position-history.js";

@@ -39,7 +39,11 @@ export function CodeStep({ email, codeRequest, onBack, onSkip, onSignedIn }) {
   useBackHandler(onBack);
 
   function handleChangeText(text) {
-    const digits = text.replace(/\D/g, "").slice(0, CODE_LENGTH);
+    if (isRunning) return;
+
+    // A pasted code replaces the digits that it was appended to.
+    const pastedCode = text.slice(code.length).match(/\d{8}/)?.[0];
+    const digits = pastedCode ?? text.replace(/\D/g, "").slice(0, CODE_LENGTH);
     setCode(digits);
     if (digits.length === CODE_LENGTH && digits !== code) verifyCode(digits);
   }

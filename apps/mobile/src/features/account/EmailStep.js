@@ -20,13 +20,22 @@ import { EMAIL_INPUT_PROPS, parseEmailAddress } from "./email-address.js";
 import { useStrings } from "./strings.js";
 
 /** Asks for the email address that a sign-in code is sent to. */
-export function EmailStep({ emailText, onChangeText, codeRequest, onSkip }) {
+export function EmailStep({
+  emailText,
+  onChangeText,
+  codeRequest,
+  onEnterCode,
+  onSkip,
+}) {
   const styles = useStyles();
   const t = useStrings();
   const insets = useSafeAreaInsets();
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const email = parseEmailAddress(emailText);
   const waitText = codeRequest.getWaitText(email);
+  // The user came back from the code step, or the email left although the response was lost.
+  const mayHaveCode =
+    waitText !== null && codeRequest.error?.code !== "code_not_sent";
 
   function submitEmail() {
     setHasSubmitted(true);
@@ -71,6 +80,13 @@ export function EmailStep({ emailText, onChangeText, codeRequest, onSkip }) {
           busy={codeRequest.isRunning}
           onPress={submitEmail}
         />
+        {mayHaveCode && (
+          <Button
+            variant="text"
+            label={t("email.haveCode")}
+            onPress={onEnterCode}
+          />
+        )}
         <Button variant="outline" label={t("skipSignIn")} onPress={onSkip} />
         <Text variant="label" color="colorTextSecondary" align="center">
           {t("notAffiliated")}

@@ -36,6 +36,7 @@ export function SignInScreen() {
       emailText={emailText}
       onChangeText={setEmailText}
       codeRequest={codeRequest}
+      onEnterCode={() => setStep("code")}
       onSkip={goBack}
     />
   );

@@ -4,6 +4,7 @@ import { useInstance, useIsOnline } from "../../runtime/index.js";
 import { Banner, SkeletonRows, useSnackbar } from "../../ui/index.js";
 import { describeMapDataError } from "../map-data/index.js";
 import { getApiClient, useSession } from "../session/index.js";
+import { getSyncEngine } from "../sync/index.js";
 import { useStrings } from "./strings.js";
 
 /** Reads server data with `fetchData(apiClient)`. The cache is per account, so one never sees another's. */
@@ -18,17 +19,21 @@ export function useServerQuery(queryKey, fetchData, options) {
 }
 
 /**
- * Returns two ways to run `change(apiClient)` and refresh every query. `applyChange` rejects on
- * failure, for a sheet that shows it; `tryChange` shows the failure, or else `snackbar`, itself.
+ * Returns two ways to run `change(apiClient)` and refresh the account's data. `applyChange`
+ * rejects on failure, for a sheet that shows it; `tryChange` shows the failure, or else `snackbar`, itself.
  */
 export function useServerAction() {
   const apiClient = useInstance(getApiClient);
   const queryClient = useQueryClient();
+  const syncEngine = useInstance(getSyncEngine);
+  const { user } = useSession();
   const showSnackbar = useSnackbar();
 
   async function applyChange(change) {
     const result = await change(apiClient);
-    await queryClient.invalidateQueries();
+    // The change can alter the user's own role or list of maps.
+    syncEngine.syncNow();
+    await queryClient.invalidateQueries({ queryKey: [user.id] });
     return result;
   }
 

@@ -23,6 +23,7 @@ export const useStrings = defineStrings("account", {
     invalid: "Enter a full email address, like name@example.org.",
     send: "Send me a code",
     retryIn: "Try again in {{time}}",
+    haveCode: "I already have a code",
     failed: "Could not send code",
     reasons: {
       network_error: "The server could not be reached. Check your signal.",

@@ -6,7 +6,7 @@ import { getSession } from "../session/index.js";
 
 const RETRY_DELAY_MS = 30_000;
 
-/** Requests a sign-in code and counts down to the next allowed request. `onSent` receives the address. */
+/** Requests a sign-in code and counts down to the next allowed request. */
 export function useCodeRequest(onSent) {
   const { clock } = useServices();
   const session = useInstance(getSession);
@@ -17,7 +17,7 @@ export function useCodeRequest(onSent) {
     let delayMs = RETRY_DELAY_MS;
     try {
       await session.requestCode(email);
-      onSent(email);
+      onSent();
     } catch (requestError) {
       delayMs = requestError.retryAfterMs ?? RETRY_DELAY_MS;
       throw requestError;
@@ -33,7 +33,7 @@ export function useCodeRequest(onSent) {
     /** Returns the time left before `email` may ask again, as "0:27", or null. */
     getWaitText: (email) =>
       email === retry.email && retry.allowedAtMs > nowMs
-        ? formatDuration(retry.allowedAtMs - nowMs)
+        ? formatDuration(Math.max(1000, retry.allowedAtMs - nowMs))
         : null,
   };
 }

@@ -110,6 +110,30 @@ test("offline fixes are sent later as history, before the end of sharing", async
   expect(requests).toEqual([[0, 15, 30], "stop"]);
 });
 
+test("after a long outage the first request has the present position", async () => {
+  const { services, requests, deliverFixes } = await startSharing();
+  services.simulator.setState({ isOnline: false });
+  await deliverFixes(Array.from({ length: 101 }, (_, index) => index * 15));
+
+  services.simulator.setState({ isOnline: true });
+  await waitForPromises();
+
+  expect(requests.map((times) => times.at(-1))).toEqual([1_500, 0]);
+});
+
+test("sharing that is switched off and on again offline is not stopped", async () => {
+  const { services, mapData, requests, deliverFixes } = await startSharing();
+  services.simulator.setState({ isOnline: false });
+  for (const isSharingLocation of [false, true])
+    await mapData.updateMapSettings("map-1", { isSharingLocation });
+  await deliverFixes([0]);
+
+  services.simulator.setState({ isOnline: true });
+  await waitForPromises();
+
+  expect(requests).toEqual([[0]]);
+});
+
 test("sharing keeps GPS running in the background", async () => {
   const { positionTracker } = await startSharing();
 

@@ -5,6 +5,7 @@ import {
   definePersistedStore,
   useInstance,
   useInstanceState,
+  useIsAppActive,
 } from "../../runtime/index.js";
 import { useCurrentMap } from "../map-data/index.js";
 import { getSession, usePlan, useSession } from "../session/index.js";
@@ -44,6 +45,7 @@ export function useCrewTracks({ userId, isEnabled = true }) {
   const { user } = useSession();
   const map = useCurrentMap();
   const range = useTrackRange();
+  const isAppActive = useIsAppActive();
 
   function fetchTracks() {
     const to = session.getServerTimeMs();
@@ -57,6 +59,7 @@ export function useCrewTracks({ userId, isEnabled = true }) {
     queryKey: ["crewTracks", user?.id, map.id, range, userId],
     queryFn: fetchTracks,
     enabled: isEnabled && map.kind === "shared",
-    refetchInterval: MINUTE_MS,
+    // On iOS, location sharing keeps timers running while the phone is locked.
+    refetchInterval: isAppActive && MINUTE_MS,
   });
 }

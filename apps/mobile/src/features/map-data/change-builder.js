@@ -1,8 +1,10 @@
 import {
   applyEdit,
+  buildReplacementNotice,
   diffEntityFields,
   findEntityViolation,
   omitDefaultFields,
+  pickSeenFields,
   queueEdit,
   resolveRecord,
 } from "@flankline/core/sync";
@@ -23,7 +25,7 @@ function assertValidEntity(entityType, fields) {
  * Collects the user's edits to one map as a `MapChange`, enforcing the map's role, state and
  * limits. On a shared map each edit is queued; on a private map it is applied to the base.
  *
- * @param {{ map: import("./stored-map.js").StoredMap, replica: object, limits: object, author: object, nowMs: number, createId: () => string }} options
+ * @param {{ map: import("./stored-map.js").StoredMap, replica: object, limits: object, author: object, nowMs: number, createId: () => string, noticeLog: object }} options
  */
 export function createChangeBuilder({
   map,
@@ -32,6 +34,7 @@ export function createChangeBuilder({
   author,
   nowMs,
   createId,
+  noticeLog,
 }) {
   const readOnlyReason = getReadOnlyReason(map);
   if (readOnlyReason)
@@ -41,6 +44,7 @@ export function createChangeBuilder({
     );
 
   const records = new Map();
+  const notices = [];
   let { itemCount, nextQueueIndex } = map;
 
   const getRecord = (entityType, id) =>
@@ -61,7 +65,9 @@ export function createChangeBuilder({
       records.set(entityId, { ...record, base: applyEdit(record.base, edit) });
       return;
     }
-    const baseVersion = record.base?.version ?? 0;
+    // A pending edit can hide a pulled change from the user, so the next one must conflict with it too.
+    const baseVersion =
+      record.edits[0]?.baseVersion ?? record.base?.version ?? 0;
     const queueFields = {
       id: createId(),
       baseVersion,
@@ -97,7 +103,17 @@ export function createChangeBuilder({
     if (entityType === "photo" && itemId) reservePhoto(itemId);
   }
 
-  function updateEntity(entityType, id, changes) {
+  /** Keeps what another member changed while the user's form, opened on `original`, was open. */
+  function keepReplacedWork(record, payload, original) {
+    const seenFields = pickSeenFields(original, payload);
+    const notice = buildReplacementNotice(
+      { entity: record.entity, payload, seenFields },
+      resolveRecord(record),
+    );
+    if (notice) notices.push(...noticeLog.buildNotices(map, record, [notice]));
+  }
+
+  function updateEntity(entityType, id, changes, { original } = {}) {
     const entity = getEntity(entityType, id);
     if (!entity || entity.deleted)
       throw new MapDataError("not_found", `no ${entityType} has the id ${id}`);
@@ -107,7 +123,11 @@ export function createChangeBuilder({
 
     assertValidEntity(entityType, { ...entity, ...payload });
     if (entityType === "photo") reserveCapacity(entityType, payload);
-    addEdit(entityType, id, { op: "update", payload });
+    if (original && map.accountId !== null)
+      keepReplacedWork(getRecord(entityType, id), payload, original);
+
+    const seenFields = pickSeenFields(entity, payload);
+    addEdit(entityType, id, { op: "update", payload, seenFields });
   }
 
   function deleteEntity(entityType, id) {
@@ -151,6 +171,7 @@ export function createChangeBuilder({
     restoreEntity,
     buildChange: () => ({
       records: [...records.values()],
+      notices,
       mapFields: { nextQueueIndex, updatedAt: nowMs },
     }),
   };

@@ -28,6 +28,7 @@ export function createMapData({
   const { editMap, ...entityCommands } = createEntityCommands({
     storage,
     catalog,
+    noticeLog,
     session,
     idGenerator,
   });
@@ -61,6 +62,7 @@ export function createMapData({
   /** Loads the list of maps, and resolves with the function that stops following the session. */
   async function start() {
     await storage.load();
+    endSignedOutSharing(session.store.getState());
 
     const updateViews = () =>
       catalog.updateViews().catch(errorReporter.reportError);

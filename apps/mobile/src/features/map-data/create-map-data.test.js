@@ -221,3 +221,21 @@ describe("photos", () => {
     expect(await mapData.listRetainedPhotoIds()).toEqual(new Set(["photo-1"]));
   });
 });
+
+test("copying Not sent keeps each different version of one item", async () => {
+  const { mapData, mapId } = await installApp();
+  const notices = ["First", "Second", "Second"].map((notes, index) => ({
+    id: `notice-${index}`,
+    entity: "item",
+    entityId: "item-1",
+    fields: { ...POINT, notes },
+    unsentEdit: { op: "update", payload: { notes } },
+  }));
+
+  await mapData.copyUnsentToMap(notices, mapId);
+
+  expect(await mapData.listItems(mapId)).toMatchObject([
+    { notes: "First" },
+    { notes: "Second" },
+  ]);
+});

@@ -15,6 +15,7 @@ export function buildAuthor(user) {
 export function createEntityCommands({
   storage,
   catalog,
+  noticeLog,
   session,
   idGenerator,
 }) {
@@ -30,6 +31,7 @@ export function createEntityCommands({
           author: buildAuthor(session.store.getState().user),
           nowMs: session.getServerTimeMs(),
           createId: idGenerator.createId,
+          noticeLog,
         });
         await addEdits(builder);
         return { ...builder.buildChange(), ...changeOptions };
@@ -58,8 +60,8 @@ export function createEntityCommands({
     let createdIds;
     const replica = await editMap(mapId, (builder) => {
       for (const id of remove) builder.deleteEntity("item", id);
-      for (const changes of update)
-        builder.updateEntity("item", changes.id, changes);
+      for (const { id, original, ...changes } of update)
+        builder.updateEntity("item", id, changes, { original });
       createdIds = create.map((fields) => addItem(builder, fields));
     });
     return createdIds.map((id) => replica.getView("item", id));
@@ -103,11 +105,14 @@ export function createEntityCommands({
     return replica.getView("photo", id);
   }
 
-  /** Returns a command `(mapId, id, changes?)` that resolves with the entity's view, if it has one. */
+  /**
+   * Returns a command `(mapId, id)` that resolves with the entity's view, if it has one. An update
+   * also takes `changes` and `{ original }`, the entity on which the user's form was opened.
+   */
   function defineCommand(entityType, builderMethod) {
-    return async (mapId, id, changes) => {
+    return async (mapId, id, changes, options) => {
       const replica = await editMap(mapId, (builder) =>
-        builder[builderMethod](entityType, id, changes),
+        builder[builderMethod](entityType, id, changes, options),
       );
       return replica.getView(entityType, id);
     };

@@ -148,7 +148,6 @@ export function createMapCommands({
   }
 
   return {
-    assertCanAddMap,
     createMap,
     switchMap,
     renameMap,

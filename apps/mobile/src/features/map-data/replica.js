@@ -66,7 +66,6 @@ export function createReplica(mapId) {
     putRecords,
     listViews,
     getView: (entityType, id) => views[entityType].get(id),
-    countViews: (entityType) => views[entityType].size,
     /** Returns an empty record for an unknown `id`. */
     getRecord: (entity, id) =>
       records.get(id) ?? { id, entity, base: null, edits: [] },

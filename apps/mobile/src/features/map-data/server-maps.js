@@ -139,7 +139,13 @@ export function createServerMaps({ storage, noticeLog, idGenerator }) {
       .maps.filter((map) => map.accountId === user.id);
     const { maps: serverMaps } = await apiClient.listMaps();
 
-    for (const serverMap of serverMaps) await saveServerMap(serverMap, user);
+    // A map that is left during the request is still in the response, and must not return.
+    const wasRemoved = ({ id }) =>
+      knownMaps.some((map) => map.id === id) && !findMap(id, user.id);
+
+    for (const serverMap of serverMaps) {
+      if (!wasRemoved(serverMap)) await saveServerMap(serverMap, user);
+    }
     for (const { id, key } of knownMaps) {
       if (!serverMaps.some((serverMap) => serverMap.id === id))
         await removeSharedMap(key);

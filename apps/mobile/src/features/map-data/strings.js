@@ -23,9 +23,11 @@ export const useStrings = defineStrings("mapData", {
       "A position is outside the range of latitude and longitude.",
     network_error:
       "Could not reach the server. Try again when you have signal.",
+    invalid_request: "That was not accepted. Check what you entered.",
     rate_limited: "Too many tries. Wait a minute, then try again.",
     invite_invalid: "Invite no longer valid",
     map_not_found: "This map has been deleted.",
+    team_not_found: "This team was deleted, or you are no longer in it.",
     map_archived: "This map is archived.",
     not_a_member: "You no longer have access to this map.",
     insufficient_role: "Your role on this map does not allow that.",

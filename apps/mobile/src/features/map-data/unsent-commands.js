@@ -1,3 +1,5 @@
+import isEqual from "fast-deep-equal";
+
 const sortParentsFirst = (notices) => [
   ...notices.filter((notice) => notice.entity === "item"),
   ...notices.filter((notice) => notice.entity !== "item"),
@@ -24,6 +26,25 @@ function repeatEdit(builder, { entity, entityId, fields, unsentEdit }) {
   }
 }
 
+/** Returns each different version that `notices` keep of an entity. A photo has one file, so its versions are combined. */
+function listVersions(notices) {
+  const versionsById = new Map();
+
+  for (const { entity, entityId, fields, unsentEdit } of notices) {
+    const versions = versionsById.get(entityId) ?? [];
+    const previousPhoto = entity === "photo" ? versions.pop() : undefined;
+    const version = {
+      entity,
+      entityId,
+      fields: { ...fields, ...previousPhoto?.fields, ...unsentEdit.payload },
+    };
+    if (!versions.some((other) => isEqual(other, version)))
+      versions.push(version);
+    versionsById.set(entityId, versions);
+  }
+  return [...versionsById.values()].flat();
+}
+
 /** The ways out of "Not sent". The notices go in the transaction that saves their content. */
 export function createUnsentCommands({ editMap, idGenerator }) {
   const buildRemoval = (notices) => ({
@@ -42,17 +63,14 @@ export function createUnsentCommands({ editMap, idGenerator }) {
     }
   }
 
-  /** Saves each entity of `notices`, as the user last saw it, on the map `mapId`. */
+  /** Saves the entities of `notices`, as the losing side last saw them, on the map `mapId`. */
   async function copyUnsentToMap(notices, mapId) {
-    const latestNotices = new Map(
-      notices.map((notice) => [notice.entityId, notice]),
-    );
     const copyIds = new Map();
 
     function copyEntities(builder) {
-      for (const { entity, entityId, fields } of sortParentsFirst([
-        ...latestNotices.values(),
-      ])) {
+      for (const { entity, entityId, fields } of sortParentsFirst(
+        listVersions(notices),
+      )) {
         // A photo's file is found by the photo's id.
         const id = entity === "photo" ? entityId : idGenerator.createId();
         const copiedFields = linkToParent(

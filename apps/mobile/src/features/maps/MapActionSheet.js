@@ -15,7 +15,7 @@ import { useStrings } from "./strings.js";
 import { useLimitRedirect } from "./use-limit-redirect.js";
 
 /** A map's menu, with only the actions that the user's role allows. */
-export function MapActionSheet({ map, onOpenSheet, onClose }) {
+export function MapActionSheet({ map, omitsSettings, onOpenSheet, onClose }) {
   const t = useStrings();
   const router = useRouter();
   const mapData = useMapData();
@@ -57,6 +57,7 @@ export function MapActionSheet({ map, onOpenSheet, onClose }) {
   const isActive = map.state === "active";
   const actions = [
     isShared &&
+      !omitsSettings &&
       buildAction("settings", Users, () => openRoute("/map-settings")),
     !isShared && isActive && buildAction("share", Users),
     isOwner && isActive && buildAction("rename", Pencil),

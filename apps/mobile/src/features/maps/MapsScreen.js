@@ -28,22 +28,13 @@ import { useOfflinePackStatuses } from "../offline-packs/index.js";
 import { AdBanner } from "../subscription/index.js";
 import { getSyncEngine, SyncButton } from "../sync/index.js";
 import { CurrentMapCard } from "./CurrentMapCard.js";
-import { MapActionSheet } from "./MapActionSheet.js";
+import { MapMenuSheet } from "./MapMenu.js";
 import { MapRow } from "./MapRow.js";
-import { DeleteMapSheet, LeaveMapSheet, RenameMapSheet } from "./MapSheets.js";
 import { NewMapSheet } from "./NewMapSheet.js";
-import { ShareMapSheet } from "./ShareMapSheet.js";
 import { useStrings } from "./strings.js";
 
 const FILTERS = ["all", "shared", "private", "archived"];
 const EMPTY_ICONS = { shared: Users, private: Smartphone, archived: Archive };
-const MAP_SHEETS = {
-  options: MapActionSheet,
-  share: ShareMapSheet,
-  rename: RenameMapSheet,
-  delete: DeleteMapSheet,
-  leave: LeaveMapSheet,
-};
 
 function filterMaps(maps, filter) {
   const activeMaps = maps.filter((map) => map.state === "active");
@@ -88,7 +79,6 @@ export function MapsScreen() {
   const listedMaps = filterMaps(maps, filter);
   const otherMaps = listedMaps.filter((map) => map !== currentMap);
   const sheetMap = maps.find((map) => map.id === sheet?.mapId);
-  const MapSheet = MAP_SHEETS[sheet?.name];
 
   return (
     <Screen
@@ -169,12 +159,12 @@ export function MapsScreen() {
         />
       )}
       {sheetMap && (
-        <MapSheet
+        <MapMenuSheet
           map={sheetMap}
-          onOpenSheet={(sheetName) =>
-            setSheet({ name: sheetName, mapId: sheetMap.id })
+          sheetName={sheet.name}
+          onChangeSheet={(name) =>
+            setSheet(name && { name, mapId: sheetMap.id })
           }
-          onClose={() => setSheet(null)}
         />
       )}
     </Screen>

@@ -21,14 +21,19 @@ export function NewMapSheet({ initialKind, onCreated, onClose }) {
   const mapData = useMapData();
   const { status } = useSession();
   const redirectOnLimit = useLimitRedirect();
-  const [id] = useState(useServices().idGenerator.createId);
+  const { idGenerator } = useServices();
+  // One id per kind: a private map with the id of a shared one, whose response was lost, would be uploaded.
+  const [ids] = useState(() => ({
+    private: idGenerator.createId(),
+    shared: idGenerator.createId(),
+  }));
   const [kind, setKind] = useState(initialKind);
 
   async function createMap(mapName) {
     if (kind === "shared" && status !== "signedIn") router.push("/sign-in");
     await onCreated(
       await mapData
-        .createMap({ id, name: mapName, kind })
+        .createMap({ id: ids[kind], name: mapName, kind })
         .catch(redirectOnLimit),
     );
   }

@@ -1,6 +1,6 @@
 export { ReadOnlyBanner } from "./ReadOnlyBanner.js";
-export { DeleteMapSheet, LeaveMapSheet, RenameMapSheet } from "./MapSheets.js";
-export { ShareMapSheet } from "./ShareMapSheet.js";
+export { MapMenuButton } from "./MapMenu.js";
+export { useLimitRedirect } from "./use-limit-redirect.js";
 export { CurrentMapFitter } from "./CurrentMapFitter.js";
 export { MapsScreen } from "./MapsScreen.js";
 export { getCombinedBounds } from "./item-bounds.js";

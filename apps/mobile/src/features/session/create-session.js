@@ -12,6 +12,8 @@ export const INITIAL_SESSION_STATE = {
   user: null,
   purchase: null,
   clockOffsetMs: 0,
+  // Set until a deleted account's data has left the phone.
+  deletedAccountId: null,
 };
 
 /**
@@ -30,10 +32,14 @@ export function createSession({
   const deletionListeners = new Set();
   let token = null;
 
+  const deleteCredentials = () =>
+    secureStore.deleteItem(CREDENTIALS_KEY).catch(errorReporter.reportError);
+
   function expireToken(refusedToken) {
     if (token === null || refusedToken !== token) return;
     token = null;
     store.setState({ status: "expired" });
+    deleteCredentials();
   }
 
   const buildApiClient = (getToken) =>
@@ -48,6 +54,7 @@ export function createSession({
     store,
     billing,
     apiClient,
+    getTimeMs: () => getServerTimeMs(),
   });
 
   /** Returns a client fixed to the present token, which can never act as a later account. */
@@ -57,17 +64,17 @@ export function createSession({
   }
 
   async function loadToken() {
-    const { status, user } = store.getState();
-    if (status !== "signedIn" || token !== null) return;
+    const { user } = store.getState();
+    if (user === null || token !== null) return;
 
-    // An unreadable keychain must not stop the app from opening its maps.
+    // An unreadable keychain must not stop the app from opening its maps. The next launch reads it again.
     const savedText = await secureStore
       .getItem(CREDENTIALS_KEY)
       .catch((error) => void errorReporter.reportError(error));
     // A restored backup has the database but not the keychain, or has another account's keychain.
     const credentials = JSON.parse(savedText ?? "null");
     if (credentials?.userId === user.id) token = credentials.token;
-    else store.setState({ status: "expired" });
+    store.setState({ status: token === null ? "expired" : "signedIn" });
   }
 
   /** Starts the session that the server issued. */
@@ -97,10 +104,10 @@ export function createSession({
     await verifyPurchase().catch(() => {});
   }
 
-  async function clearSession() {
+  async function clearSession(stateChanges) {
     token = null;
-    store.setState({ status: "signedOut", user: null });
-    await secureStore.deleteItem(CREDENTIALS_KEY);
+    store.setState({ status: "signedOut", user: null, ...stateChanges });
+    await deleteCredentials();
   }
 
   async function signOut() {
@@ -112,13 +119,26 @@ export function createSession({
     await clearSession();
   }
 
+  /** Runs the deletion listeners in subscription order, if an account's data is still to be deleted. */
+  async function deleteAccountData() {
+    const { deletedAccountId } = store.getState();
+    if (deletedAccountId === null) return;
+
+    try {
+      for (const listener of deletionListeners)
+        await listener(deletedAccountId);
+      store.setState({ deletedAccountId: null });
+    } catch (error) {
+      // The next launch tries again.
+      errorReporter.reportError(error);
+    }
+  }
+
   async function deleteAccount() {
     const { user } = store.getState();
     await apiClient.deleteMe();
-    await clearSession();
-    await Promise.all(
-      [...deletionListeners].map((listener) => listener(user.id)),
-    );
+    await clearSession({ deletedAccountId: user.id });
+    await deleteAccountData();
   }
 
   function subscribeToAccountDeletion(listener) {
@@ -149,6 +169,7 @@ export function createSession({
     refreshUser,
     updateProfile: async (fields) => saveUser(await apiClient.updateMe(fields)),
     deleteAccount,
+    deleteAccountData,
     subscribeToAccountDeletion,
     getPlan: () => resolvePlan(store.getState(), getServerTimeMs()),
     getServerTimeMs,

@@ -2,6 +2,7 @@ export { PLAN_LIMITS } from "./plan.js";
 export {
   getApiClient,
   getSession,
+  resumeAccountDeletion,
   startSession,
   usePlan,
   useSession,

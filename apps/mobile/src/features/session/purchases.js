@@ -1,8 +1,11 @@
+const buildError = (code, message) =>
+  Object.assign(new Error(message), { code });
+
 /**
  * Store purchases. A purchase is saved before the server sees its receipt, so that it survives a
  * failed request and works signed out.
  */
-export function createPurchases({ store, billing, apiClient }) {
+export function createPurchases({ store, billing, apiClient, getTimeMs }) {
   /** Sends the saved receipt, once per account. Rejects if the server refuses it. */
   async function verifyPurchase() {
     const { status, user, purchase } = store.getState();
@@ -35,12 +38,19 @@ export function createPurchases({ store, billing, apiClient }) {
     await verifyPurchase();
   }
 
-  /** Resolves with whether the store account has a purchase. */
+  /** Rejects with the code `nothing_to_restore` or `purchase_expired` if the store account has no active purchase. */
   async function restorePurchases() {
     const purchase = await billing.restore();
     store.setState({ purchase });
+    if (purchase === null)
+      throw buildError("nothing_to_restore", "billing.restore returned null");
+    if (purchase.expiresAt <= getTimeMs())
+      throw buildError(
+        "purchase_expired",
+        `expiresAt must be in the future, got ${purchase.expiresAt}`,
+      );
+
     await verifyPurchase();
-    return purchase !== null;
   }
 
   /** Adopts a renewal or a purchase made elsewhere, without asking the user. */

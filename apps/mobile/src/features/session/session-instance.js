@@ -2,6 +2,7 @@ import { useShallow } from "zustand/react/shallow";
 import {
   defineInstance,
   definePersistedStore,
+  getQueryClient,
   useInstance,
   useInstanceState,
 } from "../../runtime/index.js";
@@ -23,8 +24,17 @@ export async function startSession(services) {
   await session.loadToken();
   // The store is often unreachable, and the saved purchase then stands.
   session.refreshPurchase().catch(() => {});
-  return () => {};
+
+  return session.subscribeToAccountDeletion((accountId) =>
+    getQueryClient(services).removeQueries({
+      predicate: ({ queryKey }) => queryKey.includes(accountId),
+    }),
+  );
 }
+
+/** Finishes an account deletion that the app's end interrupted. Call it after every feature has started. */
+export const resumeAccountDeletion = (services) =>
+  getSession(services).deleteAccountData();
 
 /** @returns {{ status: "signedOut" | "signedIn" | "expired", user: object | null }} */
 export function useSession() {

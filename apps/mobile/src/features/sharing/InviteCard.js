@@ -14,12 +14,14 @@ import {
   Button,
   createThemedStyles,
   IconButton,
+  Spinner,
   Text,
 } from "../../ui/index.js";
 import { useServerAction, useServerQuery } from "../account/index.js";
 import { useStrings } from "./strings.js";
 
 const QR_SIZE_PT = 116;
+const QR_MARGIN_PT = 10;
 
 /** The invite as a QR code, a code and a link. An Owner can replace it or turn it off. */
 export function InviteCard({ map }) {
@@ -27,8 +29,9 @@ export function InviteCard({ map }) {
   const t = useStrings();
   const { sharing, clock } = useServices();
   const { tryChange } = useServerAction();
-  const { data: invite } = useServerQuery(["invite", map.id], (apiClient) =>
-    apiClient.getInvite(map.id),
+  const { data: invite, isPending } = useServerQuery(
+    ["invite", map.id],
+    (apiClient) => apiClient.getInvite(map.id),
   );
   const [isChanging, setIsChanging] = useState(false);
   const isOwner = map.role === "owner";
@@ -37,7 +40,17 @@ export function InviteCard({ map }) {
   const expireInvite = () =>
     tryChange((apiClient) => apiClient.expireInvite(map.id));
 
-  // The member list below shows the loading, offline and error states for both.
+  // The card holds its place, so that the switch below does not move under a finger.
+  if (isPending) {
+    return (
+      <View style={styles.card}>
+        <View style={styles.loading}>
+          <Spinner color="colorOnReadout" />
+        </View>
+      </View>
+    );
+  }
+  // The member list below shows the offline and error states for both.
   if (!invite) return null;
 
   if (invite.isExpired) {
@@ -145,8 +158,13 @@ const useStyles = createThemedStyles((theme) => ({
     borderColor: theme.isDark ? theme.colorFloatingBorder : theme.colorReadout,
     backgroundColor: theme.colorReadout,
   },
+  loading: {
+    flex: 1,
+    height: QR_SIZE_PT + 2 * QR_MARGIN_PT,
+    justifyContent: "center",
+  },
   qrCode: {
-    padding: 10,
+    padding: QR_MARGIN_PT,
     borderRadius: radii.md,
     backgroundColor: lightColors.colorSurface,
   },

@@ -27,16 +27,8 @@ import {
 } from "../account/index.js";
 import { VEHICLE_ICONS } from "../crews/index.js";
 import { describeMapDataError, useMapData } from "../map-data/index.js";
+import { hasAmbiguousCharacter, parseInviteCode } from "./invite-code.js";
 import { useStrings } from "./strings.js";
-
-/** Accepts a code as it is typed, or a pasted invite link, which ends in the code. */
-function normalizeInviteCode(text) {
-  const codeText = text.match(/join(?:\/|\?code=)(\w+)/)?.[1] ?? text;
-  return codeText
-    .toUpperCase()
-    .replace(/[^A-Z0-9]/g, "")
-    .slice(0, CODE_LENGTH);
-}
 
 /** Joins a shared map by a typed code, or by the `code` of a link or QR code, after showing what it is. */
 export function JoinScreen() {
@@ -45,7 +37,7 @@ export function JoinScreen() {
 
   return (
     <SignInRequired title={t("join.title")} reason={t("join.signInReason")}>
-      <JoinForm key={code} initialCode={normalizeInviteCode(String(code))} />
+      <JoinForm key={code} initialCode={parseInviteCode(String(code))} />
     </SignInRequired>
   );
 }
@@ -56,7 +48,8 @@ function JoinForm({ initialCode }) {
   const mapData = useMapData();
   const { haptics } = useServices();
   const [code, setCode] = useState(initialCode);
-  const isComplete = code.length === CODE_LENGTH;
+  const isMisread = hasAmbiguousCharacter(code);
+  const isComplete = code.length === CODE_LENGTH && !isMisread;
   const query = useServerQuery(
     ["invitePreview", code],
     (apiClient) => apiClient.previewInvite(code),
@@ -77,7 +70,7 @@ function JoinForm({ initialCode }) {
   });
 
   function handleChangeText(text) {
-    const newCode = normalizeInviteCode(text);
+    const newCode = parseInviteCode(text, code);
     setCode(newCode);
     if (newCode.length === CODE_LENGTH) Keyboard.dismiss();
   }
@@ -106,11 +99,14 @@ function JoinForm({ initialCode }) {
       <CodeInput
         label={t("join.label")}
         value={code}
-        invalid={isInvalid}
+        invalid={isInvalid || isMisread}
         autoFocus={initialCode === ""}
         autoCapitalize="characters"
         onChangeText={handleChangeText}
       />
+      {isMisread && (
+        <Banner title={t("join.misread")} message={t("join.misreadMessage")} />
+      )}
       {isInvalid && (
         <Banner title={t("join.invalid")} message={t("join.invalidMessage")} />
       )}

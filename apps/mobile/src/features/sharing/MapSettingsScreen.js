@@ -1,5 +1,5 @@
 import { useQueryClient } from "@tanstack/react-query";
-import { useLocalSearchParams, useRouter } from "expo-router";
+import { useLocalSearchParams } from "expo-router";
 import Archive from "lucide-react-native/icons/archive";
 import MapIcon from "lucide-react-native/icons/map";
 import Smartphone from "lucide-react-native/icons/smartphone";
@@ -19,11 +19,12 @@ import { ProfileRows, SignInRequired } from "../account/index.js";
 import { LocationSharingRow } from "../crews/index.js";
 import {
   describeMapDataError,
-  isLimitError,
   useCurrentMap,
   useMap,
   useMapData,
 } from "../map-data/index.js";
+import { MapMenuButton, useLimitRedirect } from "../maps/index.js";
+import { useSession } from "../session/index.js";
 import { getSyncEngine } from "../sync/index.js";
 import { AddAccessSheet } from "./AddAccessSheet.js";
 import { InviteCard } from "./InviteCard.js";
@@ -62,20 +63,23 @@ function SharedMapSettings({ map }) {
   const t = useStrings();
   const queryClient = useQueryClient();
   const syncEngine = useInstance(getSyncEngine);
+  const userId = useSession().user.id;
   const [isAdding, setIsAdding] = useState(false);
   const isActive = map.state === "active";
 
   useEffect(
     () =>
       syncEngine.subscribeToEvents(({ type }) => {
-        if (type === "member.changed") queryClient.invalidateQueries();
+        if (type === "member.changed")
+          queryClient.invalidateQueries({ queryKey: [userId] });
       }),
-    [syncEngine, queryClient],
+    [syncEngine, queryClient, userId],
   );
 
   return (
     <Screen
       title={map.name}
+      actions={<MapMenuButton map={map} />}
       footer={
         map.role === "owner" && (
           <Button
@@ -111,19 +115,14 @@ function SharedMapSettings({ map }) {
 
 function PrivateMapSettings({ map }) {
   const t = useStrings();
-  const router = useRouter();
+  const redirectOnLimit = useLimitRedirect();
   const mapData = useMapData();
 
   const {
     runAction: shareMap,
     isRunning,
     error,
-  } = useAction(() =>
-    mapData.shareMap(map.id).catch((shareError) => {
-      if (!isLimitError(shareError)) throw shareError;
-      router.push(`/subscription?reason=${shareError.code}`);
-    }),
-  );
+  } = useAction(() => mapData.shareMap(map.id).catch(redirectOnLimit));
 
   return (
     <Screen

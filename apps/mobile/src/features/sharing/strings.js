@@ -21,11 +21,14 @@ export const useStrings = defineStrings("sharing", {
     alreadyMemberMessage: "Your role stays {{role}}.",
     join: "Join this map",
     open: "Open this map",
+    misread: "Check the code",
+    misreadMessage:
+      "A code never has the digits 0 or 1, or the letters O, I or L.",
     invalid: "Invite no longer valid",
     invalidMessage: "Check the code, or ask the map’s owner for a new one.",
   },
   invite: {
-    code: "Invite code · to {{date}}",
+    code: "Invite, valid to {{date}}",
     qrLabel: "QR code of the invite",
     role: "New people join as Viewer",
     share: "Share",
@@ -85,7 +88,7 @@ export const useStrings = defineStrings("sharing", {
     archivedMessage: "It is read-only until an Owner restores it.",
     privateTitle: "Only on this phone",
     privateMessage:
-      "Share it to invite your crew. Its items, photos and tracks are sent to everyone who joins.",
+      "Share it to invite your crew. Its items, photos and tracks are sent to everyone who joins, and it cannot be made private again.",
     share: "Share this map",
   },
 });

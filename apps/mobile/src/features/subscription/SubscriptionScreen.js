@@ -13,6 +13,7 @@ import {
   ButtonRow,
   CONTENT_COLUMN,
   createThemedStyles,
+  Spinner,
   Text,
   ThemeProvider,
   useAction,
@@ -39,20 +40,15 @@ export function SubscriptionScreen() {
   const storePlan = plansQuery.data?.[0];
   const { runAction, isRunning, error } = useAction((callStore) => callStore());
 
-  async function restorePurchases() {
-    if (await session.restorePurchases()) return;
-    throw Object.assign(new Error("billing.restore returned no purchase"), {
-      code: "nothing_to_restore",
-    });
-  }
-
   return (
     <View style={styles.screen}>
       <ScrollView bounces={false}>
         <ThemeProvider themeName="dark">
           <SubscriptionHeader
             reasonText={t(`reasons.${reason}`, { defaultValue: "" })}
-            onRestore={storePlan && (() => runAction(restorePurchases))}
+            onRestore={
+              storePlan && !isPro && (() => runAction(session.restorePurchases))
+            }
           />
         </ThemeProvider>
         <View style={styles.table}>
@@ -81,16 +77,33 @@ export function SubscriptionScreen() {
             }
           />
         )}
-        {!isPro && !storePlan && !plansQuery.isPending && (
-          <Banner
-            tone="neutral"
-            icon={Info}
-            title={t("unavailable")}
-            message={t("unavailableMessage")}
-          />
-        )}
+        {!isPro && !storePlan && <StoreStatus plansQuery={plansQuery} />}
       </View>
     </View>
+  );
+}
+
+/** Says why there is no offer. */
+function StoreStatus({ plansQuery }) {
+  const t = useStrings();
+
+  if (plansQuery.isPending) return <Spinner />;
+  if (plansQuery.isError && plansQuery.error.code !== "billing_unavailable") {
+    return (
+      <Banner
+        title={t("unreachable")}
+        message={t("unreachableMessage")}
+        action={{ label: t("retry"), onPress: () => plansQuery.refetch() }}
+      />
+    );
+  }
+  return (
+    <Banner
+      tone="neutral"
+      icon={Info}
+      title={t("unavailable")}
+      message={t("unavailableMessage")}
+    />
   );
 }
 
@@ -107,7 +120,7 @@ function ActivePlan() {
         icon={BadgeCheck}
         title={t("active")}
         message={
-          expiresAt &&
+          expiresAt > clock.now() &&
           t("activeUntil", { date: formatDate(expiresAt, clock.now()) })
         }
       />

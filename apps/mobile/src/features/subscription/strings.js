@@ -43,6 +43,9 @@ export const useStrings = defineStrings("subscription", {
   unavailable: "Store purchases are unavailable",
   unavailableMessage:
     "This build cannot sell Pro. Whoever runs your Flankline server can add it to your account.",
+  unreachable: "Could not reach the store",
+  unreachableMessage: "Subscribing needs signal.",
+  retry: "Try again",
   failed: "Pro was not added",
   errors: {
     nothing_to_restore: "This store account has no Flankline subscription.",

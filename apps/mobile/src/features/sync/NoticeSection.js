@@ -11,7 +11,11 @@ import {
   useAction,
 } from "../../ui/index.js";
 import { describeMapDataError, useMapData } from "../map-data/index.js";
-import { describeNotices, groupNotices } from "./edit-descriptions.js";
+import {
+  describeNotices,
+  getNoticeContext,
+  groupNotices,
+} from "./edit-descriptions.js";
 import { useStrings } from "./strings.js";
 
 function NoticeCard({ notices }) {
@@ -21,7 +25,12 @@ function NoticeCard({ notices }) {
 
   const sentences = [describeNotices(notices, "message")];
   if (notices[0].unsentEdit)
-    sentences.push(t("notices.kept", { count: notices.length }));
+    sentences.push(
+      t("notices.kept", {
+        count: notices.length,
+        context: getNoticeContext(notices[0]),
+      }),
+    );
 
   return (
     <Card padded>

@@ -1,10 +1,10 @@
-import { formatClockTime } from "@flankline/core/units";
+import { formatDateTime } from "@flankline/core/units";
 import { useRouter } from "expo-router";
 import CloudCheck from "lucide-react-native/icons/cloud-check";
 import LogIn from "lucide-react-native/icons/log-in";
 import MapIcon from "lucide-react-native/icons/map";
 import RefreshCw from "lucide-react-native/icons/refresh-cw";
-import { useInstance } from "../../runtime/index.js";
+import { useInstance, useServices } from "../../runtime/index.js";
 import {
   Banner,
   Button,
@@ -31,6 +31,7 @@ import { useSyncSummary } from "./use-sync-summary.js";
 export function SyncScreen({ uploadRows, uploadCount = 0, onRetry }) {
   const t = useStrings();
   const router = useRouter();
+  const { clock } = useServices();
   const syncEngine = useInstance(getSyncEngine);
   const { condition, failure, lastSyncedAt, pendingCount } = useSyncSummary();
   const notices = useNotices();
@@ -43,7 +44,7 @@ export function SyncScreen({ uploadRows, uploadCount = 0, onRetry }) {
   const unsentNotices = notices.filter((notice) => notice.unsentEdit);
   const hasQueue = pendingCount + uploadCount > 0;
   const { icon, tone } = CONDITION_STYLES[condition];
-  const time = formatClockTime(failure?.since ?? lastSyncedAt);
+  const time = formatDateTime(failure?.since ?? lastSyncedAt, clock.now());
 
   const footer = ["signedOut", "expired"].includes(condition) ? (
     <Button

@@ -26,6 +26,7 @@ export const CONDITION_STYLES = {
   synced: { icon: CloudCheck, color: "colorSuccess", tone: "success" },
   offline: { icon: CloudOff, color: "colorWarning", tone: "warning" },
   failing: { icon: CloudAlert, color: "colorWarning", tone: "warning" },
+  storageFailing: { icon: CloudAlert, color: "colorWarning", tone: "warning" },
   expired: { icon: LogIn, color: "colorWarning", tone: "warning" },
 };
 

@@ -25,13 +25,15 @@ import {
   describeChange,
   describeEntity,
   describeNotices,
+  getNoticeContext,
 } from "./edit-descriptions.js";
 import { useStrings } from "./strings.js";
 
 function UnsentDetail({ notice }) {
   const t = useStrings();
-  const noteText =
-    notice.unsentEdit.payload.notes ?? notice.unsentEdit.payload.note;
+  const { op, payload } = notice.unsentEdit;
+  const content = op === "restore" ? notice.fields : payload;
+  const noteText = content.notes ?? content.note;
 
   return (
     <>
@@ -43,7 +45,9 @@ function UnsentDetail({ notice }) {
         />
       </ListGroup>
       {Boolean(noteText) && (
-        <Section title={t("unsent.yourNote")}>
+        <Section
+          title={t("unsent.note", { context: getNoticeContext(notice) })}
+        >
           <Card padded>
             <Text selectable>{noteText}</Text>
           </Card>
@@ -63,9 +67,10 @@ export function UnsentSheet({ notices, onClose }) {
 
   const count = notices.length;
   const entityName = describeEntity(notices[0]);
-  const sendableNotices = notices.filter(({ mapId }) =>
-    maps.some((map) => map.id === mapId && map.canEdit),
-  );
+  // Another member's version replaces the user's newer one only when it is chosen by itself.
+  const sendableNotices = notices
+    .filter(({ isActorsWork }) => count === 1 || !isActorsWork)
+    .filter(({ mapId }) => maps.some((map) => map.id === mapId && map.canEdit));
   const sending = useAction(async () => {
     await mapData.sendAgain(sendableNotices);
     showSnackbar({ message: t("unsent.queued") });
@@ -93,7 +98,9 @@ export function UnsentSheet({ notices, onClose }) {
     <BottomSheet
       title={count > 1 ? t("unsent.all", { count }) : entityName}
       subtitle={
-        count > 1 ? t("unsent.title") : describeChange(notices[0].unsentEdit)
+        count > 1 || notices[0].isActorsWork
+          ? t("unsent.title")
+          : describeChange(notices[0].unsentEdit)
       }
       onClose={onClose}
       footer={
@@ -113,7 +120,9 @@ export function UnsentSheet({ notices, onClose }) {
           {sendableNotices.length > 0 && (
             <Button
               icon={Send}
-              label={t("unsent.sendAgain")}
+              label={t("unsent.sendAgain", {
+                context: getNoticeContext(sendableNotices[0]),
+              })}
               busy={sending.isRunning}
               onPress={sending.runAction}
             />

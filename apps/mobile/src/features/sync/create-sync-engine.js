@@ -43,6 +43,7 @@ function startAccount({
     apiClient: session.createAccountClient(),
     WebSocket,
     onEvent: handleEvent,
+    onConnectionLost: handleConnectionLost,
   });
 
   function handleEvent(socketEvent) {
@@ -52,6 +53,12 @@ function startAccount({
     accountSync.invalidateMap(socketEvent.mapId, socketEvent.sequence);
     if (socketEvent.type === "socket.opened") scheduler.syncNow();
     else scheduler.requestRun();
+  }
+
+  /** The pull either brings what the socket would have announced, or fails and ends "Synced". */
+  function handleConnectionLost(mapId) {
+    accountSync.invalidateMap(mapId);
+    if (store.getState().failure === null) scheduler.requestRun();
   }
 
   function updateSocket() {
@@ -153,11 +160,16 @@ export function createSyncEngine(dependencies) {
   function start() {
     const followSession = ({ status, user }) =>
       setAccount(status === "signedIn" ? user.id : null);
-    const unsubscribe = session.store.subscribe(followSession);
+    const unsubscribers = [
+      session.store.subscribe(followSession),
+      session.subscribeToAccountDeletion(() =>
+        lastSyncStore.setState({ accountId: null, syncedAt: null }),
+      ),
+    ];
     followSession(session.store.getState());
 
     return () => {
-      unsubscribe();
+      unsubscribers.forEach((unsubscribe) => unsubscribe());
       setAccount(null);
     };
   }

@@ -7,6 +7,10 @@ const REASON_ALIASES = { not_a_member: "map_unavailable" };
 
 const getReason = (notice) => REASON_ALIASES[notice.reason] ?? notice.reason;
 
+/** Returns the i18next context of text about a notice's content, which may be another member's. */
+export const getNoticeContext = (notice) =>
+  notice.isActorsWork ? "actor" : undefined;
+
 /** Returns the name under which a pending edit or a notice is listed. */
 export function describeEntity({ entity, fields }) {
   if (entity === "item") return fields.name || describeItemSymbol(fields);

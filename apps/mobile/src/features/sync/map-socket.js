@@ -4,11 +4,17 @@ import { createRealtimeSocket } from "@flankline/api-client";
  * Keeps at most one realtime socket, for the map last given to `connectTo`. Besides the server's
  * events, `onEvent` gets `socket.opened` and `socket.denied`.
  */
-export function createMapSocket({ apiClient, WebSocket, onEvent }) {
+export function createMapSocket({
+  apiClient,
+  WebSocket,
+  onEvent,
+  onConnectionLost,
+}) {
   let connection = null;
 
   function handleStatusChange(mapId, status) {
     if (status === "open") onEvent({ type: "socket.opened", mapId });
+    if (status === "waiting") onConnectionLost(mapId);
     if (status === "denied") {
       connection = null;
       onEvent({ type: "socket.denied", mapId });

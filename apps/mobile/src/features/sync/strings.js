@@ -13,6 +13,7 @@ export const useStrings = defineStrings("sync", {
     connecting: "Connecting",
     offline: "Offline",
     failing: "Will retry",
+    storageFailing: "Cannot sync",
     expired: "Sign in to sync",
     waiting_one: "{{count}} edit waiting",
     waiting_other: "{{count, number}} edits waiting",
@@ -42,6 +43,11 @@ export const useStrings = defineStrings("sync", {
       title: "Could not sync since {{time}}",
       message:
         "The problem is on our side. Your work is saved on this phone and will send by itself.",
+    },
+    storageFailing: {
+      title: "Could not sync since {{time}}",
+      message:
+        "This phone could not save the changes. Check that it has free storage.",
     },
     sending: {
       title: "Sending your edits",
@@ -83,6 +89,8 @@ export const useStrings = defineStrings("sync", {
     someone: "Someone",
     kept_one: "Your version is kept under Not sent.",
     kept_other: "Your versions are kept under Not sent.",
+    kept_actor_one: "Their version is kept under Not sent.",
+    kept_actor_other: "Their versions are kept under Not sent.",
   },
   reasons: {
     deleted: {
@@ -101,6 +109,13 @@ export const useStrings = defineStrings("sync", {
       message_other: "The newer changes are the ones on the map.",
       summary: "Newer change by {{actor}}",
     },
+    replaced: {
+      title_one: "{{actor}} also changed “{{name}}”",
+      title_other: "{{count, number}} of your edits replaced other changes",
+      message_one: "Your change is newer, so it replaced theirs.",
+      message_other: "Yours are newer, so they are the ones on the map.",
+      summary: "{{actor}}’s version · replaced by yours",
+    },
     deletion_kept: {
       title_one: "{{actor}} had changed “{{name}}”",
       title_other: "Others had changed {{count, number}} items",
@@ -108,6 +123,7 @@ export const useStrings = defineStrings("sync", {
         "You deleted it before their change reached you. It stays deleted.",
       message_other:
         "You deleted them before those changes reached you. They stay deleted.",
+      summary: "{{actor}}’s version · deleted by you",
     },
     map_archived: {
       title: "“{{map}}” was archived",
@@ -158,8 +174,10 @@ export const useStrings = defineStrings("sync", {
     allHint: "Send, copy or discard them together",
     map: "Map",
     reason: "Why",
-    yourNote: "Your note",
+    note: "Your note",
+    note_actor: "Their note",
     sendAgain: "Send again",
+    sendAgain_actor: "Put their version back",
     queued: "Queued to send again",
     copy: "Copy to a private map",
     newMap: "New private map",

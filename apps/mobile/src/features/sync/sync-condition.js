@@ -1,8 +1,15 @@
+import { ApiError } from "@flankline/api-client";
+
+function getFailureCondition(error) {
+  if (!(error instanceof ApiError)) return "storageFailing";
+  return error.status === 0 ? "offline" : "failing";
+}
+
 /**
  * Reduces the session and the engine's state to the one word that the user is told. "synced" needs
  * a successful attempt since launch, so a saved map is never presented as current.
  *
- * @returns {"signedOut" | "expired" | "offline" | "failing" | "sending" | "connecting" | "synced"}
+ * @returns {"signedOut" | "expired" | "offline" | "failing" | "storageFailing" | "sending" | "connecting" | "synced"}
  */
 export function getSyncCondition({
   sessionStatus,
@@ -11,7 +18,7 @@ export function getSyncCondition({
   pendingCount,
 }) {
   if (sessionStatus !== "signedIn") return sessionStatus;
-  if (failure) return failure.error.status === 0 ? "offline" : "failing";
+  if (failure) return getFailureCondition(failure.error);
   if (pendingCount > 0) return "sending";
   return lastSyncedAt === null ? "connecting" : "synced";
 }

@@ -20,7 +20,8 @@ export function createSyncScheduler({
   let isRerunRequested = false;
   let isStopped = false;
   let failureCount = 0;
-  let timer;
+  let retryTimer;
+  let pollTimer = null;
 
   function getRetryDelayMs(error) {
     const backoffMs = computeBackoffMs(failureCount);
@@ -32,10 +33,16 @@ export function createSyncScheduler({
     );
   }
 
+  function cancelPoll() {
+    clearTimeout(pollTimer);
+    pollTimer = null;
+  }
+
   function handleSuccess() {
     failureCount = 0;
     // Only the current map has a socket. The poll finds changes to the others, and new grants.
-    if (appState.isActive()) timer = setTimeout(syncNow, POLL_INTERVAL_MS);
+    if (appState.isActive())
+      pollTimer ??= setTimeout(syncNow, POLL_INTERVAL_MS);
     store.setState({ lastSyncedAt: clock.now(), failure: null });
   }
 
@@ -44,7 +51,8 @@ export function createSyncScheduler({
 
     failureCount += 1;
     const delayMs = getRetryDelayMs(error);
-    timer = setTimeout(requestRun, delayMs);
+    retryTimer = setTimeout(requestRun, delayMs);
+    cancelPoll();
 
     const since = store.getState().failure?.since ?? clock.now();
     store.setState({
@@ -79,7 +87,7 @@ export function createSyncScheduler({
     if (currentRun) {
       isRerunRequested = true;
     } else if (!isStopped && (accountSync.hasTasks() || failureCount > 0)) {
-      clearTimeout(timer);
+      clearTimeout(retryTimer);
       currentRun = runUntilIdle();
     }
     await currentRun;
@@ -88,13 +96,15 @@ export function createSyncScheduler({
   /** Resets the backoff and checks everything with the server. */
   function syncNow() {
     failureCount = 0;
+    cancelPoll();
     accountSync.invalidateAccount();
     return requestRun();
   }
 
   function stop() {
     isStopped = true;
-    clearTimeout(timer);
+    clearTimeout(retryTimer);
+    cancelPoll();
     accountSync.stop();
     store.setState(INITIAL_SYNC_STATE);
   }

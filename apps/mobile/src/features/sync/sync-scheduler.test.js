@@ -12,7 +12,7 @@ async function runOutage({ isActive }) {
       throw new ApiError({ code: "network_error", message: "Network Error" });
   }
   const accountSync = {
-    invalidateAccount() {},
+    invalidateAccount: jest.fn(),
     hasTasks: () => true,
     probeServer: sendRequest,
     runTasks: jest.fn(sendRequest),
@@ -75,4 +75,19 @@ test("syncNow resets the backoff", async () => {
   await scheduler.syncNow();
 
   expect(store.getState().failure.retryAt - HOUR_MS).toBeLessThanOrEqual(1_000);
+});
+
+test("frequent edits on the current map do not postpone the poll of the others", async () => {
+  const { accountSync, scheduler, endOutage } = await runOutage({
+    isActive: true,
+  });
+  endOutage();
+  accountSync.invalidateAccount.mockClear();
+
+  for (let editCount = 0; editCount < 6; editCount++) {
+    await scheduler.requestRun();
+    await jest.advanceTimersByTimeAsync(10_000);
+  }
+
+  expect(accountSync.invalidateAccount).toHaveBeenCalledTimes(1);
 });

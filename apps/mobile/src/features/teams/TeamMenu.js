@@ -35,9 +35,12 @@ export function TeamMenu({ team, isManager }) {
         change: (apiClient) => apiClient.removeTeamMember(team.id, user.id),
       };
 
-  async function exitTeam() {
-    await applyChange(exit.change);
-    goBack();
+  // The screen closes before the refresh, which would show that the team is gone.
+  function exitTeam() {
+    return applyChange(async (apiClient) => {
+      await exit.change(apiClient);
+      goBack();
+    });
   }
 
   return (

@@ -1,7 +1,8 @@
 import { useLocalSearchParams } from "expo-router";
 import UserPlus from "lucide-react-native/icons/user-plus";
+import Users from "lucide-react-native/icons/users";
 import { useState } from "react";
-import { Button, Screen } from "../../ui/index.js";
+import { Button, EmptyState, Screen } from "../../ui/index.js";
 import {
   EmailPromptSheet,
   QueryStatus,
@@ -14,6 +15,9 @@ import { useStrings } from "./strings.js";
 import { TeamMaps } from "./TeamMaps.js";
 import { TeamMembers } from "./TeamMembers.js";
 import { TeamMenu } from "./TeamMenu.js";
+
+// A link can carry an id that is not a UUID.
+const MISSING_TEAM_CODES = ["team_not_found", "invalid_request"];
 
 /** The maps and members of the team `teamId`. */
 export function TeamScreen() {
@@ -31,11 +35,24 @@ function TeamDetail({ teamId }) {
   const { user } = useSession();
   const { applyChange } = useServerAction();
   const query = useServerQuery(["team", teamId], (apiClient) =>
-    apiClient.getTeam(teamId),
+    apiClient.getTeam(encodeURIComponent(teamId)),
   );
   const [isAdding, setIsAdding] = useState(false);
   const team = query.data;
   const isManager = team?.ownerId === user.id;
+
+  if (MISSING_TEAM_CODES.includes(query.error?.code)) {
+    return (
+      <Screen surface title={t("team")}>
+        <EmptyState
+          icon={Users}
+          warning
+          title={t("missingTitle")}
+          message={t("missingMessage")}
+        />
+      </Screen>
+    );
+  }
 
   return (
     <Screen
