@@ -35,9 +35,13 @@ const HOLE = [
   [150.318, -33.698],
   [150.31, -33.698],
 ];
-const TRACK_SEGMENTS = [
-  LINE.map(([lon, lat], index) => ({ lat, lon, alt: 900, t: index * 5000 })),
-];
+const buildTrackSegment = (startMs) =>
+  LINE.map(([lon, lat], index) => ({
+    lat,
+    lon,
+    alt: 900,
+    t: startMs + index * 5000,
+  }));
 
 const buildItem = (id, type, geometryType, coordinates, fields) => ({
   id,
@@ -54,7 +58,12 @@ const ITEMS = [
     rotationDeg: 30,
   }),
   buildItem("b", "line", "LineString", LINE, { colour: "#D7261E" }),
-  buildItem("c", "line", "LineString", LINE, { trackSegments: TRACK_SEGMENTS }),
+  buildItem("c", "line", "LineString", LINE, {
+    trackSegments: [buildTrackSegment(0)],
+  }),
+  buildItem("paused", "line", "MultiLineString", [LINE, LINE], {
+    trackSegments: [0, 60_000].map(buildTrackSegment),
+  }),
   buildItem("d", "polygon", "Polygon", [OUTER_RING, HOLE]),
 ];
 const OTHER_ITEMS = [
@@ -130,7 +139,7 @@ for (const format of ["kml", "kmz", "gpx", "geojson", "shapefile"]) {
     );
     assert.deepEqual(
       features.map(({ geometry }) => geometry.coordinates.flat(2)),
-      [POINT, LINE.flat(), LINE.flat(), rings.flat(2)],
+      [POINT, LINE.flat(), LINE.flat(), [LINE, LINE].flat(2), rings.flat(2)],
     );
   });
 
@@ -141,7 +150,7 @@ for (const format of ["kml", "kmz", "gpx", "geojson", "shapefile"]) {
       properties.name ?? properties.Name,
       properties.description ?? properties.desc ?? properties.notes,
     ]);
-    assert.deepEqual(texts, Array(4).fill([NAME, NOTES]));
+    assert.deepEqual(texts, Array(5).fill([NAME, NOTES]));
   });
 }
 

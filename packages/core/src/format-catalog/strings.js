@@ -69,6 +69,11 @@ export const FORMAT_STRINGS = {
       title_other: "{{count}} network links are not followed",
       message: `${LEFT_OUT} Download the linked file and import that.`,
     },
+    unread_file: {
+      title_one: "1 file inside this ZIP is not read",
+      title_other: "{{count}} files inside this ZIP are not read",
+      message: `${LEFT_OUT} Import each on its own, as a ${SUPPORTED_FORMATS}.`,
+    },
     image_overlay: {
       title_one: "1 image overlay is not imported",
       title_other: "{{count}} image overlays are not imported",
@@ -85,6 +90,11 @@ export const FORMAT_STRINGS = {
       title: "Names and notes are missing",
       message:
         "There is no .dbf file for {{list}}. Zip it with the other files to keep them.",
+    },
+    unreadable_text: {
+      title: "Some letters cannot be read",
+      message:
+        "They are missing from {{list}}. Save the file again as UTF-8 to keep them.",
     },
     notes_shortened: {
       title_one: "1 note is too long",
@@ -111,8 +121,9 @@ export const FORMAT_STRINGS = {
       message: "Download it or ask for it again.",
     },
     empty_archive: {
-      title: "There is no map data in this ZIP",
-      message: "It needs a Shapefile (.shp), KML, GPX or GeoJSON file inside.",
+      title: "There is no map data to read in this ZIP",
+      message:
+        "It needs a Shapefile (.shp), KML, GPX or GeoJSON file inside. If it holds another ZIP or a KMZ, unzip it and import that.",
     },
     unsupported_format: {
       title: "Flankline cannot read this kind of file",
@@ -148,6 +159,11 @@ export const FORMAT_STRINGS = {
       title: "The .prj file is missing",
       message:
         "{{layerName}} uses grid coordinates and cannot be placed without it. Zip it with the other files.",
+    },
+    projection_mismatch: {
+      title: "The coordinates do not match the projection",
+      message:
+        "{{layerName}} is in degrees but is marked as {{crsName}}. Correct its projection and save it again.",
     },
     unsupported_projection: {
       title: "This projection is not supported",

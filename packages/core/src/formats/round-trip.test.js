@@ -12,6 +12,10 @@ const TRACK_POINTS = LINE.coordinates.map(([lon, lat], index) => ({
   t: 1_792_207_920_000 + index * 5000,
   acc: null,
 }));
+const OUT_AND_BACK = {
+  type: "MultiLineString",
+  coordinates: [LINE.coordinates, LINE.coordinates.toReversed()],
+};
 
 const textArbitrary = fc
   .array(
@@ -99,6 +103,38 @@ for (const format of ["kml", "gpx", "geojson", "shapefile"]) {
       );
     });
 
+    test("keeps each part of a multi-part line", async () => {
+      const { items } = await importGisFile(
+        await exportItems(format, [{ type: "line", geometry: OUT_AND_BACK }]),
+      );
+
+      assert.deepEqual(
+        items.map((item) => item.geometry.coordinates),
+        OUT_AND_BACK.coordinates,
+      );
+    });
+
+    test("takes an item with only the MapItem fields and an unknown symbol", async () => {
+      const item = await roundTripItem({
+        id: "item",
+        mapId: "map",
+        type: "line",
+        geometry: LINE,
+        symbolSet: "NWCG",
+        symbolCode: "newer-symbol",
+        colour: "#ff0000",
+        authorId: "user",
+        version: 1,
+        deleted: false,
+        updatedAt: "2026-10-17T03:32:00Z",
+      });
+
+      assert.deepEqual(
+        [item.symbolCode, item.colour],
+        ["newer-symbol", "#ff0000"],
+      );
+    });
+
     test("keeps long notes of several lines", async () => {
       const notes = `- ${'Ngā "Creek", east\n'.repeat(200)}end`;
 
@@ -144,6 +180,29 @@ for (const format of ["kml", "gpx", "geojson"]) {
     assert.deepEqual(
       items[0].trackSegments[0].map((point) => point.t),
       [1_792_207_920_000, 1_792_207_925_000, 1_792_207_930_000],
+    );
+  });
+
+  test(`a ${format} round trip keeps the times on each side of a pause`, async () => {
+    const trackSegments = OUT_AND_BACK.coordinates.map((path, segmentIndex) =>
+      path.map(([lon, lat], index) => ({
+        lon: lon + 0.00002,
+        lat,
+        t: segmentIndex * 60_000 + index * 1000,
+      })),
+    );
+    const file = await exportItems(format, [
+      { type: "line", geometry: OUT_AND_BACK, trackSegments },
+    ]);
+
+    const { items } = await importGisFile(file);
+
+    assert.deepEqual(
+      items.map((item) => item.trackSegments[0].map((point) => point.t)),
+      [
+        [0, 1000, 2000],
+        [60_000, 61_000, 62_000],
+      ],
     );
   });
 }

@@ -1,6 +1,19 @@
 import { concatenateBytes } from "../concatenate-bytes.js";
 
-const CHUNK_LENGTH = 65_536;
+const CHUNK_LENGTH = 32_768;
+const MAX_BYTES_PER_CODE_UNIT = 3;
+
+/** `encode` reads its text twice, first to measure it. Encoding into a reused buffer reads it once. */
+function createChunkEncoder() {
+  const encoder = new TextEncoder();
+  let buffer = new Uint8Array();
+
+  return function encodeChunk(text) {
+    const maxBytes = text.length * MAX_BYTES_PER_CODE_UNIT;
+    if (buffer.length < maxBytes) buffer = new Uint8Array(maxBytes);
+    return buffer.slice(0, encoder.encodeInto(text, buffer).written);
+  };
+}
 
 /**
  * Encodes a text document as UTF-8 in chunks, so that its whole text is never in memory at once.
@@ -15,7 +28,7 @@ export async function encodeDocument({
   footer,
   task,
 }) {
-  const encoder = new TextEncoder();
+  const encodeChunk = createChunkEncoder();
   const chunks = [];
   let pendingText = header;
 
@@ -23,9 +36,9 @@ export async function encodeDocument({
     pendingText += formatValue(value, index);
     if (pendingText.length < CHUNK_LENGTH) return;
 
-    chunks.push(encoder.encode(pendingText));
+    chunks.push(encodeChunk(pendingText));
     pendingText = "";
   });
 
-  return concatenateBytes([...chunks, encoder.encode(pendingText + footer)]);
+  return concatenateBytes([...chunks, encodeChunk(pendingText + footer)]);
 }

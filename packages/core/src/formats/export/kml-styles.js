@@ -1,5 +1,8 @@
-import { getItemMarkerId, getItemStroke } from "../../symbols/index.js";
-import { escapeMarkup } from "../xml/escape-markup.js";
+import {
+  getItemColour,
+  getItemMarkerId,
+  getItemStroke,
+} from "../../symbols/index.js";
 
 /** KML writes a colour as alpha, blue, green, red. */
 function formatColour(colour, opacity = 1) {
@@ -8,7 +11,7 @@ function formatColour(colour, opacity = 1) {
     .padStart(2, "0");
   const channels =
     alpha + colour.slice(5, 7) + colour.slice(3, 5) + colour.slice(1, 3);
-  return `<color>${escapeMarkup(channels.toLowerCase())}</color>`;
+  return `<color>${channels.toLowerCase()}</color>`;
 }
 
 /** Returns the path of a marker's image inside a KMZ archive. */
@@ -17,7 +20,7 @@ export function getIconPath(markerId) {
 }
 
 function formatPointStyle(item, hasIcons) {
-  const colour = item.colour ? formatColour(item.colour) : "";
+  const colour = getItemColour(item) ? formatColour(item.colour) : "";
   if (item.type === "label")
     return `<IconStyle><scale>0</scale></IconStyle><LabelStyle>${colour}</LabelStyle>`;
   if (!hasIcons) return `<IconStyle>${colour}</IconStyle>`;

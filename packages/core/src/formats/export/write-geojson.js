@@ -40,12 +40,12 @@ function formatFeature(item, index) {
   const properties = buildItemAttributes(item);
   addStyle(properties, item, geometry.type);
 
-  const trackPoints = matchTrackPoints(item);
-  if (trackPoints) {
+  const times = matchTrackPoints(item)?.map((points) =>
+    points.map((point) => point && formatPointTime(point)),
+  );
+  if (times) {
     properties.coordinateProperties = {
-      times: trackPoints.map((point) =>
-        point ? formatPointTime(point) : null,
-      ),
+      times: geometry.type === "LineString" ? times[0] : times,
     };
   }
 

@@ -1,4 +1,5 @@
 import { getItemStroke } from "../../symbols/index.js";
+import { listGeometryPaths } from "../../sync/index.js";
 import {
   buildExportGeometry,
   buildItemAttributes,
@@ -52,16 +53,16 @@ function formatMetadata(item, styleExtension) {
 }
 
 function formatItem(item) {
-  const { type, coordinates } = buildExportGeometry(item);
-  if (type === "Point")
-    return `<wpt ${formatPosition(coordinates[0], coordinates[1])}>${formatMetadata(item, "")}</wpt>\n`;
+  const geometry = buildExportGeometry(item);
+  if (geometry.type === "Point")
+    return `<wpt ${formatPosition(...geometry.coordinates)}>${formatMetadata(item, "")}</wpt>\n`;
 
   const colour = escapeMarkup(getItemStroke(item).colour.slice(1));
   const styleExtension = `<gpx_style:line><gpx_style:color>${colour}</gpx_style:color></gpx_style:line>`;
-  const segments =
-    type === "LineString"
-      ? [formatSegment(coordinates, matchTrackPoints(item))]
-      : coordinates.map((path) => formatSegment(path));
+  const timedPaths = matchTrackPoints(item);
+  const segments = listGeometryPaths(geometry).map((path, index) =>
+    formatSegment(path, timedPaths?.[index]),
+  );
   return `<trk>${formatMetadata(item, styleExtension)}${segments.join("")}</trk>\n`;
 }
 

@@ -15,7 +15,7 @@ function formatCoordinates(path) {
   // The engine's serialiser formats numbers several times faster than a loop does.
   const tuples = JSON.stringify(path)
     .slice("[[".length, -"]]".length)
-    .replaceAll("],[", " ");
+    .replace(/\],\[/g, " ");
   return `<coordinates>${tuples}</coordinates>`;
 }
 
@@ -43,12 +43,16 @@ function formatGeometry(item) {
     return `<Point>${formatCoordinates([coordinates])}</Point>`;
   if (type === "Polygon")
     return `<Polygon>${coordinates.map(formatBoundary).join("")}</Polygon>`;
-  if (type === "MultiLineString")
-    return `<MultiGeometry>${coordinates.map(formatLine).join("")}</MultiGeometry>`;
 
-  const trackPoints = matchTrackPoints(item);
-  if (trackPoints?.every(Boolean)) return formatTrack(trackPoints);
-  return formatLine(coordinates);
+  const timedPaths = matchTrackPoints(item);
+  if (timedPaths?.flat().every(Boolean)) {
+    const tracks = timedPaths.map(formatTrack).join("");
+    return type === "LineString"
+      ? tracks
+      : `<gx:MultiTrack>${tracks}</gx:MultiTrack>`;
+  }
+  if (type === "LineString") return formatLine(coordinates);
+  return `<MultiGeometry>${coordinates.map(formatLine).join("")}</MultiGeometry>`;
 }
 
 function formatExtendedData(attributes) {

@@ -21,6 +21,8 @@ import { buildTrackPoints } from "./track-points.js";
  * @property {string} [skipReason] Why the feature, or some part of it, is not in `parts`.
  */
 
+// What a decoder puts in place of bytes that are not in its encoding.
+const REPLACEMENT_CHARACTER = "\uFFFD";
 const ITEM_TYPES = { Point: "point", LineString: "line", Polygon: "polygon" };
 
 function readText(feature, isOwnFeature) {
@@ -72,6 +74,12 @@ function convertFeature(feature) {
   );
   const items = [];
   const warningCodes = isShortened ? ["notes_shortened"] : [];
+  if (
+    name.includes(REPLACEMENT_CHARACTER) ||
+    notes.includes(REPLACEMENT_CHARACTER)
+  )
+    warningCodes.push("unreadable_text");
+
   let skipReason =
     feature.skipReason ??
     (feature.parts.length === 0 ? "no_geometry" : undefined);
@@ -104,7 +112,7 @@ function convertFeature(feature) {
     if (shapes.length > 1) warningCodes.push("line_split");
 
     for (const shape of shapes) {
-      items.push({
+      const item = {
         type,
         geometry,
         radiusM: null,
@@ -112,9 +120,8 @@ function convertFeature(feature) {
         notes,
         layerName,
         sourceAttributes: attributes,
-        ...style,
-        ...shape,
-      });
+      };
+      items.push(Object.assign(item, style, shape));
     }
   }
   return { name, items, skipReason, warningCodes };

@@ -10,7 +10,7 @@ import { convertHtmlToText } from "./html-to-text.js";
 const NAME_FIELD_PATTERNS = [/^name$/i, /^(?:title|label)$/i, /name$/i];
 const NOTES_FIELD =
   /^(?:notes?|description|descriptio|desc|comments?|remarks?)$/i;
-const STYLE_FIELD = /^(?:marker-|stroke|fill|icon|colou?r$)/i;
+const STYLE_FIELD = /^(?:marker-|(?:stroke|fill|icon|colou?r)(?:-|$))/i;
 
 function findNameField(attributes, fieldNames) {
   for (const pattern of NAME_FIELD_PATTERNS) {
@@ -22,12 +22,16 @@ function findNameField(attributes, fieldNames) {
   return undefined;
 }
 
+function formatListOrValue(value) {
+  return [value].flat().map(formatAttribute).filter(Boolean).join(", ");
+}
+
 function describeAttributes(attributes, fieldNames) {
   return fieldNames
-    .filter((field) => !STYLE_FIELD.test(field))
+    .filter((field) => !STYLE_FIELD.test(field) && field !== "coordTimes")
     .map((field) => [
       formatAttribute(field),
-      convertHtmlToText(formatAttribute(attributes[field])),
+      convertHtmlToText(formatListOrValue(attributes[field])),
     ])
     .filter(([, text]) => text !== "")
     .map(([field, text]) => `${field}: ${text}`)
@@ -48,7 +52,7 @@ export function readForeignText({ name, description, attributes }) {
     (field) => NOTES_FIELD.test(field) && formatAttribute(attributes[field]),
   );
   const otherFields = fieldNames.filter(
-    (field) => formatAttribute(attributes[field]) !== fullName,
+    (field) => formatListOrValue(attributes[field]) !== fullName,
   );
   const notes =
     convertHtmlToText(formatAttribute(description)) ||

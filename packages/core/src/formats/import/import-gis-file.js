@@ -13,13 +13,11 @@ const REFUSED_SIGNATURES = {
 };
 const SHAPEFILE_PART = /\.(?:shp|shx|dbf|prj|cpg)$/i;
 const ARCHIVED_GIS_FILE = /\.(?:shp|kml|gpx|geojson)$/i;
+const UNREAD_ENTRY = /\.(?:zip|kmz|gpkg|tab|mif|gml|dxf)$/i;
 const READING_FRACTION = 0.7;
 
-const getBaseName = (path) =>
-  path
-    .split(/[/\\]/)
-    .at(-1)
-    .replace(/\.[^.]*$/, "");
+const getFileName = (path) => path.split(/[/\\]/).at(-1);
+const getBaseName = (path) => getFileName(path).replace(/\.[^.]*$/, "");
 
 function listGisPaths(paths) {
   const gisPaths = paths.filter((path) => ARCHIVED_GIS_FILE.test(path));
@@ -35,6 +33,28 @@ function listGisPaths(paths) {
   );
 }
 
+/** Reports the entries that may hold map data and are not read, so that none is left out silently. */
+function listUnreadFeatures(paths, layerName) {
+  return paths
+    .filter((path) => UNREAD_ENTRY.test(path))
+    .map((path) => ({
+      layerName,
+      name: getFileName(path),
+      attributes: {},
+      parts: [],
+      skipReason: "unread_file",
+    }));
+}
+
+/** Files of one name in several directories, such as each day's perimeter, stay separate layers. */
+function getLayerName(path, paths) {
+  const baseName = getBaseName(path);
+  const isAmbiguous = paths.some(
+    (other) => other !== path && getBaseName(other) === baseName,
+  );
+  return isAmbiguous ? path : baseName;
+}
+
 async function readArchive(bytes, { layerName, task }) {
   const archive = await openArchive(bytes);
   const paths = listGisPaths(archive.paths);
@@ -42,7 +62,9 @@ async function readArchive(bytes, { layerName, task }) {
 
   for (const [index, path] of paths.entries()) {
     const options = {
-      layerName: /^doc\.kml$/i.test(path) ? layerName : getBaseName(path),
+      layerName: /^doc\.kml$/i.test(path)
+        ? layerName
+        : getLayerName(path, paths),
       isArchived: true,
       task: task.createSubtask(
         index / paths.length,
@@ -61,7 +83,9 @@ async function readArchive(bytes, { layerName, task }) {
   return {
     format: sources[0].format === "kml" ? "kmz" : sources[0].format,
     crsName: [...new Set(sources.map((source) => source.crsName))].join(", "),
-    features: sources.flatMap((source) => source.features),
+    features: sources
+      .flatMap((source) => source.features)
+      .concat(listUnreadFeatures(archive.paths, layerName)),
     warnings: sources.flatMap((source) => source.warnings),
   };
 }

@@ -78,6 +78,39 @@ test("ignores the companion files that macOS adds to an archive", async () => {
   assert.equal(items.length, 1);
 });
 
+test("reports an archive inside an archive as skipped", async () => {
+  const { skippedFeatures } = await importArchive({
+    "map.kml": KML,
+    "more/roads.zip": "PK",
+  });
+
+  assert.deepEqual(
+    skippedFeatures.map(({ name, reason }) => [name, reason]),
+    [["roads.zip", "unread_file"]],
+  );
+});
+
+test("keeps files of one name in two directories as two layers", async () => {
+  const { items } = await importArchive({
+    "Day 1/edge.kml": KML,
+    "Day 2/edge.kml": KML,
+  });
+
+  assert.deepEqual(
+    items.map((item) => item.layerName),
+    ["Day 1/edge.kml", "Day 2/edge.kml"],
+  );
+});
+
+test("warns about text that is not in the file's encoding", async () => {
+  const { warnings } = await importGisFile({
+    fileName: "a.kml",
+    bytes: Buffer.from(KML, "latin1"),
+  });
+
+  assert.equal(warnings[0].code, "unreadable_text");
+});
+
 test("refuses an archive with no map data", () =>
   assert.rejects(importArchive({ "notes.txt": "" }), {
     code: "empty_archive",

@@ -10,6 +10,7 @@ const GEOMETRY_TAGS = new Set([
   "Track",
   "Model",
 ]);
+const COMMA_SEPARATED_TUPLE = /^[^\s,]+(?:,[^\s,]+){1,2}$/;
 const SPACE_BESIDE_COMMA = /,\s|\s,/;
 
 /** Converts `children` with togeojson, as if they were the content of a file's only Placemark. */
@@ -72,8 +73,11 @@ function readTrack(element) {
   for (const [index, coord] of element
     .getElementsByTagName("coord")
     .entries()) {
-    const values = coord.textContent.split(/\s+/).filter(Boolean);
-    if (values.length === 0) continue;
+    const text = coord.textContent.trim();
+    if (text === "") continue;
+
+    // Some loggers separate the values with commas, as in <coordinates>.
+    const values = text.split(COMMA_SEPARATED_TUPLE.test(text) ? "," : /\s+/);
     if (Number.isNaN(Number(values[0]) + Number(values[1])))
       return { type: "LineString", coordinates: null };
 

@@ -5,7 +5,7 @@ import { collectZipStream } from "../collect-zip-stream.js";
 import { ImportError } from "./import-error.js";
 
 // macOS adds a "._" companion, with the same extension, for each file that it zips.
-const HIDDEN_PATH = /(?:^|\/)(?:__MACOSX\/|\.[^/]*$)/;
+const HIDDEN_PATH = /(?:^|[/\\])(?:__MACOSX[/\\]|\.[^/\\]*$)/;
 
 function assertUnzippedSize(sizeBytes) {
   if (sizeBytes <= MAX_UNZIPPED_SIZE_BYTES) return;

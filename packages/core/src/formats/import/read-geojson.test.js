@@ -111,3 +111,55 @@ test("keeps a circle that was moved in another program where it now is", async (
     ["polygon", feature.geometry],
   );
 });
+
+test("applies a crs member of the geometry", async () => {
+  const crs = { type: "name", properties: { name: "EPSG:4202" } };
+
+  const { items } = await importFeature({ geometry: { ...POINT, crs } });
+
+  assert.deepEqual(
+    items[0].geometry.coordinates.map((value) => value.toFixed(4)),
+    ["150.3512", "-33.6484"],
+  );
+});
+
+test("refuses degrees under a projected crs", () =>
+  assert.rejects(importFeature({ crsName: "EPSG:3857" }), {
+    code: "projection_mismatch",
+  }));
+
+test("reads an array of bare geometries", async () => {
+  const { items } = await importText(JSON.stringify([POINT, LINE]));
+
+  assert.deepEqual(
+    items.map((item) => item.geometry),
+    [POINT, LINE],
+  );
+});
+
+test("keeps a field whose name only starts like a style property", async () => {
+  const { items } = await importFeature({
+    properties: { FILL_RATE: 900, "fill-opacity": 1 },
+  });
+
+  assert.equal(items[0].notes, "FILL_RATE: 900");
+});
+
+test("keeps a list of values in the notes", async () => {
+  const { items } = await importFeature({
+    properties: { hazards: ["LPG", "dog"] },
+  });
+
+  assert.equal(items[0].notes, "hazards: LPG, dog");
+});
+
+test("reads track times with a space after the date", async () => {
+  const coordTimes = Array(3).fill("2026-10-17 03:32:00Z");
+
+  const { items } = await importFeature({
+    geometry: LINE,
+    properties: { coordTimes },
+  });
+
+  assert.equal(items[0].trackSegments[0][0].t, 1_792_207_920_000);
+});

@@ -9,11 +9,7 @@ const SKIP_REASONS = {
   PhotoOverlay: "image_overlay",
   ScreenOverlay: "image_overlay",
 };
-const STREAMED_TAGS = new Set([
-  "kml",
-  "Placemark",
-  ...Object.keys(SKIP_REASONS),
-]);
+const STREAMED_TAGS = new Set(["Placemark", ...Object.keys(SKIP_REASONS)]);
 const RELATIVE_KML_PATH = /^[^:]+\.kml$/i;
 
 function findLayerName(element) {
@@ -99,13 +95,8 @@ function readSharedStyles(root) {
 export async function readKml(text, { layerName, isArchived, task }) {
   const features = [];
   const layerNamesByParent = new Map();
-  let sharedStyles = new Map();
 
   function readElement(element) {
-    if (element.tagName === "kml") {
-      sharedStyles = readSharedStyles(element);
-      return;
-    }
     if (isInsideUpdate(element)) return;
 
     const skipReason = SKIP_REASONS[element.tagName];
@@ -129,13 +120,14 @@ export async function readKml(text, { layerName, isArchived, task }) {
     feature.layerName = layerNamesByParent.get(parentNode);
     features.push(feature);
   }
-  await streamXmlElements(text, {
+  const documentNode = await streamXmlElements(text, {
     tagNames: STREAMED_TAGS,
     onElement: readElement,
     task,
   });
 
   // A shared style may follow the placemarks that use it.
+  const sharedStyles = readSharedStyles(documentNode);
   for (const feature of features) {
     const sharedStyle =
       sharedStyles.get(feature.styleUrl) ??

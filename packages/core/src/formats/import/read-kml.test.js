@@ -152,3 +152,19 @@ test("keeps the line breaks of a description that has entities but no tags", asy
 
   assert.equal(items[0].notes, "Pump & hose\nKey at hut");
 });
+
+test("reads a file with no kml element", async () => {
+  const { items } = await importText(
+    `<Document><Placemark>${POINT_XML}</Placemark></Document>`,
+  );
+
+  assert.equal(items.length, 1);
+});
+
+test("reads a track whose values are separated by commas", async () => {
+  const { items } = await importPlacemark(
+    "<gx:Track><gx:coord>1,2,900</gx:coord><gx:coord>3,4,900</gx:coord></gx:Track>",
+  );
+
+  assert.deepEqual(items[0].geometry.coordinates.flat(), [1, 2, 3, 4]);
+});

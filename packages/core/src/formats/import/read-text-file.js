@@ -10,6 +10,8 @@ import { readGpx } from "./read-gpx.js";
 import { readKml } from "./read-kml.js";
 
 const READERS = { kml: readKml, gpx: readGpx, geojson: readGeoJson };
+// Google Earth also opens a file that lacks the <kml> element.
+const KML_ROOT_TAGS = ["kml", "Document", "Folder", "Placemark"];
 const CHUNK_BYTES = 262_144;
 const XML_DECLARATION_MAX_BYTES = 200;
 // A declaration that can be read as ASCII is not UTF-16, whatever it says.
@@ -51,7 +53,8 @@ function detectFormat(text) {
   if (text[0] === "{" || text[0] === "[") return "geojson";
 
   const rootTagName = text[0] === "<" ? findRootTagName(text) : undefined;
-  if (rootTagName === "kml" || rootTagName === "gpx") return rootTagName;
+  if (rootTagName === "gpx") return "gpx";
+  if (KML_ROOT_TAGS.includes(rootTagName)) return "kml";
   throw new ImportError(
     "unsupported_format",
     "content must be KML, GPX, GeoJSON or ZIP",

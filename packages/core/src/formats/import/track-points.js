@@ -7,7 +7,7 @@ const UTC_OFFSET = /(?:Z|[+-]\d\d:?\d\d)$/i;
 function parseTimeMs(value) {
   if (typeof value !== "string") return NaN;
 
-  const text = value.trim();
+  const text = value.trim().replace(" ", "T");
   if (!DATE_TIME.test(text)) return NaN;
   return Date.parse(UTC_OFFSET.test(text) ? text : `${text}Z`);
 }

@@ -6,15 +6,21 @@ export const MAX_FIELD_BYTES = 254;
 export const FULL_TEXT_SUFFIX = "-full-text.csv";
 
 const ELLIPSIS = "…";
-const ELLIPSIS_BYTES = [0xe2, 0x80, 0xa6];
+const NON_ASCII = /[\u0080-\uFFFF]/;
 
-const isContinuationByte = (byte) => (byte & 0xc0) === 0x80;
+const encoder = new TextEncoder();
 
-/** Cuts UTF-8 text between characters, so that it fits a field together with a closing ellipsis. */
-export function truncateFieldBytes(bytes) {
-  let end = MAX_FIELD_BYTES - ELLIPSIS_BYTES.length;
-  while (isContinuationByte(bytes[end])) end--;
-  return Uint8Array.of(...bytes.subarray(0, end), ...ELLIPSIS_BYTES);
+/** Returns the length of `text` in UTF-8. */
+export function countUtf8Bytes(text) {
+  return text && NON_ASCII.test(text)
+    ? encoder.encode(text).length
+    : text.length;
+}
+
+/** Cuts text between characters, so that it fits a field together with a closing ellipsis. */
+export function truncateFieldText(text) {
+  const field = new Uint8Array(MAX_FIELD_BYTES - countUtf8Bytes(ELLIPSIS));
+  return text.slice(0, encoder.encodeInto(text, field).read) + ELLIPSIS;
 }
 
 /**

@@ -10,11 +10,14 @@ const LANGUAGE_DRIVER_OFFSET = 29;
 const SPACE = 0x20;
 
 const LANGUAGE_DRIVER_ENCODINGS = {
-  0x00: "utf-8",
+  0x03: "windows-1252",
   0x13: "shift_jis",
   0x4d: "gbk",
   0x4e: "euc-kr",
   0x4f: "big5",
+  0x57: "windows-1252",
+  0x58: "windows-1252",
+  0x59: "windows-1252",
   0x65: "ibm866",
   0xc8: "windows-1250",
   0xc9: "windows-1251",
@@ -22,6 +25,7 @@ const LANGUAGE_DRIVER_ENCODINGS = {
   0xcb: "windows-1253",
 };
 const CODE_PAGE_ENCODINGS = {
+  866: "ibm866",
   932: "shift_jis",
   936: "gbk",
   949: "euc-kr",
@@ -29,23 +33,21 @@ const CODE_PAGE_ENCODINGS = {
   65001: "utf-8",
 };
 
-/** ArcGIS writes a .cpg file as "UTF-8", "1252", "ANSI 1252" or "88591". */
+/**
+ * ArcGIS writes a .cpg file as "UTF-8", "1252", "ANSI 1252", "OEM 866" or "88591". A code page with
+ * no decoder, such as 850, is read as UTF-8, which keeps its ASCII and marks every other character.
+ */
 function resolveEncoding(codePage, languageDriverId) {
-  if (!codePage || /^system$/i.test(codePage))
-    return LANGUAGE_DRIVER_ENCODINGS[languageDriverId] ?? "windows-1252";
-
-  const label = codePage
-    .replace(/^(?:ANSI |CP)?(125\d|874)$/i, "windows-$1")
+  const code = codePage.replace(/^(?:ANSI|OEM|CP) ?/i, "");
+  const label = code
+    .replace(/^(125\d|874)$/, "windows-$1")
     .replace(/^(?:ISO ?)?8859-?(\d+)$/i, "iso-8859-$1");
   const encoding = normalizeEncoding(
-    CODE_PAGE_ENCODINGS[Number(codePage.replace(/^CP/i, ""))] ?? label,
+    CODE_PAGE_ENCODINGS[Number(code)] ?? label,
   );
+
   if (encoding && encoding !== "replacement") return encoding;
-  throw new ImportError(
-    "unknown_encoding",
-    `.cpg encoding is unknown: ${codePage}`,
-    { encoding: codePage },
-  );
+  return LANGUAGE_DRIVER_ENCODINGS[languageDriverId] ?? "utf-8";
 }
 
 function readFields(bytes, headerBytes, decoder) {
@@ -89,7 +91,7 @@ function parseValue(text, type) {
  * Opens a dBASE table.
  *
  * @param {Uint8Array} bytes
- * @param {string} [codePage] The content of the .cpg file.
+ * @param {string} codePage The content of the .cpg file, or "".
  * @returns {{ recordCount: number, readRecord: (index: number) => object | null }} A deleted record is null.
  */
 export function openDbf(bytes, codePage) {
@@ -110,21 +112,23 @@ export function openDbf(bytes, codePage) {
     resolveEncoding(codePage, bytes[LANGUAGE_DRIVER_OFFSET]),
   );
   const fields = readFields(bytes, headerBytes, decoder);
+  const emptyRecord = Object.fromEntries(
+    fields.map(({ name }) => [name, null]),
+  );
 
   function readRecord(index) {
     const offset = headerBytes + index * recordBytes;
     if (bytes[offset] === DELETED_RECORD_FLAG) return null;
 
-    const record = {};
+    const record = { ...emptyRecord };
     for (const field of fields) {
       const start = offset + field.recordOffset;
       let end = start + field.widthBytes;
       while (end > start && bytes[end - 1] <= SPACE) end--;
+      if (end === start) continue;
 
-      record[field.name] =
-        end === start
-          ? null
-          : parseValue(decoder.decode(bytes.subarray(start, end)), field.type);
+      const text = decoder.decode(bytes.subarray(start, end));
+      record[field.name] = parseValue(text, field.type);
     }
     return record;
   }

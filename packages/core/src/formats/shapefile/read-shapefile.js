@@ -1,13 +1,14 @@
 import { legacyHookDecode } from "@exodus/bytes/encoding.js";
-import { normalizeGeometryPart } from "../import/geometry-parts.js";
 import { ImportError } from "../import/import-error.js";
-import { createReprojector } from "../import/reproject.js";
+import {
+  detectCoordinateUnit,
+  reprojectFeatures,
+  WGS84_EPSG_CODE,
+} from "../import/reproject.js";
 import { isFlanklineFeature } from "../item-attributes.js";
 import { createFullTextRestorer, FULL_TEXT_SUFFIX } from "./full-text-table.js";
 import { openDbf } from "./read-dbf.js";
 import { listShapeRecords, readShape } from "./read-shp.js";
-
-const WGS84_EPSG_CODE = 4326;
 
 async function readLayerFiles(archive, shpPath, task) {
   const basePath = shpPath.slice(0, -".shp".length).toLowerCase();
@@ -36,13 +37,10 @@ async function readLayerFiles(archive, shpPath, task) {
 }
 
 /** Without a .prj file, only coordinates that can be degrees are usable, and the user is warned. */
-function assertDegrees(parts, layerName) {
-  if (
-    parts.every(
-      (part) => normalizeGeometryPart(part).skipReason !== "out_of_range",
-    )
-  )
-    return;
+function selectCrsDefinition(wkt, features, layerName) {
+  if (wkt) return { wkt };
+  if (detectCoordinateUnit(features) !== "grid")
+    return { epsg: WGS84_EPSG_CODE };
   throw new ImportError(
     "missing_projection",
     `layer "${layerName}" is projected and has no .prj file`,
@@ -69,13 +67,10 @@ export async function readShapefile(archive, shpPath, { layerName, task }) {
     );
   }
 
-  const { crsName, reprojectPart } = createReprojector(
-    wkt ? { wkt } : { epsg: WGS84_EPSG_CODE },
-  );
   const restoreFullText = createFullTextRestorer(fullTextCsv);
   const features = [];
 
-  await task.forEach(records, (record, index) => {
+  await task.createSubtask(0, 0.5).forEach(records, (record, index) => {
     const attributes = table ? table.readRecord(index) : {};
     if (!attributes) return;
 
@@ -85,14 +80,13 @@ export async function readShapefile(archive, shpPath, { layerName, task }) {
     }
 
     const { parts, skipReason } = readShape(record);
-    if (!wkt) assertDegrees(parts, layerName);
-    features.push({
-      layerName,
-      attributes,
-      parts: parts.map(reprojectPart),
-      skipReason,
-    });
+    features.push({ layerName, attributes, parts, skipReason });
   });
+  const crsName = await reprojectFeatures(
+    features,
+    selectCrsDefinition(wkt, features, layerName),
+    task.createSubtask(0.5, 1),
+  );
 
   const warningCodes = [
     !wkt && "assumed_wgs84",

@@ -37,6 +37,23 @@ test("refuses projected coordinates with no .prj file", async () => {
   );
 });
 
+test("refuses degrees under a projected .prj file", async () => {
+  const files = {
+    ...(await buildLayerFiles([{}])),
+    "points.prj": AMG66_ZONE_56_WKT,
+  };
+
+  await assert.rejects(importArchive(files), { code: "projection_mismatch" });
+});
+
+test("reads ASCII text in a code page that has no decoder", async () => {
+  const files = await buildLayerFiles([{ name: "Hut" }]);
+
+  const { items } = await importArchive({ ...files, "points.cpg": "CP850" });
+
+  assert.equal(items[0].name, "Hut");
+});
+
 test("warns about degrees with no .prj file", async () => {
   const { warnings } = await importArchive(await buildLayerFiles([{}], "prj"));
 

@@ -70,7 +70,7 @@ export function listShapeRecords(shpBytes, shxBytes) {
         `.shp record at offset ${offset} exceeds the file`,
       );
     }
-    return createView(shpBytes.subarray(start, start + contentBytes));
+    return new DataView(view.buffer, view.byteOffset + start, contentBytes);
   });
 }
 

@@ -1,30 +1,27 @@
-import { MAX_FIELD_BYTES, truncateFieldBytes } from "./full-text-table.js";
+import { concatenateBytes } from "../concatenate-bytes.js";
+import { encodeDocument } from "../export/encode-document.js";
+import {
+  countUtf8Bytes,
+  MAX_FIELD_BYTES,
+  truncateFieldText,
+} from "./full-text-table.js";
 
 const DBASE_III = 0x03;
 const HEADER_BYTES = 32;
 const FIELD_DESCRIPTOR_BYTES = 32;
 const HEADER_TERMINATOR = 0x0d;
-const END_OF_FILE = 0x1a;
-const SPACE = 0x20;
+const LIVE_RECORD_FLAG = " ";
+const END_OF_FILE = "\x1A";
 
-/** Most values repeat (types, symbols, authors), so each distinct one is encoded once. */
-function createValueEncoder() {
-  const encoder = new TextEncoder();
-  const bytesByText = new Map();
-
-  return function encodeValue(value, decimalCount) {
-    const text =
-      decimalCount === undefined ? String(value) : value.toFixed(decimalCount);
-    if (!bytesByText.has(text)) bytesByText.set(text, encoder.encode(text));
-    return bytesByText.get(text);
-  };
-}
-
-function writeHeader(
-  bytes,
-  { columns, recordCount, headerBytes, recordBytes },
-) {
+function buildHeader(columns, recordCount) {
+  const bytes = new Uint8Array(
+    HEADER_BYTES + columns.length * FIELD_DESCRIPTOR_BYTES + 1,
+  );
   const view = new DataView(bytes.buffer);
+  const recordBytes = columns.reduce(
+    (sum, column) => sum + column.widthBytes,
+    LIVE_RECORD_FLAG.length,
+  );
   const today = new Date();
   bytes.set([
     DBASE_III,
@@ -33,21 +30,52 @@ function writeHeader(
     today.getDate(),
   ]);
   view.setUint32(4, recordCount, true);
-  view.setUint16(8, headerBytes, true);
+  view.setUint16(8, bytes.length, true);
   view.setUint16(10, recordBytes, true);
 
   columns.forEach(({ name, decimalCount, widthBytes }, index) => {
     const offset = HEADER_BYTES + index * FIELD_DESCRIPTOR_BYTES;
-    const fieldType = decimalCount === undefined ? "C" : "N";
+    const fieldType = decimalCount ? "N" : "C";
     bytes.set(new TextEncoder().encode(name), offset);
     bytes[offset + 11] = fieldType.charCodeAt(0);
-    bytes.set([widthBytes, decimalCount ?? 0], offset + 16);
+    bytes.set([widthBytes, decimalCount], offset + 16);
   });
-  bytes[headerBytes - 1] = HEADER_TERMINATOR;
+  bytes[bytes.length - 1] = HEADER_TERMINATOR;
+  return bytes;
+}
+
+/** Formats one field of every record as `cells`, each padded to the bytes of the longest. */
+function buildColumn({ name, key = name, decimalCount = 0 }, records) {
+  const truncatedValues = [];
+  const byteCounts = [];
+  let widthBytes = decimalCount + 2;
+
+  const texts = records.map((record, index) => {
+    let text =
+      (decimalCount ? record[key]?.toFixed(decimalCount) : record[key]) ?? "";
+    let byteCount = countUtf8Bytes(text);
+    if (byteCount > MAX_FIELD_BYTES) {
+      truncatedValues.push({ row: index + 1, field: name, text });
+      text = truncateFieldText(text);
+      byteCount = countUtf8Bytes(text);
+    }
+    byteCounts.push(byteCount);
+    if (byteCount > widthBytes) widthBytes = byteCount;
+    return text;
+  });
+
+  const paddings = Array.from({ length: widthBytes + 1 }, (_, byteCount) =>
+    " ".repeat(widthBytes - byteCount),
+  );
+  const cells = texts.map((text, index) => {
+    const padding = paddings[byteCounts[index]];
+    return decimalCount ? padding + text : text + padding;
+  });
+  return { name, decimalCount, widthBytes, cells, truncatedValues };
 }
 
 /**
- * Writes a dBASE III table in UTF-8, with each column as wide as its longest value.
+ * Writes a dBASE III table in UTF-8.
  *
  * @param {{ name: string, key?: string, decimalCount?: number }[]} fields A field with `decimalCount`
  *   is numeric. `key` is the record's property, when it differs from `name`.
@@ -55,64 +83,21 @@ function writeHeader(
  * @returns {Promise<{ dbf: Uint8Array, truncatedValues: { row: number, field: string, text: string }[] }>}
  */
 export async function writeDbf(fields, records, task) {
-  const encodeValue = createValueEncoder();
-  const columns = fields.map((field) => ({
-    key: field.name,
-    ...field,
-    widthBytes: (field.decimalCount ?? 0) + 2,
-  }));
-  const truncatedValues = [];
-  const rows = [];
+  const columns = [];
+  await task
+    .createSubtask(0, 0.6)
+    .forEach(fields, (field) => columns.push(buildColumn(field, records)));
 
-  function encodeCell(value, column, row) {
-    if (value === null) return null;
-
-    let cell = encodeValue(value, column.decimalCount);
-    if (cell.length > MAX_FIELD_BYTES) {
-      truncatedValues.push({ row, field: column.name, text: value });
-      cell = truncateFieldBytes(cell);
-    }
-    if (cell.length > column.widthBytes) column.widthBytes = cell.length;
-    return cell;
-  }
-  await task.createSubtask(0, 0.7).forEach(records, (record, index) => {
-    rows.push(
-      columns.map((column) =>
-        encodeCell(record[column.key], column, index + 1),
-      ),
-    );
+  const body = await encodeDocument({
+    header: "",
+    values: records,
+    formatValue: (_record, index) =>
+      LIVE_RECORD_FLAG + columns.map((column) => column.cells[index]).join(""),
+    footer: END_OF_FILE,
+    task: task.createSubtask(0.6, 1),
   });
-
-  const headerBytes =
-    HEADER_BYTES + columns.length * FIELD_DESCRIPTOR_BYTES + 1;
-  const recordBytes = columns.reduce(
-    (sum, column) => sum + column.widthBytes,
-    1,
-  );
-  const dbf = new Uint8Array(
-    headerBytes + records.length * recordBytes + 1,
-  ).fill(SPACE, headerBytes);
-  writeHeader(dbf, {
-    columns,
-    recordCount: records.length,
-    headerBytes,
-    recordBytes,
-  });
-  dbf[dbf.length - 1] = END_OF_FILE;
-
-  await task.createSubtask(0.7, 1).forEach(rows, (cells, rowIndex) => {
-    let offset = headerBytes + rowIndex * recordBytes + 1;
-    cells.forEach((cell, columnIndex) => {
-      const { widthBytes, decimalCount } = columns[columnIndex];
-      const isRightAligned = decimalCount !== undefined;
-      if (cell)
-        dbf.set(
-          cell,
-          isRightAligned ? offset + widthBytes - cell.length : offset,
-        );
-      offset += widthBytes;
-    });
-  });
-
-  return { dbf, truncatedValues };
+  return {
+    dbf: concatenateBytes([buildHeader(columns, records.length), body]),
+    truncatedValues: columns.flatMap((column) => column.truncatedValues),
+  };
 }

@@ -12,9 +12,9 @@ function throwSyntaxError(error) {
   throw new ImportError("damaged", `XML is not well-formed: ${error.message}`);
 }
 
-function createElementParser(tagNames, completedElements) {
+function createElementParser(documentNode, tagNames, completedElements) {
   const parser = new Parser();
-  let current = new XmlElement("#document");
+  let current = documentNode;
   let depth = 0;
   // Some KML writers put unescaped HTML inside <description>. It is kept as markup.
   let inlineHtmlDepth = 0;
@@ -68,10 +68,12 @@ function createElementParser(tagNames, completedElements) {
  * @param {Set<string>} options.tagNames
  * @param {(element: XmlElement, progress: number) => void | Promise<void>} options.onElement
  * @param {import("../../tasks/create-task.js").Task} options.task
+ * @returns {Promise<XmlElement>} The document, without those elements.
  */
 export async function streamXmlElements(text, { tagNames, onElement, task }) {
   const completedElements = [];
-  const parser = createElementParser(tagNames, completedElements);
+  const documentNode = new XmlElement("#document");
+  const parser = createElementParser(documentNode, tagNames, completedElements);
 
   for (let start = 0; start < text.length;) {
     // Ending a chunk before a tag means that long text is scanned only once.
@@ -86,6 +88,7 @@ export async function streamXmlElements(text, { tagNames, onElement, task }) {
     start = end;
   }
   parser.end();
+  return documentNode;
 }
 
 /** Returns the local name of the root element, or undefined if `text` does not start as XML. */
