@@ -45,7 +45,12 @@ export function Banner({
           onPress={action.onPress}
           style={[styles.action, { borderColor: theme[content] }]}
         >
-          <Text variant="control" color={content} align="center">
+          <Text
+            maxFontSizeMultiplier={1.3}
+            variant="control"
+            color={content}
+            align="center"
+          >
             {action.label}
           </Text>
         </Touchable>

@@ -6,7 +6,7 @@ import { startOfflinePacks } from "../offline-packs/index.js";
 import { startPdfMaps } from "../pdf-maps/index.js";
 import { startPhotos } from "../photos/index.js";
 import { getPositionTracker } from "../position/index.js";
-import { startSession } from "../session/index.js";
+import { resumeAccountDeletion, startSession } from "../session/index.js";
 import { startSync } from "../sync/index.js";
 import { startTracks } from "../tracks/index.js";
 
@@ -21,6 +21,7 @@ const START_FUNCTIONS = [
   startPhotos,
   startFeeds,
   startOfflinePacks,
+  resumeAccountDeletion,
   (services) => getPositionTracker(services).startTracking(),
 ];
 

@@ -6,7 +6,7 @@ import {
 } from "../../runtime/index.js";
 import { createMapCamera } from "./map-camera.js";
 
-const getSavedCameraStore = definePersistedStore("camera", {
+const getSavedCameraStore = definePersistedStore("mapCamera", {
   centre: { lat: -27, lon: 134 },
   zoom: 3.5,
   headingDeg: 0,
