@@ -1,8 +1,7 @@
 import { TILE_SIZE_PT, unprojectFromMercator } from "../measurement/index.js";
 import {
-  buildScene,
+  buildSceneInSteps,
   createSceneIndexInSteps,
-  getItemBounds,
   renderSceneSvg,
 } from "../scene/index.js";
 import { createTask } from "../tasks/index.js";
@@ -67,7 +66,10 @@ export async function writeItemMbtiles({
   const index = await createSceneIndexInSteps(items, () =>
     task.reportProgress(0),
   );
-  const { bounds, tiles } = planItemTiles(items.map(getItemBounds));
+  const { bounds, tiles } = await planItemTiles(
+    items,
+    task.createSubtask(0, 0),
+  );
 
   // Patterns and names continue across tile edges within a scene, so a small map has one per zoom.
   const isSplit = items.length > MAX_ITEM_COUNT_PER_SCENE;
@@ -76,7 +78,7 @@ export async function writeItemMbtiles({
   tiles.sort(compareByBlock);
 
   let current = null;
-  async function loadTile(tile) {
+  async function loadTile(tile, yieldIfDue) {
     const zoom = tile.z;
     const view = {
       bounds: getSceneBounds(tile),
@@ -84,7 +86,13 @@ export async function writeItemMbtiles({
       maxPrimitiveCount: Infinity,
     };
     const key = `${zoom}/${view.bounds}`;
-    if (current?.key !== key) current = { key, scene: buildScene(index, view) };
+    if (current?.key !== key) {
+      current = {
+        key,
+        scene: await buildSceneInSteps(index, view, yieldIfDue),
+      };
+      await yieldIfDue();
+    }
 
     const svg = renderSceneSvg(current.scene, {
       bounds: getTileBounds(tile),

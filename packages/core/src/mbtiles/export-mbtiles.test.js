@@ -1,6 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import initializeSqlJs from "sql.js";
+import { createTask } from "../tasks/index.js";
 import { writeItemMbtiles } from "./export-mbtiles.js";
 import { planItemTiles } from "./plan-item-tiles.js";
 
@@ -53,12 +54,19 @@ test("stops when its signal is aborted", () =>
     code: "cancelled",
   }));
 
-test("a one-degree area stops at zoom 13", () => {
-  assert.equal(planItemTiles([[150, -34, 151, -33]]).tiles.at(-1).z, 13);
+function planLineTiles(start, end) {
+  const geometry = { type: "MultiLineString", coordinates: [[start, end]] };
+  return planItemTiles([{ type: "line", geometry }], createTask());
+}
+
+test("a one-degree area stops at zoom 13", async () => {
+  const { tiles } = await planLineTiles([150, -34], [151, -33]);
+
+  assert.equal(tiles.at(-1).z, 13);
 });
 
-test("an item across the antimeridian has tiles on both sides", () => {
-  const { tiles } = planItemTiles([[179.99, -16.8, -179.99, -16.8]]);
+test("an item across the antimeridian has tiles on both sides", async () => {
+  const { tiles } = await planLineTiles([179.99, -16.8], [-179.99, -16.8]);
 
   assert.deepEqual(
     [...new Set(tiles.filter(({ z }) => z === 10).map(({ x }) => x))],

@@ -6,6 +6,7 @@ import {
   unprojectFromMercator,
   wrapLongitude,
 } from "../measurement/index.js";
+import { getItemBounds } from "../scene/index.js";
 
 const MAX_ZOOM = 17;
 const MAX_OVERVIEW_ZOOM = 10;
@@ -73,16 +74,18 @@ function padBounds({ minX, minY, maxX, maxY }, zoom) {
  * Chooses the tiles of an overlay: from a zoom that shows every item at once, to the finest zoom that
  * keeps the total within `MAX_TILE_COUNT`.
  *
- * @param {number[][]} itemBounds
- * @returns {{ bounds: number[], tiles: import("./write-tile-set.js").Tile[] }} Tiles are ordered by zoom.
+ * @returns {Promise<{ bounds: number[], tiles: import("./write-tile-set.js").Tile[] }>} Tiles are ordered by zoom.
  */
-export function planItemTiles(itemBounds) {
-  const boxes = itemBounds.map(projectBounds);
-  const extent = projectBounds(
-    getCoordinateBounds(
-      itemBounds.flatMap((bounds) => [bounds.slice(0, 2), bounds.slice(2)]),
-    ),
-  );
+export async function planItemTiles(items, task) {
+  const boxes = [];
+  const corners = [];
+  await task.forEach(items, (item) => {
+    const bounds = getItemBounds(item);
+    boxes.push(projectBounds(bounds));
+    corners.push(bounds.slice(0, 2), bounds.slice(2));
+  });
+
+  const extent = projectBounds(getCoordinateBounds(corners));
   const fittingZoom = Math.floor(
     -Math.log2(Math.max(extent.maxX - extent.minX, extent.maxY - extent.minY)),
   );
@@ -96,6 +99,7 @@ export function planItemTiles(itemBounds) {
     const zoomTiles = listTiles(boxes, z, MAX_TILE_COUNT - tiles.length);
     if (!zoomTiles) break;
     tiles.push(...zoomTiles);
+    await task.reportProgress(1);
   }
   return { bounds: padBounds(extent, tiles.at(-1).z), tiles };
 }

@@ -46,8 +46,9 @@ async function insertMetadata(database, metadata) {
 
 async function insertTiles(database, tiles, { loadTile, task }) {
   for (const [index, tile] of tiles.entries()) {
-    await task.reportProgress(index / tiles.length);
-    const bytes = await loadTile(tile);
+    const yieldIfDue = () => task.reportProgress(index / tiles.length);
+    await yieldIfDue();
+    const bytes = await loadTile(tile, yieldIfDue);
     if (!bytes) continue;
 
     const tmsRow = 2 ** tile.z - 1 - tile.y;
@@ -68,7 +69,7 @@ async function insertTiles(database, tiles, { loadTile, task }) {
  * @param {string} options.name
  * @param {number[]} options.bounds
  * @param {Tile[]} options.tiles
- * @param {(tile: Tile) => Promise<Uint8Array | null>} options.loadTile Null leaves the tile out.
+ * @param {(tile: Tile, yieldIfDue: () => Promise<void>) => Promise<Uint8Array | null>} options.loadTile Null leaves the tile out.
  * @param {import("../tasks/create-task.js").Task} options.task
  */
 export async function writeTileSet({

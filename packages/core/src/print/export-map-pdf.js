@@ -8,7 +8,7 @@ import { addGeoreference } from "./pdf-georeference.js";
 import { embedResources } from "./pdf-resources.js";
 
 // Content is compressed in streams of about this length, so that no step blocks the thread for long.
-const CONTENT_STREAM_LENGTH = 65_536;
+const CONTENT_STREAM_LENGTH = 16_384;
 
 async function createDocument({ title, timeMs }) {
   const pdf = await PDFDocument.create({ updateMetadata: false });

@@ -1,6 +1,5 @@
-import { measureGeometry, measureLengthM } from "../measurement/index.js";
+import { measureGeometry } from "../measurement/index.js";
 import { getItemStatus, getItemSymbol } from "../symbols/index.js";
-import { listGeometryPaths } from "../sync/index.js";
 
 // Each entry is a symbol code, with the status that it must have if it has any.
 const BURNT_AREAS = new Set([
@@ -16,20 +15,16 @@ const ACTIVE_EDGES = new Set([
 
 const getSymbolKey = (item) =>
   [getItemSymbol(item)?.code, getItemStatus(item)].filter(Boolean).join("/");
-const sum = (values) => values.reduce((total, value) => total + value, 0);
 
 /** Adds up the current burnt areas and the active fire edges of every symbol set. */
-export function summarizeFire(items) {
-  const selectItems = (symbolKeys) =>
-    items.filter((item) => symbolKeys.has(getSymbolKey(item)));
-  return {
-    burntAreaM2: sum(
-      selectItems(BURNT_AREAS).map((item) => measureGeometry(item).areaM2),
-    ),
-    activeEdgeM: sum(
-      selectItems(ACTIVE_EDGES)
-        .flatMap((item) => listGeometryPaths(item.geometry))
-        .map(measureLengthM),
-    ),
-  };
+export async function summarizeFire(items, task) {
+  const summary = { burntAreaM2: 0, activeEdgeM: 0 };
+  await task.forEach(items, (item) => {
+    const symbolKey = getSymbolKey(item);
+    if (BURNT_AREAS.has(symbolKey))
+      summary.burntAreaM2 += measureGeometry(item).areaM2;
+    if (ACTIVE_EDGES.has(symbolKey))
+      summary.activeEdgeM += measureGeometry(item).lengthM;
+  });
+  return summary;
 }

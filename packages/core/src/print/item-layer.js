@@ -1,6 +1,6 @@
 import { getMetresPerPoint, intersectsBounds } from "../measurement/index.js";
 import {
-  buildScene,
+  buildSceneInSteps,
   buildTextLabel,
   createSceneIndexInSteps,
 } from "../scene/index.js";
@@ -71,15 +71,11 @@ export async function drawItemLayer(
     getMetresPerPoint(frame.centre.lat, 0) / (frame.metresPerUnit * scale),
   );
 
-  const index = await createSceneIndexInSteps(items, () =>
-    task.reportProgress(0),
-  );
+  const yieldIfDue = () => task.reportProgress(0);
+  const index = await createSceneIndexInSteps(items, yieldIfDue);
+  const view = { bounds: frame.bounds, zoom, maxPrimitiveCount: Infinity };
   const scene = addTracks(
-    buildScene(index, {
-      bounds: frame.bounds,
-      zoom,
-      maxPrimitiveCount: Infinity,
-    }),
+    await buildSceneInSteps(index, view, yieldIfDue),
     tracks,
   );
 

@@ -4,6 +4,7 @@ import { getItemBounds } from "../scene/index.js";
 import { createTask } from "../tasks/index.js";
 import { drawBasemapLayer } from "./basemap-layer.js";
 import { drawBox } from "./drawing.js";
+import { summarizeFire } from "./fire-summary.js";
 import { drawGridLayer } from "./grid-layer.js";
 import { drawItemLayer } from "./item-layer.js";
 import { createMapFrame } from "./map-frame.js";
@@ -38,6 +39,20 @@ const DEFAULT_OPTIONS = {
  * @typedef {import("./map-frame.js").PrintView & PrintContent & Partial<typeof DEFAULT_OPTIONS>} PrintOptions
  */
 
+/** The frame is turned against the meridians, so a point can be within its bounds and still off the page. */
+function isOnPage(item, { bounds, box, toPagePoint }) {
+  if (!intersectsBounds(getItemBounds(item), bounds)) return false;
+  if (item.type !== "point" && item.type !== "label") return true;
+
+  const [x, y] = toPagePoint(item.geometry.coordinates);
+  return (
+    x >= box.x &&
+    x <= box.x + box.width &&
+    y >= box.y &&
+    y <= box.y + box.height
+  );
+}
+
 /**
  * Lays out a map page.
  *
@@ -59,17 +74,19 @@ export async function layoutPage(printOptions, task = createTask()) {
     items,
     tracks,
     typesetter,
-    task,
+    task: task.createSubtask(0, 0.6),
   });
   const tiles = tileSource ? drawBasemapLayer(frame, tileSource) : [];
   const grid = options.showsGrid ? drawGridLayer(frame, typesetter) : NO_GRID;
 
-  const pageItems = items.filter((item) =>
-    intersectsBounds(getItemBounds(item), frame.bounds),
-  );
+  const pageItems = [];
+  await task.createSubtask(0.6, 0.8).forEach(items, (item) => {
+    if (isOnPage(item, frame)) pageItems.push(item);
+  });
   const panel = drawPanel(frame, {
     options,
     pageItems,
+    fireSummary: await summarizeFire(items, task.createSubtask(0.8, 1)),
     clusterLabel: itemLayer.clusterLabels[0],
     gridIntervalM: grid.intervalM,
     typesetter,

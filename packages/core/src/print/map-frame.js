@@ -1,7 +1,6 @@
 import { DEFAULT_GRID_SYSTEM } from "../coordinates/index.js";
 import { createCrsConverter } from "../crs/index.js";
 import { getBoundsCentre, getCoordinateBounds } from "../measurement/index.js";
-import { getItemBounds } from "../scene/index.js";
 import { selectPageCrs } from "./page-crs.js";
 import { getPageGeometry, PRINT_SCALES } from "./page-setup.js";
 
@@ -108,15 +107,10 @@ function listCorners([west, south, east, north]) {
 }
 
 /**
- * Returns the `centre` and the largest standard scale at which `items` fit the page. If none fits, it
+ * Returns the `centre` and the largest standard scale at which `bounds` fit the page. If none fits, it
  * is the smallest scale.
  */
-export function fitPrintView(items, { pageSize, orientation, gridSystem }) {
-  if (items.length === 0) throw new RangeError("items must not be empty");
-
-  const bounds = getCoordinateBounds(
-    items.flatMap((item) => listCorners(getItemBounds(item))),
-  );
+export function fitPrintView(bounds, { pageSize, orientation, gridSystem }) {
   const centre = getBoundsCentre(bounds);
   const { box, toPagePoint } = createMapFrame({
     pageSize,

@@ -1,5 +1,4 @@
 import { placeGroup } from "./drawing.js";
-import { summarizeFire } from "./fire-summary.js";
 import { drawLegend } from "./legend-block.js";
 import { drawLogo, drawNotes, drawScaleAndNorth } from "./reference-block.js";
 import {
@@ -64,7 +63,7 @@ function arrangeBottomPanel(
  */
 export function drawPanel(
   frame,
-  { options, pageItems, clusterLabel, gridIntervalM, typesetter },
+  { options, pageItems, fireSummary, clusterLabel, gridIntervalM, typesetter },
 ) {
   const { panel, isLandscape } = frame.page;
   const context = {
@@ -81,8 +80,7 @@ export function drawPanel(
       maxHeight: MAX_TITLE_HEIGHTS[options.orientation],
     }),
     drawTime(options, context),
-    options.showsFireSummary &&
-      drawFireSummary(summarizeFire(options.items), context),
+    options.showsFireSummary && drawFireSummary(fireSummary, context),
   ]);
   const reference = stackBlocks([
     drawScaleAndNorth(frame, context),

@@ -1,7 +1,10 @@
 const CONCURRENT_TILE_COUNT = 6;
 const PNG_FIRST_BYTE = 0x89;
-// The layout measures one glyph per character.
-const FONT_OPTIONS = { subset: true, features: { liga: false } };
+// The layout measures one glyph per character. pdf-lib discards glyph positions, which are slow to compute.
+const FONT_OPTIONS = {
+  subset: true,
+  features: { liga: false, kern: false, mark: false, mkmk: false },
+};
 
 function embedImage(pdf, bytes) {
   // pdf-lib reads a JPEG from the start of its ArrayBuffer, so a view into a larger one is copied.

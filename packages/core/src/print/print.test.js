@@ -176,13 +176,11 @@ test("a page whose tiles cannot be loaded gives a warning", async () => {
   assert.deepEqual(warnings, [{ code: "no_basemap", count: 1 }]);
 });
 
-test("items 10 km apart fit an A3 page at 1:40 000", () => {
-  const items = [
-    buildPoint(CENTRE),
-    buildPoint(computeDestination(CENTRE, 10_000, 90)),
-  ];
+test("bounds 10 km wide fit an A3 page at 1:40 000", () => {
+  const { lon: east } = computeDestination(CENTRE, 10_000, 90);
+  const bounds = [CENTRE.lon, CENTRE.lat, east, CENTRE.lat];
 
-  assert.equal(fitPrintView(items, OPTIONS).scaleDenominator, 40_000);
+  assert.equal(fitPrintView(bounds, OPTIONS).scaleDenominator, 40_000);
 });
 
 test("dragging the map to the right moves the centre west", () => {
@@ -215,4 +213,44 @@ test("symbols that print as one count give a warning", async () => {
 
 test("a letter that the font lacks prints without its accent", async () => {
   assert.ok((await listMarginTexts({ title: "Uluṟu" })).includes("Uluru"));
+});
+
+test("a point just outside the turned frame is reported as off the page", async () => {
+  const { box, toLonLat } = createMapFrame(OPTIONS);
+  const [lon, lat] = toLonLat([box.x + box.width / 2, box.y - 3]);
+
+  const { warnings } = await layoutPage({
+    ...OPTIONS,
+    items: [buildPoint({ lat, lon })],
+  });
+
+  assert.deepEqual(warnings, [{ code: "items_off_page", count: 1 }]);
+});
+
+test("the fire summary adds the parts of an active edge and not the gap between them", async () => {
+  const geometry = {
+    type: "MultiLineString",
+    coordinates: [
+      [
+        [150.35, -33.64],
+        [150.35, -33.65],
+      ],
+      [
+        [150.35, -33.66],
+        [150.35, -33.67],
+      ],
+    ],
+  };
+  const edge = {
+    id: "edge",
+    type: "line",
+    symbolCode: "aahs-fire-edge",
+    status: "active",
+    geometry,
+  };
+
+  assert.match(
+    (await listMarginTexts({ items: [edge] })).join(" "),
+    /Active edge 2.2\d? km/,
+  );
 });

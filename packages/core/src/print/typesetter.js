@@ -113,5 +113,5 @@ export function createTypesetter(fonts) {
     };
   }
 
-  return { measureText, truncateText, wrapText, drawText, missingCharacters };
+  return { measureText, wrapText, drawText, missingCharacters };
 }

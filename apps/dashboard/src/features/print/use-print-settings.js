@@ -2,7 +2,7 @@ import { getApplicableGridSystem } from "@flankline/core/coordinates";
 import { fitPrintView } from "@flankline/core/print";
 import { useMemo, useState } from "react";
 import { definePersistedStore, useSearchParam } from "../../runtime/index.js";
-import { useInitialView } from "../map/index.js";
+import { getItemsBounds, useInitialView } from "../map/index.js";
 import { useCurrentMap, useMapItems } from "../map-data/index.js";
 import { usePreferences } from "../preferences/index.js";
 
@@ -42,7 +42,7 @@ export function usePrintSettings() {
     centre,
     scaleDenominator: DEFAULT_SCALE_DENOMINATOR,
     ...(items.length > 0 &&
-      fitPrintView(items, { ...savedSettings, gridSystem })),
+      fitPrintView(getItemsBounds(items), { ...savedSettings, gridSystem })),
   }));
 
   const settings = useMemo(
@@ -63,6 +63,9 @@ export function usePrintSettings() {
   }
 
   const fitItems = () =>
-    setPageSettings({ ...pageSettings, ...fitPrintView(items, settings) });
+    setPageSettings({
+      ...pageSettings,
+      ...fitPrintView(getItemsBounds(items), settings),
+    });
   return { items, settings, changeSetting, fitItems };
 }

@@ -25,6 +25,7 @@ import { usePreferences } from "../../preferences/index.js";
 import { ItemsPreview } from "../ItemsPreview.js";
 import { useStrings } from "../strings.js";
 import { ExportFlow } from "./ExportFlow.js";
+import { useSituationTimeMs } from "./use-situation-time.js";
 
 const THUMBNAIL_SIZE_PT = 56;
 const SHEET_FORMATS = EXPORT_FORMATS.filter(
@@ -35,9 +36,9 @@ const SHEET_FORMATS = EXPORT_FORMATS.filter(
 export function ExportScreen() {
   const { mapId, itemId, pdfMapId } = useLocalSearchParams();
   return pdfMapId ? (
-    <SheetExport pdfMapId={pdfMapId} />
+    <SheetExport key={pdfMapId} pdfMapId={pdfMapId} />
   ) : (
-    <MapExport mapId={mapId} itemId={itemId} />
+    <MapExport key={itemId ?? mapId} mapId={mapId} itemId={itemId} />
   );
 }
 
@@ -49,6 +50,7 @@ function MapExport({ mapId, itemId }) {
   const mapItems = useMapItems(mapId);
   const mapPhotos = useMapPhotos(mapId);
   const preferences = usePreferences();
+  const situationTimeMs = useSituationTimeMs(map);
   const items = useMemo(
     () => mapItems.filter((item) => !itemId || item.id === itemId),
     [mapItems, itemId],
@@ -65,12 +67,14 @@ function MapExport({ mapId, itemId }) {
     );
   if (!map || (itemId && items.length === 0))
     return <NothingToExport reason="missing" />;
+  if (!itemId && !map.isDownloaded)
+    return <NothingToExport reason="downloading" />;
   if (items.length + photos.length === 0)
     return <NothingToExport reason="empty" />;
 
   const content = {
     mapId: map.id,
-    archivedAt: map.archivedAt,
+    situationTimeMs,
     title: itemId ? items[0].name || describeItemSymbol(items[0]) : map.name,
     items,
     photos,

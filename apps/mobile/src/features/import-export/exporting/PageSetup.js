@@ -21,6 +21,7 @@ import {
   SwitchRow,
   useBackHandler,
 } from "../../../ui/index.js";
+import { getCombinedBounds } from "../../maps/index.js";
 import { useStrings } from "../strings.js";
 
 const ORIENTATIONS = ["landscape", "portrait"];
@@ -40,10 +41,12 @@ export function PageSetup({ items, gridSystem, preview, onConfirm, onBack }) {
   const [scaleDenominator, setScaleDenominator] = useState(null);
   useBackHandler(onBack);
 
-  const fittedView = useMemo(
-    () => fitPrintView(items, { pageSize, orientation, gridSystem }),
-    [items, pageSize, orientation, gridSystem],
-  );
+  const bounds = useMemo(() => getCombinedBounds(items), [items]);
+  const fittedView = fitPrintView(bounds, {
+    pageSize,
+    orientation,
+    gridSystem,
+  });
   const scaleOptions = [
     {
       value: null,
@@ -69,7 +72,8 @@ export function PageSetup({ items, gridSystem, preview, onConfirm, onBack }) {
             onConfirm({
               pageSize,
               orientation,
-              scaleDenominator,
+              centre: fittedView.centre,
+              scaleDenominator: scaleDenominator ?? fittedView.scaleDenominator,
               isGeoreferenced,
             })
           }

@@ -10,13 +10,13 @@ import { writeSheetTiles } from "./write-sheet-tiles.js";
  * @property {string} title
  * @property {object} [pdfMap] A sheet to export. Without it, the request has the fields below.
  * @property {string} [mapId]
- * @property {number | null} [archivedAt] The time that an archived map's situation dates from.
+ * @property {number | null} [situationTimeMs] Null stands for now.
  * @property {object[]} [items]
  * @property {object[]} [photos]
  * @property {string} [gridSystem]
  * @property {string} [units]
  * @property {import("./basemap-tiles.js").BasemapOptions} [basemap]
- * @property {{ pageSize: string, orientation: string, scaleDenominator: number | null, isGeoreferenced: boolean }} [pageSetup]
+ * @property {{ pageSize: string, orientation: string, centre: { lat: number, lon: number }, scaleDenominator: number, isGeoreferenced: boolean }} [pageSetup]
  *
  * @callback Writer Writes the file at `path`, and returns its warnings.
  * @param {object} services

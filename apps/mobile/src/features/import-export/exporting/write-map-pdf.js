@@ -1,8 +1,4 @@
-import {
-  exportMapPdf,
-  fitPrintView,
-  parsePrintFonts,
-} from "@flankline/core/print";
+import { exportMapPdf, parsePrintFonts } from "@flankline/core/print";
 import { FONT_ASSETS } from "../../../ui/index.js";
 import { getTileRenderer } from "../../tile-renderer/index.js";
 import { createTileLoader, selectPrintSource } from "./basemap-tiles.js";
@@ -20,21 +16,16 @@ async function loadFonts({ assets, fileSystem }) {
 /** @type {import("./write-export.js").Writer} */
 export async function writeMapPdf(services, request, path, jobOptions) {
   const { title, items, gridSystem, units, basemap, pageSetup } = request;
-  const fittedView = fitPrintView(items, { ...pageSetup, gridSystem });
-  const view = {
+  const source = selectPrintSource(basemap, pageSetup.centre);
+  const page = {
     ...pageSetup,
     gridSystem,
-    centre: fittedView.centre,
-    scaleDenominator: pageSetup.scaleDenominator ?? fittedView.scaleDenominator,
-  };
-  const source = selectPrintSource(basemap, view.centre);
-  const content = {
     title,
     items,
     units,
     tileSource: source,
     fonts: await loadFonts(services),
-    timeMs: request.archivedAt ?? services.clock.now(),
+    timeMs: request.situationTimeMs ?? services.clock.now(),
   };
 
   const { bytes, warnings } = await getTileRenderer(services).runJob(
@@ -45,7 +36,7 @@ export async function writeMapPdf(services, request, path, jobOptions) {
         rendererClient,
         signal: jobOptions.signal,
       });
-      return exportMapPdf({ ...view, ...content, loadTile, ...jobOptions });
+      return exportMapPdf({ ...page, loadTile, ...jobOptions });
     },
   );
   await services.fileSystem.writeBytes(path, bytes);

@@ -15,6 +15,7 @@ import { describeMapDataError, isLimitError } from "../../map-data/index.js";
 import { ItemsPreview } from "../ItemsPreview.js";
 import { useStrings } from "../strings.js";
 import { DestinationChoice, LayerChoice } from "./ImportChoices.js";
+import { ImportLocation } from "./ImportLocation.js";
 import { ImportNotices } from "./ImportNotices.js";
 import { ImportProgress } from "./ImportProgress.js";
 import { useImportChoices } from "./use-import-choices.js";
@@ -72,6 +73,7 @@ export function ImportReview({ file, result }) {
           {file.name}
         </Text>
         <Subtitle>{`${t(`format.${result.format}.name`)} · ${result.crsName}`}</Subtitle>
+        <ImportLocation items={result.items} />
       </View>
       <StatGroup stats={stats} />
       <ImportNotices result={result} />

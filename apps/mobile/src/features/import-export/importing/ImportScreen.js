@@ -17,10 +17,20 @@ import { readGisFile } from "./read-gis-file.js";
 
 /** Imports a GIS file from the picker, or the one at the `path` parameter that another app handed over. */
 export function ImportScreen() {
+  const { path, name = "" } = useLocalSearchParams();
+  // A second file that is opened while this screen shows changes only the parameters.
+  return (
+    <ImportFlow
+      key={path}
+      receivedFile={path ? { source: path, name } : null}
+    />
+  );
+}
+
+function ImportFlow({ receivedFile }) {
   const t = useStrings();
   const services = useServices();
-  const { path, name = "" } = useLocalSearchParams();
-  const [file, setFile] = useState(path ? { source: path, name } : null);
+  const [file, setFile] = useState(receivedFile);
   const reading = useJob();
 
   const picking = useAction(async () => {

@@ -76,7 +76,7 @@ test("an import over the limit offers Pro instead of Import", async () => {
 
   await openFile(services, formatPoints(201));
 
-  await screen.findByRole("button", { name: "See Pro for more room" });
+  await screen.findByRole("button", { name: "See Pro" });
   expect(screen.queryByRole("button", { name: "Import 201 items" })).toBeNull();
 });
 
@@ -104,6 +104,37 @@ test("undo removes only the imported items that remain", async () => {
   await undoImport(services, savedImport);
 
   expect(await mapData.listItems(mapId)).toMatchObject([{ name: "Drawn" }]);
+});
+
+test("undo keeps an imported item that was edited since", async () => {
+  const { services, mapData, mapId } = await startPhone();
+  const savedImport = await saveImport(services, {
+    mapId,
+    fileName: "a.kml",
+    items: [POINT_ITEM, POINT_ITEM],
+  });
+  const editTimeMs = services.clock.now() + 60_000;
+  jest.spyOn(services.clock, "now").mockReturnValue(editTimeMs);
+  await mapData.updateItem(mapId, savedImport.itemIds[0], { notes: "Dry" });
+
+  await undoImport(services, savedImport);
+
+  expect(await mapData.listItems(mapId)).toMatchObject([{ notes: "Dry" }]);
+});
+
+test("a second opened file replaces the one under review", async () => {
+  const { services } = await startPhone();
+  await services.fileSystem.writeText("temporary/second", formatPoints(3));
+  await openFile(services, formatPoints(2));
+  await screen.findByRole("button", { name: "Import 2 items" });
+
+  await act(async () =>
+    router.navigate("/import?path=temporary/second&name=second"),
+  );
+
+  expect(
+    await screen.findByRole("button", { name: "Import 3 items" }),
+  ).toBeOnTheScreen();
 });
 
 test("a failed import into a new map leaves no map behind", async () => {

@@ -36,15 +36,28 @@ export async function saveImport(services, request, jobOptions) {
   return lastImport;
 }
 
-/** Deletes those items of an import that are still on its map. */
+/**
+ * Deletes the items of an import, except those that anyone has since edited or photographed.
+ *
+ * @returns {Promise<{ keptCount: number }>}
+ */
 export async function undoImport(services, { mapId, itemIds }) {
   const mapData = getMapData(services);
-  const presentIds = new Set(
-    (await mapData.listItems(mapId)).map((item) => item.id),
+  const importedIds = new Set(itemIds);
+  const photographedIds = new Set(
+    (await mapData.listPhotos(mapId)).map((photo) => photo.itemId),
+  );
+  const items = (await mapData.listItems(mapId)).filter((item) =>
+    importedIds.has(item.id),
+  );
+  const unchangedItems = items.filter(
+    (item) =>
+      item.updatedAt === item.createdAt && !photographedIds.has(item.id),
   );
 
   await mapData.changeItems(mapId, {
-    remove: itemIds.filter((id) => presentIds.has(id)),
+    remove: unchangedItems.map((item) => item.id),
   });
   getLastImportStore(services).setState({ lastImport: null });
+  return { keptCount: items.length - unchangedItems.length };
 }

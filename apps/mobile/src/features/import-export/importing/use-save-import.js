@@ -1,6 +1,6 @@
 import { useRouter } from "expo-router";
 import { useServices } from "../../../runtime/index.js";
-import { useSnackbar } from "../../../ui/index.js";
+import { useAction, useSnackbar } from "../../../ui/index.js";
 import { useMapCamera, usePanels } from "../../map/index.js";
 import { useMapData } from "../../map-data/index.js";
 import { getCombinedBounds } from "../../maps/index.js";
@@ -43,9 +43,9 @@ export function useSaveImport() {
     });
   }
 
-  return {
-    ...job,
-    startSaving: (request) =>
-      job.runJob((jobOptions) => saveAndShowItems(request, jobOptions)),
-  };
+  // A second press must not start a second save, because the first may already have been committed.
+  const saving = useAction((request) =>
+    job.runJob((jobOptions) => saveAndShowItems(request, jobOptions)),
+  );
+  return { ...job, startSaving: saving.runAction };
 }

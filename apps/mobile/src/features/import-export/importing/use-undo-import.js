@@ -12,7 +12,8 @@ export function useUndoImport() {
 
   return (savedImport) =>
     undoImport(services, savedImport).then(
-      () => showSnackbar({ message: t("undo.done") }),
+      ({ keptCount }) =>
+        showSnackbar({ message: t("undo.done", { count: keptCount }) }),
       (error) =>
         showSnackbar({ tone: "warning", message: describeMapDataError(error) }),
     );
