@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import { after, test } from "node:test";
 import { startDevServer } from "@flankline/dev/server/index.js";
 import axios, { AxiosError, CanceledError } from "axios";
-import { openCrew, openTestPhone, syncPhones } from "./sync/crew-fixture.js";
+import { openCrew, syncPhones } from "./sync/crew-fixture.js";
 import { waitUntil } from "./sync/headless-phone.js";
 import { POINT_FIELDS } from "./sync/shared-map-fixture.js";
 

@@ -14,6 +14,8 @@ defineScreens("account", async ({ t, openPhone }) => {
   await phone.press("Close");
 
   await phone.press("Sign in");
+  await phone.waitForText("Sign in to share maps");
+  await phone.capture("sign-in");
   await phone.setDevice({ isOnline: false });
   await phone.page.getByLabel("Email").fill("ridge1@example.org");
   await phone.press("Send me a code");
@@ -30,7 +32,7 @@ defineScreens("account", async ({ t, openPhone }) => {
     .fill(await server.readSignInCode("owner@example.org"));
 
   await phone.page.getByText("Kestrel Brigade").click();
-  await phone.waitForText("Members");
+  await phone.page.getByLabel(/Role of Kestrel Brigade/).waitFor();
   await phone.capture("team");
 
   await phone.openSharedMap(server.exerciseMapId);
@@ -47,6 +49,8 @@ defineScreens("account", async ({ t, openPhone }) => {
   await phone.capture("role");
 
   await phone.openRoute("/account");
+  await phone.waitForText("Sign out");
+  await phone.capture("profile");
   await phone.press("Delete account");
   await phone.capture("delete-account");
 
@@ -57,6 +61,9 @@ defineScreens("account", async ({ t, openPhone }) => {
   });
   await newPhone.waitForText("No teams yet");
   await newPhone.capture("teams-empty");
+  await newPhone.openRoute("/team");
+  await newPhone.waitForText("This team is not available");
+  await newPhone.capture("team-missing");
   await newPhone.openRoute("/join?code=K7RD4MXQ");
   await newPhone.waitForText("Invite no longer valid");
   await newPhone.capture("join-invalid");

@@ -87,8 +87,8 @@ export function AccountScreen() {
       )}
       {confirmation === "delete" && (
         <ConfirmSheet
-          title={t("account.deleteTitle", { email: user.email })}
-          message={t("account.deleteMessage")}
+          title={t("account.deleteTitle")}
+          message={t("account.deleteMessage", { email: user.email })}
           confirmIcon={Trash}
           confirmLabel={t("account.deleteConfirm")}
           cancelLabel={t("account.keep")}

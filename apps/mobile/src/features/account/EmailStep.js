@@ -1,21 +1,19 @@
 import { radii, spacing } from "@flankline/core/design";
-import { StatusBar } from "expo-status-bar";
 import Clock from "lucide-react-native/icons/clock";
 import Mail from "lucide-react-native/icons/mail";
 import { useState } from "react";
-import { KeyboardAvoidingView, ScrollView, View } from "react-native";
+import { KeyboardAvoidingView, ScrollView } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import {
   Banner,
   Button,
   CONTENT_COLUMN,
   createThemedStyles,
-  Logo,
-  TerrainBackdrop,
   Text,
   TextField,
   ThemeProvider,
 } from "../../ui/index.js";
+import { BrandHeader } from "./BrandHeader.js";
 import { EMAIL_INPUT_PROPS, parseEmailAddress } from "./email-address.js";
 import { useStrings } from "./strings.js";
 
@@ -108,37 +106,8 @@ export function CodeRequestError({ error }) {
   );
 }
 
-function BrandHeader() {
-  const styles = useStyles();
-  const t = useStrings();
-
-  return (
-    <TerrainBackdrop style={styles.brand}>
-      <StatusBar style="light" />
-      <View style={styles.logo}>
-        <Logo size={96} inverted />
-      </View>
-      <Text variant="display" maxFontSizeMultiplier={1}>
-        {t("appName")}
-      </Text>
-      <Text color="colorTextSecondary" align="center">
-        {t("tagline")}
-      </Text>
-    </TerrainBackdrop>
-  );
-}
-
 const useStyles = createThemedStyles((theme) => ({
   screen: { flex: 1, backgroundColor: theme.colorSurface },
-  brand: {
-    flex: 1,
-    minHeight: 88,
-    marginBottom: -radii.xl,
-    alignItems: "center",
-    justifyContent: "center",
-    gap: spacing.xs,
-  },
-  logo: { marginBottom: spacing.md },
   sheet: {
     flexGrow: 0,
     backgroundColor: theme.colorSurface,

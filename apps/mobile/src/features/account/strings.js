@@ -67,9 +67,9 @@ export const useStrings = defineStrings("account", {
       "Shared maps are hidden and position sharing stops. Private maps stay. Unsent edits are kept, and send when you sign in again.",
     staySignedIn: "Stay signed in",
     delete: "Delete account",
-    deleteTitle: "Delete {{email}}?",
+    deleteTitle: "Delete your account?",
     deleteMessage:
-      "This cannot be undone. Your profile, positions, unsent edits and the shared maps that only you use are deleted. Maps and teams with other people pass to them. Cancel a subscription in your app store.",
+      "This cannot be undone. The profile of {{email}}, your positions, unsent edits and the shared maps that only you use are deleted. Maps and teams with other people pass to them. Cancel a subscription in your app store.",
     deleteConfirm: "Delete my account",
     keep: "Keep it",
   },

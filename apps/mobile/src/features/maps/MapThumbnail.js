@@ -123,7 +123,7 @@ export function MapThumbnail({ map, widthPt, heightPt, style }) {
       {items?.length > 0 && (
         <ItemsOnTerrain items={items} widthPt={widthPt} heightPt={heightPt} />
       )}
-      {items?.length === 0 && (
+      {(items?.length ?? map.itemCount) === 0 && (
         <TerrainBackdrop style={styles.empty}>
           <IconTile
             icon={MapIcon}

@@ -14,6 +14,9 @@ import {
 import { getApiClient, usePlan } from "../session/index.js";
 import { useStrings } from "./strings.js";
 
+// The banner does not scroll, so it must leave the height to the list.
+const MAX_FONT_SCALE = 1.3;
+
 /** The server's house ad, for the foot of a list screen. Pro users see nothing. */
 export function AdBanner() {
   const styles = useStyles();
@@ -44,7 +47,11 @@ export function AdBanner() {
     >
       <Badge tone="accent" label={t("ad.label")} />
       <View style={styles.text}>
-        <Text variant="caption" numberOfLines={1}>
+        <Text
+          variant="caption"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+        >
           {title}
         </Text>
         <Text
@@ -52,6 +59,7 @@ export function AdBanner() {
           weight={400}
           color="colorTextSecondary"
           numberOfLines={2}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
         >
           {body}
         </Text>

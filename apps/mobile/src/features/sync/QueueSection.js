@@ -2,6 +2,7 @@ import { formatAge, formatDateTime } from "@flankline/core/units";
 import Clock from "lucide-react-native/icons/clock";
 import Ellipsis from "lucide-react-native/icons/ellipsis";
 import { useEffect, useState } from "react";
+import { useWindowDimensions } from "react-native";
 import { useNow, useServices } from "../../runtime/index.js";
 import {
   Badge,
@@ -14,6 +15,9 @@ import { useCurrentMap, useMapData, useMaps } from "../map-data/index.js";
 import { describeChange } from "./edit-descriptions.js";
 import { EntityRow, MAX_ROW_COUNT } from "./EntityRow.js";
 import { useStrings } from "./strings.js";
+
+// With larger text, a row's name needs the badge's width.
+const MAX_BADGE_FONT_SCALE = 1.3;
 
 async function listFirstEdits(replication, maps) {
   const edits = [];
@@ -53,6 +57,7 @@ export function QueueSection({ pendingCount, retryAt, uploadRows }) {
   const nowMs = useNow(1_000);
   const currentMapId = useCurrentMap().id;
   const edits = useFirstEdits();
+  const showsBadge = useWindowDimensions().fontScale <= MAX_BADGE_FONT_SCALE;
   const nextTry = retryAt
     ? t("queue.nextTry", { delay: formatAge(Math.max(1_000, retryAt - nowMs)) })
     : null;
@@ -72,7 +77,9 @@ export function QueueSection({ pendingCount, retryAt, uploadRows }) {
             key={edit.id}
             subject={edit}
             subtitle={describeEdit(edit)}
-            trailing={<Badge icon={Clock} label={t("queue.waiting")} />}
+            trailing={
+              showsBadge && <Badge icon={Clock} label={t("queue.waiting")} />
+            }
           />
         ))}
         {pendingCount > MAX_ROW_COUNT && (
