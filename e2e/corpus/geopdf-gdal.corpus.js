@@ -40,6 +40,8 @@ const SHEETS = [
   ["EPSG:29903", [-7, 53]], // Irish Grid
   ["EPSG:30169", [139.7, 35.7]], // Tokyo datum
   ["EPSG:3413", [-50, 67]], // Polar stereographic
+  ["EPSG:24375", [90.4, 23.8]], // Kalianpur 1937, which has another shift in Myanmar
+  ["EPSG:6991", [35, 31.8]], // IG05/12: shifted from WGS 84 through another datum
 ];
 
 /** GDAL chooses among several published shifts for an old datum, which differ by metres. */

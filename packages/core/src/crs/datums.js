@@ -1,3 +1,4 @@
+import { containsPosition } from "../measurement/bounds.js";
 import { DATUM_ROWS } from "./epsg-table.generated.js";
 import { normalizeName } from "./normalize-name.js";
 
@@ -6,29 +7,32 @@ import { normalizeName } from "./normalize-name.js";
  * @property {string} name
  * @property {string} parameters The ellipsoid and prime meridian, as PROJ parameters.
  * @property {number[] | null} shift The 3 or 7 Helmert parameters to WGS 84, or null if unknown.
+ * @property {RegionalShift[]} [regionalShifts] In order of preference.
  */
 
-/** Shifts that suit the whole area of a datum, where the table has a grid or a regional fit. */
-const SHIFTS_BY_DATUM_NAME = {
-  NAD27: [-8, 160, 176], // EPSG:1173
-  AGD66: [-127.8, -52.3, 152.9], // EPSG:15788
-  OSGB36: [446.448, -125.157, 542.06, 0.15, 0.247, 0.842, -20.489], // EPSG:1314
-  "MGI (Ferro)": [577.326, 90.129, 463.919, 5.137, 1.474, 5.297, 2.4232], // EPSG:3896
-};
+/** @typedef {{ bounds: import("../measurement/bounds.js").Bounds, shift: number[] }} RegionalShift */
 
-const NAD27_ALASKA_SHIFT = [-5, 135, 172]; // EPSG:1176
-const NAD27_WESTERN_ALEUTIANS_SHIFT = [2, 204, 105]; // EPSG:1250
-const NAD27_CANADA_SHIFT = [-10, 158, 187]; // EPSG:1172
+/** The grid overlay asks for every point that it converts, and a search of the table is slow. */
+const datumsByName = new Map();
+
+const parseNumbers = (text) => text.split(",").map(Number);
+
+function parseRegionalShift(text) {
+  const [bounds, shift] = text.split(":").map(parseNumbers);
+  return { bounds, shift };
+}
 
 function parseDatumRow(row) {
-  const [code, name, parameters, shiftText, keys] = row.split("|");
-  const tableShift = shiftText ? shiftText.split(",").map(Number) : null;
+  const [code, name, parameters, shiftText, keys, regionsText] = row.split("|");
 
   return {
     code: Number(code),
     name,
     parameters,
-    shift: SHIFTS_BY_DATUM_NAME[name] ?? tableShift,
+    shift: shiftText ? parseNumbers(shiftText) : null,
+    regionalShifts: regionsText
+      ? regionsText.split(" ").map(parseRegionalShift)
+      : [],
     keys: keys.split(" "),
   };
 }
@@ -44,23 +48,36 @@ export function findDatumByCode(code) {
   return listDatumsContaining(`${code}|`).find((datum) => datum.code === code);
 }
 
-/** @returns {Datum | undefined} The datum with this EPSG, OGC or Esri name. */
-export function findDatumByName(datumName) {
-  const key = normalizeName(datumName);
+function searchDatums(key) {
   const matches = listDatumsContaining(key).filter((datum) =>
     datum.keys.includes(key),
   );
   return matches.find((datum) => datum.shift) ?? matches[0];
 }
 
+/** @returns {Datum | undefined} The datum with this EPSG, OGC or Esri name. */
+export function findDatumByName(datumName) {
+  if (!datumsByName.has(datumName))
+    datumsByName.set(datumName, searchDatums(normalizeName(datumName)));
+  return datumsByName.get(datumName);
+}
+
+const hasSameTranslation = (first, second) =>
+  [0, 1, 2].every((axis) => first[axis] === second[axis]);
+
 /**
- * Returns `crs` with the datum shift that fits the region of a `[lon, lat]`.
- * Only NAD27 has regional shifts.
+ * Returns `crs` with its datum's published shift for the region of a `[lon, lat]`. Producers write
+ * one region's shift wherever the map is, so only a file's custom shift is kept.
  */
 export function applyRegionalShift(crs, [lon, lat]) {
-  if (crs.datumName !== "NAD27") return crs;
-  if (lon > 0) return { ...crs, datumShift: NAD27_WESTERN_ALEUTIANS_SHIFT };
-  if (lon < -141) return { ...crs, datumShift: NAD27_ALASKA_SHIFT };
-  if (lat > 49) return { ...crs, datumShift: NAD27_CANADA_SHIFT };
-  return crs;
+  const regions = findDatumByName(crs.datumName)?.regionalShifts ?? [];
+  const isPublishedShift = regions.some(({ shift }) =>
+    hasSameTranslation(shift, crs.datumShift),
+  );
+  const region = regions.find(({ bounds }) =>
+    containsPosition(bounds, { lat, lon }),
+  );
+  return isPublishedShift && region
+    ? { ...crs, datumShift: region.shift }
+    : crs;
 }

@@ -55,10 +55,57 @@ test("an Esri datum name selects its shift", () => {
   assert.deepEqual(crs.datumShift, [-8, 160, 176]);
 });
 
-test("NAD27 has its own shift in Alaska", () => {
-  const crs = applyRegionalShift(resolveCrs({ epsg: 26706 }), [-147.7, 64.8]);
+const REGIONAL_CASES = [
+  ["NAD27 in California", 4267, [-120, 38], [-8, 160, 176]],
+  ["NAD27 in Vancouver", 4267, [-123.1, 49.28], [-10, 158, 187]],
+  ["NAD27 in Alaska", 4267, [-147.7, 64.8], [-5, 135, 172]],
+  ["NAD27 in Mexico", 4267, [-99, 19], [-12, 130, 190]],
+  ["Kalianpur 1937 in Bangladesh", 4144, [90, 24], [282, 726, 254]],
+  ["Kalianpur 1937 in Myanmar", 4144, [96, 16], [214, 804, 268]],
+];
 
-  assert.deepEqual(crs.datumShift, [-5, 135, 172]);
+for (const [title, epsg, lonLat, expectedShift] of REGIONAL_CASES) {
+  test(`${title} gets that region's shift`, () => {
+    const crs = applyRegionalShift(resolveCrs({ epsg }), lonLat);
+
+    assert.deepEqual(crs.datumShift, expectedShift);
+  });
+}
+
+function resolveNad27InAlaska(declaredShift) {
+  const wkt = buildGeographicWkt(
+    "D_North_American_1927",
+    `${CLARKE_1866},TOWGS84[${declaredShift}]`,
+  );
+  return applyRegionalShift(resolveCrs({ wkt }), [-147.7, 64.8]);
+}
+
+test("a declared shift of another region is replaced", () => {
+  assert.deepEqual(
+    resolveNad27InAlaska([-8, 160, 176, 0, 0, 0, 0]).datumShift,
+    [-5, 135, 172],
+  );
+});
+
+test("a declared custom shift is kept in any region", () => {
+  assert.deepEqual(
+    resolveNad27InAlaska([-4, 133, 171]).datumShift,
+    [-4, 133, 171],
+  );
+});
+
+test("a datum whose published shifts contradict each other is refused", () => {
+  assert.throws(() => resolveCrs({ epsg: 24047 }), {
+    code: "unknown_datum",
+    crsName: "Indian 1975",
+  });
+});
+
+test("a datum on the GRS 80 ellipsoid keeps a shift that is not negligible", () => {
+  assert.deepEqual(
+    resolveCrs({ epsg: 6991 }).datumShift.slice(0, 3),
+    [23.772, 17.49, 17.859],
+  );
 });
 
 test("a declared TOWGS84 is used for an unlisted datum", () => {

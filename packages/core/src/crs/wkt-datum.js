@@ -37,14 +37,14 @@ export function readWktDatum(node) {
   const knownDatum = findKnownDatum(geographicNode, datumName);
   const key = normalizeName(datumName);
 
-  // Some producers write TOWGS84[0,0,0] on any datum, so zeros count only on the WGS 84 ellipsoid.
+  // Some producers write TOWGS84[0,0,0] on any datum, so zeros count only for an unlisted one on the WGS 84 ellipsoid.
   const hasWgs84Axis = node.a === WGS84_SEMI_MAJOR_AXIS_M;
   const declaredShift = node.datum_params?.some(Number)
     ? node.datum_params.map(Number)
     : null;
   const isGeocentric =
     GEOCENTRIC_NAME_PATTERN.test(key) ||
-    (hasWgs84Axis && Boolean(node.datum_params));
+    (hasWgs84Axis && !knownDatum && Boolean(node.datum_params));
   const shift =
     declaredShift ?? knownDatum?.shift ?? (isGeocentric ? NO_SHIFT : null);
 

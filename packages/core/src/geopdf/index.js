@@ -1,3 +1,4 @@
+export { fitAffine } from "./affine.js";
 export { GeoPdfError } from "./geopdf-error.js";
 export { traceGroundOutline, unwrapOutline } from "./ground-outline.js";
 export {
