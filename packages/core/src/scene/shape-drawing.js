@@ -24,6 +24,8 @@ const HATCH_HALO_WIDTH_PT = 1.4;
 const HATCH_HALO_OPACITY = 0.25;
 const HATCH_OPACITY = { light: 0.6, dark: 0.3 };
 const SELECTION_WIDTH_PT = 15;
+/** On a dark map the pattern is white, which would vanish on a solid hi-vis band. */
+const SELECTION_OPACITY = { light: 1, dark: 0.45 };
 const BAND_OPACITY = 0.7;
 const GUIDE_WIDTH_PT = 1.5;
 
@@ -189,9 +191,10 @@ export function drawStampGuide(shape, tone) {
 }
 
 /** Returns the hi-vis band under a selected shape. */
-export function drawSelectionBand({ item, outlines }) {
+export function drawSelectionBand({ item, outlines }, tone) {
   return buildPolylines(item, "selection", outlines, {
     colour: lightColors.colorAccent,
+    opacity: SELECTION_OPACITY[tone],
     widthPt: SELECTION_WIDTH_PT,
     zIndex: Z_INDEX.selection,
   });

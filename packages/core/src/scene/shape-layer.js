@@ -17,7 +17,7 @@ const MAX_CHARGED_VERTEX_COUNT = 1500;
 function drawPatterned(shape, { tone, selectedItemId }) {
   const drawing = drawPatternedShape(shape, tone);
   if (shape.item.id === selectedItemId)
-    drawing.polylines.push(...drawSelectionBand(shape));
+    drawing.polylines.push(...drawSelectionBand(shape, tone));
   return { ...drawing, shape, guides: drawStampGuide(shape, tone) };
 }
 
