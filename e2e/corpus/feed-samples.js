@@ -46,6 +46,16 @@ export const FEED_SAMPLES = [
   },
   { providerId: "vic-emergency", fileName: "events-2026-07-31.json", count: 1 },
   {
+    providerId: "vic-emergency",
+    fileName: "incidents-2026-11-06.json",
+    count: 6,
+    first: {
+      lat: -36.534946987132074,
+      lon: 145.61478585398822,
+      updatedAt: "2026-11-06T04:39:00.000Z",
+    },
+  },
+  {
     providerId: "qld-fire",
     fileName: "bushfire-alert-2026-11-06.json",
     count: 43,
@@ -258,9 +268,7 @@ export const REJECTED_SAMPLES = [
   ["vic-emergency", "error-502.html", "an outage page"],
   ["nifc-wfigs", "error-http-200.json", "an error with status 200"],
   ["open-meteo", "forecast-all-null-2026-09-27.json", "only null values"],
-  ["nsw-rfs", "fire-danger-2026-09-27.xml", "another endpoint"],
-  ["vic-emergency", "incidents-2026-11-06.json", "another endpoint"],
-  ["sa-cfs", "feature-attributes-2026-10-03.json", "another endpoint"],
+  ["nsw-rfs", "fire-danger-2026-09-27.xml", "ratings without positions"],
   ["open-meteo", "archive-daily-365-2026-09-27.json", "daily values"],
   ["open-meteo", "multi-location-current-2026-09-06.json", "no hourly values"],
   ["open-meteo", "multi-location-wind-grid-2025-08-24.json", "no 10 m wind"],

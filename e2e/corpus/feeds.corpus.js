@@ -17,9 +17,10 @@ const readSample = (providerId, fileName) =>
 /** A WFS sample is one page of a longer result. This makes it the whole result. */
 const removeMatchCount = (text) => text.replace(/"numberMatched":\s*\d+,/, "");
 
-async function runAdapter(providerId, body) {
+async function runAdapter(providerId, body, settings) {
   const provider = PROVIDERS.find(({ id }) => id === providerId);
   const context = createAdapterContext(body, {
+    settings,
     windowHours: 6,
     position: { lat: 0, lon: 0 },
   });
@@ -65,6 +66,23 @@ for (const { providerId, fileName, reason } of REJECTED_SAMPLES) {
     await assert.rejects(runAdapter(providerId, text));
   });
 }
+
+test("a record of the South Australian ArcGIS layer has its position and time", async () => {
+  const attributes = JSON.parse(
+    readSample("sa-cfs", "feature-attributes-2026-10-03.json"),
+  );
+
+  const [{ lat, lon, updatedAt }] = await runAdapter(
+    "sa-cfs",
+    { features: [{ attributes }] },
+    { url: "https://provider.invalid/FeatureServer/1" },
+  );
+
+  assert.deepEqual(
+    [lat, lon, updatedAt],
+    [-35.124724, 138.558058, Date.parse("2026-10-03T15:25:22+09:30")],
+  );
+});
 
 test("NIFC perimeters join their points", async () => {
   const fires = await runAdapter("nifc-wfigs", ({ pathname }) =>

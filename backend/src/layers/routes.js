@@ -1,4 +1,5 @@
 import { z } from "@hono/zod-openapi";
+import { compress } from "hono/compress";
 import { identifyUser } from "../auth/middleware.js";
 import { PROVIDERS } from "../feeds/providers.js";
 import { registerFeedRoutes } from "../feeds/routes.js";
@@ -53,7 +54,7 @@ export function registerLayerRoutes(app, dependencies) {
       summary:
         "List providers and tile sources, with agency layers for an authorised user",
       security: [{}, { session: [] }],
-      middleware: [identifyUser(dependencies)],
+      middleware: [compress(), identifyUser(dependencies)],
       response: catalogueSchema,
     }),
     (c) => {

@@ -23,12 +23,9 @@ function buildTileUrl(urlTemplate, tile) {
  * Requests are cached, shared and limited, so that offline downloads do not overload that server.
  */
 export function createRemoteTileReader(source, { userAgent }) {
-  const hasCredentials = Object.keys(source.headers).length > 0;
   const client = createUpstreamClient({
     userAgent,
     headers: source.headers,
-    // A redirect would pass custom credential headers to another host.
-    redirect: hasCredentials ? "error" : "follow",
     timeoutMs: TIMEOUT_MS,
     maxBytes: MAX_TILE_BYTES,
   });

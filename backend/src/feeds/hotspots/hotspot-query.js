@@ -1,8 +1,12 @@
+import { setImmediate as yieldToEventLoop } from "node:timers/promises";
 import { getLongitudeSpan } from "../../layers/bounds.js";
 import { getHotspot, UNITS_PER_DEGREE } from "./hotspot-snapshot.js";
 
 /** The most hotspots in one response, which keeps it under 200 KB. */
-export const MAX_HOTSPOT_COUNT = 1000;
+const MAX_HOTSPOT_COUNT = 1000;
+
+/** Other requests are served between batches, each of which takes a few milliseconds. */
+const BATCH_SIZE = 16_384;
 
 const MAX_CELLS_PER_SIDE = 256;
 const FULL_TURN = 360 * UNITS_PER_DEGREE;
@@ -16,22 +20,35 @@ function convertBoundsToUnits([west, south, east, north]) {
 
 const unwrapLongitude = (lon, west) => (lon < west ? lon + FULL_TURN : lon);
 
-function findIndexes(
-  { lats, lons, epochSeconds },
+/** Appends a group of one for each detection from `startIndex` to `endIndex` that is within bounds. */
+function appendDetections(
+  { lats, lons },
+  groups,
   [west, south, east, north],
-  sinceMs,
+  { startIndex, endIndex },
 ) {
-  const indexes = [];
-  for (let index = 0; epochSeconds[index] * 1000 >= sinceMs; index++) {
+  for (let index = startIndex; index < endIndex; index++) {
     const lat = lats[index];
     if (
       lat >= south &&
       lat <= north &&
       unwrapLongitude(lons[index], west) <= east
-    )
-      indexes.push(index);
+    ) {
+      groups.indexes.push(index);
+      groups.counts.push(1);
+    }
   }
-  return indexes;
+}
+
+/** Yields the index ranges of the detections since `sinceMs`, which come first in a snapshot. */
+function* iterateBatches({ epochSeconds }, sinceMs) {
+  const isInWindow = (index) => epochSeconds[index] * 1000 >= sinceMs;
+
+  for (let startIndex = 0; isInWindow(startIndex); startIndex += BATCH_SIZE) {
+    let endIndex = Math.min(startIndex + BATCH_SIZE, epochSeconds.length);
+    while (!isInWindow(endIndex - 1)) endIndex--;
+    yield { startIndex, endIndex };
+  }
 }
 
 /**
@@ -72,18 +89,24 @@ function mergeGroups(
  * the finest grid that fits. A group is shown at its newest detection, never at a mean position
  * where nothing was detected.
  */
-export function queryHotspots(snapshot, { bounds, sinceMs }) {
+export async function queryHotspots(snapshot, { bounds, sinceMs }) {
   const unitBounds = convertBoundsToUnits(bounds);
   const [west, south, east, north] = unitBounds;
-  const indexes = findIndexes(snapshot, unitBounds, sinceMs);
-
+  const longerSide = Math.max(east - west, north - south, 1);
+  // Sizes are powers of two, so a coarser grid never splits the groups of an earlier batch.
   const minCellSize =
-    Math.max(east - west, north - south, 1) / MAX_CELLS_PER_SIDE;
-  let cellSize = 2 ** Math.ceil(Math.log2(minCellSize));
-  let groups = { indexes, counts: new Array(indexes.length).fill(1) };
-  while (groups.indexes.length > MAX_HOTSPOT_COUNT) {
-    groups = mergeGroups(snapshot, groups, unitBounds, cellSize);
-    cellSize *= 2;
+    2 ** Math.ceil(Math.log2(longerSide / MAX_CELLS_PER_SIDE));
+
+  let groups = { indexes: [], counts: [] };
+  let cellSize = null;
+  for (const batch of iterateBatches(snapshot, sinceMs)) {
+    appendDetections(snapshot, groups, unitBounds, batch);
+    if (cellSize) groups = mergeGroups(snapshot, groups, unitBounds, cellSize);
+    while (groups.indexes.length > MAX_HOTSPOT_COUNT) {
+      cellSize = cellSize ? 2 * cellSize : minCellSize;
+      groups = mergeGroups(snapshot, groups, unitBounds, cellSize);
+    }
+    await yieldToEventLoop();
   }
 
   return groups.indexes.map((index, groupIndex) => ({

@@ -20,63 +20,69 @@ function buildSnapshot(rows, options) {
   });
 }
 
-function listLongitudes(snapshot, { bounds = WORLD, sinceMs = 0 } = {}) {
-  return queryHotspots(snapshot, { bounds, sinceMs }).map(({ lon }) => lon);
+async function listLongitudes(snapshot, { bounds = WORLD, sinceMs = 0 } = {}) {
+  const hotspots = await queryHotspots(snapshot, { bounds, sinceMs });
+  return hotspots.map(({ lon }) => lon);
 }
 
-const DENSE_ROWS = Array.from({ length: 5000 }, (_, index) => ({
+// More than two batches.
+const DENSE_ROWS = Array.from({ length: 40_000 }, (_, index) => ({
   lat: -40 + (index % 50),
-  lon: 50 + Math.floor(index / 50),
+  lon: 50 + Math.floor(index / 50) / 8,
   ageHours: 5,
 }));
 
-test("a query leaves out detections older than sinceMs", () => {
+test("a query leaves out detections older than sinceMs", async () => {
   const snapshot = buildSnapshot([
     { lon: 151, ageHours: 7 },
     { lon: 152, ageHours: 5 },
   ]);
 
   assert.deepEqual(
-    listLongitudes(snapshot, { sinceMs: NOW_MS - 6 * HOUR_MS }),
+    await listLongitudes(snapshot, { sinceMs: NOW_MS - 6 * HOUR_MS }),
     [152],
   );
 });
 
-test("bounds may cross the antimeridian", () => {
+test("bounds may cross the antimeridian", async () => {
   const snapshot = buildSnapshot([{ lon: 179 }, { lon: -179 }, { lon: 10 }]);
 
   assert.deepEqual(
-    listLongitudes(snapshot, { bounds: [170, -40, -170, -30] }),
+    await listLongitudes(snapshot, { bounds: [170, -40, -170, -30] }),
     [179, -179],
   );
 });
 
-test("aggregation returns at most 1000 hotspots", () => {
-  assert.ok(listLongitudes(buildSnapshot(DENSE_ROWS)).length <= 1000);
+test("aggregation returns at most 1000 hotspots", async () => {
+  const longitudes = await listLongitudes(buildSnapshot(DENSE_ROWS));
+
+  assert.ok(longitudes.length <= 1000);
 });
 
-test("aggregation counts every detection", () => {
-  const groups = queryHotspots(buildSnapshot(DENSE_ROWS), {
+test("aggregation counts every detection", async () => {
+  const groups = await queryHotspots(buildSnapshot(DENSE_ROWS), {
     bounds: WORLD,
     sinceMs: 0,
   });
 
   assert.equal(
     groups.reduce((sum, { count }) => sum + count, 0),
-    5000,
+    40_000,
   );
 });
 
-test("a group is placed at its newest detection", () => {
+test("a group is placed at its newest detection", async () => {
   const snapshot = buildSnapshot([
     ...DENSE_ROWS,
     { lon: 100.12345, ageHours: 1 },
   ]);
 
-  assert.equal(listLongitudes(snapshot)[0], 100.12345);
+  const [firstLongitude] = await listLongitudes(snapshot);
+
+  assert.equal(firstLongitude, 100.12345);
 });
 
-test("a refresh replaces its window and keeps older detections", () => {
+test("a refresh replaces its window and keeps older detections", async () => {
   const previousSnapshot = buildSnapshot([
     { lon: 151, ageHours: 30 },
     { lon: 152, ageHours: 2 },
@@ -87,5 +93,5 @@ test("a refresh replaces its window and keeps older detections", () => {
     windowHours: 12,
   });
 
-  assert.deepEqual(listLongitudes(snapshot), [153, 151]);
+  assert.deepEqual(await listLongitudes(snapshot), [153, 151]);
 });

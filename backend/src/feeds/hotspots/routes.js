@@ -45,7 +45,7 @@ export function registerHotspotRoutes(app, { layerConfig, readSnapshot }) {
       // The window ends at the last good fetch, so that an outage does not slowly empty the map.
       const sinceMs = status.fetchedAt - hours * HOUR_MS;
       return c.json({
-        hotspots: queryHotspots(snapshot, { bounds: bbox, sinceMs }),
+        hotspots: await queryHotspots(snapshot, { bounds: bbox, sinceMs }),
         statuses: [status],
       });
     },

@@ -53,12 +53,13 @@ async function readBody(response, maxBytes) {
  * @param {object} options
  * @param {string} options.userAgent Names Flankline and a contact, as providers' terms require.
  * @param {Record<string, string>} [options.headers] Credentials, sent with each request.
- * @param {"follow" | "error"} [options.redirect]
+ * @param {"follow" | "error"} [options.redirect] With `headers` the default is "error", because a
+ *   redirect would pass them to another host.
  */
 export function createUpstreamClient({
   userAgent,
   headers = {},
-  redirect = "follow",
+  redirect = Object.keys(headers).length > 0 ? "error" : "follow",
   timeoutMs = DEFAULT_TIMEOUT_MS,
   maxBytes = DEFAULT_MAX_BYTES,
   fetch = globalThis.fetch,

@@ -97,6 +97,56 @@ test("a Victorian total fire ban is not a fire", async () => {
   assert.deepEqual(await fetchRecords(vicEmergency, body), []);
 });
 
+test("a Victorian warning is kept whichever kind of fire it names", async () => {
+  const body = buildPointCollection([
+    {
+      ...VIC_FIRE,
+      feedType: "warning",
+      category1: "Emergency Warning",
+      category2: "Grass Fire",
+    },
+  ]);
+
+  const [warning] = await fetchRecords(vicEmergency, body);
+
+  assert.equal(warning.alertLevel, "emergency");
+});
+
+test("the Victorian points-only endpoint is read", async () => {
+  const record = {
+    incidentNo: 7,
+    feedType: "incident",
+    category1: "Fire",
+    category2: "Bushfire",
+    latitude: -36.5,
+    longitude: 145.6,
+  };
+
+  const [{ lat, lon }] = await fetchRecords(vicEmergency, {
+    results: [record],
+  });
+
+  assert.deepEqual({ lat, lon }, { lat: -36.5, lon: 145.6 });
+});
+
+test("the South Australian ArcGIS layer is read", async () => {
+  const attributes = {
+    ident: "F26",
+    inc_name: "YACKA",
+    event: "Grass Fire",
+    lat: -35.1,
+    long: 138.5,
+  };
+  const context = createAdapterContext(
+    { features: [{ attributes }] },
+    { settings: { url: "https://provider.invalid/FeatureServer/1" } },
+  );
+
+  const [{ lat, lon }] = await saCfs.fetchRecords(context);
+
+  assert.deepEqual({ lat, lon }, { lat: -35.1, lon: 138.5 });
+});
+
 test("a gzip body without Content-Encoding is read", async () => {
   const body = gzipSync(JSON.stringify(buildPointCollection([VIC_FIRE])));
 
@@ -168,7 +218,7 @@ test("an ACT update time is read as Sydney time", async () => {
 });
 
 test("ArcGIS pages are followed until the transfer limit is not exceeded", async () => {
-  function respond({ pathname, searchParams }) {
+  function buildPage({ pathname, searchParams }) {
     if (pathname.includes("Perimeters")) return { features: [] };
     const offset = searchParams.get("resultOffset");
     return {
@@ -179,7 +229,7 @@ test("ArcGIS pages are followed until the transfer limit is not exceeded", async
     };
   }
 
-  const fires = await fetchRecords(nifcWfigs, respond);
+  const fires = await fetchRecords(nifcWfigs, buildPage);
 
   assert.deepEqual(
     fires.map(({ id }) => id),

@@ -1,4 +1,5 @@
 import { convertRecords } from "../../upstream/convert-records.js";
+import { fetchArcGisFeatures } from "../../upstream/feature-pages.js";
 import { readPosition } from "../../upstream/position.js";
 import {
   readSentenceCase,
@@ -34,6 +35,25 @@ function convertEntry(entry) {
   });
 }
 
+function convertArcGisFeature({ attributes }) {
+  const category = readSentenceCase(attributes.sub_cat ?? attributes.event);
+  if (!category) throw new TypeError("sub_cat and event are missing");
+  if (!/fire|burn/i.test(`${attributes.event} ${attributes.cat} ${category}`))
+    return null;
+
+  return buildIncident({
+    id: readText(attributes.ident),
+    name: readText(attributes.inc_name) ?? readText(attributes.headline),
+    category,
+    alertLabel: readText(attributes.warn_level),
+    action: readText(attributes.cta),
+    status: readText(attributes.inc_status),
+    location: readText(attributes.location),
+    updatedAt: attributes.updated,
+    ...readPosition(attributes.lat, attributes.long),
+  });
+}
+
 /** @type {import("../../providers.js").Provider} */
 export const saCfs = {
   id: "sa-cfs",
@@ -44,6 +64,18 @@ export const saCfs = {
   requirement: "permission",
   refreshIntervalMinutes: 5,
   async fetchRecords({ client, settings, reportSkippedRecord }) {
+    if (settings.url.includes("/FeatureServer/")) {
+      const features = await fetchArcGisFeatures(client, settings.url, {
+        f: "json",
+        outFields: "*",
+      });
+      return convertRecords(
+        features,
+        convertArcGisFeature,
+        reportSkippedRecord,
+      );
+    }
+
     const { feed } = await client.getXml(settings.url);
     if (!feed) throw new TypeError("response body has no Atom feed");
     return convertRecords(feed.entry ?? [], convertEntry, reportSkippedRecord);

@@ -19,7 +19,7 @@ const NON_FIRE_SUBCATEGORIES = new Set([
 const ORIGIN_PROVIDER_IDS = { "NSW/RFS": "nsw-rfs", "SA/CFS": "sa-cfs" };
 
 function readWarningFields({ category1, category2, location, name, action }) {
-  if (category2 !== "Fire") return null;
+  if (!/fire$/i.test(category2)) return null;
   return {
     kind: "warning",
     name: readText(location) ?? readText(name),
@@ -62,6 +62,28 @@ function convertFeature({ geometry, properties }) {
   });
 }
 
+/** Converts a record of the `getIncidentJSON` endpoint, which has no warnings or areas. */
+function convertPointRecord(record) {
+  return convertFeature({
+    geometry: {
+      type: "Point",
+      coordinates: [record.longitude, record.latitude],
+    },
+    properties: {
+      id: record.incidentNo,
+      feedType: record.feedType,
+      category1: record.category1,
+      category2: record.category2,
+      sourceTitle: record.name,
+      location: record.incidentLocation,
+      status: record.incidentStatus,
+      size: record.incidentSize,
+      // The text dates are Melbourne time and name no zone.
+      updated: new Date(record.lastUpdatedDt ?? NaN).toJSON(),
+    },
+  });
+}
+
 /** @type {import("../../providers.js").Provider} */
 export const vicEmergency = {
   id: "vic-emergency",
@@ -72,7 +94,9 @@ export const vicEmergency = {
   requirement: "permission",
   refreshIntervalMinutes: 2,
   async fetchRecords({ client, settings, reportSkippedRecord }) {
-    const features = readFeatures(await client.getJson(settings.url));
-    return convertRecords(features, convertFeature, reportSkippedRecord);
+    const body = await client.getJson(settings.url);
+    return Array.isArray(body?.results)
+      ? convertRecords(body.results, convertPointRecord, reportSkippedRecord)
+      : convertRecords(readFeatures(body), convertFeature, reportSkippedRecord);
   },
 };
