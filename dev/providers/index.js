@@ -42,12 +42,9 @@ async function handleRequest(incoming, outgoing) {
  * Serves the exercise area on loopback in each provider's own format, so that the backend's real
  * adapters run in development and no real provider is contacted.
  *
- * @param {{ weatherProviderId?: "met-norway" | "open-meteo" }} [options]
  * @returns {Promise<{ env: { LAYERS_CONFIG_FILE: string }, stop(): Promise<void> }>} `env` is for the backend.
  */
-export async function startProviderServer({
-  weatherProviderId = "met-norway",
-} = {}) {
+export async function startProviderServer() {
   const server = createServer(handleRequest).listen(0, "127.0.0.1");
   await once(server, "listening");
 
@@ -56,10 +53,7 @@ export async function startProviderServer({
     path.join(tmpdir(), "flankline-layers-"),
   );
   const configFile = path.join(configDirectory, "layers.json");
-  await writeFile(
-    configFile,
-    JSON.stringify(buildDevLayerConfig(origin, weatherProviderId)),
-  );
+  await writeFile(configFile, JSON.stringify(buildDevLayerConfig(origin)));
 
   return {
     env: { LAYERS_CONFIG_FILE: configFile },

@@ -30,11 +30,11 @@ function buildWmsSource(origin, fields) {
 }
 
 /** Returns a layer configuration in which every address is on the provider server at `origin`. */
-export function buildDevLayerConfig(origin, weatherProviderId) {
-  const providerEntries = PROVIDERS.map(({ id, kind }) => [
+export function buildDevLayerConfig(origin) {
+  const providerEntries = PROVIDERS.map(({ id, requirement }) => [
     id,
     {
-      enabled: kind !== "weather" || id === weatherProviderId,
+      enabled: requirement !== "credentials",
       url: `${origin}/${id}`,
       imageOrigins: [origin],
     },

@@ -105,3 +105,84 @@ defineScreens("layers", async ({ t, openPhone }) => {
   await visitWeather(phone);
   await visitOfflinePacks(phone);
 });
+
+/** Changes the JSON of the test server's responses to `urlPattern`. */
+function editResponses(phone, urlPattern, editBody) {
+  return phone.page.route(urlPattern, async (route) => {
+    const response = await route.fetch();
+    const json = await response.json();
+    editBody(json);
+    await route.fulfill({
+      json,
+      headers: { "Access-Control-Allow-Origin": "*" },
+    });
+  });
+}
+
+async function visitProviderFailures(phone) {
+  await editResponses(phone, "**/layers", ({ providers }) => {
+    for (const provider of providers) {
+      if (provider.kind === "cameras") provider.lockReason = "credentials";
+      if (provider.region === "world") provider.lockReason = "permission";
+    }
+  });
+  await editResponses(
+    phone,
+    "**/feeds/incidents?*",
+    ({ statuses, incidents }) => {
+      for (const status of statuses)
+        Object.assign(status, {
+          isFailing: true,
+          fetchedAt: Date.now() - 2.5 * 3_600_000,
+        });
+      for (const incident of incidents)
+        incident.polygons = Array(20).fill(incident.polygons).flat();
+    },
+  );
+  await phone.setDevice({ isOnline: true });
+  await phone.map.moveTo({ ...FIRE_VIEW, zoom: 11.8 });
+  await phone.waitForText("Feed is down");
+  await phone.capture("feed-down");
+  await phone.press("Layers");
+  await phone.page
+    .getByText("Needs provider credentials")
+    .scrollIntoViewIfNeeded();
+  await phone.capture("locked");
+
+  await phone.page.route("**/feeds/**", (route) => route.abort());
+  await toggleLayer(phone, "Hotspots, Australia");
+  await phone.waitForText("Server not answering");
+  await phone.capture("unreachable");
+  await phone.page.unrouteAll({ behavior: "ignoreErrors" });
+}
+
+async function visitFailedDownload(phone) {
+  await phone.press("Download for offline use");
+  const downloadButton = phone.page.getByRole("button", {
+    name: "Download about",
+  });
+  await downloadButton.waitFor();
+  await phone.runInApp(({ services }) =>
+    services.fileSystem.setFreeBytes(100_500_000),
+  );
+  await downloadButton.click();
+  await phone.waitForText("Download stopped");
+  await phone.capture("download");
+}
+
+defineScreens("layers-failure", async ({ t, openPhone }) => {
+  const phone = await openPhone({
+    server: await startServer(t, { seed: false }),
+    device: { isOnline: false },
+  });
+  await phone.map.moveTo(FIRE_VIEW);
+  await phone.capture("no-basemap");
+  await phone.page.getByText("Offline, with no basemap here").click();
+  await phone.waitForText("Download this area");
+  await phone.capture("no-basemap-options");
+  await phone.press("Close");
+  await phone.press("Dismiss");
+
+  await visitProviderFailures(phone);
+  await visitFailedDownload(phone);
+});

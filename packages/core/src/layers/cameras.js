@@ -1,5 +1,5 @@
 import { formatDateTime } from "../units/index.js";
-import { describeAge } from "./feed-freshness.js";
+import { describeAge, getConnectionLockReason } from "./feed-freshness.js";
 
 // Flood cameras update only every 30 minutes.
 const MAX_IMAGE_AGE_MS = 3_600_000;
@@ -29,9 +29,11 @@ export function describeCameraRegions(cameras, t) {
     : t("cameras.regionCount", { count: groups.length });
 }
 
-function describeMissingImage(camera, { body, hasFailed }, { t, nowMs }) {
+function describeMissingImage(camera, { body, hasFailed }, context) {
+  const { t, nowMs } = context;
   if (!camera.isInService) return t("cameras.outOfService");
-  if (!body) return t(hasFailed ? "lockReasons.offline" : "status.loading");
+  if (hasFailed) return t(`lockReasons.${getConnectionLockReason(context)}`);
+  if (!body) return t("status.loading");
 
   const imageTime = body.takenAt ?? body.status.fetchedAt;
   if (imageTime === null) return t("cameras.noImage");

@@ -1,7 +1,9 @@
 import { formatAge } from "../units/index.js";
-import { containsBounds } from "./feed-requests.js";
+import { containsBounds, isCoarseForView } from "./request-bounds.js";
 
 const MINUTE_MS = 60_000;
+// Longer than any provider's refresh interval. The server sends older data while it refreshes an idle feed.
+const MAX_CURRENT_AGE_MS = 120 * MINUTE_MS;
 
 /** Formats how long ago `timeMs` was: "just now" or "38 min ago". */
 export function describeAge(timeMs, { t, nowMs }) {
@@ -14,6 +16,19 @@ export function describeAge(timeMs, { t, nowMs }) {
 /** Returns a provider's name, if the catalogue is known. */
 export function getProviderName(catalogue, providerId) {
   return catalogue?.providers.find(({ id }) => id === providerId)?.name;
+}
+
+/** Returns the key in `lockReasons` of why a request has no answer. */
+export function getConnectionLockReason({ hasNetwork = true }) {
+  return hasNetwork ? "unreachable" : "offline";
+}
+
+function getSavedStatusKey({ areas }, bounds) {
+  if (!bounds) return "saved";
+  if (!areas.some((area) => containsBounds(area, bounds))) return "savedInPart";
+  return areas.some((area) => isCoarseForView(area, bounds))
+    ? "savedCoarse"
+    : "saved";
 }
 
 function describeMissingData(statuses, feed, { t, catalogue }) {
@@ -35,14 +50,18 @@ function describeMissingData(statuses, feed, { t, catalogue }) {
  * read as "no fires".
  *
  * @param {import("./feed-loader.js").FeedState} feed
- * @param {{ t: Function, nowMs: number, catalogue: object | null, bounds?: number[] }} context
+ * @param {{ t: Function, nowMs: number, catalogue: object | null, hasNetwork?: boolean, bounds?: number[] }} context
  * @returns {{ text: string, isWarning: boolean }}
  */
 export function describeFeedFreshness(feed, context) {
-  const { t, bounds } = context;
+  const { t, nowMs, bounds } = context;
   if (!feed.body) {
     return {
-      text: t(feed.hasFailed ? "lockReasons.offline" : "status.loading"),
+      text: t(
+        feed.hasFailed
+          ? `lockReasons.${getConnectionLockReason(context)}`
+          : "status.loading",
+      ),
       isWarning: feed.hasFailed,
     };
   }
@@ -57,15 +76,13 @@ export function describeFeedFreshness(feed, context) {
   if (missingStatuses.length > 0)
     return describeMissingData(missingStatuses, feed, context);
 
-  const age = describeAge(
-    Math.min(...statuses.map(({ fetchedAt }) => fetchedAt)),
-    context,
+  const oldestFetchedAt = Math.min(
+    ...statuses.map(({ fetchedAt }) => fetchedAt),
   );
+  const age = describeAge(oldestFetchedAt, context);
   if (feed.isSaved) {
-    const isPartial =
-      bounds && !feed.areas.some((area) => containsBounds(area, bounds));
     return {
-      text: t(isPartial ? "status.savedInPart" : "status.saved", { age }),
+      text: t(`status.${getSavedStatusKey(feed, bounds)}`, { age }),
       isWarning: true,
     };
   }
@@ -73,6 +90,6 @@ export function describeFeedFreshness(feed, context) {
   const isFailing = statuses.some((status) => status.isFailing);
   return {
     text: t(isFailing ? "status.failing" : "status.updated", { age }),
-    isWarning: isFailing,
+    isWarning: isFailing || nowMs - oldestFetchedAt > MAX_CURRENT_AGE_MS,
   };
 }

@@ -3,8 +3,8 @@ import { intersectsBounds } from "../measurement/index.js";
 /** Short enough that a phone with no usable signal soon falls back to its saved data. */
 export const FEED_TIMEOUT_MS = 15_000;
 
+// With every feed off, the catalogue's refresh is what detects a connection that passes no data.
 const REFRESH_DELAY_MS = 60_000;
-const CATALOGUE_REFRESH_DELAY_MS = 300_000;
 const RETRY_DELAY_MS = 15_000;
 const PENDING_REFRESH_DELAY_MS = 5_000;
 
@@ -25,8 +25,7 @@ export const EMPTY_FEED = {
 };
 
 function getRefreshDelayMs(body) {
-  if (!body.statuses) return CATALOGUE_REFRESH_DELAY_MS;
-  return body.statuses.some((status) => status.isRefreshing)
+  return body.statuses?.some((status) => status.isRefreshing)
     ? PENDING_REFRESH_DELAY_MS
     : REFRESH_DELAY_MS;
 }

@@ -1,8 +1,7 @@
-import { getLongitudeSpan, wrapLongitude } from "../measurement/index.js";
+import { padBounds, snapBounds } from "./request-bounds.js";
 
 // About 10 km: how far from its position a saved forecast is still used.
 const FORECAST_RANGE_DEG = 0.09;
-const MIN_SNAP_DEG = 1 / 256;
 
 /**
  * The feeds that are drawn as layers. `listKey` names the array in a response. A request's bounds
@@ -51,55 +50,6 @@ export const FEEDS = {
  * @property {object} [params]
  * @property {number[]} [bounds] The area that the response describes.
  */
-
-function expandBounds([west, south, wrappedEast, north], getLower, getUpper) {
-  const minLon = getLower(west);
-  const maxLon = getUpper(west + getLongitudeSpan(west, wrappedEast));
-  const minLat = Math.max(-90, getLower(south));
-  const maxLat = Math.min(90, getUpper(north));
-
-  if (maxLon - minLon >= 360) return [-180, minLat, 180, maxLat];
-  return [wrapLongitude(minLon), minLat, wrapLongitude(maxLon), maxLat];
-}
-
-/** Returns `bounds` with `marginDeg` added on every side. */
-export function padBounds(bounds, marginDeg) {
-  return expandBounds(
-    bounds,
-    (degrees) => degrees - marginDeg,
-    (degrees) => degrees + marginDeg,
-  );
-}
-
-/** Returns the longer side of `bounds`, in degrees. */
-export function getBoundsSizeDeg([west, south, east, north]) {
-  return Math.max(getLongitudeSpan(west, east), north - south);
-}
-
-/** Tests whether `inner` lies wholly within `outer`. */
-export function containsBounds(outer, inner) {
-  const outerSpan = getLongitudeSpan(outer[0], outer[2]);
-  const requiredSpan =
-    getLongitudeSpan(outer[0], inner[0]) + getLongitudeSpan(inner[0], inner[2]);
-  return (
-    inner[1] >= outer[1] &&
-    inner[3] <= outer[3] &&
-    outerSpan >= Math.min(360, requiredSpan)
-  );
-}
-
-function snapBounds(bounds, snapFraction) {
-  const minStepDeg = Math.max(
-    MIN_SNAP_DEG,
-    getBoundsSizeDeg(bounds) * snapFraction,
-  );
-  const stepDeg = 2 ** Math.ceil(Math.log2(minStepDeg));
-  return expandBounds(
-    bounds,
-    (degrees) => Math.floor(degrees / stepDeg) * stepDeg,
-    (degrees) => Math.ceil(degrees / stepDeg) * stepDeg,
-  );
-}
 
 /** @returns {FeedRequest} The request for a layer's data over `bounds`. */
 export function buildFeedRequest(feedId, { bounds, hotspotHours }) {

@@ -1,16 +1,18 @@
-import { getCoordinateBounds, intersectsBounds } from "../measurement/index.js";
 import { getHotspotMarkerId, listHotspots } from "./hotspots.js";
-import {
-  getIncidentMarkerId,
-  getIncidentStyleId,
-  INCIDENT_STYLE_IDS,
-} from "./incidents.js";
+import { buildAreaScene, listAreasInView } from "./incident-areas.js";
+import { getIncidentMarkerId, getUrgencyRank } from "./incidents.js";
 import { groupMarkers } from "./marker-groups.js";
-import { getCameraMarkerId, INCIDENT_AREA_COLOURS } from "./marker-svgs.js";
+import { getCameraMarkerId } from "./marker-svgs.js";
 import { buildDarkLabel, buildWeatherScene } from "./weather-scene.js";
 
 /** Each of these is a native view on a phone, which stalls above a few hundred. */
-const PHONE_BUDGET = { areas: 24, incidents: 30, hotspots: 70, cameras: 16 };
+const PHONE_BUDGET = {
+  areaFills: 16,
+  areaOutlines: 48,
+  incidents: 30,
+  hotspots: 70,
+  cameras: 16,
+};
 
 /**
  * @typedef {object} FeedMarker
@@ -23,9 +25,6 @@ const PHONE_BUDGET = { areas: 24, incidents: 30, hotspots: 70, cameras: 16 };
  * @property {{ kind: "incident" | "hotspot" | "cameras", records: object[] }} [selection] What a tap opens.
  */
 
-const getUrgencyRank = (incident) =>
-  INCIDENT_STYLE_IDS.indexOf(getIncidentStyleId(incident));
-
 function buildGroupMarker(kind, records, fields) {
   const [{ id, lat, lon }] = records;
   return {
@@ -34,41 +33,6 @@ function buildGroupMarker(kind, records, fields) {
     lon,
     selection: { kind, records },
     ...fields,
-  };
-}
-
-function listIncidentAreas(incident) {
-  return incident.polygons.map((rings, index) => ({
-    key: `${incident.id}:${index}`,
-    rings,
-    bounds: getCoordinateBounds(rings[0]),
-    colour: INCIDENT_AREA_COLOURS[getIncidentStyleId(incident)],
-    fillOpacity: incident.kind === "warning" ? 0.12 : 0.28,
-  }));
-}
-
-function selectLargestAreas(incidents, view, maxCount) {
-  const getSize = ({ bounds: [west, south, east, north] }) =>
-    (east - west) * (north - south);
-  return incidents
-    .flatMap(listIncidentAreas)
-    .filter((area) => intersectsBounds(area.bounds, view.bounds))
-    .sort((first, second) => getSize(second) - getSize(first))
-    .slice(0, maxCount);
-}
-
-function buildAreaFill({ key, rings, colour, fillOpacity }) {
-  return { key, rings, fillColour: colour, fillOpacity };
-}
-
-function buildAreaOutline({ key, rings: [outerRing], colour }) {
-  return {
-    key: `${key}:outline`,
-    coordinates: outerRing,
-    colour,
-    opacity: 1,
-    widthPt: 2,
-    zIndex: 1,
   };
 }
 
@@ -157,11 +121,8 @@ export function buildFeedScene(feeds, view, options) {
     context,
   );
 
-  const areas = selectLargestAreas(incidents, view, context.budget.areas);
-
   return {
-    polygons: areas.map(buildAreaFill),
-    polylines: areas.map(buildAreaOutline),
+    ...buildAreaScene(listAreasInView(incidents, view.bounds), context.budget),
     markers: [
       ...weather.markers,
       ...listHotspotMarkers(listHotspots(feeds), view, context).reverse(),
@@ -175,4 +136,10 @@ export function buildFeedScene(feeds, view, options) {
         .map(buildCountLabel),
     ],
   };
+}
+
+/** Counts the incident areas within `bounds` that the phone's budget leaves undrawn. */
+export function countOmittedAreas(feeds, bounds) {
+  const areas = listAreasInView(feeds.incidents?.body?.incidents ?? [], bounds);
+  return Math.max(0, areas.length - PHONE_BUDGET.areaOutlines);
 }

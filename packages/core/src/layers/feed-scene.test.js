@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { buildFeedScene } from "./feed-scene.js";
+import { buildFeedScene, countOmittedAreas } from "./feed-scene.js";
 
 const VIEW = { bounds: [150, -34, 151, -33], zoom: 10 };
 const CENTRE = { lat: -33.5, lon: 150.5 };
@@ -17,6 +17,30 @@ const DENSE_HOTSPOTS = Array.from({ length: 1000 }, (_, index) => ({
   detectedAt: 0,
   count: 1,
 }));
+
+const buildTriangle = (sizeDeg) => [
+  [
+    [150.5, -33.5],
+    [150.5 + sizeDeg, -33.5],
+    [150.5, -33.5 + sizeDeg],
+    [150.5, -33.5],
+  ],
+];
+
+const CROWDED_FEEDS = {
+  incidents: {
+    body: {
+      incidents: [
+        {
+          ...CENTRE,
+          id: "complex",
+          polygons: Array(100).fill(buildTriangle(0.1)),
+        },
+        { ...CENTRE, id: "small", polygons: [buildTriangle(0.01)] },
+      ],
+    },
+  },
+};
 
 function listMarkers(feedId, body, nowMs = 0) {
   return buildFeedScene({ [feedId]: { body } }, VIEW, {
@@ -72,4 +96,14 @@ test("grouping leaves no hotspot out", () => {
     markers.flatMap(({ selection }) => selection.records).length,
     1000,
   );
+});
+
+test("a fire of many parts does not displace a smaller fire's perimeter", () => {
+  const { polygons } = buildFeedScene(CROWDED_FEEDS, VIEW, { t: String });
+
+  assert.equal(polygons[1].key, "small:0");
+});
+
+test("perimeters beyond the phone's budget are counted", () => {
+  assert.equal(countOmittedAreas(CROWDED_FEEDS, VIEW.bounds), 53);
 });

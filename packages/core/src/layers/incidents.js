@@ -17,6 +17,11 @@ export function getIncidentStyleId({ alertLevel, kind }) {
   return alertLevel ?? (kind === "planned-burn" ? kind : "unrated");
 }
 
+/** Returns 0 for the most urgent incidents, and more for less urgent ones. */
+export function getUrgencyRank(incident) {
+  return INCIDENT_STYLE_IDS.indexOf(getIncidentStyleId(incident));
+}
+
 /** Returns the id of an incident's marker image. */
 export function getIncidentMarkerId(incident) {
   return `incident-${getIncidentStyleId(incident)}`;

@@ -17,9 +17,12 @@ export {
   buildForecastRequest,
   FEEDS,
   listFeedRequests,
-  padBounds,
 } from "./feed-requests.js";
-export { buildFeedScene, combineHotspots } from "./feed-scene.js";
+export {
+  buildFeedScene,
+  combineHotspots,
+  countOmittedAreas,
+} from "./feed-scene.js";
 export {
   getHotspotMarkerId,
   listHotspotDetails,
@@ -47,6 +50,7 @@ export {
 } from "./layer-settings.js";
 export { listLegendSections } from "./legend.js";
 export { FEED_MARKERS } from "./marker-svgs.js";
+export { padBounds } from "./request-bounds.js";
 export {
   mergeSavedResponses,
   selectSavedResponses,

@@ -1,5 +1,9 @@
 import { intersectsBounds } from "../measurement/index.js";
-import { describeAge, describeFeedFreshness } from "./feed-freshness.js";
+import {
+  describeAge,
+  describeFeedFreshness,
+  getConnectionLockReason,
+} from "./feed-freshness.js";
 import { EMPTY_FEED } from "./feed-loader.js";
 import { FEEDS, listFeedProviders } from "./feed-requests.js";
 import { getTileLayerId } from "./layer-settings.js";
@@ -24,7 +28,8 @@ import { getTileLayerId } from "./layer-settings.js";
  * @property {object} settings
  * @property {Record<string, import("./feed-loader.js").FeedState>} feeds
  * @property {number[]} bounds The view.
- * @property {boolean} [isOffline]
+ * @property {boolean} [isOffline] Whether the server is out of reach, with or without a network.
+ * @property {boolean} [hasNetwork]
  * @property {Record<string, number>} [savedTimes] By layer id, for layers with saved data in the view.
  */
 
@@ -44,16 +49,21 @@ function describeOfflineRow(row, context) {
       isWarning: true,
     };
 
+  const lockReason = getConnectionLockReason(context);
   // A layer that is on keeps its switch, so that it can be turned off.
   return row.isOn
-    ? { ...row, subtitle: t("lockReasons.offline"), isWarning: true }
-    : lockRow(row, "offline", t);
+    ? { ...row, subtitle: t(`lockReasons.${lockReason}`), isWarning: true }
+    : lockRow(row, lockReason, t);
+}
+
+/** A close view can lie between the grid's points, so the centre's forecast is preferred. */
+function selectWeatherFeed({ forecast = EMPTY_FEED, weather }) {
+  return !forecast.body && weather?.body ? weather : forecast;
 }
 
 function describeFreshness(feedId, context) {
-  // A close view can lie between the grid's points, so weather is judged by the centre's forecast.
   if (feedId === "weather")
-    return describeFeedFreshness(context.feeds.forecast ?? EMPTY_FEED, {
+    return describeFeedFreshness(selectWeatherFeed(context.feeds), {
       ...context,
       bounds: undefined,
     });

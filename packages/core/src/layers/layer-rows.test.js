@@ -58,7 +58,7 @@ const findRow = (rowId, overrides) =>
 function describeIncidents(status, feedFields) {
   const body = { statuses: [{ providerId: "nsw", fetchedAt: 0, ...status }] };
   return findRow("incidents", {
-    feeds: { incidents: { ...EMPTY_FEED, body, areas: [NSW], ...feedFields } },
+    feeds: { incidents: { ...EMPTY_FEED, body, areas: [VIEW], ...feedFields } },
   }).subtitle;
 }
 
@@ -71,6 +71,43 @@ test("saved data says when it covers only part of the view", () => {
     describeIncidents({}, { isSaved: true, areas: [[150, -34, 150.35, -33]] }),
     "Saved 38 min ago, for part of this view",
   );
+});
+
+test("data saved for a whole state says that it lacks detail", () => {
+  assert.equal(
+    describeIncidents({}, { isSaved: true, areas: [NSW] }),
+    "Saved 38 min ago, in low detail",
+  );
+});
+
+test("a failed request over a working network is not called offline", () => {
+  assert.equal(
+    describeIncidents({}, { body: null, hasFailed: true }),
+    "No answer from the server",
+  );
+});
+
+test("hours-old data is a warning while the server refreshes it", () => {
+  const body = { statuses: [{ fetchedAt: 0, isRefreshing: true }] };
+
+  const row = findRow("incidents", {
+    nowMs: 3 * 3_600_000,
+    feeds: { incidents: { ...EMPTY_FEED, body } },
+  });
+
+  assert.equal(row.isWarning, true);
+});
+
+test("saved wind arrows give their age where the centre has no forecast", () => {
+  const row = findRow("weather", {
+    settings: { enabledLayerIds: ["weather"] },
+    feeds: {
+      forecast: { ...EMPTY_FEED, hasFailed: true },
+      weather: { body: { statuses: [{ fetchedAt: 0 }] }, isSaved: true },
+    },
+  });
+
+  assert.equal(row.subtitle, "Saved 38 min ago");
 });
 
 test("an outage gives the age of the last good data", () => {
@@ -96,7 +133,7 @@ test("a feed is locked where only a locked provider covers the view", () => {
 
 test("a layer with no saved data is unavailable offline", () => {
   assert.equal(
-    findRow("cameras", { isOffline: true }).subtitle,
+    findRow("cameras", { isOffline: true, hasNetwork: false }).subtitle,
     "Unavailable offline",
   );
 });

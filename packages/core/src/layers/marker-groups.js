@@ -3,7 +3,7 @@ import {
   projectToMercator,
   TILE_SIZE_PT,
 } from "../measurement/index.js";
-import { getBoundsSizeDeg, padBounds } from "./feed-requests.js";
+import { getBoundsSizeDeg, padBounds } from "./request-bounds.js";
 
 const VIEW_MARGIN_FRACTION = 0.05;
 const SPACING_GROWTH = 1.4;

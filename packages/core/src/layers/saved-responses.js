@@ -1,11 +1,9 @@
 import { containsPosition, intersectsBounds } from "../measurement/index.js";
-import { containsBounds, FEEDS, getBoundsSizeDeg } from "./feed-requests.js";
+import { FEEDS } from "./feed-requests.js";
+import { containsBounds, isCoarseForView } from "./request-bounds.js";
 
 const HOUR_MS = 3_600_000;
 const MAX_MERGED_COUNT = 4;
-// A response for a far wider area has simplified perimeters and aggregated hotspots.
-const MIN_COARSE_SIZE_DEG = 3;
-const COARSE_SIZE_RATIO = 4;
 const COARSE_PENALTY_MS = HOUR_MS;
 
 /**
@@ -15,15 +13,9 @@ const COARSE_PENALTY_MS = HOUR_MS;
  * @param {import("./feed-requests.js").FeedRequest} request
  */
 export function selectSavedResponses(candidates, { feedId, bounds, params }) {
-  const coarseSizeDeg = Math.max(
-    MIN_COARSE_SIZE_DEG,
-    COARSE_SIZE_RATIO * getBoundsSizeDeg(bounds),
-  );
   const getRank = (candidate) =>
     candidate.savedAt -
-    (getBoundsSizeDeg(candidate.bounds) > coarseSizeDeg
-      ? COARSE_PENALTY_MS
-      : 0);
+    (isCoarseForView(candidate.bounds, bounds) ? COARSE_PENALTY_MS : 0);
 
   const ranked = candidates
     .filter(
@@ -46,8 +38,10 @@ export function selectSavedResponses(candidates, { feedId, bounds, params }) {
   return partial.slice(0, MAX_MERGED_COUNT);
 }
 
+const getListKey = (feedId) => FEEDS[feedId]?.listKey ?? "forecasts";
+
 function listRecords(body, { feedId, params }) {
-  const records = body[FEEDS[feedId]?.listKey ?? "forecasts"];
+  const records = body[getListKey(feedId)];
   if (!params.hours) return records;
 
   const sinceMs = body.statuses[0]?.fetchedAt - params.hours * HOUR_MS;
@@ -73,7 +67,7 @@ export function mergeSavedResponses(responses, request) {
     areas.push(bounds);
   }
 
-  const listKey = FEEDS[request.feedId]?.listKey ?? "forecasts";
+  const listKey = getListKey(request.feedId);
   const statuses = responses.flatMap(({ body }) => body.statuses);
   return {
     body: { ...responses[0].body, [listKey]: records, statuses },

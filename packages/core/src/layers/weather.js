@@ -57,7 +57,7 @@ export function findWindChanges(steps) {
 }
 
 /** Formats a wind speed: "30 km/h" or "19 mph". */
-export function formatWindSpeed(speedKmh, units = "metric") {
+function formatWindSpeed(speedKmh, units = "metric") {
   return units === "metric"
     ? `${Math.round(speedKmh)} km/h`
     : `${Math.round(speedKmh / KMH_PER_MPH)} mph`;

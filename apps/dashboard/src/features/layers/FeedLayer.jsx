@@ -12,7 +12,8 @@ import { HotspotPanel, IncidentPanel } from "./IncidentPanels.jsx";
 import { useFeedContext, useFeeds, useLayerSettings } from "./layer-state.js";
 
 const CANVAS_BUDGET = {
-  areas: 1000,
+  areaFills: 1000,
+  areaOutlines: 1000,
   incidents: 400,
   hotspots: 1000,
   cameras: 150,

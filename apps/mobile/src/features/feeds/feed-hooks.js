@@ -45,14 +45,15 @@ export function useCatalogue() {
   return !isOffline && liveCatalogue ? liveCatalogue : savedCatalogue;
 }
 
-/** Returns `{ t, nowMs, units, catalogue }`, the context of the text functions of `core/layers`. */
+/** Returns `{ t, nowMs, units, catalogue, hasNetwork }`, the context of the text functions of `core/layers`. */
 export function useFeedContext() {
   const t = useStrings();
   const nowMs = useNow(AGE_REFRESH_INTERVAL_MS);
   const { units } = usePreferences();
   const catalogue = useCatalogue();
+  const hasNetwork = useIsOnline();
   return useMemo(
-    () => ({ t, nowMs, units, catalogue }),
-    [t, nowMs, units, catalogue],
+    () => ({ t, nowMs, units, catalogue, hasNetwork }),
+    [t, nowMs, units, catalogue, hasNetwork],
   );
 }

@@ -14,3 +14,4 @@ export { FeedIcon } from "./FeedIcon.js";
 export { FeedLayer } from "./FeedLayer.js";
 export { FeedSheet } from "./FeedSheet.js";
 export { TilePreview } from "./TilePreview.js";
+export { NOTICE_TEXT_PROPS } from "./notice-text.js";

@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { Card, Text } from "../../ui/index.js";
 import {
   FeedIcon,
+  NOTICE_TEXT_PROPS,
   useFeedContext,
   useFeeds,
   useLayerSettings,
@@ -18,14 +19,14 @@ export function HotspotLegend() {
 
   return (
     <Card floating style={styles.legend}>
-      <Text variant="caption" style={styles.title}>
+      <Text {...NOTICE_TEXT_PROPS} style={styles.title}>
         {context.t("hotspots.legend")}
       </Text>
       {listHotspotLegend({ hotspots, hours: hotspotHours }, context).map(
         ({ markerId, label }) => (
           <View key={markerId} style={styles.entry}>
             <FeedIcon markerId={markerId} size={22} />
-            <Text variant="caption" color="colorTextSecondary">
+            <Text {...NOTICE_TEXT_PROPS} color="colorTextSecondary">
               {label}
             </Text>
           </View>

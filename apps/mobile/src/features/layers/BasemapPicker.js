@@ -9,8 +9,9 @@ import {
 } from "react-native";
 import { useInstance } from "../../runtime/index.js";
 import { OptionTile } from "../../ui/index.js";
-import { TilePreview, useFeedContext } from "../feeds/index.js";
+import { TilePreview, useCatalogue, useFeedContext } from "../feeds/index.js";
 import { getBasemapStore, useBasemap, useMapView } from "../map/index.js";
+import { useStrings } from "./strings.js";
 import satelliteImage from "./thumbnails/satellite.jpg";
 import streetImage from "./thumbnails/street.jpg";
 import terrainImage from "./thumbnails/terrain.jpg";
@@ -26,7 +27,8 @@ const OPTION_WIDTH_FRACTION = 0.272;
 
 /** Returns Google's basemaps and the server's, as rows that `filterLayerRows` accepts. */
 export function useBasemapOptions() {
-  const { t, catalogue } = useFeedContext();
+  const t = useStrings();
+  const catalogue = useCatalogue();
   const sources =
     catalogue?.tileSources.filter(({ role }) => role === "basemap") ?? [];
 

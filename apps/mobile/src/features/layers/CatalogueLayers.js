@@ -10,6 +10,7 @@ import { FeedLayer, useIsServerOffline } from "../feeds/index.js";
 import { useTileZIndex } from "../local-tiles/index.js";
 import { useMapToneOverride, Z_INDEX } from "../map/index.js";
 import { PackTileLayers, useShownPacks } from "../offline-packs/index.js";
+import { MapChildren } from "../scene/index.js";
 import { getApiClient } from "../session/index.js";
 import { useServerSources } from "./use-server-sources.js";
 
@@ -46,18 +47,21 @@ function ServerTileLayers() {
     sources.find(({ role }) => role === "basemap");
   useMapToneOverride(topBasemap ? getSourceTone(topBasemap) : null);
 
-  return sources.map((source, index) => {
+  function renderLayer(source, index) {
     const Layer = source.role === "agency" ? AgencyTileLayer : ServerTileLayer;
     const zIndex =
       source.role === "basemap" ? Z_INDEX.basemap : Z_INDEX.overlay + index;
+    // A new zIndex remounts the layer: moved on Android, it would get its first options back.
     return (
       <Layer
-        key={`${source.id}/${reconnectionCount}`}
+        key={`${zIndex}/${source.id}/${reconnectionCount}`}
         source={source}
         zIndex={zIndex}
       />
     );
-  });
+  }
+
+  return <MapChildren>{sources.map(renderLayer)}</MapChildren>;
 }
 
 /** It sets no zoom limits, because the server enlarges tiles, and no `tileCachePath`, so nothing is stored. */

@@ -14,6 +14,7 @@ import {
 
 const LOCK_BADGES = {
   offline: { labelKey: "offline", icon: CloudOff },
+  unreachable: { labelKey: "unreachable", icon: CloudOff },
   subscription: { labelKey: "subscription", icon: Lock, tone: "accent" },
   other: { labelKey: "locked", icon: KeyRound },
 };

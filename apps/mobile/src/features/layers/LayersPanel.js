@@ -18,7 +18,7 @@ import Wind from "lucide-react-native/icons/wind";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useDebounce } from "use-debounce";
-import { useInstance } from "../../runtime/index.js";
+import { useInstance, useIsOnline } from "../../runtime/index.js";
 import {
   Button,
   FilterChip,
@@ -40,6 +40,7 @@ import { MapSheet, useMapView, usePanels } from "../map/index.js";
 import { usePackLayerRows } from "../offline-packs/index.js";
 import { BasemapPicker, useBasemapOptions } from "./BasemapPicker.js";
 import { LayerRow } from "./LayerRow.js";
+import { useStrings } from "./strings.js";
 import { useLayerRows } from "./use-layer-rows.js";
 
 const FILTER_DELAY_MS = 150;
@@ -106,17 +107,7 @@ export function LayersPanel({ extraRows = [] }) {
     <MapSheet
       fullHeight
       title={t("title")}
-      subtitle={
-        isOffline && (
-          <StatusLine
-            icon={CloudOff}
-            color="colorWarning"
-            weight={500}
-            text={t("offline")}
-            detail={t("offlineDetail")}
-          />
-        )
-      }
+      subtitle={isOffline && <ConnectionStatus />}
     >
       <View style={styles.filters}>
         <TextField
@@ -166,8 +157,24 @@ export function LayersPanel({ extraRows = [] }) {
   );
 }
 
+function ConnectionStatus() {
+  const t = useStrings();
+  const hasNetwork = useIsOnline();
+
+  return (
+    <StatusLine
+      icon={CloudOff}
+      color="colorWarning"
+      weight={500}
+      text={t(hasNetwork ? "unreachable" : "offline")}
+      detail={t("savedData")}
+    />
+  );
+}
+
 function LayerLinks() {
-  const { t } = useFeedContext();
+  const t = useStrings();
+  const feedContext = useFeedContext();
   const router = useRouter();
   const { openPanel } = usePanels();
 
@@ -181,7 +188,7 @@ function LayerLinks() {
       />
       <ListRow
         icon={BookOpen}
-        title={t("legend.title")}
+        title={feedContext.t("legend.title")}
         chevron
         onPress={() => openPanel("legend")}
       />

@@ -32,12 +32,14 @@ import { countMissingPhotos } from "../photos/index.js";
 import { AreaPreview } from "./AreaPreview.js";
 import { useAreaSize, useFreeBytes } from "./pack-hooks.js";
 import { getPackDownloader } from "./pack-instances.js";
-import { getDefaultOption, listPackOptions } from "./pack-plan.js";
+import {
+  getDefaultOption,
+  listPackOptions,
+  RESERVED_BYTES,
+} from "./pack-plan.js";
 import { useStrings } from "./strings.js";
 
 const AVERAGE_PHOTO_BYTES = 600_000;
-// Left free for edits, tracks and photos made in the field.
-const RESERVED_BYTES = 100_000_000;
 
 /** Chooses the basemap and detail of a new pack for `bounds`, and shows its size before it starts. */
 export function DownloadForm({ map, bounds, onStart }) {
@@ -220,7 +222,9 @@ function StartButton({ option: { estimatedBytes, isTooLarge }, onPress }) {
     );
   return (
     <>
-      {isOffline && <Banner icon={CloudOff} title={t("download.offline")} />}
+      {isOffline && (
+        <Banner icon={CloudOff} title={t("download.unreachable")} />
+      )}
       <Button
         icon={Download}
         label={t("download.start", { size: formatByteSize(estimatedBytes) })}

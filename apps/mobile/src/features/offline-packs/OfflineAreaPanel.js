@@ -13,6 +13,7 @@ import {
   usePanels,
 } from "../map/index.js";
 import { AreaFrame } from "./AreaPreview.js";
+import { buildDownloadHref } from "./download-route.js";
 import { useAreaSize } from "./pack-hooks.js";
 import { useStrings } from "./strings.js";
 
@@ -42,13 +43,7 @@ export function OfflineAreaPanel({ mapId, bounds: initialBounds }) {
 
   function returnToDownload(bounds) {
     closePanel();
-    router.push({
-      pathname: "/offline-download",
-      params: {
-        mapId,
-        bounds: bounds.map((degrees) => degrees.toFixed(5)).join(),
-      },
-    });
+    router.push(buildDownloadHref({ mapId, bounds }));
   }
   const cancelChoice = () => returnToDownload(initialBounds);
   const confirmChoice = async () =>

@@ -13,20 +13,12 @@ import {
   useMapItems,
 } from "../map-data/index.js";
 import { getSyncEngine } from "../sync/index.js";
+import { parseBoundsParameter } from "./download-route.js";
 import { DownloadForm } from "./DownloadForm.js";
 import { usePacks } from "./pack-hooks.js";
-import { getItemsArea } from "./pack-plan.js";
+import { getDefaultArea } from "./pack-plan.js";
 import { PackCard } from "./PackCard.js";
 import { useStrings } from "./strings.js";
-
-function parseBounds(text) {
-  const bounds = String(text).split(",").map(Number);
-  const isValid =
-    bounds.length === 4 &&
-    bounds.every((degrees) => Math.abs(degrees) <= 180) &&
-    bounds[1] < bounds[3];
-  return isValid ? bounds : null;
-}
 
 /** A map's downloads, or the form for a new one. Parameters: `mapId`, and `bounds` once an area is chosen. */
 export function OfflineDownloadScreen() {
@@ -35,7 +27,7 @@ export function OfflineDownloadScreen() {
   const currentMap = useCurrentMap();
   const map = useMap(params.mapId ?? currentMap.id);
   const packs = usePacks().filter(({ mapId }) => mapId === map?.id);
-  const chosenBounds = parseBounds(params.bounds);
+  const chosenBounds = parseBoundsParameter(params.bounds);
   const [isAdding, setIsAdding] = useState(chosenBounds !== null);
 
   if (!map) {
@@ -85,9 +77,9 @@ function NewDownload({ map, chosenBounds, onStart }) {
   const syncEngine = useInstance(getSyncEngine);
   const items = useMapItems(map.id);
   const isLoaded = useIsMapLoaded(map.id);
-  const itemsArea = useMemo(
-    () => (items.length > 0 ? getItemsArea(items) : null),
-    [items],
+  const defaultArea = useMemo(
+    () => getDefaultArea(items, view.bounds),
+    [items, view.bounds],
   );
   // A shared map that was never opened has no items on the phone yet.
   const { isLoading: isPulling } = useQuery({
@@ -106,7 +98,7 @@ function NewDownload({ map, chosenBounds, onStart }) {
   return (
     <DownloadForm
       map={map}
-      bounds={chosenBounds ?? itemsArea ?? view.bounds}
+      bounds={chosenBounds ?? defaultArea}
       onStart={onStart}
     />
   );

@@ -100,7 +100,11 @@ function PackProgress({ pack }) {
       {pack.state === "downloading" && (
         <Subtitle>{t("continuesNote")}</Subtitle>
       )}
-      {pack.state === "waiting" && <Subtitle>{t("waitingNote")}</Subtitle>}
+      {pack.state === "waiting" && (
+        <Subtitle>
+          {t([`waitingNotes.${pack.errorCode}`, "waitingNotes.other"])}
+        </Subtitle>
+      )}
       {pack.state === "failed" && (
         <Banner title={t([`errors.${pack.errorCode}`, "errors.other"])} />
       )}

@@ -61,12 +61,15 @@ export function createPackDownloader(dependencies) {
       await stepRunners[step](pack, { signal, onProgress });
       if (signal.aborted) return;
     }
-    updatePack(pack.id, { state: "ready", downloadedAt: clock.now() });
+    updatePack(pack.id, {
+      state: "ready",
+      downloadedAt: pack.downloadedAt ?? clock.now(),
+    });
   }
 
   function handleFailure(packId, error) {
     if (error.isRetryable) {
-      updatePack(packId, { state: "waiting" });
+      updatePack(packId, { state: "waiting", errorCode: error.code });
       clearTimeout(retryTimer);
       retryTimer = setTimeout(
         retryWaitingPacks,
@@ -152,6 +155,16 @@ export function createPackDownloader(dependencies) {
       store.setState(({ packs }) => ({
         packs: packs.filter(({ id }) => id !== packId),
       }));
+    },
+
+    /** Downloads a map's items, feeds and photos again. Its tiles are kept. */
+    reloadMapContent(mapId) {
+      const isReadyPack = (pack) =>
+        pack.mapId === mapId && pack.state === "ready";
+      if (!store.getState().packs.some(isReadyPack)) return;
+
+      updatePacks(isReadyPack, { state: "downloading", step: PACK_STEPS[0] });
+      downloadNextPack();
     },
 
     /** Withdraws "Ready offline" from a map's packs, after its photos were removed. */

@@ -1,13 +1,24 @@
 import { countTiles, getTileAtIndex } from "@flankline/core/layers";
-import { getPackPath, listPackRanges } from "./pack-plan.js";
+import { getPackPath, listPackRanges, RESERVED_BYTES } from "./pack-plan.js";
 
 const BATCH_SIZE = 6;
 const TILE_TIMEOUT_MS = 30_000;
 // The first bytes of JPEG, PNG and WebP.
 const IMAGE_SIGNATURES = ["255,216", "137,80", "82,73"];
 
-function createDownloadError(code, message, isRetryable) {
+function createDownloadError(code, message, { isRetryable = false } = {}) {
   return Object.assign(new Error(message), { code, isRetryable });
+}
+
+/** A size estimate can be too low, and on a full disk no edit or track point can be saved. */
+async function assertFreeSpace(fileSystem) {
+  const freeBytes = await fileSystem.getFreeBytes();
+  if (freeBytes < RESERVED_BYTES) {
+    throw createDownloadError(
+      "disk_full",
+      `freeBytes must be at least ${RESERVED_BYTES}, got ${freeBytes}`,
+    );
+  }
 }
 
 /** Resolves with the tile's size, which is 0 where the source has no tile. */
@@ -33,7 +44,7 @@ async function downloadTile(
       throw createDownloadError(
         "network_error",
         `${url} did not answer with an image`,
-        true,
+        { isRetryable: true },
       );
     }
 
@@ -62,6 +73,8 @@ export async function downloadTiles(
   let { nextTileIndex, sizeBytes } = pack;
 
   while (nextTileIndex < tileCount) {
+    await assertFreeSpace(dependencies.fileSystem);
+
     const tiles = Array.from(
       { length: Math.min(BATCH_SIZE, tileCount - nextTileIndex) },
       (_, index) => getTileAtIndex(ranges, nextTileIndex + index),
@@ -86,7 +99,6 @@ export async function downloadTiles(
     throw createDownloadError(
       "no_tiles",
       `source ${pack.sources[0].id} has no tile within ${pack.bounds}`,
-      false,
     );
   }
 }

@@ -1,9 +1,11 @@
+export { buildDownloadHref } from "./download-route.js";
 export { OfflineAreaPanel } from "./OfflineAreaPanel.js";
 export { OfflineDownloadScreen } from "./OfflineDownloadScreen.js";
 export { OfflineStorageScreen } from "./OfflineStorageScreen.js";
 export {
   usePackLayerRows,
   usePackSavedTimes,
+  usePacksInView,
   useShownPacks,
 } from "./pack-display.js";
 export {

@@ -32,7 +32,7 @@ function usePackVisibility() {
 }
 
 /** Returns the packs that have tiles in the view, least detailed first. */
-function usePacksInView() {
+export function usePacksInView() {
   const { bounds } = useMapView();
   return useInstanceState(
     getPackStore,

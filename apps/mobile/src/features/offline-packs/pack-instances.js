@@ -1,5 +1,6 @@
 import { defineInstance, definePersistedStore } from "../../runtime/index.js";
 import { getSavedFeeds } from "../feeds/index.js";
+import { getMapData } from "../map-data/index.js";
 import { downloadMapPhotos } from "../photos/index.js";
 import { getApiClient } from "../session/index.js";
 import { getSyncEngine } from "../sync/index.js";
@@ -23,5 +24,20 @@ export const getPackDownloader = defineInstance((services) =>
 
 /** Resumes unfinished downloads. Call it after sync has started. */
 export function startOfflinePacks(services) {
-  return getPackDownloader(services).startDownloads();
+  const downloader = getPackDownloader(services);
+  const { store: mapStore } = getMapData(services);
+
+  // Tiles belong to the phone but items to an account, so a pack is not ready for the next account.
+  function reloadMissingMaps({ maps }) {
+    for (const { id, isDownloaded } of maps) {
+      if (!isDownloaded) downloader.reloadMapContent(id);
+    }
+  }
+
+  const unsubscribe = mapStore.subscribe(reloadMissingMaps);
+  const stopDownloads = downloader.startDownloads();
+  return () => {
+    unsubscribe();
+    stopDownloads();
+  };
 }

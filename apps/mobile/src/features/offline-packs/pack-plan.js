@@ -7,11 +7,14 @@ import {
 import { getItemBounds } from "@flankline/core/scene";
 
 /** Government tile servers tolerate only limited bulk downloads. */
-export const MAX_PACK_TILE_COUNT = 50_000;
+const MAX_PACK_TILE_COUNT = 50_000;
+
+/** The space that a download leaves free for edits, tracks and photos made in the field. */
+export const RESERVED_BYTES = 100_000_000;
 
 const MAX_PACK_ZOOM = 17;
 const MAX_DEFAULT_BYTES = 250_000_000;
-const ITEM_MARGIN_DEG = 0.02;
+const AREA_MARGIN_DEG = 0.02;
 const DETAIL_ZOOM_OFFSETS = { overview: -3, standard: -1, full: 0 };
 
 /**
@@ -87,15 +90,16 @@ export function getDefaultOption(options) {
   );
 }
 
-/** Returns the bounds of a map's items with about 2 km around them. */
-export function getItemsArea(items) {
+/** Returns the bounds of a map's items, or else `viewBounds`, with about 2 km around them. */
+export function getDefaultArea(items, viewBounds) {
   const corners = items
     .map(getItemBounds)
     .flatMap(([west, south, east, north]) => [
       [west, south],
       [east, north],
     ]);
-  return padBounds(getCoordinateBounds(corners), ITEM_MARGIN_DEG);
+  const bounds = items.length > 0 ? getCoordinateBounds(corners) : viewBounds;
+  return padBounds(bounds, AREA_MARGIN_DEG);
 }
 
 /** Returns the `{ widthM, heightM }` of an area. */

@@ -17,14 +17,19 @@ export const useStrings = defineStrings("offlinePacks", {
   tileProgress: "{{doneCount}} of {{totalCount}} tiles",
   continuesNote:
     "You can leave this screen. The download continues while Flankline is open.",
-  waitingNote:
-    "The download will continue by itself when the server can be reached.",
+  waitingNotes: {
+    tile_source_unavailable:
+      "The supplier of this basemap or overlay is not answering. Flankline keeps trying, or you can choose another.",
+    other:
+      "The download will continue by itself when the server can be reached.",
+  },
   errors: {
-    disk_full: "This phone is out of space. Free some, then continue.",
+    disk_full: "This phone is nearly out of space. Free some, then continue.",
     tile_source_not_found:
       "The server no longer offers this basemap or overlay. Delete this download and choose another.",
     no_tiles:
       "The basemap has nothing in this area. Delete this download and choose another.",
+    sign_in_required: "Sign in, then continue.",
     unauthenticated: "Sign in again, then continue.",
     other: "Part of this map could not be downloaded. Try again.",
   },
@@ -66,11 +71,11 @@ export const useStrings = defineStrings("offlinePacks", {
     areaTooLarge: "This area is too large. Choose a smaller one.",
     noSpace:
       "This phone has only {{size}} free. Choose less detail or a smaller area.",
-    offline: "You are offline. The download will start when signal returns.",
+    unreachable: "It will start when the server can be reached.",
     noBasemap: "No basemap to download here",
     noBasemapMessage:
       "Google’s maps cannot be stored, and this server has no other basemap for the area. An imported PDF map works offline anywhere.",
-    noCatalogue: "Unavailable offline",
+    noCatalogue: "Cannot reach the server",
     noCatalogueMessage: "Connect once to see which basemaps can be downloaded.",
   },
   areaPanel: {

@@ -21,7 +21,7 @@ export function useCameraImage(camera) {
     enabled: camera.isInService && isAppActive,
   });
 
-  const result = { body: isError ? undefined : data, hasFailed: isError };
+  const result = { body: data, hasFailed: isError };
   return {
     ...describeCameraImage(camera, result, {
       ...context,

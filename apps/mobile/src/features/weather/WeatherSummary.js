@@ -8,14 +8,15 @@ import {
 import { formatClockTime } from "@flankline/core/units";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import { StyleSheet, View } from "react-native";
-import { Card, StatusLine, Text, Touchable } from "../../ui/index.js";
-import { useFeedContext, useFeeds } from "../feeds/index.js";
+import { Card, Icon, Text, Touchable } from "../../ui/index.js";
+import { NOTICE_TEXT_PROPS, useFeedContext, useFeeds } from "../feeds/index.js";
 import { useLiveCamera, usePanels } from "../map/index.js";
 import { WindArrow } from "./WindArrow.js";
 
 const WIND_CHANGE_NOTICE_HOURS = 6;
+const VALUE_TEXT = { ...NOTICE_TEXT_PROPS, variant: "headline" };
 const DETAIL_TEXT = {
-  variant: "caption",
+  ...NOTICE_TEXT_PROPS,
   weight: 400,
   color: "colorTextSecondary",
 };
@@ -46,8 +47,8 @@ export function WeatherSummary() {
         <LiveWindArrow step={step} />
         <View style={styles.text}>
           <View style={styles.line}>
-            <Text variant="headline">{texts.wind}</Text>
-            <Text variant="headline" weight={600} tabular>
+            <Text {...VALUE_TEXT}>{texts.wind}</Text>
+            <Text {...VALUE_TEXT} weight={600} tabular>
               {texts.temperature}
             </Text>
           </View>
@@ -58,14 +59,20 @@ export function WeatherSummary() {
             <Text {...DETAIL_TEXT}>{texts.humidityAndRain}</Text>
           </View>
           {windChange && (
-            <StatusLine
-              icon={TriangleAlert}
-              color="colorWarning"
-              weight={500}
-              text={t("weather.windChangeAt", {
-                time: formatClockTime(windChange.after.time),
-              })}
-            />
+            <View style={styles.windChange}>
+              <Icon icon={TriangleAlert} size={16} color="colorWarning" />
+              <Text
+                {...NOTICE_TEXT_PROPS}
+                variant="label"
+                color="colorWarning"
+                weight={500}
+                style={styles.text}
+              >
+                {t("weather.windChangeAt", {
+                  time: formatClockTime(windChange.after.time),
+                })}
+              </Text>
+            </View>
           )}
         </View>
       </Touchable>
@@ -88,6 +95,7 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
   },
   text: { flex: 1 },
+  windChange: { flexDirection: "row", alignItems: "center", gap: spacing.xs },
   line: {
     flexDirection: "row",
     flexWrap: "wrap",
