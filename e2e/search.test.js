@@ -1,9 +1,25 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
+import {
+  buildIsoViewport,
+  buildPdf,
+} from "../packages/core/test-support/build-pdf.js";
 import { openPhone } from "./harness/index.js";
-import { getSamplePath, importPdf } from "./pdf-maps/pdf-actions.js";
+import { importPdf } from "./pdf-maps/pdf-actions.js";
 
 const SEARCH_LABEL = "Grid ref or coordinates";
+
+async function buildAmg66Sheet() {
+  const viewport = buildIsoViewport({
+    bounds: [150.3, -33.7, 150.4, -33.6],
+    GCS: { EPSG: 20256 },
+  });
+  return {
+    name: "Katoomba.pdf",
+    mimeType: "application/pdf",
+    buffer: Buffer.from(await buildPdf([{ VP: [viewport] }])),
+  };
+}
 
 test("coordinate search with no network", async (t) => {
   const phone = await openPhone(t, { device: { isOnline: false } });
@@ -51,25 +67,29 @@ test("coordinate search with no network", async (t) => {
     async () => {
       await field.fill("553 727");
       await phone.press("Show");
-      await phone.press("AMG66", "radio");
-      await phone.press("Show AMG66 56H KH 553 727");
+      await phone.press("MGA94", "radio");
+      await phone.press("Show 56H KH 553 727");
+      await phone.waitForText(/Read on MGA94/);
       await phone.page.getByRole("button", { name: /^Copy MGRS/ }).click();
 
       assert.equal(
         (await phone.readDeviceLog()).clipboardText,
-        "56H KH 55455 72940",
+        "56H KH 55350 72750",
       );
       await phone.press("Close");
     },
   );
 
-  await t.test("an open sheet's grid is used and named", async () => {
+  await t.test("an open AMG66 sheet's grid is used and named", async () => {
     await phone.openRoute("/pdf-maps");
-    await importPdf(phone, getSamplePath("currawong-gap-topo.pdf"));
+    await importPdf(phone, await buildAmg66Sheet());
     await phone.press("Done");
     await phone.press(SEARCH_LABEL);
-    await field.fill("603 747");
+    await field.fill("553 727");
+    await phone.press("Show");
+    await phone.press("Show AMG66 56H KH 553 727");
 
-    await phone.waitForText(/Read on MGA2020, the grid of Currawong/i);
+    await phone.waitForText(/Read on AMG66, the grid of Katoomba/);
+    await phone.waitForText("56H KH 55455 72940");
   });
 });

@@ -1,5 +1,5 @@
 import { findSheetGrid } from "@flankline/core/coordinates";
-import { useMemo } from "react";
+import { useMemo, useState } from "react";
 import { useServices } from "../../runtime/index.js";
 import { useCurrentMap, useMapData } from "../map-data/index.js";
 import { useMapCamera } from "../map/index.js";
@@ -29,16 +29,26 @@ export function useOpenSheetGrid() {
 export function useActiveGrid(sheet) {
   const { errorReporter } = useServices();
   const mapData = useMapData();
-  const { id: mapId, settings: mapSettings } = useCurrentMap();
+  const { id: mapId, settings: savedSettings } = useCurrentMap();
   const preferredSystem = usePreferences().gridSystem;
+  // A choice applies before it is saved, so that a slow or failed write cannot leave the old datum.
+  const [unsavedChoice, setUnsavedChoice] = useState(null);
+  const mapSettings =
+    unsavedChoice?.mapId === mapId ? unsavedChoice.settings : savedSettings;
 
-  function chooseGridSystem(gridSystem) {
-    mapData
-      .updateMapSettings(mapId, {
-        gridSystem,
-        gridSheetName: sheet?.name ?? null,
-      })
-      .catch(errorReporter.reportError);
+  async function chooseGridSystem(gridSystem) {
+    const choice = {
+      mapId,
+      settings: { gridSystem, gridSheetName: sheet?.name ?? null },
+    };
+    setUnsavedChoice(choice);
+
+    try {
+      await mapData.updateMapSettings(mapId, choice.settings);
+      setUnsavedChoice((latest) => (latest === choice ? null : latest));
+    } catch (error) {
+      errorReporter.reportError(error);
+    }
   }
 
   return {
