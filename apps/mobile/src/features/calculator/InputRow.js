@@ -3,7 +3,7 @@ import { INPUT_RANGES } from "@flankline/core/fire-behaviour";
 import { useController } from "react-hook-form";
 import { StyleSheet, View } from "react-native";
 import { useServices } from "../../runtime/index.js";
-import { Banner, ListRow, Stepper } from "../../ui/index.js";
+import { Banner, Stepper, Subtitle, Text } from "../../ui/index.js";
 import { stepInputText } from "./calculation.js";
 import { useStrings } from "./strings.js";
 
@@ -26,26 +26,26 @@ export function InputRow({ control, inputName, isInvalid }) {
 
   return (
     <View>
-      <ListRow
-        title={label}
-        subtitle={t(`inputs.${inputName}.hint`)}
-        action={
-          <Stepper
-            label={label}
-            value={value}
-            invalid={isInvalid}
-            keyboardType={
-              min < 0 ? SIGNED_KEYBOARD_TYPES[platform] : "decimal-pad"
-            }
-            enterKeyHint="done"
-            onChangeText={onChange}
-            onBlur={onBlur}
-            onStep={(direction) =>
-              onChange(stepInputText(inputName, value, direction))
-            }
-          />
-        }
-      />
+      <View style={styles.row}>
+        <View style={styles.label}>
+          <Text variant="headline">{label}</Text>
+          <Subtitle>{t(`inputs.${inputName}.hint`)}</Subtitle>
+        </View>
+        <Stepper
+          label={label}
+          value={value}
+          invalid={isInvalid}
+          keyboardType={
+            min < 0 ? SIGNED_KEYBOARD_TYPES[platform] : "decimal-pad"
+          }
+          enterKeyHint="done"
+          onChangeText={onChange}
+          onBlur={onBlur}
+          onStep={(direction) =>
+            onChange(stepInputText(inputName, value, direction))
+          }
+        />
+      </View>
       {isInvalid && (
         <InputError
           title={t("range", { min, max, unit: t(`inputs.${inputName}.unit`) })}
@@ -62,5 +62,16 @@ export function InputError(props) {
 }
 
 const styles = StyleSheet.create({
+  // With large text the stepper wraps below its label, which would otherwise break mid-word.
+  row: {
+    minHeight: 64,
+    padding: spacing.sm,
+    paddingLeft: 14,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "flex-end",
+  },
+  label: { flexGrow: 1, flexShrink: 1 },
   error: { marginHorizontal: spacing.sm, marginBottom: spacing.sm },
 });

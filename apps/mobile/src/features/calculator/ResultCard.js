@@ -111,13 +111,14 @@ function RatingNote({ text }) {
 }
 
 function Figure({ label, value, unit, align }) {
+  const styles = useStyles();
   const fontSize = Math.min(
     typeScale.display.fontSize,
     useWindowDimensions().width * FIGURE_SIZE_PER_WIDTH,
   );
 
   return (
-    <View accessible>
+    <View accessible style={align === "right" && styles.rightFigure}>
       <Text variant="label" color="colorOnReadoutSecondary" align={align}>
         {label}
       </Text>
@@ -161,7 +162,9 @@ const useStyles = createThemedStyles((theme) => ({
     alignItems: "center",
     justifyContent: "space-between",
   },
+  rightFigure: { marginLeft: "auto" },
   ratingNotes: {
+    marginLeft: "auto",
     minHeight: 36,
     alignItems: "flex-end",
     justifyContent: "center",

@@ -30,19 +30,19 @@ export function WeatherButton({ values, setValues }) {
   const camera = useMapCamera();
   const loadWeather = useWeatherLoader();
   const { clock, errorReporter, network } = useServices();
-  const [{ weather, failureKey }, setOutcome] = useState({});
+  const [{ weather, failureKey }, setResult] = useState({});
 
   const { isRunning, runAction: fillWeather } = useAction(async () => {
     const loadedWeather = await loadWeather(camera.getView().centre).catch(
       (error) => void errorReporter.reportError(error),
     );
     if (!loadedWeather)
-      return setOutcome({
+      return setResult({
         failureKey: network.isOnline() ? "weather.failed" : "weather.offline",
       });
 
     setValues(convertWeatherToValues(loadedWeather));
-    setOutcome({ weather: loadedWeather });
+    setResult({ weather: loadedWeather });
   });
 
   function getForecastKey() {

@@ -6,7 +6,7 @@ import {
   stepInputText,
 } from "./calculation.js";
 
-const evaluate = (changes) =>
+const evaluateChanges = (changes) =>
   evaluateForm({ ...DEFAULT_FORM_VALUES, ...changes });
 
 test.each([
@@ -21,7 +21,7 @@ test.each([
 });
 
 test("an input out of range blocks the result", () => {
-  expect(evaluate({ droughtFactor: "11" })).toMatchObject({
+  expect(evaluateChanges({ droughtFactor: "11" })).toMatchObject({
     outputs: null,
     invalidNames: ["droughtFactor"],
   });
@@ -29,17 +29,17 @@ test("an input out of range blocks the result", () => {
 
 test("an input of the other model does not block the result", () => {
   expect(
-    evaluate({ model: "grass", droughtFactor: "11" }).invalidNames,
+    evaluateChanges({ model: "grass", droughtFactor: "11" }).invalidNames,
   ).toEqual([]);
 });
 
 test("an empty slope is flat ground", () => {
-  expect(evaluate({ slopeDeg: "" }).inputs.slopeDeg).toBe(0);
+  expect(evaluateChanges({ slopeDeg: "" }).inputs.slopeDeg).toBe(0);
 });
 
 test("an estimated grass moisture above 20% blocks the result", () => {
   expect(
-    evaluate({
+    evaluateChanges({
       model: "grass",
       temperatureC: "5",
       relativeHumidityPercent: "95",
@@ -49,7 +49,7 @@ test("an estimated grass moisture above 20% blocks the result", () => {
 
 test("an entered grass moisture replaces the estimate", () => {
   expect(
-    evaluate({
+    evaluateChanges({
       model: "grass",
       isMoistureEstimated: false,
       fuelMoisturePercent: "12",

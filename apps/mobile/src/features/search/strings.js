@@ -58,8 +58,7 @@ export const useStrings = defineStrings("search", {
   chooser: {
     local: {
       title: "{{count}}-figure grid reference",
-      subtitle:
-        "The same figures repeat every 100 km. Check the grid system and the square.",
+      subtitle: "The same figures repeat every 100 km.",
       question: "Which square?",
     },
     gridded: {
@@ -69,7 +68,7 @@ export const useStrings = defineStrings("search", {
     },
     datum: {
       title: "Check the datum",
-      subtitle: "The same reference is about 200 m away on an older paper map.",
+      subtitle: "Older paper maps differ by 200 m.",
       question: "Which position?",
     },
     several: {
@@ -87,9 +86,9 @@ export const useStrings = defineStrings("search", {
       subtitle: "Check with whoever gave it to you.",
       question: "Which position?",
     },
-    order: {
-      user: "Nearest to you first",
-      centre: "Nearest the map’s centre first",
+    measuredFrom: {
+      user: "From you",
+      centre: "From the map’s centre",
     },
     origin: {
       label: "Search near",

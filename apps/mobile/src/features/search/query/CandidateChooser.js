@@ -1,3 +1,4 @@
+import { spacing } from "@flankline/core/design";
 import MapPin from "lucide-react-native/icons/map-pin";
 import { useEffect, useMemo, useState } from "react";
 import { StyleSheet, View } from "react-native";
@@ -7,6 +8,7 @@ import {
   RadioRow,
   Section,
   SegmentedControl,
+  Subtitle,
   Text,
 } from "../../../ui/index.js";
 import { MapSheet, useMapCamera, useMapPress } from "../../map/index.js";
@@ -86,18 +88,18 @@ export function CandidateChooser({ search, onChooseCandidate, onClose }) {
       )}
       <Section
         title={t(`chooser.${kind}.question`)}
-        detail={t(`chooser.order.${origin.source}`)}
+        detail={t(`chooser.measuredFrom.${origin.source}`)}
       >
         <ListGroup>
           {choices.map((choice) => (
             <RadioRow
               key={choice.text}
               title={choice.text}
-              subtitle={describeChoice(t, choice, { choices, origin })}
-              trailing={
-                <Text variant="control" tabular>
-                  {formatOffset(origin, choice)}
-                </Text>
+              subtitle={
+                <ChoiceDetail
+                  description={describeChoice(t, choice, { choices, origin })}
+                  offset={formatOffset(origin, choice)}
+                />
               }
               selected={choice === selected}
               onPress={() => setPressedChoice(choice)}
@@ -109,6 +111,25 @@ export function CandidateChooser({ search, onChooseCandidate, onClose }) {
   );
 }
 
+/** The offset is on the second line, so that a long coordinate has the whole of the first. */
+function ChoiceDetail({ description, offset }) {
+  return (
+    <View style={styles.detail}>
+      <Subtitle>{description}</Subtitle>
+      <Text variant="control" tabular>
+        {offset}
+      </Text>
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
+  detail: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "baseline",
+    justifyContent: "space-between",
+    columnGap: spacing.sm,
+  },
   fieldSpace: { height: SEARCH_FIELD_HEIGHT_PT },
 });
