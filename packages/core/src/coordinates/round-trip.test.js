@@ -48,7 +48,7 @@ const edgePositions = fc.record({
   lon: fc.constantFrom(-180, -1e-9, 0, 3, 9, 150, 180),
 });
 const gridSystems = fc.constantFrom(...GRID_SYSTEMS.map(({ id }) => id));
-const regionalPlaces = fc.oneof(
+const regionalPositions = fc.oneof(
   ...GRID_SYSTEMS.flatMap(({ id, region }) =>
     region.map((bounds) =>
       fc.record({
@@ -58,8 +58,8 @@ const regionalPlaces = fc.oneof(
     ),
   ),
 );
-const places = fc.oneof(
-  regionalPlaces,
+const positions = fc.oneof(
+  regionalPositions,
   fc.record({ position: worldPositions, gridSystem: gridSystems }),
   fc.record({ position: edgePositions }),
 );
@@ -72,7 +72,7 @@ function assertResolvesTo(text, options, position, toleranceM) {
 
 for (const [format, toleranceM] of Object.entries(TOLERANCES_M)) {
   test(`a position formatted as ${format} parses back to within ${toleranceM} m`, () => {
-    const property = fc.property(places, ({ position, gridSystem }) => {
+    const property = fc.property(positions, ({ position, gridSystem }) => {
       const text = formatCoordinate(position, format, { gridSystem });
       assertResolvesTo(
         text,
@@ -87,7 +87,7 @@ for (const [format, toleranceM] of Object.entries(TOLERANCES_M)) {
 
 test("a shortened grid reference parses back to within its square", () => {
   const property = fc.property(
-    places,
+    positions,
     fc.constantFrom(6, 8),
     ({ position, gridSystem }, figureCount) => {
       const text = formatCoordinate(position, "grid", {
@@ -107,7 +107,7 @@ test("a shortened grid reference parses back to within its square", () => {
 
 test("the readout's six figures lead a crew 10 km away to the same square", () => {
   const property = fc.property(
-    regionalPlaces,
+    regionalPositions,
     fc.integer({ min: 0, max: 359 }),
     ({ position, gridSystem }, bearingDeg) => {
       const reference = computeDestination(position, 10_000, bearingDeg);
@@ -160,7 +160,7 @@ test("a position inside a message is found, and nothing else is", () => {
     fc.constantFrom(...MESSAGE_ENDS),
   );
   const property = fc.property(
-    regionalPlaces,
+    regionalPositions,
     formats,
     messages,
     ({ position, gridSystem }, format, [start, end]) => {

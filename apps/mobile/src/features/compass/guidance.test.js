@@ -1,9 +1,9 @@
 import { computeDestination } from "@flankline/core/measurement";
 import { computeGuidance } from "./guidance.js";
 
-const HERE = { lat: -33.65, lon: 150.35 };
+const FIX_POSITION = { lat: -33.65, lon: 150.35 };
 
-function guideTo({
+function computeTestGuidance({
   distanceM = 500,
   bearingDeg = 10,
   acc = 4,
@@ -11,18 +11,18 @@ function guideTo({
   ...position
 }) {
   return computeGuidance({
-    target: computeDestination(HERE, distanceM, bearingDeg),
-    position: { status: "current", fix: { ...HERE, acc }, ...position },
+    target: computeDestination(FIX_POSITION, distanceM, bearingDeg),
+    position: { status: "current", fix: { ...FIX_POSITION, acc }, ...position },
     heading,
   });
 }
 
 test("the turn crosses north the short way", () => {
-  expect(guideTo({}).turnDeg).toBeCloseTo(20);
+  expect(computeTestGuidance({}).turnDeg).toBeCloseTo(20);
 });
 
 test("an old fix gives no bearing or distance", () => {
-  expect(guideTo({ status: "stale", fix: null })).toEqual({
+  expect(computeTestGuidance({ status: "stale", fix: null })).toEqual({
     distanceM: null,
     bearingDeg: null,
     turnDeg: null,
@@ -32,7 +32,9 @@ test("an old fix gives no bearing or distance", () => {
 
 test("interference removes the turn but keeps the bearing", () => {
   expect(
-    guideTo({ heading: { status: "interference", headingDeg: null } }),
+    computeTestGuidance({
+      heading: { status: "interference", headingDeg: null },
+    }),
   ).toMatchObject({
     bearingDeg: expect.closeTo(10),
     turnDeg: null,
@@ -41,9 +43,11 @@ test("interference removes the turn but keeps the bearing", () => {
 });
 
 test("within 10 m the user has arrived", () => {
-  expect(guideTo({ distanceM: 9 }).notice).toBe("arrived");
+  expect(computeTestGuidance({ distanceM: 9 }).notice).toBe("arrived");
 });
 
 test("a poor fix near the target is reported instead of an arrival", () => {
-  expect(guideTo({ distanceM: 9, acc: 120 }).notice).toBe("inaccurate");
+  expect(computeTestGuidance({ distanceM: 9, acc: 120 }).notice).toBe(
+    "inaccurate",
+  );
 });

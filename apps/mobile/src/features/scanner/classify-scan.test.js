@@ -1,12 +1,12 @@
 import { classifyScan } from "./classify-scan.js";
 
-const classify = (text) => classifyScan(text, { lat: -33.65, lon: 150.35 });
+const classifyText = (text) => classifyScan(text, { lat: -33.65, lon: 150.35 });
 
 test.each([
   "https://maps.example.org/join/K7RD4MXP",
   "flankline://join?code=K7RD4MXP",
 ])("%s is an invite", (text) => {
-  expect(classify(text)).toEqual({ kind: "invite", code: "K7RD4MXP" });
+  expect(classifyText(text)).toEqual({ kind: "invite", code: "K7RD4MXP" });
 });
 
 test.each([
@@ -17,7 +17,7 @@ test.each([
   "56H KH 5535 727",
   "https://maps.apple.com/?ll=-33.657,150.361",
 ])("%s goes to search", (text) => {
-  expect(classify(text).kind).toBe("position");
+  expect(classifyText(text).kind).toBe("position");
 });
 
 test.each([
@@ -29,17 +29,17 @@ test.each([
   "https://",
   "Hose 38 mm",
 ])("%s is only text", (text) => {
-  expect(classify(text)).toEqual({ kind: "text", text });
+  expect(classifyText(text)).toEqual({ kind: "text", text });
 });
 
 test("a link's host is the one after its user name", () => {
-  expect(classify("https://fire.example.gov@other.example/map").host).toBe(
+  expect(classifyText("https://fire.example.gov@other.example/map").host).toBe(
     "other.example",
   );
 });
 
 test("a link to a PDF stays a link even when it carries coordinates", () => {
   expect(
-    classify("https://example.org/Ops.PDF?lat=-33.6&lon=150.3"),
+    classifyText("https://example.org/Ops.PDF?lat=-33.6&lon=150.3"),
   ).toMatchObject({ kind: "link", isPdf: true });
 });

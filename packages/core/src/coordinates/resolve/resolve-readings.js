@@ -103,18 +103,18 @@ function hasCandidateWithin({ candidates }, maxDistanceM) {
 }
 
 function attemptTentativeReading(reading, options) {
-  const outcome = attemptReading(reading, options);
-  if (hasCandidateWithin(outcome, reading.maxDistanceM)) return outcome;
+  const resolution = attemptReading(reading, options);
+  if (hasCandidateWithin(resolution, reading.maxDistanceM)) return resolution;
 
   // Faulty figures after the letters of a nearby square are a mistyped reference, not a word.
   const isMistyped =
-    outcome.error &&
+    resolution.error &&
     reading.groups?.length === 2 &&
     hasCandidateWithin(
       attemptReading({ ...reading, groups: [] }, options),
       LOCAL_DISTANCE_M,
     );
-  return isMistyped ? outcome : { candidates: [] };
+  return isMistyped ? resolution : { candidates: [] };
 }
 
 function removeDuplicates(candidates) {

@@ -4,16 +4,16 @@ const COUNT_WORDS = ["no", "one", "two", "three", "four"];
 const EQUAL_DIGITS_RULE =
   "Easting and northing need the same number of digits.";
 
-const describe = (title, message) => ({ title, message });
+const buildText = (title, message) => ({ title, message });
 
 function describeDigitGroups({ groups }) {
   if (groups.length > 2)
-    return describe(
+    return buildText(
       "There are too many groups of digits",
       "Type the easting as one group, then the northing.",
     );
   if (groups.length === 1)
-    return describe(
+    return buildText(
       "A digit is missing or extra",
       `There are ${groups[0].length} digits. ${EQUAL_DIGITS_RULE}`,
     );
@@ -21,7 +21,7 @@ function describeDigitGroups({ groups }) {
   const difference = groups[0].length - groups[1].length;
   const missingCount = Math.abs(difference);
   const digits = `${COUNT_WORDS[missingCount] ?? missingCount} ${missingCount === 1 ? "digit" : "digits"}`;
-  return describe(
+  return buildText(
     `The ${difference > 0 ? "northing" : "easting"} is ${digits} short`,
     EQUAL_DIGITS_RULE,
   );
@@ -29,42 +29,42 @@ function describeDigitGroups({ groups }) {
 
 const OUTSIDE_GRID_DESCRIBERS = {
   figures: ({ text }) =>
-    describe(
+    buildText(
       "There are too many digits",
       `A grid reference has at most 10 digits. This has ${text.length}.`,
     ),
   easting: ({ text }) =>
-    describe(
+    buildText(
       `Easting ${text} is outside the zone`,
       "An easting has six digits and comes before the northing.",
     ),
   northing: ({ text }) =>
-    describe(
+    buildText(
       `Northing ${text} is outside the grid`,
       "Check for a missing or extra digit.",
     ),
   square: ({ text }) =>
-    describe(
+    buildText(
       `${text} is not a British grid square`,
       "Check the two letters in the map’s margin.",
     ),
   sheet: ({ text }) =>
-    describe(
+    buildText(
       `These figures are not on sheet ${text}`,
       "Check the sheet code, and that the easting comes first.",
     ),
   region: ({ text }) =>
-    describe(
+    buildText(
       `${text} is not used in this area`,
       "Check the zone and the name of the grid.",
     ),
   national: ({ gridSystem }) =>
-    describe(
+    buildText(
       `These figures are outside the ${getGridSystem(gridSystem).name} grid`,
       "Check the digits, or choose another grid system.",
     ),
   nearby: () =>
-    describe(
+    buildText(
       "These figures match nowhere nearby",
       "Check for a missing digit. For a distant place, add its zone.",
     ),
@@ -72,22 +72,22 @@ const OUTSIDE_GRID_DESCRIBERS = {
 
 const HEMISPHERE_DESCRIBERS = {
   lat: () =>
-    describe(
+    buildText(
       "Both parts are latitudes",
       "One part needs N or S, and the other E or W.",
     ),
   lon: () =>
-    describe(
+    buildText(
       "Both parts are longitudes",
       "One part needs N or S, and the other E or W.",
     ),
   label: ({ text }) =>
-    describe(
+    buildText(
       `${text} does not match its label`,
       "Latitude is N or S. Longitude is E or W.",
     ),
   sign: ({ text }) =>
-    describe(
+    buildText(
       `The minus sign contradicts ${text}`,
       "Minus means south or west. Remove the sign or change the letter.",
     ),
@@ -98,85 +98,85 @@ const DESCRIBERS = {
   unequal_digit_groups: describeDigitGroups,
   invalid_letter: ({ part, text }) =>
     part === "figures"
-      ? describe(
+      ? buildText(
           `The letter ${text} is among the digits`,
           "The easting and northing have only digits.",
         )
-      : describe(
+      : buildText(
           `This grid has no letter ${text}`,
           "Check the letters in the map’s margin.",
         ),
   invalid_zone: ({ text }) =>
-    describe(
+    buildText(
       `There is no zone ${text}`,
       "Zones run from 1 to 60, and band X has no 32, 34 or 36.",
     ),
   square_not_in_zone: ({ part, text, zone }) =>
     part === "nearby"
-      ? describe(
+      ? buildText(
           `Square ${text} was not found nearby`,
           "Check the two letters, or type the zone and band before them.",
         )
-      : describe(
+      : buildText(
           `Zone ${zone} has no square ${text}`,
           "Check the zone and the two letters after it.",
         ),
   band_mismatch: ({ part, text, letters }) =>
     part === "square"
-      ? describe(
+      ? buildText(
           `Square ${letters} is not in band ${text}`,
           "Check the letter after the zone number.",
         )
-      : describe(
+      : buildText(
           `The northing is not in band ${text}`,
           "Check the letter after the zone number, and the northing’s digits.",
         ),
   outside_grid: (fault) => OUTSIDE_GRID_DESCRIBERS[fault.part](fault),
   minutes_out_of_range: ({ text }) =>
-    describe(
+    buildText(
       `${text} minutes is too many`,
       "Minutes are under 60. Check for a missing decimal point.",
     ),
   seconds_out_of_range: ({ text }) =>
-    describe(
+    buildText(
       `${text} seconds is too many`,
       "Seconds are under 60. These may be decimals of a minute.",
     ),
   latitude_out_of_range: ({ text }) =>
-    describe(
+    buildText(
       `Latitude ${text} is out of range`,
       "Latitude runs from 90° south to 90° north.",
     ),
   longitude_out_of_range: ({ text }) =>
-    describe(
+    buildText(
       `Longitude ${text} is out of range`,
       "Longitude runs from 180° west to 180° east.",
     ),
   hemisphere_conflict: (fault) => HEMISPHERE_DESCRIBERS[fault.part](fault),
   reference_required: () =>
-    describe(
+    buildText(
       "This short form needs a nearby position",
       "Move the map to the area, or type the whole reference.",
     ),
   link_without_coordinates: () =>
-    describe(
+    buildText(
       "This link has no coordinates in it",
       "Open it in its own app, then copy the coordinates from there.",
     ),
   unsupported_datum: ({ text }) =>
-    describe(
+    buildText(
       `${text} is not supported`,
       "Ask for the position as latitude and longitude.",
     ),
   input_too_long: () =>
-    describe(
+    buildText(
       "This text is too long",
       "Paste only the part with the position, up to 2,000 characters.",
     ),
   no_coordinate: () =>
-    describe(
+    buildText(
       "No position found",
-      "A position needs both parts: easting and northing, or latitude and longitude.",
+      "Type an easting and northing, or a latitude and longitude. Street addresses are not searched.",
     ),
 };
 
