@@ -3,6 +3,7 @@ import { createStore } from "zustand/vanilla";
 /** The simulated phone's state at first: Ridge 1 in the exercise area, online, with every permission. */
 export const DEFAULT_SIMULATOR_STATE = {
   platform: "android",
+  fontScale: 1,
   position: { lat: -33.6526516, lon: 150.3510619 },
   accuracyM: 4,
   hasFix: true,

@@ -1,5 +1,6 @@
 import { startApp } from "@flankline/mobile/src/features/home/index.js";
 import { router } from "expo-router";
+import { Dimensions } from "react-native";
 
 const featureModules = require.context(
   "../../apps/mobile/src/features",
@@ -9,6 +10,9 @@ const featureModules = require.context(
 
 /** Gives browser tests, and the developer console, `window.preview`. */
 export function exposeTestInterface(services) {
+  // react-native-web always reports 1, and has no way to set it in a browser.
+  Dimensions.get("window").fontScale = services.simulator.getState().fontScale;
+
   window.preview = {
     services,
     router,

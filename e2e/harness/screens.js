@@ -28,6 +28,7 @@ export function defineScreens(subject, visitScreens, { includesTablet } = {}) {
 
   for (const variant of process.env.VARIANTS?.split(",") ?? defaultVariants) {
     const [size, theme, textSize] = variant.split("-");
+    const fontScale = textSize === "large" ? 2 : 1;
 
     async function openCapturingPhone(t, options) {
       const phone = await openPhone(t, {
@@ -35,10 +36,12 @@ export function defineScreens(subject, visitScreens, { includesTablet } = {}) {
         theme,
         pixelRatio: Number(process.env.PIXEL_RATIO ?? 1),
         ...options,
+        device: { fontScale, ...options?.device },
       });
 
       async function captureScreen(name) {
-        if (textSize === "large") await phone.page.evaluate(applyTextScale, 2);
+        if (textSize === "large")
+          await phone.page.evaluate(applyTextScale, fontScale);
         if (await phone.page.getByTestId("map").isVisible())
           await phone.map.waitUntilIdle();
         await phone.page.waitForFunction(() =>

@@ -76,5 +76,11 @@ const useStyles = createThemedStyles((theme) => ({
     justifyContent: "space-between",
     columnGap: spacing.sm,
   },
-  value: { flexDirection: "row", alignItems: "baseline", gap: 6 },
+  value: {
+    flexShrink: 1,
+    flexWrap: "wrap",
+    flexDirection: "row",
+    alignItems: "baseline",
+    columnGap: 6,
+  },
 }));
