@@ -29,7 +29,6 @@ export async function readSharedFile(phone) {
 export async function exportFormat(phone, formatName) {
   await phone.press(formatName, "radio");
   await phone.press(`Export ${formatName}`);
-  if (formatName === "PDF") await phone.press("Export GeoPDF");
 
   const file = await readSharedFile(phone);
   await phone.press("Done");

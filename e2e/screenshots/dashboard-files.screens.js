@@ -27,8 +27,14 @@ async function visitImport(dashboard) {
 async function visitExportAndPrint(dashboard, mapPath, plan) {
   await dashboard.openPath(mapPath);
   await dashboard.press("Export");
-  await dashboard.page.getByRole("radio", { name: "KMZ" }).check();
+  await dashboard.page.getByRole("radio", { name: "MBTiles" }).check();
   await dashboard.capture(`export-${plan}`);
+  if (plan === "pro") {
+    const download = dashboard.page.waitForEvent("download");
+    await dashboard.press("Download MBTiles");
+    await dashboard.capture("export-progress");
+    await download;
+  }
 
   await dashboard.openPath(`${mapPath}/print`);
   await dashboard.page.getByLabel("Crew tracks").check();
