@@ -16,7 +16,7 @@ import {
 import { useCurrentMap, useMapItems } from "../map-data/index.js";
 import { DropZone } from "./DropZone.jsx";
 import styles from "./Import.module.css";
-import { ImportOutcome } from "./ImportOutcome.jsx";
+import { SaveResult } from "./SaveResult.jsx";
 import { LayerSettings } from "./LayerSettings.jsx";
 import { useStrings } from "./strings.js";
 
@@ -34,7 +34,7 @@ function listNotices({ result, error }, t) {
 export function ImportSidebar({ state }) {
   const t = useStrings();
   const map = useCurrentMap();
-  const { file, reading, layers, saving, outcome } = state;
+  const { file, reading, layers, saving, saveResult } = state;
 
   return (
     <Sidebar
@@ -43,8 +43,8 @@ export function ImportSidebar({ state }) {
       footer={<ImportFooter state={state} />}
     >
       <DropZone disabled={saving !== null} onFile={state.chooseFile} />
-      {outcome && (
-        <ImportOutcome outcome={outcome} onUndone={state.clearOutcome} />
+      {saveResult && (
+        <SaveResult saveResult={saveResult} onUndone={state.clearSaveResult} />
       )}
       <Stack as="fieldset" disabled={saving !== null}>
         {(reading.result || reading.error) && (
@@ -116,7 +116,7 @@ function ImportFooter({
     layers,
     items,
     saving,
-    outcome,
+    saveResult,
     chooseFile,
     startSaving,
   },
@@ -143,7 +143,7 @@ function ImportFooter({
       />
     );
   }
-  if (layers.length === 0 || outcome?.status === "interrupted") return null;
+  if (layers.length === 0 || saveResult?.status === "interrupted") return null;
 
   return (
     <>

@@ -28,13 +28,13 @@ export async function saveItems(itemEditor, items, options) {
   const newItems = items.map((item) => ({ ...item, id: crypto.randomUUID() }));
   const itemIds = newItems.map((item) => item.id);
 
-  const outcome = await itemEditor.createItems(newItems, options);
-  const error = outcome.error ?? outcome.failures[0] ?? null;
+  const creation = await itemEditor.createItems(newItems, options);
+  const error = creation.error ?? creation.failures[0] ?? null;
   if (!error && !options.signal.aborted)
     return { status: "saved", itemIds, error };
 
   // A batch whose response was lost may have been applied.
-  const sentIds = outcome.error ? itemIds : outcome.itemIds;
+  const sentIds = creation.error ? itemIds : creation.itemIds;
   const removal = await removeItems(itemEditor, sentIds);
   return {
     status: removal.error ? "interrupted" : "reverted",

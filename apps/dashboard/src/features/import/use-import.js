@@ -26,7 +26,7 @@ export function useImport() {
   const [file, setFile] = useState(null);
   const [choicesByLayer, setChoicesByLayer] = useState({});
   const [saving, setSaving] = useState(null);
-  const [outcome, setOutcome] = useState(null);
+  const [saveResult, setSaveResult] = useState(null);
   const reading = useFileReading(file);
   useUnloadWarning(saving !== null);
 
@@ -52,23 +52,23 @@ export function useImport() {
   function chooseFile(nextFile) {
     setFile(nextFile);
     setChoicesByLayer({});
-    if (outcome?.status !== "interrupted") setOutcome(null);
+    if (saveResult?.status !== "interrupted") setSaveResult(null);
   }
 
   async function startSaving() {
     const controller = new AbortController();
     const onProgress = (progress) =>
       setSaving({ progress, cancel: () => controller.abort() });
-    setOutcome(null);
+    setSaveResult(null);
     onProgress(0);
 
-    const nextOutcome = await saveItems(itemEditor, items, {
+    const nextSaveResult = await saveItems(itemEditor, items, {
       signal: controller.signal,
       onProgress,
     });
     setSaving(null);
-    setOutcome(nextOutcome);
-    if (nextOutcome.status === "saved") setFile(null);
+    setSaveResult(nextSaveResult);
+    if (nextSaveResult.status === "saved") setFile(null);
   }
 
   return {
@@ -81,7 +81,7 @@ export function useImport() {
     items,
     saving,
     startSaving,
-    outcome,
-    clearOutcome: () => setOutcome(null),
+    saveResult,
+    clearSaveResult: () => setSaveResult(null),
   };
 }

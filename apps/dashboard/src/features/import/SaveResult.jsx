@@ -6,8 +6,8 @@ import { removeItems } from "./save-items.js";
 import { useStrings } from "./strings.js";
 
 /** Says how the last import ended, and offers to remove what it left on the map. */
-export function ImportOutcome({
-  outcome: { status, itemIds, error },
+export function SaveResult({
+  saveResult: { status, itemIds, error },
   onUndone,
 }) {
   const t = useStrings();
