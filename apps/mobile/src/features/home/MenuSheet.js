@@ -45,6 +45,12 @@ const DESTINATIONS = [
   { textKey: "teams", icon: Users, route: "/teams" },
 ];
 
+function describeUser({ vehicleType, email }) {
+  return vehicleType === "other"
+    ? email
+    : `${VEHICLE_NAMES[vehicleType]} · ${email}`;
+}
+
 /** Every destination, within reach of one thumb. */
 export function MenuSheet({ onClose }) {
   const styles = useStyles();
@@ -56,7 +62,7 @@ export function MenuSheet({ onClose }) {
   const heading = user
     ? {
         title: getPersonName(user),
-        subtitle: `${VEHICLE_NAMES[user.vehicleType]} · ${user.email}`,
+        subtitle: describeUser(user),
         leading: <Avatar icon={VEHICLE_ICONS[user.vehicleType]} size={48} />,
       }
     : {

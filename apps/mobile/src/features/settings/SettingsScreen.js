@@ -72,7 +72,9 @@ export function SettingsScreen() {
           <ListRow
             icon={User}
             title={user ? getPersonName(user) : t("signIn")}
-            value={VEHICLE_NAMES[user?.vehicleType]}
+            value={
+              user?.vehicleType !== "other" && VEHICLE_NAMES[user?.vehicleType]
+            }
             chevron
             onPress={() => router.push(user ? "/account" : "/sign-in")}
           />
