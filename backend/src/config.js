@@ -85,7 +85,9 @@ export class ConfigError extends Error {}
  */
 export function parseConfig(env) {
   const variables = Object.entries(env).filter(([, value]) => value !== "");
-  const result = configSchema.safeParse(Object.fromEntries(variables));
+  const result = configSchema.safeParse(Object.fromEntries(variables), {
+    error: ({ input }) => (input === undefined ? "must be set" : undefined),
+  });
   if (!result.success) {
     throw new ConfigError(
       `Invalid configuration:\n${z.prettifyError(result.error)}`,

@@ -11,9 +11,10 @@ try {
   await migrateDatabase(config.DATABASE_URL);
   const server = await startServer(dependencies);
 
+  // The listeners stay, because npm forwards a signal that the process group has already received.
   const shutdownSignal = new Promise((resolve) => {
-    process.once("SIGINT", resolve);
-    process.once("SIGTERM", resolve);
+    process.on("SIGINT", resolve);
+    process.on("SIGTERM", resolve);
   });
   logger.info({ host: config.HOST, port: server.port }, "listening");
 

@@ -1,15 +1,27 @@
 import assert from "node:assert/strict";
 import { spawn } from "node:child_process";
 import { once } from "node:events";
+import { readFileSync } from "node:fs";
 import { test } from "node:test";
 import { TEST_ENV } from "../test-support/server.js";
 import { createTemporaryDatabase } from "../test-support/temporary-database.js";
 
-test("the server process exits by itself with code 0 after SIGTERM", async (t) => {
+const BACKEND_URL = new URL("..", import.meta.url);
+const { scripts } = JSON.parse(
+  readFileSync(new URL("package.json", BACKEND_URL)),
+);
+
+test("the start script exits with code 0 after SIGTERM", async (t) => {
   const database = await createTemporaryDatabase();
-  const child = spawn(process.execPath, ["index.js"], {
-    cwd: import.meta.dirname,
-    env: { ...TEST_ENV, DATABASE_URL: database.url, LOG_LEVEL: "info" },
+  const child = spawn(scripts.start, {
+    shell: true,
+    cwd: BACKEND_URL,
+    env: {
+      ...TEST_ENV,
+      PATH: process.env.PATH,
+      DATABASE_URL: database.url,
+      LOG_LEVEL: "info",
+    },
   });
   t.after(() => child.kill("SIGKILL"));
   t.after(database.drop);

@@ -5,6 +5,8 @@ import { createInterface } from "node:readline";
 import { DEV_ENV } from "./environment.js";
 
 const ENTRY_PATH = path.join(import.meta.dirname, "../../backend/src/index.js");
+// As in the backend's `start` script.
+const HEAP_LIMIT_OPTION = "--max-old-space-size=1024";
 
 async function readListeningPort(output) {
   const lines = [];
@@ -24,7 +26,7 @@ async function readListeningPort(output) {
  * @param {{ databaseUrl: string, port?: number, env?: object }} options
  */
 export async function spawnServerProcess({ databaseUrl, port = 0, env }) {
-  const child = spawn(process.execPath, [ENTRY_PATH], {
+  const child = spawn(process.execPath, [HEAP_LIMIT_OPTION, ENTRY_PATH], {
     cwd: import.meta.dirname,
     env: {
       ...DEV_ENV,

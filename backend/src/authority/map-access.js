@@ -17,9 +17,14 @@ export const mapAccessColumns = {
   role: effectiveRoles.role,
 };
 
+/** The subquery hides the array's length, for which PostgreSQL would otherwise plan every call anew. */
+function bindIdArray(name) {
+  return sql`(select ${sql.placeholder(name)}::uuid[])::uuid[]`;
+}
+
 const rolesByUserId = sql`(
   select json_object_agg(user_id, role) from effective_roles
-  where map_id = ${maps.id} and user_id = any(${sql.placeholder("userIds")})
+  where map_id = ${maps.id} and user_id = any(${bindIdArray("userIds")})
 )`;
 
 const selectMapsWithRoles = definePreparedQuery("maps_with_roles", (database) =>
@@ -27,7 +32,7 @@ const selectMapsWithRoles = definePreparedQuery("maps_with_roles", (database) =>
     .select({ map: maps, owner: mapAccessColumns.owner, rolesByUserId })
     .from(maps)
     .innerJoin(users, eq(users.id, maps.ownerId))
-    .where(sql`${maps.id} = any(${sql.placeholder("mapIds")})`),
+    .where(sql`${maps.id} = any(${bindIdArray("mapIds")})`),
 );
 
 const lockMapRow = definePreparedQuery("lock_map", (database) =>

@@ -29,7 +29,7 @@ export function createEventBus({ config, logger }) {
   let reconnectTimer;
   let isStopped = false;
 
-  async function listen() {
+  async function openConnection() {
     client = new pg.Client({
       connectionString: config.DATABASE_URL,
       keepAlive: true,
@@ -50,7 +50,7 @@ export function createEventBus({ config, logger }) {
 
     reconnectTimer = setTimeout(async () => {
       try {
-        await listen();
+        await openConnection();
         emitter.emit("reconnect");
       } catch (err) {
         logger.warn({ err }, "event connection could not be restored");
@@ -61,7 +61,7 @@ export function createEventBus({ config, logger }) {
   }
 
   return {
-    start: listen,
+    start: openConnection,
     on: (eventName, listener) => emitter.on(eventName, listener),
     async stop() {
       isStopped = true;
