@@ -1,4 +1,3 @@
-import { randomUUID } from "node:crypto";
 import { test } from "node:test";
 import { openDashboard, startDashboardServer } from "../harness/dashboard.js";
 
@@ -11,7 +10,7 @@ const THEMES = new Set(
 async function captureSignIn({ page, press, waitForText, capture }, server) {
   await page.getByLabel("Email").fill("owner@example.org");
   await capture("sign-in");
-  await press("Send code");
+  await press("Send me a code");
   await page.getByLabel("Code", { exact: true }).fill("00000000");
   await waitForText("That code is not right");
   await capture("sign-in-code");
@@ -40,12 +39,20 @@ async function captureViewer({ page, press, waitForMap, capture }) {
   await waitForMap();
   await press(/^Spot fire/);
   await page.getByRole("slider").fill("400");
+  await page.getByAltText("Smoke column from the road").waitFor();
   await capture("map");
+  await Promise.all([
+    page.waitForEvent("download"),
+    press("Download tracks as GPX"),
+  ]);
   await press("Go live");
   await press(/^Going edge/);
   await press("Edit");
   await capture("map-edit");
-  await press("Cancel");
+  await page.getByLabel("Notes").press("x");
+  await page.keyboard.press("Escape");
+  await capture("map-edit-unsaved");
+  await press("Discard changes");
 
   await press(/^Crews/, "radio");
   await press(/^Ridge 2 Live/);
@@ -61,9 +68,22 @@ async function captureViewer({ page, press, waitForMap, capture }) {
 
   await press(/^Photos/, "radio");
   await press(/^Smoke column/);
+  await capture("map-photos");
   await page.getByLabel("Grid ref or coordinates").fill("553 749");
   await page.keyboard.press("Enter");
-  await capture("map-photos-search");
+  await capture("map-search");
+}
+
+async function captureNarrowViewer({ page, press, capture }) {
+  await press("Map", "link");
+  await press("Show the whole map");
+  await press(/^Spot fire/);
+  await page.getByRole("slider").fill("400");
+  await capture("map-narrow");
+  await page.getByRole("slider").press("End");
+  await page.getByLabel("Grid ref or coordinates").fill("553 749");
+  await page.keyboard.press("Enter");
+  await capture("map-search-narrow");
 }
 
 async function capturePeople({ page, press, waitForText, capture }) {
@@ -82,24 +102,44 @@ async function capturePeople({ page, press, waitForText, capture }) {
   await capture("people-narrow");
 }
 
+async function captureNewMap({ page, press, waitForText, capture }) {
+  await press("Flankline", "link");
+  await press("New map");
+  await page.keyboard.type("Banksia Spur");
+  await capture("maps-new");
+  await press("Create map");
+  await waitForText("No tracks in this period");
+  await capture("map-empty");
+
+  await press("People and teams", "link");
+  await press("Add a team");
+  await capture("people-add-team");
+  await press("Add team");
+  await waitForText("4 people");
+
+  await press("Flankline", "link");
+  await press("Actions for Banksia Spur");
+  await press("Archive", "menuitem");
+  await press("Archived 1", "radio");
+  await capture("maps-archived");
+  await press("Actions for Banksia Spur");
+  await press("Delete", "menuitem");
+  await press("Delete for everyone");
+  await waitForText("No archived maps");
+  await capture("maps-empty");
+}
+
 for (const theme of THEMES) {
   test(`dashboard screens: ${theme}`, async (t) => {
     const server = await startDashboardServer(t);
-    const { apiClient } = await server.signIn("owner@example.org");
-    const emptyMap = await apiClient.createMap({
-      id: randomUUID(),
-      name: "Banksia Spur burn",
-    });
     const dashboard = await openDashboard(t, { server, theme });
 
     await captureSignIn(dashboard, server);
     await captureMaps(dashboard);
     await captureViewer(dashboard);
     await capturePeople(dashboard);
-    await dashboard.openPath(`/maps/${emptyMap.id}`);
-    await dashboard.waitForText("No tracks in this period");
-    await dashboard.page.waitForLoadState("networkidle");
-    await dashboard.capture("map-empty");
+    await captureNarrowViewer(dashboard);
+    await captureNewMap(dashboard);
   });
 
   test(`dashboard states: ${theme}`, async (t) => {

@@ -38,7 +38,10 @@ export function Dialog({
   }
 
   function handleCancel(event) {
-    if (event.target === dialogRef.current) onClose();
+    if (event.target !== dialogRef.current) return;
+    // `onClose` may keep the dialog open to ask about unsaved text.
+    event.preventDefault();
+    onClose();
   }
 
   return (

@@ -25,9 +25,9 @@ const TIME_FORMAT = new Intl.DateTimeFormat("en-AU", {
   hourCycle: "h23",
 });
 const DATE_FORMAT = new Intl.DateTimeFormat("en-AU", {
-  weekday: "long",
+  weekday: "short",
   day: "numeric",
-  month: "long",
+  month: "short",
 });
 
 function TimelineBody({ replay, ...chartProps }) {
@@ -39,7 +39,7 @@ function TimelineBody({ replay, ...chartProps }) {
       <TimelineChart
         history={history}
         time={time ?? history.to}
-        onTimeChange={replay.setTime}
+        onTimeChange={replay.seekTo}
         {...chartProps}
       />
     );
@@ -95,9 +95,8 @@ export function TrackTimeline({ replay, selectedUserId, onSelectCrew }) {
               : TIME_FORMAT.format(time)}
           </Text>
           <Text variant="label" tone="secondary" isTruncated>
-            {t("subtitle", {
-              date: DATE_FORMAT.format(time ?? map.archivedAt ?? now),
-            })}
+            <span className={styles.wideOnly}>{t("title")} · </span>
+            {DATE_FORMAT.format(time ?? map.archivedAt ?? now)}
           </Text>
         </div>
         <SegmentedControl

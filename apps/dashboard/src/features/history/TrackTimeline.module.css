@@ -132,3 +132,9 @@
   translate: -50%;
   white-space: nowrap;
 }
+
+@media (width < 1280px) {
+  .wideOnly {
+    display: none;
+  }
+}

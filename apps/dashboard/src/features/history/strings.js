@@ -2,7 +2,6 @@ import { defineStrings } from "../../runtime/index.js";
 
 export const useStrings = defineStrings("history", {
   title: "Track history",
-  subtitle: "Track history · {{date}}",
   latest: { active: "Live", archived: "Last positions" },
   play: "Play",
   pause: "Pause",

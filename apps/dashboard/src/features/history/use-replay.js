@@ -3,7 +3,7 @@ import { useEffect, useEffectEvent, useState } from "react";
 import { useSearchParam } from "../../runtime/index.js";
 import { useCurrentMap, useLiveMapState } from "../map-data/index.js";
 import { useApiClient, useUser } from "../session/index.js";
-import { DEFAULT_RANGE, resolveRange } from "./history-range.js";
+import { DEFAULT_RANGE, isDayRange, resolveRange } from "./history-range.js";
 import { indexHistory } from "./replay.js";
 
 const STEP_INTERVAL_MS = 100;
@@ -49,11 +49,18 @@ export function useReplay() {
     refetch,
   } = useHistoryQuery(range, time === null);
 
+  // Otherwise the end of a period that runs until now would look live while its crews stand still.
+  function seekTo(nextTime) {
+    if (nextTime >= history.to && !isDayRange(range)) goLive();
+    else setTime(nextTime);
+  }
+
   const advanceTime = useEffectEvent(() => {
-    const endTime = history?.to ?? time;
-    const nextTime = Math.min(time + speed * STEP_INTERVAL_MS, endTime);
-    setTime(nextTime);
-    if (nextTime === endTime) setIsPlaying(false);
+    if (!history) return;
+
+    const nextTime = Math.min(time + speed * STEP_INTERVAL_MS, history.to);
+    seekTo(nextTime);
+    if (nextTime === history.to) setIsPlaying(false);
   });
 
   useEffect(() => {
@@ -90,7 +97,7 @@ export function useReplay() {
     range,
     changeRange,
     time,
-    setTime,
+    seekTo,
     isPlaying,
     togglePlayback,
     speed,

@@ -4,9 +4,14 @@ import {
   getItemStatus,
   listStatusOptions,
 } from "@flankline/core/symbols";
-import { MAX_NAME_LENGTH, MAX_NOTES_LENGTH } from "@flankline/core/sync";
+import {
+  diffEntityFields,
+  MAX_NAME_LENGTH,
+  MAX_NOTES_LENGTH,
+} from "@flankline/core/sync";
 import { useMutation } from "@tanstack/react-query";
 import { useState } from "react";
+import { useBeforeUnload } from "react-router";
 import {
   Banner,
   Dialog,
@@ -45,8 +50,24 @@ export function EditItemDialog({ item, onClose }) {
   const { updateItem } = useItemEditor();
   const { refresh } = useLiveMap();
   const [changes, setChanges] = useState({});
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const draft = { ...item, ...changes };
-  const addChanges = (newChanges) => setChanges({ ...changes, ...newChanges });
+  const hasChanges =
+    Object.keys(diffEntityFields("item", item, changes)).length > 0;
+
+  useBeforeUnload((event) => {
+    if (hasChanges) event.preventDefault();
+  });
+
+  function addChanges(newChanges) {
+    setChanges({ ...changes, ...newChanges });
+    setIsConfirmingDiscard(false);
+  }
+
+  function requestClose() {
+    if (hasChanges && !isConfirmingDiscard) setIsConfirmingDiscard(true);
+    else onClose();
+  }
 
   const {
     data: loss,
@@ -66,13 +87,22 @@ export function EditItemDialog({ item, onClose }) {
       title={t("edit.title")}
       subtitle={describeItemSymbol(draft)}
       footer={
-        <DialogActions isBusy={isPending} onCancel={onClose}>
+        <DialogActions
+          isBusy={isPending}
+          cancelLabel={
+            isConfirmingDiscard ? t("edit.unsaved.discard") : undefined
+          }
+          onCancel={requestClose}
+        >
           {t("edit.save")}
         </DialogActions>
       }
       onSubmit={mutate}
-      onClose={onClose}
+      onClose={requestClose}
     >
+      {isConfirmingDiscard && (
+        <Banner tone="warning" title={t("edit.unsaved.title")} />
+      )}
       <TextField
         label={t("edit.name")}
         maxLength={MAX_NAME_LENGTH}

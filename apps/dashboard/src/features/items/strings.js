@@ -28,6 +28,10 @@ export const useStrings = defineStrings("items", {
     notes: "Notes",
     save: "Save changes",
     failed: "Not saved",
+    unsaved: {
+      title: "Your changes are not saved yet",
+      discard: "Discard changes",
+    },
     deleted: {
       title: "{{actorName}} deleted this item",
       message: "Your change was not applied. Copy any text that you need.",

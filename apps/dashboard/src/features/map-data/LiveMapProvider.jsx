@@ -16,7 +16,7 @@ export function LiveMapProvider({ mapId, children }) {
     createLiveMap({ apiClient, WebSocket, mapId }),
   );
 
-  useEffect(() => liveMap.start(), [liveMap]);
+  useEffect(() => liveMap.startUpdates(), [liveMap]);
   useEffect(() => {
     window.addEventListener("online", liveMap.reconnect);
     window.addEventListener("offline", liveMap.refresh);

@@ -73,7 +73,7 @@ export function createItemEditor({ apiClient, mapId, getServerTime }) {
 
   async function pushInBatches(edits, { onProgress, signal } = {}) {
     const queue = edits.map((edit, queueIndex) => ({ ...edit, queueIndex }));
-    const outcome = { itemIds: [], failures: [], error: null };
+    const summary = { itemIds: [], failures: [], error: null };
 
     try {
       while (queue.length > 0 && !signal?.aborted) {
@@ -86,15 +86,15 @@ export function createItemEditor({ apiClient, mapId, getServerTime }) {
         results.forEach(({ status, code = status }, index) => {
           const { entity, entityId, itemIndex } = batch[index];
           if (entity !== "item") return;
-          if (status === "applied") outcome.itemIds.push(entityId);
-          else outcome.failures.push({ index: itemIndex, code });
+          if (status === "applied") summary.itemIds.push(entityId);
+          else summary.failures.push({ index: itemIndex, code });
         });
         onProgress?.(1 - queue.length / edits.length);
       }
     } catch (error) {
-      outcome.error = error;
+      summary.error = error;
     }
-    return outcome;
+    return summary;
   }
 
   return {

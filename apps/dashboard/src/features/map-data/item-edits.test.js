@@ -80,12 +80,12 @@ test("an import reports a refused item by its own index, whatever track chunks c
     { status: "rejected", code: "item_limit" },
   );
 
-  const outcome = await createItems([
+  const result = await createItems([
     { ...ITEM, trackSegments: [[{ lat: -33, lon: 150, t: 1 }]] },
     { ...ITEM, id: "item-2" },
   ]);
 
-  assert.deepEqual(outcome, {
+  assert.deepEqual(result, {
     itemIds: ["item-1"],
     failures: [{ index: 1, code: "item_limit" }],
     error: null,

@@ -33,7 +33,7 @@ function mergePositions(positions, receivedPositions) {
   };
 }
 
-/** One shared map in memory, kept current by its socket from `start` until the returned function is called. */
+/** One shared map in memory, kept current by its socket from `startUpdates` until the returned function is called. */
 export function createLiveMap({ apiClient, WebSocket, mapId }) {
   const store = createStore(() => INITIAL_STATE);
   const pullChanges = createChangeFeed({ apiClient, mapId });
@@ -103,7 +103,7 @@ export function createLiveMap({ apiClient, WebSocket, mapId }) {
     if (status === "open") refreshAll();
   }
 
-  function start() {
+  function startUpdates() {
     const abortController = new AbortController();
     const { signal } = abortController;
 
@@ -134,10 +134,17 @@ export function createLiveMap({ apiClient, WebSocket, mapId }) {
     };
   }
 
-  function reconnect() {
+  function reconnectSocket() {
     socket.reconnect();
     return refreshAll();
   }
 
-  return { mapId, store, getServerTime, start, reconnect, refresh: refreshAll };
+  return {
+    mapId,
+    store,
+    getServerTime,
+    startUpdates,
+    reconnect: reconnectSocket,
+    refresh: refreshAll,
+  };
 }

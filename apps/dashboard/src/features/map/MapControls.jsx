@@ -1,12 +1,14 @@
 import { getMetresPerPoint } from "@flankline/core/measurement";
 import { getScaleBar } from "@flankline/core/units";
-import { Minus, Plus } from "lucide-react";
+import { Maximize, Minus, Plus } from "lucide-react";
 import { Card, IconButton } from "../../ui/index.js";
+import { useLiveMap } from "../map-data/index.js";
 import { usePreferences } from "../preferences/index.js";
 import { useBasemapSource } from "./basemap.js";
 import { useMapCamera, useMapView } from "./map-context.js";
 import styles from "./MapView.module.css";
 import { RasterLayer } from "./RasterLayer.jsx";
+import { getContentBounds } from "./saved-view.js";
 import { useStrings } from "./strings.js";
 
 const MAX_SCALE_BAR_PX = 110;
@@ -38,6 +40,7 @@ export function MapControls() {
   const source = useBasemapSource();
   const camera = useMapCamera();
   const { zoom } = useMapView();
+  const { store } = useLiveMap();
   const fallbackCredit = t(
     zoom < MAX_OUTLINE_ZOOM ? "worldOutline" : "noBasemap",
   );
@@ -54,6 +57,11 @@ export function MapControls() {
         </span>
       </div>
       <Card isFloating className={styles.zoomButtons}>
+        <IconButton
+          icon={Maximize}
+          label={t("showAll")}
+          onClick={() => camera.fitBounds(getContentBounds(store.getState()))}
+        />
         <IconButton
           icon={Plus}
           label={t("zoomIn")}

@@ -60,6 +60,6 @@
 /* Where there is room, the zoom buttons stay clear. */
 @media (height >= 860px) {
   .right {
-    max-height: calc(100% - 196px);
+    max-height: calc(100% - 148px);
   }
 }

@@ -40,7 +40,7 @@
   display: flex;
   align-items: center;
   gap: var(--spacing-md);
-  max-width: calc(100% - 96px);
+  max-width: calc(100% - 192px);
   padding: var(--spacing-xs) 10px;
   border-radius: var(--radius-sm);
   background: color-mix(in srgb, var(--color-surface) 88%, transparent);
@@ -65,5 +65,5 @@
   position: absolute;
   right: var(--spacing-lg);
   bottom: var(--spacing-md);
-  display: grid;
+  display: flex;
 }

@@ -12,6 +12,8 @@ const DEFAULT_MARGIN_PX = 56;
 const DEFAULT_MAX_ZOOM = 16;
 const DURATION_MS = 400;
 const RIGHT_PANEL_PX = 350;
+// Where the centre of fitted bounds is clear of the left panel, also at the narrowest window.
+const LEFT_PANEL_CLEARANCE_PX = 480;
 const TOOLBAR_PX = 72;
 
 /** The map's `{ centre, zoom, bounds }`. West exceeds east across the antimeridian. */
@@ -38,15 +40,20 @@ export function createMapCamera(map) {
         marginPx = DEFAULT_MARGIN_PX,
         maxZoom = DEFAULT_MAX_ZOOM,
         isAnimated = true,
+        avoidsLeftPanel = false,
       } = {},
     ) {
-      const paddingPx = Math.min(marginPx, map.getContainer().clientHeight / 4);
+      const { clientWidth, clientHeight } = map.getContainer();
+      const paddingPx = Math.min(marginPx, clientHeight / 4);
+      const leftInsetPx = avoidsLeftPanel
+        ? Math.max(0, 2 * LEFT_PANEL_CLEARANCE_PX - clientWidth)
+        : 0;
       map.fitBounds([west, south, west + getLongitudeSpan(west, east), north], {
         padding: {
           top: TOOLBAR_PX + paddingPx / 2,
           right: paddingPx,
           bottom: paddingPx,
-          left: paddingPx,
+          left: paddingPx + Math.min(leftInsetPx, clientWidth / 2),
         },
         maxZoom: maxZoom - ZOOM_OFFSET,
         duration: isAnimated ? DURATION_MS : 0,

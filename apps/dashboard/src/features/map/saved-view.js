@@ -26,6 +26,19 @@ export function getItemsBounds(items) {
   return getCoordinateBounds(corners);
 }
 
+/** The bounds of a map's items, or of its crews while it has no items. */
+export function getContentBounds({ items, positions }) {
+  if (items.length > 0) return getItemsBounds(items);
+
+  const crewCoordinates = Object.values(positions).map(({ lat, lon }) => [
+    lon,
+    lat,
+  ]);
+  return crewCoordinates.length > 0
+    ? getCoordinateBounds(crewCoordinates)
+    : AUSTRALIA_VIEW.bounds;
+}
+
 function buildFittedView(items) {
   if (items.length === 0) return AUSTRALIA_VIEW;
 

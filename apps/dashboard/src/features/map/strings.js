@@ -5,6 +5,7 @@ export const useStrings = defineStrings("map", {
   close: "Close",
   position: "Position",
   copyPosition: "Copy position",
+  showAll: "Show the whole map",
   zoomIn: "Zoom in",
   zoomOut: "Zoom out",
   noBasemap: "No basemap here",

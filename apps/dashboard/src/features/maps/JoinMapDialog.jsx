@@ -16,7 +16,9 @@ export function JoinMapDialog({ initialCode = "", onClose }) {
   const t = useStrings();
   const apiClient = useApiClient();
   const navigate = useNavigate();
-  const [code, setCode] = useState(initialCode.toUpperCase());
+  const [code, setCode] = useState(
+    initialCode.toUpperCase().replace(/[^0-9A-Z]/g, ""),
+  );
   const isComplete = code.length === CODE_LENGTH;
 
   const { data: invite, error } = useQuery({
@@ -29,6 +31,11 @@ export function JoinMapDialog({ initialCode = "", onClose }) {
     onSuccess: (map) => navigate(`/maps/${map.id}`),
   });
   const isInvalid = error?.code === "invite_invalid";
+
+  function handleCodeChange(nextCode) {
+    setCode(nextCode);
+    joining.reset();
+  }
 
   const actions = (
     <DialogActions
@@ -52,7 +59,7 @@ export function JoinMapDialog({ initialCode = "", onClose }) {
         label={t("join.code")}
         value={code}
         error={isInvalid && t("join.invalid")}
-        onChange={setCode}
+        onChange={handleCodeChange}
       />
       {invite && (
         <Banner tone="success" title={invite.mapName}>
@@ -62,7 +69,9 @@ export function JoinMapDialog({ initialCode = "", onClose }) {
           })}
         </Banner>
       )}
-      <RequestError title={t("join.failed")} error={joining.error} />
+      {!isInvalid && (
+        <RequestError title={t("join.failed")} error={joining.error ?? error} />
+      )}
     </Dialog>
   );
 }

@@ -41,7 +41,7 @@ export const useStrings = defineStrings("maps", {
     title: "Join by code",
     subtitle: "You will join as a Viewer",
     code: "Invite code",
-    submit: "Join map",
+    submit: "Join this map",
     failed: "Could not join",
     preview: "From {{ownerName}} · {{people}}",
     invalid: "Invite no longer valid",

@@ -1,4 +1,6 @@
-const EMAIL_PATTERN = /[^\s<>(),;:"@]+@[^\s<>(),;:"@]+\.[a-z]{2,}/gi;
+// Outlook wraps addresses in apostrophes, which are valid inside one but never start it.
+const EMAIL_PATTERN =
+  /[^\s<>()[\],;:"@'][^\s<>()[\],;:"@]*@[^\s<>(),;:"@]+\.[a-z]{2,}(?!\.?\w)/gi;
 
 /**
  * Reads addresses as they are typed, or pasted from a spreadsheet or a mail header.

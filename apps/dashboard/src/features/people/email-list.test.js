@@ -34,3 +34,17 @@ test("names a line that has no address", () => {
     "Jo Patel",
   );
 });
+
+test("drops the apostrophes that Outlook puts around an address", () => {
+  assert.deepEqual(
+    parseEmailList("'sam@example.org'; 'jo@example.org'").emails,
+    ["sam@example.org", "jo@example.org"],
+  );
+});
+
+test("names an address whose domain ending is cut short, instead of shortening it further", () => {
+  assert.equal(
+    parseEmailList("sam@example.org.a").invalidEntry,
+    "sam@example.org.a",
+  );
+});

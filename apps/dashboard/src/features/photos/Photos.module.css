@@ -44,3 +44,10 @@
   border-radius: var(--radius-lg);
   object-fit: contain;
 }
+
+/* Leaves room in the panel for the position. */
+@media (height < 860px) {
+  .carousel .image {
+    height: 104px;
+  }
+}

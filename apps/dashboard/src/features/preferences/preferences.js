@@ -7,7 +7,8 @@ import { formatArea, formatDistance } from "@flankline/core/units";
 import { useMemo, useSyncExternalStore } from "react";
 import { definePersistedStore } from "../../runtime/index.js";
 
-const darkSchemeQuery = window.matchMedia("(prefers-color-scheme: dark)");
+const DARK_SCHEME_MEDIA = "(prefers-color-scheme: dark)";
+const darkSchemeQuery = window.matchMedia(DARK_SCHEME_MEDIA);
 
 /** This browser's settings. */
 export const usePreferences = definePersistedStore("preferences", {
@@ -17,9 +18,11 @@ export const usePreferences = definePersistedStore("preferences", {
   gridSystem: DEFAULT_GRID_SYSTEM,
 });
 
+// Chromium drops a query's change event if `matches` is read first, so listeners get their own query.
 function subscribeToColorScheme(listener) {
-  darkSchemeQuery.addEventListener("change", listener);
-  return () => darkSchemeQuery.removeEventListener("change", listener);
+  const query = window.matchMedia(DARK_SCHEME_MEDIA);
+  query.addEventListener("change", listener);
+  return () => query.removeEventListener("change", listener);
 }
 
 /** @returns {"light" | "dark"} */

@@ -4,11 +4,12 @@ import {
   getCellCorners,
 } from "@flankline/core/coordinates";
 import { getCoordinateBounds } from "@flankline/core/measurement";
-import { ChevronRight } from "lucide-react";
+import { ChevronRight, Info, TriangleAlert } from "lucide-react";
 import { useEffect, useState } from "react";
-import { Banner, Card, ListRow, Text } from "../../ui/index.js";
+import { Card, ListRow, StatusLine, Text } from "../../ui/index.js";
 import { MapPanel, useMapCamera, ValueRows } from "../map/index.js";
-import { useFormatters } from "../preferences/index.js";
+import { useFormatters, usePreferences } from "../preferences/index.js";
+import { listReadingNotes } from "./reading-notes.js";
 import { SearchPin } from "./SearchPin.jsx";
 import { useStrings } from "./strings.js";
 
@@ -40,6 +41,7 @@ function CandidateList({ candidates, onSelect }) {
 export function SearchResult({ result, onClose }) {
   const t = useStrings();
   const camera = useMapCamera();
+  const { gridSystem } = usePreferences();
   const [candidate, setCandidate] = useState(
     result.status === "ok" ? result.candidates[0] : null,
   );
@@ -49,7 +51,7 @@ export function SearchResult({ result, onClose }) {
     const corners = getCellCorners(candidate) ?? [candidate];
     camera.fitBounds(
       getCoordinateBounds(corners.map(({ lat, lon }) => [lon, lat])),
-      { maxZoom: RESULT_ZOOM },
+      { maxZoom: RESULT_ZOOM, avoidsLeftPanel: true },
     );
   }, [camera, candidate]);
 
@@ -66,7 +68,7 @@ export function SearchResult({ result, onClose }) {
     );
   }
 
-  const { text, precisionM, usesReference, ignoredDatumName } = candidate;
+  const { text, precisionM } = candidate;
   const otherCandidates = [...result.candidates, ...result.alternatives].filter(
     (other) => other !== candidate,
   );
@@ -79,14 +81,16 @@ export function SearchResult({ result, onClose }) {
       onClose={onClose}
     >
       <SearchPin candidate={candidate} />
-      {usesReference && <Text variant="label">{t("assumedSquare")}</Text>}
-      {ignoredDatumName && (
-        <Banner
-          tone="warning"
-          title={t("ignoredDatum.title", { datumName: ignoredDatumName })}
-        >
-          {t("ignoredDatum.message")}
-        </Banner>
+      {listReadingNotes(candidate, gridSystem).map(
+        ({ key, values, isWarning }) => (
+          <StatusLine
+            key={key}
+            icon={isWarning ? TriangleAlert : Info}
+            tone={isWarning ? "warning" : "secondary"}
+          >
+            {t(`notes.${key}`, values)}
+          </StatusLine>
+        ),
       )}
       <ValueRows
         rows={

@@ -9,11 +9,17 @@ export const useStrings = defineStrings("search", {
   square: "Square",
   fromCentre: "{{distance}} from the map centre",
   correction: "Corrected · {{distance}} from the map centre",
-  assumedSquare:
-    "The part that you left out was taken from near the map centre.",
-  ignoredDatum: {
-    title: "{{datumName}} was not applied",
-    message: "These figures were read as WGS 84, so the pin may be out.",
+  notes: {
+    grid: "Read on {{gridName}}",
+    assumedSquare: "Nearest match to the map centre",
+    otherGrid: "Read on {{gridName}}, not your chosen {{chosenGridName}}",
+    ignoredDatum:
+      "Read as WGS 84, not {{ignoredDatumName}}. It may be up to 200 m out.",
+    viewport: "The link has no pin. This is the centre of its map.",
+    phoneNumber:
+      "Read as a grid reference. Check that it is not a phone number.",
+    distant:
+      "This is a long way from where the map was. Check every letter and digit.",
   },
   alternatives: "Other readings",
 });

@@ -11,7 +11,7 @@ export const useStrings = defineStrings("signIn", {
     title: "Sign in",
     message: "Use the same email as on your phone. We will send you a code.",
     label: "Email",
-    submit: "Send code",
+    submit: "Send me a code",
     retryIn: "Try again in {{time}}",
     notSent: "Could not send code",
     invalid: "Enter an address like name@example.org",

@@ -21,3 +21,10 @@
 .action {
   display: flex;
 }
+.replayNotice {
+  position: absolute;
+  bottom: 44px;
+  left: var(--spacing-lg);
+  z-index: 1;
+  display: flex;
+}

@@ -15,7 +15,7 @@ import { ViewerToolbar } from "./ViewerToolbar.jsx";
 export function ViewerMap() {
   const items = useMapItems();
   const replay = useReplay();
-  const { selection, select } = useSelection();
+  const { selection, select, clearSelection } = useSelection();
   const [tool, setTool] = useState(null);
   const [search, setSearch] = useState({ count: 0, result: null });
   const selectedUserId = selection?.kind === "crew" ? selection.id : null;
@@ -24,6 +24,8 @@ export function ViewerMap() {
   function showSearchResult(result) {
     setSearch({ count: search.count + 1, result });
     setTool(result && "search");
+    // In a narrow window, a panel on each side would cover the pin.
+    if (result) clearSelection();
   }
 
   return (

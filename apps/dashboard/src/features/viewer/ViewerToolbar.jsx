@@ -33,7 +33,7 @@ export function ViewerToolbar({ tool, onToolChange, onSearchResult }) {
         </Button>
       </Card>
       <Card isFloating className={styles.action}>
-        <ExportButton variant="text" isCollapsible />
+        <ExportButton isCollapsible />
       </Card>
     </div>
   );

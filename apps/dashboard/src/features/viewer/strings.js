@@ -19,5 +19,5 @@ export const useStrings = defineStrings("viewer", {
   layers: "Layers",
   measure: "Measure",
   invite: "Invite",
-  export: "Export",
+  replay: "Replay: crews as they were at {{time}}",
 });

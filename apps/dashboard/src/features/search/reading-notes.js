@@ -1,0 +1,46 @@
+import {
+  DEFAULT_GRID_SYSTEM,
+  getGridSystem,
+} from "@flankline/core/coordinates";
+
+// Beyond this, a mistyped letter or sign is likelier than the position.
+const DISTANT_M = 300_000;
+
+function getGridName(systemId) {
+  const { name: systemName, datumName } = getGridSystem(systemId);
+  return systemId === DEFAULT_GRID_SYSTEM ? datumName : systemName;
+}
+
+/**
+ * Lists the assumptions behind a pin that its text does not state, and any reason to doubt it.
+ *
+ * @returns {{ key: string, values?: object, isWarning?: boolean }[]} `key` is of the strings' `notes`.
+ */
+export function listReadingNotes(candidate, chosenSystemId) {
+  const { grid, ignoredDatumName } = candidate;
+  const values = grid && {
+    gridName: getGridName(grid.gridSystem),
+    chosenGridName: getGridName(chosenSystemId),
+  };
+  const ignoresChosenDatum =
+    grid &&
+    grid.gridSystem !== chosenSystemId &&
+    getGridSystem(chosenSystemId).isLegacy;
+
+  const warnings = [
+    ignoresChosenDatum && { key: "otherGrid", values },
+    ignoredDatumName && { key: "ignoredDatum", values: { ignoredDatumName } },
+    candidate.format === "link-viewport" && { key: "viewport" },
+    candidate.mayBePhoneNumber && { key: "phoneNumber" },
+    candidate.distanceM > DISTANT_M && { key: "distant" },
+  ].filter(Boolean);
+  const assumptions = [
+    candidate.usesChosenGrid && !ignoresChosenDatum && { key: "grid", values },
+    candidate.usesReference && { key: "assumedSquare" },
+  ].filter(Boolean);
+
+  return [
+    ...warnings.map((note) => ({ ...note, isWarning: true })),
+    ...assumptions,
+  ];
+}
