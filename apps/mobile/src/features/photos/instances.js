@@ -32,9 +32,15 @@ export const getUploadQueue = defineInstance((services) =>
 
 /** Loads the photo index and starts uploading. Call it after `startMapData`. Resolves with a stop function. */
 export async function startPhotos(services) {
+  const cleanUpFiles = () => removeUnusedFiles(collectDependencies(services));
   await getPhotoFiles(services).loadFiles();
-  removeUnusedFiles(collectDependencies(services)).catch(
-    services.errorReporter.reportError,
-  );
-  return getUploadQueue(services).startUploads();
+  cleanUpFiles().catch(services.errorReporter.reportError);
+
+  const unsubscribe =
+    getSession(services).subscribeToAccountDeletion(cleanUpFiles);
+  const stopUploads = getUploadQueue(services).startUploads();
+  return () => {
+    unsubscribe();
+    stopUploads();
+  };
 }

@@ -2,7 +2,12 @@ import { screen, userEvent, waitFor } from "@testing-library/react-native";
 import { Text } from "react-native";
 import { launchPhotos } from "../../../test/photos.js";
 import { renderWithServices } from "../../../test/render.js";
-import { CameraScreen, PhotoImportScreen, PhotoPanel } from "./index.js";
+import {
+  CameraScreen,
+  PhotoImportScreen,
+  PhotoPanel,
+  PhotoPositionPanel,
+} from "./index.js";
 
 async function pressButton(label) {
   const button = await screen.findByRole("button", { name: label });
@@ -82,4 +87,12 @@ test("a photo of an archived map cannot be deleted", async () => {
   await screen.findByText("Navigate");
 
   expect(screen.queryByText("Delete")).toBeNull();
+});
+
+test("placing a draft that no longer exists shows no picker", async () => {
+  const { services } = await launchPhotos();
+
+  renderWithServices(<PhotoPositionPanel draftId="removed" />, services);
+
+  expect(screen.queryByText("Place it here")).toBeNull();
 });

@@ -28,7 +28,7 @@ import { useCapture } from "./use-capture.js";
 import { Viewfinder } from "./Viewfinder.js";
 
 /** `note` is for the next photo, and outlives the screen until that photo is taken. */
-const getCameraStore = definePersistedStore("camera", {
+const getCameraStore = definePersistedStore("photo-camera", {
   isFlashOn: false,
   note: "",
 });

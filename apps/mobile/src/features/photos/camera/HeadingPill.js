@@ -25,7 +25,7 @@ export function HeadingPill({ ref }) {
     return (
       <View style={styles.pill}>
         <Icon icon={Compass} size={20} color="colorWarningOnReadout" />
-        <Text variant="control" color="colorOnReadout">
+        <Text variant="control" color="colorOnReadout" style={styles.text}>
           {t([`camera.heading.${status}`, "camera.heading.starting"])}
         </Text>
       </View>
@@ -38,7 +38,12 @@ export function HeadingPill({ ref }) {
   return (
     <View style={styles.pill}>
       <DirectionArrow headingDeg={headingDeg} size={20} color="colorAccent" />
-      <Text variant="headline" color="colorOnReadout" tabular>
+      <Text
+        variant="headline"
+        color="colorOnReadout"
+        tabular
+        style={styles.text}
+      >
         {t("facing", { bearing })}
       </Text>
     </View>
@@ -56,4 +61,5 @@ const useStyles = createThemedStyles((theme) => ({
     borderRadius: radii.full,
     backgroundColor: theme.colorReadout,
   },
+  text: { flexShrink: 1 },
 }));

@@ -87,10 +87,10 @@ function GalleryCell({ photo, onPress }) {
         style={styles.thumbnail}
         onPress={onPress}
       />
-      <Text variant="control" numberOfLines={1}>
+      <Text variant="control" numberOfLines={2}>
         {photo.note || t("photo")}
       </Text>
-      <Text variant="label" color="colorTextSecondary" numberOfLines={1}>
+      <Text variant="label" color="colorTextSecondary">
         {caption}
       </Text>
     </View>

@@ -15,7 +15,6 @@ import { usePhotoCommands } from "./use-photo-commands.js";
 /** What an editor can do with a photo. */
 export function PhotoActions({ photo }) {
   const t = useStrings();
-  const mapData = useMapData();
   const { openPanel } = usePanels();
   const { deletePhoto, sharePhoto } = usePhotoCommands(photo);
   const file = usePhotoFile(photo.id);
@@ -47,21 +46,32 @@ export function PhotoActions({ photo }) {
         onPress={deletePhoto}
       />
       {isEditingNote && (
-        <PromptSheet
-          optional
-          multiline
-          title={t("note")}
-          placeholder={t("addNote")}
-          returnKeyType="default"
-          initialValue={photo.note}
-          maxLength={MAX_NOTES_LENGTH}
-          describeError={describePhotoError}
-          onSubmit={(note) =>
-            mapData.updatePhoto(photo.mapId, photo.id, { note })
-          }
-          onClose={() => setIsEditingNote(false)}
-        />
+        <NoteSheet photo={photo} onClose={() => setIsEditingNote(false)} />
       )}
     </ToolRow>
+  );
+}
+
+function NoteSheet({ photo, onClose }) {
+  const t = useStrings();
+  const mapData = useMapData();
+  // Sync compares with this version, so a note that another member saves meanwhile is a conflict.
+  const [original] = useState(photo);
+
+  return (
+    <PromptSheet
+      optional
+      multiline
+      title={t("note")}
+      placeholder={t("addNote")}
+      returnKeyType="default"
+      initialValue={original.note}
+      maxLength={MAX_NOTES_LENGTH}
+      describeError={describePhotoError}
+      onSubmit={(note) =>
+        mapData.updatePhoto(original.mapId, original.id, { note }, { original })
+      }
+      onClose={onClose}
+    />
   );
 }

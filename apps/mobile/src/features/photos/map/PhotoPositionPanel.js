@@ -42,16 +42,22 @@ function DraftPlacement({ draftId }) {
   const router = useRouter();
   const { closePanel } = usePanels();
   const { placeDraft } = useInstance(getPhotoDrafts);
-  const { draft } = usePhotoFile(draftId);
+  const file = usePhotoFile(draftId);
+  const isDraft = file?.state === "draft";
+
+  useEffect(() => {
+    if (!isDraft) closePanel();
+  }, [isDraft, closePanel]);
 
   function returnToReview() {
     closePanel();
     router.push("/photo-import");
   }
 
+  if (!isDraft) return null;
   return (
     <PositionPicker
-      photo={{ id: draftId, ...draft.position }}
+      photo={{ id: draftId, ...file.draft.position }}
       onPick={(position) => placeDraft(draftId, position)}
       onClose={returnToReview}
     />
