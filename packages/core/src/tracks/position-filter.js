@@ -8,6 +8,7 @@ import { measureDistanceM, wrapLongitude } from "../measurement/index.js";
  * @property {Estimate} average The moving average of the fixes.
  * @property {Estimate} position The average, held in place while the phone is stationary.
  * @property {number} speedMps The moving average of the reported speed.
+ * @property {boolean} isStationary
  * @property {boolean} reportsSpeed Android gives 0 when it has no speed, so 0 alone proves nothing.
  */
 
@@ -16,7 +17,10 @@ const MAX_LAG_ACCURACY_FACTOR = 2;
 const MIN_MOVEMENT_M = 10;
 const MOVING_ACCURACY_FACTOR = 3;
 const STATIONARY_ACCURACY_FACTOR = 6;
-const MAX_STATIONARY_SPEED_MPS = 0.3;
+
+// The two differ, because the speed of a phone that is standing still is noisy too.
+const STOPPING_SPEED_MPS = 0.3;
+const STARTING_SPEED_MPS = 0.5;
 
 /** Faster than a road vehicle, so that a phone with no reported speed still follows one. */
 const MAX_UNREPORTED_SPEED_MPS = 50;
@@ -44,14 +48,12 @@ function updateAverage(average, fix) {
   };
 }
 
-const isStationary = ({ speedMps }) => speedMps <= MAX_STATIONARY_SPEED_MPS;
-
 /** Returns the distance beyond which a change of position is movement, and not GPS error. */
-export function getMovementThresholdM(filter) {
-  const factor = isStationary(filter)
+export function getMovementThresholdM({ average, isStationary }) {
+  const factor = isStationary
     ? STATIONARY_ACCURACY_FACTOR
     : MOVING_ACCURACY_FACTOR;
-  return Math.max(MIN_MOVEMENT_M, factor * filter.average.acc);
+  return Math.max(MIN_MOVEMENT_M, factor * average.acc);
 }
 
 /** @returns {PositionFilter} */
@@ -61,6 +63,7 @@ export function startFilter(fix) {
     average: fix,
     position: fix,
     speedMps: 0,
+    isStationary: true,
     reportsSpeed: false,
   };
 }
@@ -72,21 +75,23 @@ export function startFilter(fix) {
 export function updateFilter(filter, fix) {
   if (isImpossibleJump(filter.lastFix, fix)) return { ...filter, lastFix: fix };
 
-  const motion = {
-    average: updateAverage(filter.average, fix),
-    speedMps:
-      filter.speedMps + AVERAGE_WEIGHT * ((fix.speed ?? 0) - filter.speedMps),
-  };
+  const average = updateAverage(filter.average, fix);
+  const speedMps =
+    filter.speedMps + AVERAGE_WEIGHT * ((fix.speed ?? 0) - filter.speedMps);
+  const isStationary =
+    speedMps <= (filter.isStationary ? STARTING_SPEED_MPS : STOPPING_SPEED_MPS);
   const isDrift =
     filter.reportsSpeed &&
-    isStationary(motion) &&
-    measureDistanceM(filter.position, motion.average) <
-      getMovementThresholdM(motion);
+    isStationary &&
+    measureDistanceM(filter.position, average) <
+      getMovementThresholdM({ average, isStationary });
 
   return {
-    ...motion,
     lastFix: fix,
-    position: isDrift ? filter.position : motion.average,
-    reportsSpeed: filter.reportsSpeed || !isStationary(motion),
+    average,
+    position: isDrift ? filter.position : average,
+    speedMps,
+    isStationary,
+    reportsSpeed: filter.reportsSpeed || !isStationary,
   };
 }

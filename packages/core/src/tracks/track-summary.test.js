@@ -175,6 +175,22 @@ for (const [errorKind, correlation] of [
   });
 }
 
+test("noise in the speed of a phone that is standing still is not movement", () => {
+  const walk = createSimulatedWalk({ correlation: 0.98, accuracyM: 10 });
+  const walkFixes = [
+    ...walk.walkDistance({ distanceM: 200 }),
+    ...walk.standStill({ durationS: 10 }),
+  ];
+  const noisyFixes = walk
+    .standStill({ durationS: 600 })
+    .map((fix, index) => ({ ...fix, speed: 0.6 * (index % 2) }));
+
+  assert.equal(
+    measureTrackM([...walkFixes, ...noisyFixes]),
+    measureTrackM(walkFixes),
+  );
+});
+
 test("one fix that jumps 300 m adds no length", () => {
   const fixes = createSimulatedWalk().walkDistance({ distanceM: 200 });
   fixes[70] = { ...fixes[70], ...computeDestination(fixes[70], 300, 0) };
