@@ -1,10 +1,14 @@
 import assert from "node:assert/strict";
 import { once } from "node:events";
-import { readFileSync } from "node:fs";
 import { createServer } from "node:http";
 import { test } from "node:test";
+import {
+  buildIsoViewport,
+  buildPdf,
+} from "../packages/core/test-support/build-pdf.js";
 import { openPhone } from "./harness/index.js";
 import {
+  cropSheet,
   getSamplePath,
   importPdf,
   listPhoneFiles,
@@ -21,21 +25,22 @@ import {
 const MARK_PAGE_POINT = [300, 800];
 const MARK_POSITION = { lat: -33.632006, lon: 150.337491 };
 
-const SIGNED_PATH = "/maps/Currawong%20Gap.pdf?signature=a%2Bb%2Fc";
+const SIGNED_PATH = "/maps/Division%20B.pdf?signature=a%2Bb%2Fc";
 
-async function assertMarkIsInPlace(phone, { overzoom, maxErrorM }) {
+async function assertMarkPosition(phone, { overzoom, maxErrorM }) {
   const errorM = await measureMarkErrorM(phone, MARK_POSITION, { overzoom });
   assert.ok(errorM <= maxErrorM, `the mark is ${errorM} m from its position`);
 }
 
-/** Serves a sample at `SIGNED_PATH` and nowhere else, and returns its link. */
-async function servePdf(t, fileName) {
+/** Serves a small map at `SIGNED_PATH` and nowhere else, and returns its link. */
+async function servePdf(t) {
+  const bytes = await buildPdf([{ VP: [buildIsoViewport()] }]);
   const server = createServer((request, response) => {
     response.writeHead(request.url === SIGNED_PATH ? 200 : 403, {
       "Access-Control-Allow-Origin": "*",
       Connection: "close",
     });
-    response.end(readFileSync(getSamplePath(fileName)));
+    response.end(bytes);
   });
   await once(server.listen(0, "127.0.0.1"), "listening");
   t.after(() => server.close());
@@ -64,6 +69,13 @@ test("PDF maps on a free iPhone with no network", async (t) => {
 
     await assertSheetIsFitted(phone);
     await phone.waitForText("You are on this map");
+  });
+
+  await t.test("cropping the margins stores edge tiles", async () => {
+    await cropSheet(phone);
+
+    const paths = await listPhoneFiles(phone);
+    assert.ok(paths.some((path) => path.includes("/overview/edge/14/")));
   });
 
   await t.test("neither import leaves a temporary file", async () => {
@@ -100,13 +112,13 @@ test("PDF maps on a free iPhone with no network", async (t) => {
       await phone.restartApp();
 
       // One screen pixel at this zoom.
-      await assertMarkIsInPlace(phone, { overzoom: -0.4, maxErrorM: 10 });
+      await assertMarkPosition(phone, { overzoom: -0.4, maxErrorM: 10 });
     },
   );
 
   await t.test("the sheet stays in place beyond its last zoom", async () => {
     // One pixel of the overview.
-    await assertMarkIsInPlace(phone, { overzoom: 2, maxErrorM: 4 });
+    await assertMarkPosition(phone, { overzoom: 2, maxErrorM: 4 });
   });
 });
 
@@ -114,7 +126,7 @@ test("PDF maps on an Android phone with Pro", async (t) => {
   const phone = await openPhone(t, { device: { plan: "pro" } });
 
   await t.test("a signed link is downloaded for review", async () => {
-    const url = await servePdf(t, "currawong-gap-topo.pdf");
+    const url = await servePdf(t);
 
     await phone.openRoute({ pathname: "/pdf-import", params: { url } });
 
@@ -131,8 +143,8 @@ test("PDF maps on an Android phone with Pro", async (t) => {
 
       await phone.press("Add this map");
       await waitForOpenedSheet(phone);
-      await phone.press(/^Currawong Gap/);
-      await phone.waitForText("Full detail · GDA2020");
+      await phone.press(/^Division B/);
+      await phone.waitForText("Full detail · WGS 84");
 
       // The preview loads the phone's files and the app's bundled assets by URL.
       const isLocal = (url) =>

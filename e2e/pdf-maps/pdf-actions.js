@@ -23,6 +23,12 @@ export async function importPdf(phone, file) {
   await waitForOpenedSheet(phone);
 }
 
+/** Crops the opened sheet to its neatline, and waits until its edge tiles exist. */
+export async function cropSheet(phone) {
+  await phone.press("Margins", "switch");
+  await phone.waitForText("Cropped");
+}
+
 /** Returns the path of every file that the app has stored. */
 export function listPhoneFiles(phone) {
   return phone.runInApp(({ services }) => services.fileSystem.listFiles());

@@ -1,5 +1,6 @@
 import { defineScreens } from "../harness/index.js";
 import {
+  cropSheet,
   getSamplePath,
   pickPdf,
   waitForOpenedSheet,
@@ -90,7 +91,7 @@ async function visitImport(phone) {
   await phone.capture("review-one-page");
   await phone.press("Add this map");
   await waitForOpenedSheet(phone);
-  await phone.press("Margins", "switch");
+  await cropSheet(phone);
   await phone.capture("sheet-cropped");
   await phone.press("Back to PDF maps");
 
@@ -108,7 +109,7 @@ async function visitImport(phone) {
   await waitForOpenedSheet(phone);
   await phone.capture("sheet");
 
-  await phone.press("Margins", "switch");
+  await cropSheet(phone);
   await phone.map.moveTo({
     centre: { lat: -33.645, lon: 150.385 },
     zoom: 14.2,

@@ -11,6 +11,7 @@ export const PDF_MAPS_SQL = `
     viewport TEXT NOT NULL,
     has_thumbnail INTEGER NOT NULL,
     detail TEXT CHECK (detail IN ('overview', 'full')),
+    cropped_detail TEXT,
     max_zoom INTEGER,
     tiles_size_bytes INTEGER NOT NULL,
     conversion TEXT NOT NULL,

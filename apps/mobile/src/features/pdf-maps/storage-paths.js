@@ -23,10 +23,14 @@ export const getThumbnailPath = (pdfMap) =>
 export const getTileDirectory = (pdfMap, detail) =>
   `${getSheetDirectory(pdfMap)}/${detail}`;
 
+/** Returns the path of a tile in a directory from `getTileDirectory`. */
+export const getTilePath = (tileDirectory, { tileSet, z, x, y }) =>
+  `${tileDirectory}/${tileSet}/${z}/${x}/${y}`;
+
 /**
  * Returns the two `z/x/y` directories that draw a ready sheet as it is shown, the lower one first.
  * No address is in both, and either may be missing. A tile layer cannot be clipped, so the tiles
- * around the neatline are stored both with margins and without.
+ * around the neatline have a cropped copy.
  */
 export function listShownTileDirectories(pdfMap) {
   const tileSets = [pdfMap.hasMargins ? "margin" : "edge", "interior"];

@@ -23,7 +23,7 @@ export const useStrings = defineStrings("pdfMaps", {
     overview: "Preparing · {{percent}}%",
     full: "Adding full detail · {{percent}}%",
     waiting: "Waiting to convert",
-    overviewFailed: "Not prepared. Tap to see why",
+    overviewFailed: "Could not be drawn",
     fullFailed: "Could not add full detail",
     emptyTitle: "No PDF maps yet",
     emptyMessage:
@@ -155,6 +155,7 @@ export const useStrings = defineStrings("pdfMaps", {
     show: "Show this map",
     margins: "Margins",
     cropped: "Cropped",
+    cropFailed: "Could not change the margins. {{cause}}.",
     fit: "Fit",
     done: "Done",
     sharpen: "Get full detail",

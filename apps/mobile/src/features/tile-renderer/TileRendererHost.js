@@ -32,6 +32,13 @@ function RendererWebView({ session }) {
   const handleTermination = () =>
     tileRenderer.closeSession().catch(errorReporter.reportError);
 
+  function handleLoadError({ nativeEvent: { description } }) {
+    errorReporter.reportError(
+      new Error(`renderer.html failed to load: ${description}`),
+    );
+    handleTermination();
+  }
+
   // iOS may report the page under /private/var for /var, so only the file's name is compared.
   const isRendererPage = ({ url }) =>
     url.startsWith("file://") && url.endsWith("/renderer.html");
@@ -47,7 +54,7 @@ function RendererWebView({ session }) {
         allowFileAccessFromFileURLs
         allowingReadAccessToURL={readAccessUri}
         onMessage={handleMessage}
-        onError={handleTermination}
+        onError={handleLoadError}
         onContentProcessDidTerminate={handleTermination}
         onRenderProcessGone={handleTermination}
         containerStyle={styles.webView}

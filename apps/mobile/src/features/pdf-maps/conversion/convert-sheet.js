@@ -4,6 +4,7 @@ import {
   getDocumentPath,
   getThumbnailPath,
   getTileDirectory,
+  getTilePath,
 } from "../storage-paths.js";
 
 /** The long edge of a page's thumbnail. */
@@ -23,7 +24,7 @@ export function buildConversion(detail, queuedAt) {
  * @param {(step: "drawing" | "saving", progress: number) => void} options.onProgress
  */
 export async function convertSheet(
-  { pdfLibrary, tileRenderer, fileSystem },
+  { pdfLibrary, tileRenderer, fileSystem, switchTiles },
   { pdfMap, signal, onProgress },
 ) {
   const { id, page, viewport } = pdfMap;
@@ -43,11 +44,8 @@ export async function convertSheet(
 
   async function saveTiles({ tiles, checkpoint, progress, totalTileCount }) {
     await Promise.all(
-      tiles.map(({ tileSet, z, x, y, base64 }) =>
-        fileSystem.writeBase64(
-          `${tileDirectory}/${tileSet}/${z}/${x}/${y}`,
-          base64,
-        ),
+      tiles.map((tile) =>
+        fileSystem.writeBase64(getTilePath(tileDirectory, tile), tile.base64),
       ),
     );
     await pdfLibrary.updatePdfMap(id, {
@@ -80,13 +78,7 @@ export async function convertSheet(
   );
 
   onProgress("saving", 1);
-  const tilesSizeBytes = await fileSystem.getSizeBytes(tileDirectory);
-  await pdfLibrary.updatePdfMap(id, {
-    detail,
-    maxZoom,
-    tilesSizeBytes,
-    conversion: null,
-  });
+  await switchTiles(id, { detail, maxZoom, conversion: null }, signal);
   if (detail === "full")
     await fileSystem.deletePath(getTileDirectory(pdfMap, "overview"));
 }

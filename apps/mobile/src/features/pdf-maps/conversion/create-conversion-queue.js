@@ -2,6 +2,7 @@ import { createStore } from "zustand/vanilla";
 import { convertErrorToFailure } from "../pdf-map-error.js";
 import { getTileDirectory } from "../storage-paths.js";
 import { buildConversion, convertSheet } from "./convert-sheet.js";
+import { createTileSwitcher } from "./create-tile-switcher.js";
 import { createTimeEstimator } from "./time-estimator.js";
 
 const KEEP_AWAKE_TAG = "pdf-conversion";
@@ -37,6 +38,7 @@ export function createConversionQueue(dependencies) {
     isPro,
   } = dependencies;
   const store = createStore(() => ({ active: null, failures: [] }));
+  const switchTiles = createTileSwitcher(dependencies);
   let activeJob = null;
   let isDraining = false;
   let isStarted = false;
@@ -114,11 +116,14 @@ export function createConversionQueue(dependencies) {
       active: { pdfMapId: pdfMap.id, step: "drawing", remainingMs: null },
     });
     try {
-      await convertSheet(dependencies, {
-        pdfMap,
-        signal: controller.signal,
-        onProgress: handleProgress,
-      });
+      await convertSheet(
+        { ...dependencies, switchTiles },
+        {
+          pdfMap,
+          signal: controller.signal,
+          onProgress: handleProgress,
+        },
+      );
       if (
         pdfLibrary.listDocumentSheets(pdfMap).length <=
         MAX_AUTOMATIC_SHEET_COUNT
@@ -234,5 +239,7 @@ export function createConversionQueue(dependencies) {
     cancelImport,
     retryConversion,
     hasFailed,
+    /** If it rejects, the sheet keeps its margins. */
+    setMargins: (pdfMapId, hasMargins) => switchTiles(pdfMapId, { hasMargins }),
   };
 }

@@ -290,3 +290,29 @@ test("the screen stays awake only while a conversion runs", async () => {
 
   expect([...app.deviceLog.keepAwakeTags]).toEqual([]);
 });
+
+describe("cropping", () => {
+  test("a sheet keeps its margins if its edge tiles cannot be made", async () => {
+    const { id } = await startFullConversion();
+
+    const cropping = app.conversionQueue.setMargins(id, false);
+    (await app.renderer.waitForJob()).sendError("out_of_memory");
+
+    await expect(cropping).rejects.toMatchObject({ code: "out_of_memory" });
+    expect(app.pdfLibrary.getPdfMap(id).hasMargins).toBe(true);
+  });
+
+  test("a conversion that ends during cropping gets its own edge tiles", async () => {
+    const { id, job } = await startFullConversion();
+    app.conversionQueue.setMargins(id, false);
+    const overviewCrop = await app.renderer.waitForJob();
+
+    job.sendResult({ maxZoom: 15 });
+    overviewCrop.sendResult([]);
+
+    expect(await app.renderer.waitForJob()).toMatchObject({
+      jobName: "planCrop",
+      parameters: { maxZoom: 15 },
+    });
+  });
+});

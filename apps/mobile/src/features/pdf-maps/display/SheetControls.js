@@ -3,7 +3,7 @@ import Check from "lucide-react-native/icons/check";
 import Crop from "lucide-react-native/icons/crop";
 import Scan from "lucide-react-native/icons/scan";
 import { View } from "react-native";
-import { useServices } from "../../../runtime/index.js";
+import { useInstance, useServices } from "../../../runtime/index.js";
 import {
   Button,
   ButtonRow,
@@ -11,8 +11,11 @@ import {
   Slider,
   SwitchRow,
   Text,
+  useAction,
+  useSnackbar,
 } from "../../../ui/index.js";
-import { useDisplayChange } from "../pdf-map-instances.js";
+import { convertErrorToFailure } from "../pdf-map-error.js";
+import { getConversionQueue, useDisplayChange } from "../pdf-map-instances.js";
 import { useStrings } from "../strings.js";
 
 // Above zero, so that a sheet that is switched on can always be seen.
@@ -25,7 +28,7 @@ export function SheetControls({ pdfMap, onFit, onDone }) {
   const styles = useStyles();
   const { platform } = useServices();
   const changeDisplay = useDisplayChange();
-  const { id, hasMargins, isVisible, opacity } = pdfMap;
+  const { id, isVisible, opacity } = pdfMap;
 
   // What surrounds an inset is another map, which its georeferencing would misplace.
   const canShowMargins =
@@ -47,20 +50,7 @@ export function SheetControls({ pdfMap, onFit, onDone }) {
         />
       )}
       <ButtonRow>
-        {canShowMargins && (
-          <Button
-            grow
-            variant={hasMargins ? "secondary" : "accent"}
-            role="switch"
-            aria-checked={hasMargins}
-            haptic="selection"
-            icon={Crop}
-            aria-label={t("sheet.margins")}
-            label={t(hasMargins ? "sheet.margins" : "sheet.cropped")}
-            style={[styles.button, !hasMargins && styles.cropped]}
-            onPress={() => changeDisplay(id, { hasMargins: !hasMargins })}
-          />
-        )}
+        {canShowMargins && <MarginsButton pdfMap={pdfMap} />}
         <Button
           grow
           variant="secondary"
@@ -78,6 +68,43 @@ export function SheetControls({ pdfMap, onFit, onDone }) {
         />
       </ButtonRow>
     </>
+  );
+}
+
+function MarginsButton({ pdfMap: { id, hasMargins } }) {
+  const t = useStrings();
+  const styles = useStyles();
+  const { errorReporter } = useServices();
+  const conversionQueue = useInstance(getConversionQueue);
+  const showSnackbar = useSnackbar();
+
+  const { runAction, isRunning } = useAction(async () => {
+    try {
+      await conversionQueue.setMargins(id, !hasMargins);
+    } catch (error) {
+      const { code } = convertErrorToFailure(error, errorReporter);
+      const cause = t(`failure.${code}.title`);
+      showSnackbar({
+        tone: "warning",
+        message: t("sheet.cropFailed", { cause }),
+      });
+    }
+  });
+
+  return (
+    <Button
+      grow
+      variant={hasMargins ? "secondary" : "accent"}
+      role="switch"
+      aria-checked={hasMargins}
+      haptic="selection"
+      icon={Crop}
+      aria-label={t("sheet.margins")}
+      label={t(hasMargins ? "sheet.margins" : "sheet.cropped")}
+      busy={isRunning}
+      style={[styles.button, !hasMargins && styles.cropped]}
+      onPress={runAction}
+    />
   );
 }
 

@@ -24,7 +24,9 @@ export function ImportReview({ review, onAddFrames }) {
   const pdfMaps = usePdfMaps();
   const positionTracker = useInstance(getPositionTracker);
   const mapPages = review.pages.filter((page) => page.mainViewport);
-  const [earlierPdfMaps] = useState(pdfMaps);
+  // The sheets that this review adds must not show as repeats while it closes.
+  const [earlierIds] = useState(() => pdfMaps.map(({ id }) => id));
+  const earlierPdfMaps = pdfMaps.filter(({ id }) => earlierIds.includes(id));
   const [choices, setChoices] = useState(() => ({
     mapName: suggestMapName(review.fileName, review.title),
     pageIndexes: [

@@ -1,7 +1,7 @@
 import { spacing } from "@flankline/core/design";
 import { formatByteSize } from "@flankline/core/units";
 import { useState } from "react";
-import { FlatList, StyleSheet, View } from "react-native";
+import { FlatList, StyleSheet, useWindowDimensions, View } from "react-native";
 import { Button, OptionTile, Section } from "../../../ui/index.js";
 import { PageStage } from "../PageStage.js";
 import { PageThumbnail } from "../PageThumbnail.js";
@@ -10,9 +10,15 @@ import { useStrings } from "../strings.js";
 
 // Three pages fill the row. With more, the tiles narrow so that the fourth shows that the row scrolls.
 const FULL_ROW_PAGE_COUNT = 3;
-const TILE_WIDTH_PT = 114;
-const SCROLLING_TILE_WIDTH_PT = 100;
+const SCROLLING_ROW_PAGE_COUNT = 3.4;
+const MAX_TILE_WIDTH_PT = 128;
 const THUMBNAIL_HEIGHT_PT = 118;
+
+function computeTileWidthPt(windowWidthPt, tileCount) {
+  const rowWidthPt = windowWidthPt - 2 * spacing.lg;
+  const stridePt = (rowWidthPt + spacing.sm) / tileCount;
+  return Math.min(MAX_TILE_WIDTH_PT, stridePt - spacing.sm);
+}
 
 /** The pages of a PDF as thumbnails. Any of those with a map can be selected. */
 export function PagePicker({
@@ -21,6 +27,7 @@ export function PagePicker({
   onChange,
 }) {
   const t = useStrings();
+  const windowWidthPt = useWindowDimensions().width;
   const isScrolling = pages.length > FULL_ROW_PAGE_COUNT;
   const [initialScrollIndex] = useState(
     isScrolling ? Math.max(0, pageIndexes[0] - 2) : 0,
@@ -37,7 +44,10 @@ export function PagePicker({
     );
   }
 
-  const widthPt = isScrolling ? SCROLLING_TILE_WIDTH_PT : TILE_WIDTH_PT;
+  const widthPt = computeTileWidthPt(
+    windowWidthPt,
+    isScrolling ? SCROLLING_ROW_PAGE_COUNT : FULL_ROW_PAGE_COUNT,
+  );
   const stridePt = widthPt + spacing.sm;
   const mapPageIndexes = pages
     .filter((page) => page.mainViewport)

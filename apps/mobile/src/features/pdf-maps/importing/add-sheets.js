@@ -67,6 +67,7 @@ export async function addSheets(
     viewport,
     hasThumbnail: page.index in thumbnailPaths,
     detail: null,
+    croppedDetail: null,
     maxZoom: null,
     tilesSizeBytes: 0,
     conversion: buildConversion("overview", nowMs),

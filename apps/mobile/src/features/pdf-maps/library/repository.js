@@ -10,6 +10,7 @@
  * @property {object} viewport The frame's georeferencing.
  * @property {boolean} hasThumbnail
  * @property {"overview" | "full" | null} detail The finished tiles; null until the overview exists.
+ * @property {"overview" | "full" | null} croppedDetail The detail that has edge tiles.
  * @property {number | null} maxZoom
  * @property {number} tilesSizeBytes
  * @property {{ detail: string, queuedAt: number, progress: number, totalTileCount?: number, checkpoint?: number } | null} conversion
@@ -24,11 +25,12 @@ const SELECT_SQL = `
   SELECT id, name, fingerprint, file_name AS fileName, file_size_bytes AS fileSizeBytes,
     page_count AS pageCount, page, viewport, has_thumbnail AS hasThumbnail, detail,
     max_zoom AS maxZoom, tiles_size_bytes AS tilesSizeBytes, conversion, is_visible AS isVisible,
-    has_margins AS hasMargins, opacity, created_at AS createdAt, opened_at AS openedAt
+    cropped_detail AS croppedDetail, has_margins AS hasMargins,
+    opacity, created_at AS createdAt, opened_at AS openedAt
   FROM pdf_maps ORDER BY rowid`;
 
 const CHANGING_COLUMNS = `name, has_thumbnail, detail, max_zoom, tiles_size_bytes, conversion,
-  is_visible, has_margins, opacity, opened_at`;
+  is_visible, has_margins, opacity, opened_at, cropped_detail`;
 
 function listChangingValues(pdfMap) {
   return [
@@ -42,6 +44,7 @@ function listChangingValues(pdfMap) {
     Number(pdfMap.hasMargins),
     pdfMap.opacity,
     pdfMap.openedAt,
+    pdfMap.croppedDetail,
   ];
 }
 
@@ -76,7 +79,7 @@ export async function insertPdfMaps(database, pdfMaps) {
       await transaction.run(
         `INSERT INTO pdf_maps (id, fingerprint, file_name, file_size_bytes, page_count, page, viewport,
            created_at, ${CHANGING_COLUMNS})
-         VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)`,
+         VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)`,
         [
           id,
           fingerprint,
@@ -96,7 +99,7 @@ export async function insertPdfMaps(database, pdfMaps) {
 /** Writes the fields of `pdfMap` that can change after import. */
 export async function updatePdfMapRow(database, pdfMap) {
   await database.run(
-    `UPDATE pdf_maps SET (${CHANGING_COLUMNS}) = (?, ?, ?, ?, ?, ?, ?, ?, ?, ?) WHERE id = ?`,
+    `UPDATE pdf_maps SET (${CHANGING_COLUMNS}) = (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?) WHERE id = ?`,
     [...listChangingValues(pdfMap), pdfMap.id],
   );
 }
