@@ -64,7 +64,7 @@ async function visitOfflinePacks(phone) {
   await phone.waitForText("No downloaded areas");
   await phone.capture("storage-empty");
   await phone.press("Download the current map");
-  await phone.waitForText("Full detail");
+  await phone.waitForText("Most detail");
   await phone.capture("download");
   await phone.page.getByText("Change area").click();
   await phone.waitForText("Choose the area");
@@ -78,6 +78,7 @@ async function visitOfflinePacks(phone) {
   await phone.capture("download-waiting");
   await phone.setDevice({ isOnline: true });
   await phone.waitForText("Ready offline");
+  await phone.capture("download-ready");
   await phone.openRoute("/offline-storage");
   await phone.waitForText("Free on this phone");
   await phone.capture("storage");
@@ -141,17 +142,18 @@ async function visitProviderFailures(phone) {
   );
   await phone.setDevice({ isOnline: true });
   await phone.map.moveTo({ ...FIRE_VIEW, zoom: 11.8 });
-  await phone.waitForText("Feed is down");
+  await phone.waitForText("Feed down");
   await phone.capture("feed-down");
   await phone.press("Layers");
-  await phone.page
-    .getByText("Needs provider credentials")
-    .scrollIntoViewIfNeeded();
+  const filterField = phone.page.getByPlaceholder("Filter layers");
+  await filterField.fill("needs");
+  await phone.waitForText(/^2 of/);
   await phone.capture("locked");
+  await filterField.clear();
 
   await phone.page.route("**/feeds/**", (route) => route.abort());
   await toggleLayer(phone, "Hotspots, Australia");
-  await phone.waitForText("Server not answering");
+  await phone.waitForText("No server contact");
   await phone.capture("unreachable");
   await phone.page.unrouteAll({ behavior: "ignoreErrors" });
 }

@@ -113,7 +113,7 @@ test("saved wind arrows give their age where the centre has no forecast", () => 
 test("an outage gives the age of the last good data", () => {
   assert.equal(
     describeIncidents({ isFailing: true }),
-    "Feed is down · last data 38 min ago",
+    "Feed down · last data 38 min ago",
   );
 });
 

@@ -5,7 +5,6 @@ const {
   colorText: INK,
   colorSurface: WHITE,
   colorAccent: ACCENT,
-  colorPrimary: PRIMARY,
 } = lightColors;
 const EMERGENCY_RED = "#D8261D";
 const MAX_CAMERA_COUNT = 9;
@@ -123,7 +122,7 @@ export const FEED_MARKERS = Object.fromEntries([
     buildMarker(
       44,
       44,
-      renderHaloedShape("M22 3l9 16-6.8-2.5V41h-4.4V16.5L13 19z", PRIMARY, 1),
+      renderHaloedShape("M22 3l9 16-6.8-2.5V41h-4.4V16.5L13 19z", ACCENT, 1.8),
     ),
   ],
   [

@@ -59,7 +59,7 @@ export const LAYER_STRINGS = {
     saved: "Saved {{age}}",
     savedInPart: "Saved {{age}}, for part of this view",
     savedCoarse: "Saved {{age}}, in low detail",
-    failing: "Feed is down · last data {{age}}",
+    failing: "Feed down · last data {{age}}",
     updated: "Updated {{age}}",
   },
   legend: {

@@ -22,16 +22,18 @@ export function HotspotLegend() {
       <Text {...NOTICE_TEXT_PROPS} style={styles.title}>
         {context.t("hotspots.legend")}
       </Text>
-      {listHotspotLegend({ hotspots, hours: hotspotHours }, context).map(
-        ({ markerId, label }) => (
-          <View key={markerId} style={styles.entry}>
-            <FeedIcon markerId={markerId} size={22} />
-            <Text {...NOTICE_TEXT_PROPS} color="colorTextSecondary">
-              {label}
-            </Text>
-          </View>
-        ),
-      )}
+      <View style={styles.entries}>
+        {listHotspotLegend({ hotspots, hours: hotspotHours }, context).map(
+          ({ markerId, label }) => (
+            <View key={markerId} style={styles.entry}>
+              <FeedIcon markerId={markerId} size={22} />
+              <Text {...NOTICE_TEXT_PROPS} color="colorTextSecondary">
+                {label}
+              </Text>
+            </View>
+          ),
+        )}
+      </View>
     </Card>
   );
 }
@@ -47,5 +49,11 @@ const styles = StyleSheet.create({
     pointerEvents: "none",
   },
   title: { flexGrow: 1 },
+  entries: {
+    flexShrink: 1,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    columnGap: spacing.xs,
+  },
   entry: { flexDirection: "row", alignItems: "center" },
 });

@@ -53,7 +53,7 @@ export function BasemapPicker({ options }) {
   const store = useInstance(getBasemapStore);
   const basemap = useBasemap();
   const { centre } = useMapView();
-  const width = useWindowDimensions().width * OPTION_WIDTH_FRACTION;
+  const minWidth = useWindowDimensions().width * OPTION_WIDTH_FRACTION;
 
   return (
     <ScrollView
@@ -77,7 +77,7 @@ export function BasemapPicker({ options }) {
           onPress={() =>
             store.setState({ style, sourceId: source?.id ?? null })
           }
-          style={[styles.option, { width }]}
+          style={[styles.option, { minWidth }]}
         >
           <View style={styles.thumbnail}>
             <Image
@@ -111,12 +111,12 @@ const styles = StyleSheet.create({
     paddingTop: 6,
     gap: spacing.sm,
   },
-  option: { flexGrow: 1, maxWidth: 150, justifyContent: "flex-start" },
+  option: { flexGrow: 1, maxWidth: 240, justifyContent: "flex-start" },
   thumbnail: {
     alignSelf: "stretch",
     height: 48,
     borderRadius: radii.sm,
     overflow: "hidden",
   },
-  image: { width: "100%", height: "100%" },
+  image: { position: "absolute", width: "100%", height: "100%" },
 });

@@ -47,7 +47,8 @@ const styles = StyleSheet.create({
   },
   entry: {
     flexGrow: 1,
-    flexBasis: "50%",
+    minWidth: "50%",
+    maxWidth: "100%",
     flexDirection: "row",
     alignItems: "center",
     gap: spacing.xs,

@@ -2,7 +2,7 @@ import { defineStrings } from "../../runtime/index.js";
 
 export const useStrings = defineStrings("layers", {
   offline: "Offline",
-  unreachable: "Server not answering",
+  unreachable: "No server contact",
   savedData: "showing saved data",
   downloadOffline: "Download for offline use",
   googleBasemaps: {
@@ -14,7 +14,7 @@ export const useStrings = defineStrings("layers", {
     title: "Offline, with no basemap here",
     advice: "Use a PDF map, or download this area",
     sheetTitle: "No basemap here",
-    stillWorking: "Your position, search and drawing still work.",
+    stillWorking: "GPS, search and drawing still work.",
     pdfMaps: "Use a PDF map",
     pdfMapsDetail: "Opens and imports with no signal",
     downloads: "Go to a downloaded area",

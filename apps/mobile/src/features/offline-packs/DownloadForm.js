@@ -3,40 +3,28 @@ import {
   selectBasemapSource,
 } from "@flankline/core/layers";
 import { getBoundsCentre, intersectsBounds } from "@flankline/core/measurement";
-import { formatByteSize, formatInteger } from "@flankline/core/units";
 import { useQuery } from "@tanstack/react-query";
 import CloudOff from "lucide-react-native/icons/cloud-off";
-import Download from "lucide-react-native/icons/download";
 import Scan from "lucide-react-native/icons/scan";
 import { useState } from "react";
 import { useInstance, useServices } from "../../runtime/index.js";
 import {
-  Banner,
   Button,
   EmptyState,
   ListGroup,
   ListRow,
-  RadioRow,
   Screen,
   Section,
-  Select,
   Subtitle,
 } from "../../ui/index.js";
-import {
-  useCatalogue,
-  useIsServerOffline,
-  useLayerSettings,
-} from "../feeds/index.js";
+import { useCatalogue, useLayerSettings } from "../feeds/index.js";
 import { useBasemap, usePanels } from "../map/index.js";
 import { countMissingPhotos } from "../photos/index.js";
 import { AreaPreview } from "./AreaPreview.js";
-import { useAreaSize, useFreeBytes } from "./pack-hooks.js";
+import { BasemapRow, DetailOptions, StartButton } from "./DownloadControls.js";
+import { useAreaSize } from "./pack-hooks.js";
 import { getPackDownloader } from "./pack-instances.js";
-import {
-  getDefaultOption,
-  listPackOptions,
-  RESERVED_BYTES,
-} from "./pack-plan.js";
+import { getDefaultOption, listPackOptions } from "./pack-plan.js";
 import { useStrings } from "./strings.js";
 
 const AVERAGE_PHOTO_BYTES = 600_000;
@@ -151,19 +139,10 @@ function PackOptions({ map, bounds, sources, onChangeArea, onStart }) {
             chevron
             onPress={onChangeArea}
           />
-          <ListRow
-            title={t("download.basemap")}
-            action={
-              <Select
-                label={t("download.basemap")}
-                options={basemaps.map((source) => ({
-                  value: source.id,
-                  label: source.name,
-                }))}
-                value={basemap.id}
-                onChange={(sourceId) => setBasemapChoice({ sourceId })}
-              />
-            }
+          <BasemapRow
+            basemaps={basemaps}
+            basemap={basemap}
+            onChange={(sourceId) => setBasemapChoice({ sourceId })}
           />
         </ListGroup>
       </Section>
@@ -174,62 +153,5 @@ function PackOptions({ map, bounds, sources, onChangeArea, onStart }) {
       />
       <Subtitle>{contents.filter(Boolean).join(" ")}</Subtitle>
     </Screen>
-  );
-}
-
-function DetailOptions({ options, selectedId, onSelect }) {
-  const t = useStrings();
-
-  return (
-    <Section title={t("download.detail")}>
-      <ListGroup>
-        {options.map(
-          ({ id, sources, tileCount, estimatedBytes, isTooLarge }) => (
-            <RadioRow
-              key={id}
-              title={t(`download.details.${id}`)}
-              subtitle={
-                isTooLarge
-                  ? t("download.tooLarge")
-                  : t("download.detailSummary", {
-                      zoom: sources[0].maxZoom,
-                      tileCount: formatInteger(tileCount),
-                    })
-              }
-              value={!isTooLarge && formatByteSize(estimatedBytes)}
-              selected={id === selectedId}
-              disabled={isTooLarge}
-              onPress={() => onSelect(id)}
-            />
-          ),
-        )}
-      </ListGroup>
-    </Section>
-  );
-}
-
-function StartButton({ option: { estimatedBytes, isTooLarge }, onPress }) {
-  const t = useStrings();
-  const isOffline = useIsServerOffline();
-  const freeBytes = useFreeBytes() ?? Infinity;
-
-  if (isTooLarge) return <Banner title={t("download.areaTooLarge")} />;
-  if (estimatedBytes > freeBytes - RESERVED_BYTES)
-    return (
-      <Banner
-        title={t("download.noSpace", { size: formatByteSize(freeBytes) })}
-      />
-    );
-  return (
-    <>
-      {isOffline && (
-        <Banner icon={CloudOff} title={t("download.unreachable")} />
-      )}
-      <Button
-        icon={Download}
-        label={t("download.start", { size: formatByteSize(estimatedBytes) })}
-        onPress={onPress}
-      />
-    </>
   );
 }

@@ -1,5 +1,5 @@
 import { useQuery } from "@tanstack/react-query";
-import { useLocalSearchParams } from "expo-router";
+import { useLocalSearchParams, useRouter } from "expo-router";
 import MapIcon from "lucide-react-native/icons/map";
 import Plus from "lucide-react-native/icons/plus";
 import { useMemo, useState } from "react";
@@ -51,21 +51,33 @@ export function OfflineDownloadScreen() {
       />
     );
 
+  return <MapDownloads packs={packs} onAdd={() => setIsAdding(true)} />;
+}
+
+function MapDownloads({ packs, onAdd }) {
+  const t = useStrings();
+  const router = useRouter();
+
   return (
     <Screen
       title={t("download.title")}
       footer={
         <Button
-          variant="secondary"
-          icon={Plus}
-          label={t("download.another")}
-          onPress={() => setIsAdding(true)}
+          icon={MapIcon}
+          label={t("download.backToMap")}
+          onPress={() => router.dismissTo("/")}
         />
       }
     >
       {[...packs].reverse().map((pack) => (
         <PackCard key={pack.id} pack={pack} />
       ))}
+      <Button
+        variant="secondary"
+        icon={Plus}
+        label={t("download.another")}
+        onPress={onAdd}
+      />
     </Screen>
   );
 }

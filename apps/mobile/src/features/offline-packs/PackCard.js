@@ -96,7 +96,6 @@ function PackProgress({ pack }) {
   return (
     <>
       <ProgressBar progress={progress} label={label} />
-      <ProgressSteps steps={steps} />
       {pack.state === "downloading" && (
         <Subtitle>{t("continuesNote")}</Subtitle>
       )}
@@ -108,6 +107,7 @@ function PackProgress({ pack }) {
       {pack.state === "failed" && (
         <Banner title={t([`errors.${pack.errorCode}`, "errors.other"])} />
       )}
+      <ProgressSteps steps={steps} />
     </>
   );
 }

@@ -48,7 +48,7 @@ export const useStrings = defineStrings("offlinePacks", {
     cancel: "Keep it",
   },
   download: {
-    title: "Download for offline use",
+    title: "Offline download",
     area: "Area",
     areaSize: "{{width}} × {{height}}",
     changeArea: "Change area",
@@ -57,7 +57,7 @@ export const useStrings = defineStrings("offlinePacks", {
     details: {
       overview: "Overview",
       standard: "Standard",
-      full: "Full detail",
+      full: "Most detail",
     },
     detailSummary: "To zoom {{zoom}} · {{tileCount}} tiles",
     tooLarge: "Too large for this area",
@@ -67,6 +67,7 @@ export const useStrings = defineStrings("offlinePacks", {
     photos_one: "1 photo will download too.",
     photos_other: "{{count}} photos will download too.",
     start: "Download about {{size}}",
+    backToMap: "Back to the map",
     another: "Download another area",
     areaTooLarge: "This area is too large. Choose a smaller one.",
     noSpace:
