@@ -6,8 +6,10 @@ import {
 } from "../packages/core/test-support/build-pdf.js";
 import { openRenderer } from "./tile-renderer/open-renderer.js";
 import {
+  addEdgeTiles,
   collectTiles,
   drawMark,
+  formatTileAddress,
   measureMarkErrorPx,
   prepareConversion,
   readPixels,
@@ -15,6 +17,11 @@ import {
 
 const RED_PAGE = "1 0 0 rg 0 0 400 400 re f\n";
 const FRAME_WITH_MARGINS = buildIsoViewport({ BBox: [100, 100, 300, 300] });
+const INSET_FRAME = buildIsoViewport({
+  BBox: [240, 240, 280, 280],
+  bounds: [140, -30, 141, -29],
+});
+const INSET_COORDINATE = [150.08, -33.92];
 const MARGIN_COORDINATE = [149.999, -33.95];
 const CROPPED = { tileSets: ["interior", "edge"] };
 
@@ -25,8 +32,7 @@ const preparePage = async (page, detail = "overview") =>
   prepareConversion(renderer, await buildPdf([page]), detail);
 const convertPage = async (page) =>
   collectTiles(renderer, await preparePage(page));
-const listAddresses = (tiles) =>
-  new Set(tiles.map(({ tileSet, z, x, y }) => `${tileSet}/${z}/${x}/${y}`));
+const listAddresses = (tiles) => new Set(tiles.map(formatTileAddress));
 
 /** Rounds each RGBA channel to 0 or 1, since tiles are lossy. */
 async function readColour(pyramid, coordinate, options) {
@@ -86,10 +92,15 @@ test("a mark east of the antimeridian lands within 1 px", async () => {
 });
 
 test("a sheet with margins", async (t) => {
-  const pyramid = await convertPage({
+  const parameters = await preparePage({
     content: RED_PAGE,
-    VP: [FRAME_WITH_MARGINS],
+    VP: [FRAME_WITH_MARGINS, INSET_FRAME],
   });
+  const pyramid = await addEdgeTiles(
+    renderer,
+    parameters,
+    await collectTiles(renderer, parameters),
+  );
 
   await t.test("shows its margin in the page's colour", async () => {
     assert.deepEqual(
@@ -109,6 +120,13 @@ test("a sheet with margins", async (t) => {
     assert.deepEqual(
       await readColour(pyramid, [150.001, -33.95], CROPPED),
       [1, 0, 0, 1],
+    );
+  });
+
+  await t.test("is transparent under an inset when cropped", async () => {
+    assert.deepEqual(
+      await readColour(pyramid, INSET_COORDINATE, CROPPED),
+      [0, 0, 0, 0],
     );
   });
 

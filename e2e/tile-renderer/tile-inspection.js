@@ -18,6 +18,31 @@ export async function collectTiles(renderer, parameters) {
   return { tiles, maxZoom };
 }
 
+/** Returns `tileSet/z/x/y`. */
+export const formatTileAddress = ({ tileSet, z, x, y }) =>
+  `${tileSet}/${z}/${x}/${y}`;
+
+/** Runs `cropTiles` on a result of `collectTiles`, and returns it with the `edge` set added. */
+export async function addEdgeTiles(
+  renderer,
+  { page, viewport },
+  { tiles, maxZoom },
+) {
+  const tilesByAddress = new Map(
+    tiles.map((tile) => [formatTileAddress(tile), tile]),
+  );
+  const edgeTiles = [];
+  await renderer.client.cropTiles(
+    { page, viewport, maxZoom },
+    {
+      readTile: (address) =>
+        tilesByAddress.get(formatTileAddress(address)).base64,
+      writeTile: (tile) => edgeTiles.push(tile),
+    },
+  );
+  return { tiles: [...tiles, ...edgeTiles], maxZoom };
+}
+
 /** Runs in the page, which can decode both tile formats. */
 async function drawMosaic({ placedTiles, sizePx }) {
   const context = new OffscreenCanvas(sizePx, sizePx).getContext("2d", {

@@ -38,7 +38,8 @@ writeFileSync(
 <title>Flankline tile renderer</title>
 <script type="text/plain" id="licences">${licenceText}</script>
 <script type="text/plain" id="pdfium-wasm">${readFileSync(wasmPath, "base64")}</script>
-<script type="text/plain" id="worker-source">${bundleScript("src/worker/main.js")}</script>
+<script type="text/plain" id="inspect-worker">${bundleScript("src/worker/inspect-main.js")}</script>
+<script type="text/plain" id="render-worker">${bundleScript("src/worker/render-main.js")}</script>
 <script>${bundleScript("src/page/main.js")}</script>
 `,
 );

@@ -126,8 +126,19 @@ export function createRendererClient({
     });
   }
 
+  /** Writes the `edge` set of a converted sheet from its stored `margin` tiles, one at a time. */
+  async function cropTiles(parameters, { signal, readTile, writeTile }) {
+    for (const region of await runJob("planCrop", parameters, { signal })) {
+      const { tileSet, z, x, y } = region;
+      const base64 = await readTile({ tileSet: "margin", z, x, y });
+      const cropped = await runJob("cropTile", { base64, region }, { signal });
+      await writeTile({ tileSet, z, x, y, base64: cropped.base64 });
+    }
+  }
+
   return {
     receiveMessage,
+    cropTiles,
 
     /** iOS suspends the page in the background, so that time must not count as a stall. */
     setSuspended(value) {

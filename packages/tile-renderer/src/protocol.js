@@ -22,6 +22,9 @@ export const PDF_CHUNK_SIZE_BYTES = 1024 * 1024;
 /** The width and height of every tile image. */
 export const TILE_SIZE_PX = 512;
 
+/** Images pass from the Worker to the page as RGBA. */
+export const PIXEL_SIZE_BYTES = 4;
+
 /** A job failure with a stable `code`. docs/GEOPDF.md lists the codes. */
 export class RendererError extends Error {
   constructor(code, message, { crsName } = {}) {

@@ -1,21 +1,33 @@
+import { PIXEL_SIZE_BYTES } from "../protocol.js";
+
 const JPEG_QUALITY = 0.85;
 
-/** Creates a context that stays in main memory, since its pixels are only written and encoded. */
-export function createCanvasContext(width, height) {
+/** Creates a context that stays in main memory, since its pixels are encoded and never displayed. */
+export function createCanvasContext(width, height, { isOpaque = false } = {}) {
   const canvas = Object.assign(document.createElement("canvas"), {
     width,
     height,
   });
-  return canvas.getContext("2d", { willReadFrequently: true });
+  return canvas.getContext("2d", {
+    alpha: !isOpaque,
+    willReadFrequently: true,
+  });
 }
 
-/** Replaces the content of a context with RGBA `pixels` of the same size. */
-export function putPixels(context, pixels) {
-  const imageData = new ImageData(
-    new Uint8ClampedArray(pixels.buffer),
-    context.canvas.width,
+/** Fills a whole canvas with white, the colour of paper. */
+export function fillWhite(context) {
+  context.fillStyle = "white";
+  context.fillRect(0, 0, context.canvas.width, context.canvas.height);
+}
+
+/** Copies an image from the Worker to the top left of a canvas. */
+export function putImage(context, { buffer, widthPx, heightPx }) {
+  const bytes = new Uint8ClampedArray(
+    buffer,
+    0,
+    widthPx * heightPx * PIXEL_SIZE_BYTES,
   );
-  context.putImageData(imageData, 0, 0);
+  context.putImageData(new ImageData(bytes, widthPx), 0, 0);
 }
 
 /**

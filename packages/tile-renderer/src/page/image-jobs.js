@@ -1,5 +1,6 @@
 import { decodeBase64 } from "./base64.js";
-import { drawAndEncode } from "./canvas.js";
+import { drawAndEncode, fillWhite } from "./canvas.js";
+import { encodeMaskedTile } from "./masked-tile.js";
 
 /** `image.decode()` waits for a frame, which a covered WebView may never draw. */
 async function loadImage(blob) {
@@ -40,13 +41,16 @@ export async function transcodeImage({ base64, mimeType, crop, ...size }) {
   const { widthPx = width, heightPx = height } = size;
 
   function drawImage(context) {
-    if (mimeType === "image/jpeg") {
-      // JPEG would turn transparent pixels black.
-      context.fillStyle = "white";
-      context.fillRect(0, 0, widthPx, heightPx);
-    }
+    // JPEG would turn transparent pixels black.
+    if (mimeType === "image/jpeg") fillWhite(context);
     context.drawImage(image, x, y, width, height, 0, 0, widthPx, heightPx);
   }
 
   return { base64: drawAndEncode({ widthPx, heightPx, mimeType }, drawImage) };
+}
+
+/** Crops a stored tile to `region`. */
+export async function cropTile({ base64, region }) {
+  const image = await loadImage(new Blob([decodeBase64(base64)]));
+  return { base64: encodeMaskedTile(image, region) };
 }

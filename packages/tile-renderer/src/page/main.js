@@ -1,13 +1,13 @@
 import { serializeError } from "../protocol.js";
 import { decodeBase64 } from "./base64.js";
-import { rasterizeSvg, transcodeImage } from "./image-jobs.js";
+import { cropTile, rasterizeSvg, transcodeImage } from "./image-jobs.js";
 import { createWorkerJobRunner } from "./worker-jobs.js";
 
 const storeChunk = ({ base64 }) =>
   URL.createObjectURL(new Blob([decodeBase64(base64)]));
 
 /** These need the document. Every other job runs in a Worker. */
-const PAGE_JOBS = { rasterizeSvg, storeChunk, transcodeImage };
+const PAGE_JOBS = { cropTile, rasterizeSvg, storeChunk, transcodeImage };
 
 const sendMessage = (message) =>
   window.ReactNativeWebView.postMessage(JSON.stringify(message));

@@ -1,69 +1,58 @@
-import { TILE_SIZE_PX } from "../protocol.js";
-import {
-  createCanvasContext,
-  drawAndEncode,
-  encodeCanvas,
-  putPixels,
-} from "./canvas.js";
+import { drawAndEncode, encodeCanvas, putImage } from "./canvas.js";
+import { encodeMaskedTile } from "./masked-tile.js";
+import { createTilePainter } from "./tile-painter.js";
 
 /** The app parses and writes a batch on its JavaScript thread, so batches are small. */
 const BATCH_BASE64_LENGTH = 400_000;
 const BATCH_TILE_COUNT = 8;
 
-function createPageEncoder() {
-  return function encodePage({ pixels, ...page }) {
-    const base64 = drawAndEncode(
-      { ...page, mimeType: "image/jpeg" },
-      (context) => putPixels(context, pixels),
-    );
-    return { ...page, base64 };
-  };
-}
-
-/** Rounds colours to 6 bits, which is finer than JPEG's error and makes a PNG about a quarter smaller. */
-function reduceColourDepth(pixels) {
-  for (let index = 0; index < pixels.length; index++) pixels[index] |= 0x030303;
-}
-
-function fillRing(context, ring, compositeOperation) {
-  context.globalCompositeOperation = compositeOperation;
-  context.beginPath();
-  for (const [x, y] of ring) context.lineTo(x, y);
-  context.fill();
+function encodePage(image) {
+  const { pageIndex, widthPx, heightPx } = image;
+  const base64 = drawAndEncode(
+    { widthPx, heightPx, mimeType: "image/jpeg" },
+    (context) => putImage(context, image),
+  );
+  return { pageIndex, widthPx, heightPx, base64 };
 }
 
 /** @param {import("../tiling/tile-regions.js").TileRegion} region */
-function encodeRegion(context, { isOpaque, ring, holes, ...address }) {
-  if (isOpaque)
-    return { ...address, base64: encodeCanvas(context.canvas, "image/jpeg") };
+function encodeTile(canvas, region) {
+  const { tileSet, z, x, y, isOpaque } = region;
+  const base64 = isOpaque
+    ? encodeCanvas(canvas, "image/jpeg")
+    : encodeMaskedTile(canvas, region);
+  return { tileSet, z, x, y, base64 };
+}
 
-  fillRing(context, ring, "destination-in");
-  for (const hole of holes) fillRing(context, hole, "destination-out");
-  return { ...address, base64: encodeCanvas(context.canvas, "image/png") };
+function isBatchFull(tiles) {
+  const base64Length = tiles.reduce((sum, tile) => sum + tile.base64.length, 0);
+  return (
+    tiles.length >= BATCH_TILE_COUNT || base64Length >= BATCH_BASE64_LENGTH
+  );
 }
 
 function createTileEncoder() {
-  const context = createCanvasContext(TILE_SIZE_PX, TILE_SIZE_PX);
+  const { paintTiles, close } = createTilePainter();
   const tiles = [];
 
-  return function encodeTile({ pixels, regions, ...status }) {
-    if (regions.some((region) => !region.isOpaque)) reduceColourDepth(pixels);
-    putPixels(context, pixels);
-    tiles.push(...regions.map((region) => encodeRegion(context, region)));
-
-    const base64Length = tiles.reduce(
-      (sum, tile) => sum + tile.base64.length,
-      0,
+  /** A patch that only restores lower zooms has no `regions` and no `status`. */
+  function encodeImage({ regions, status, ...patch }) {
+    const canvases = paintTiles(patch);
+    tiles.push(
+      ...regions.map((region, index) => encodeTile(canvases[index], region)),
     );
-    const isBatchFull =
-      tiles.length >= BATCH_TILE_COUNT || base64Length >= BATCH_BASE64_LENGTH;
-    if (!isBatchFull && status.progress < 1) return null;
-    return { tiles: tiles.splice(0), ...status };
-  };
+
+    const isLast = status?.progress === 1;
+    return isLast || isBatchFull(tiles)
+      ? { tiles: tiles.splice(0), ...status }
+      : null;
+  }
+
+  return { encodeImage, close };
 }
 
-/** By job name: factories of the function that turns a Worker's image into an output, or null while batching. */
+/** By job name: factories of an object whose `encodeImage` turns a Worker's image into an output, or null while batching. */
 export const OUTPUT_ENCODER_FACTORIES = {
-  renderPages: createPageEncoder,
+  renderPages: () => ({ encodeImage: encodePage }),
   renderTiles: createTileEncoder,
 };

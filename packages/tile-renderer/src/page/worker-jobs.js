@@ -9,6 +9,13 @@ function takeEmbeddedText(elementId) {
   return element.textContent;
 }
 
+function createScriptUrl(elementId) {
+  const script = new Blob([takeEmbeddedText(elementId)], {
+    type: "text/javascript",
+  });
+  return URL.createObjectURL(script);
+}
+
 async function compilePdfium() {
   if (typeof WebAssembly === "undefined") {
     throw new RendererError(
@@ -26,15 +33,16 @@ async function compilePdfium() {
  * @param {(message: object) => void} sendMessage Delivers a message to the app.
  */
 export function createWorkerJobRunner(sendMessage) {
-  const workerSource = new Blob([takeEmbeddedText("worker-source")], {
-    type: "text/javascript",
-  });
-  const workerUrl = URL.createObjectURL(workerSource);
+  // Only `inspect` needs pdf-lib, which is slow to load.
+  const inspectWorkerUrl = createScriptUrl("inspect-worker");
+  const renderWorkerUrl = createScriptUrl("render-worker");
   const jobs = new Map();
   let wasmModulePromise;
 
   function stopJob(jobId) {
-    jobs.get(jobId)?.worker.terminate();
+    const job = jobs.get(jobId);
+    job?.worker.terminate();
+    job?.encoder?.close?.();
     jobs.delete(jobId);
   }
 
@@ -52,20 +60,22 @@ export function createWorkerJobRunner(sendMessage) {
     if (message.type === "result") return job.resolve(message.result);
     if (message.type === "error") throw message.error;
 
-    const output = job.encodeImage(message.image);
-    const { pixels } = message.image;
-    job.worker.postMessage({ type: "release", pixels }, [pixels.buffer]);
+    const output = job.encoder.encodeImage(message.image);
+    const { buffer } = message.image;
+    job.worker.postMessage({ type: "release", buffer }, [buffer]);
     if (output) await sendOutput(job, output);
   }
 
   function runJob({ jobId, jobName, parameters }) {
     return new Promise((resolve, reject) => {
-      const worker = new Worker(workerUrl);
+      const worker = new Worker(
+        jobName === "inspect" ? inspectWorkerUrl : renderWorkerUrl,
+      );
       const job = {
         jobId,
         worker,
         resolve,
-        encodeImage: OUTPUT_ENCODER_FACTORIES[jobName]?.(),
+        encoder: OUTPUT_ENCODER_FACTORIES[jobName]?.(),
       };
       jobs.set(jobId, job);
 

@@ -1,10 +1,25 @@
+import { fitAffine } from "@flankline/core/geopdf";
+import { TILE_SIZE_PX } from "../protocol.js";
+
 /**
  * @typedef {number[][][]} Mesh The raster position of each corner of a tile's square cells, as
  *   `mesh[row][column]`. Positions within a cell are interpolated.
  */
 
+/**
+ * @typedef {object} Cell A square of a tile, in which the projection is as good as affine.
+ * @property {number[]} rectangle Its x, y, width and height in tile pixels.
+ * @property {number[]} rasterToTile
+ */
+
 const MAX_INTERPOLATION_ERROR_PX = 0.1;
 const MAX_CELLS_PER_SIDE = 32;
+const CELL_CORNERS = [
+  [0, 0],
+  [1, 0],
+  [0, 1],
+  [1, 1],
+];
 
 function sampleMesh(raster, { z, x, y }, cellsPerSide) {
   const fractions = Array.from(
@@ -44,4 +59,29 @@ export function buildMesh(raster, tile) {
     const mesh = sampleMesh(raster, tile, cellsPerSide);
     if (cellsPerSide === MAX_CELLS_PER_SIDE || isRedundant(mesh)) return mesh;
   }
+}
+
+/**
+ * Lists the cells of a mesh, without those outside the projection's domain.
+ *
+ * @returns {Cell[]}
+ */
+export function listMeshCells(mesh) {
+  const indexes = [...mesh.slice(1).keys()];
+  const sizePx = TILE_SIZE_PX / indexes.length;
+
+  function buildCell(column, row) {
+    const corners = CELL_CORNERS.map(([x, y]) => [column + x, row + y]);
+    return {
+      rectangle: [column * sizePx, row * sizePx, sizePx, sizePx],
+      rasterToTile: fitAffine(
+        corners.map(([x, y]) => mesh[y][x]),
+        corners.map(([x, y]) => [x * sizePx, y * sizePx]),
+      ),
+    };
+  }
+
+  return indexes
+    .flatMap((row) => indexes.map((column) => buildCell(column, row)))
+    .filter(({ rasterToTile }) => rasterToTile);
 }

@@ -17,10 +17,9 @@ import { TILE_SIZE_PX } from "../protocol.js";
  * @property {(mercatorPoint: number[]) => number[]} locatePoint Returns `[x, y]` in pixels from the top left.
  */
 
-export const MAX_LONG_EDGE_PX_BY_DETAIL = { overview: 4096, full: 24_000 };
+/** @typedef {{ left: number, top: number, widthPx: number, heightPx: number }} Area A rectangle of a raster. */
 
-/** Bilinear sampling reads two rows and two columns. */
-const MIN_EDGE_PX = 2;
+export const MAX_LONG_EDGE_PX_BY_DETAIL = { overview: 4096, full: 24_000 };
 
 /** Returns the `[width, height]` of a user-space box in tile pixels at zoom 0, by the map's central scale. */
 export function measureSizeAtZoomZero(viewport, [left, bottom, right, top]) {
@@ -42,14 +41,21 @@ export function measureSizeAtZoomZero(viewport, [left, bottom, right, top]) {
 }
 
 /** @returns {Raster} */
-export function createRaster({ pageBox, viewport, detail, zoom }) {
+export function createRaster({
+  pageBox,
+  viewport,
+  detail,
+  zoom,
+  maxWidthPx = Infinity,
+}) {
   const size = measureSizeAtZoomZero(viewport, pageBox);
   const scale = Math.min(
     2 ** zoom,
     MAX_LONG_EDGE_PX_BY_DETAIL[detail] / Math.max(...size),
+    maxWidthPx / size[0],
   );
   const [widthPx, heightPx] = size.map((length) =>
-    Math.max(MIN_EDGE_PX, Math.round(length * scale)),
+    Math.max(1, Math.round(length * scale)),
   );
   const [left, bottom, right, top] = pageBox;
 

@@ -2,30 +2,30 @@ import { buildMesh } from "./mesh.js";
 
 const clamp = (value, min, max) => Math.min(max, Math.max(min, value));
 
+/** Returns the `[start, stop]` of the pixels under a mesh, plus one on each side for the bilinear filter. */
+function measurePixelRange(mesh, axis, lengthPx) {
+  const values = mesh
+    .flat()
+    .map((point) => point[axis])
+    .filter(Number.isFinite);
+  const start = clamp(Math.floor(Math.min(...values)) - 1, 0, lengthPx - 1);
+  return [
+    start,
+    clamp(Math.ceil(Math.max(...values)) + 1, start + 1, lengthPx),
+  ];
+}
+
 function createStep(raster, tile) {
   const mesh = buildMesh(raster, tile);
-  const rows = mesh
-    .flat()
-    .map(([, y]) => y)
-    .filter(Number.isFinite);
-
-  // One more row on each side feeds the bilinear filter.
-  const startRow = clamp(
-    Math.floor(Math.min(...rows)) - 1,
-    0,
-    raster.heightPx - 2,
-  );
-  const stopRow = clamp(
-    Math.ceil(Math.max(...rows)) + 1,
-    startRow + 2,
-    raster.heightPx,
-  );
-  return { tile, mesh, startRow, stopRow };
+  const [left, right] = measurePixelRange(mesh, 0, raster.widthPx);
+  const [top, bottom] = measurePixelRange(mesh, 1, raster.heightPx);
+  const area = { left, top, widthPx: right - left, heightPx: bottom - top };
+  return { tile, mesh, area, startRow: top, stopRow: bottom };
 }
 
 /**
  * Orders tiles so that one pass down the page serves them all, however the map is rotated on it.
- * A step needs the raster's rows from `startRow` up to `stopRow`, and neither value ever decreases.
+ * A step reads `area`, which ends at `stopRow`. No later step reads above `startRow`.
  *
  * @param {import("./raster.js").Raster} raster
  */

@@ -6,9 +6,14 @@ import { TILE_SIZE_PX } from "../protocol.js";
 const TILE_AREA_PX = TILE_SIZE_PX * TILE_SIZE_PX;
 const TILE_BOX = [0, 0, TILE_SIZE_PX, TILE_SIZE_PX];
 
-/** Allocates a tile, with one RGBA pixel per element. */
-export function createTilePixels() {
-  return new Int32Array(TILE_AREA_PX);
+/** A ring that crosses the antimeridian continues into an adjacent copy of the world. */
+export const ROOT_ADDRESSES = [-1, 0, 1].map((x) => ({ z: 0, x, y: 0 }));
+
+/** Lists the four tiles that cover a tile at the next zoom. */
+export function listChildAddresses({ z, x, y }) {
+  return [0, 1].flatMap((row) =>
+    [0, 1].map((column) => ({ z: z + 1, x: 2 * x + column, y: 2 * y + row })),
+  );
 }
 
 /** Returns the part of a Web Mercator ring inside a tile, in the tile's pixels, or null if there is none. */

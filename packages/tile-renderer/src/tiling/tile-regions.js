@@ -1,5 +1,10 @@
 import { measureRingArea } from "@flankline/core/geopdf";
-import { clipToTile, isFullTile } from "./tile-geometry.js";
+import {
+  clipToTile,
+  isFullTile,
+  listChildAddresses,
+  ROOT_ADDRESSES,
+} from "./tile-geometry.js";
 
 /**
  * @typedef {object} TileRegion One tile file: its address, and the part of the tile that it shows.
@@ -15,30 +20,59 @@ import { clipToTile, isFullTile } from "./tile-geometry.js";
 /** Cropping that removes less than this share of a tile's content is invisible. */
 const MAX_INVISIBLE_CROP_FRACTION = 0.0005;
 
-/**
- * Lists the files that a tile needs. It is `interior` if cropping to the neatline leaves it unchanged.
- * Otherwise it has an uncropped `margin` version and, if any map remains, a cropped `edge` version.
- * Each region lies within the one before it.
- *
- * @param {import("./footprint.js").Footprint} footprint
- * @returns {TileRegion[]}
- */
-export function listTileRegions(footprint, tile) {
-  const { z, x, y } = tile;
-  function buildRegion(tileSet, ring, holes = []) {
-    const isOpaque = isFullTile(ring) && holes.length === 0;
-    return { tileSet, z, x: (x + 2 ** z) % 2 ** z, y, ring, holes, isOpaque };
-  }
+function buildRegion(tileSet, { z, x, y }, ring, holes = []) {
+  const isOpaque = isFullTile(ring) && holes.length === 0;
+  return { tileSet, z, x: (x + 2 ** z) % 2 ** z, y, ring, holes, isOpaque };
+}
 
+function clipFootprint(footprint, tile) {
   const page = clipToTile(footprint.page, tile);
   const neatline = clipToTile(footprint.neatline, tile);
   const holes = footprint.insets
     .map((ring) => clipToTile(ring, tile))
     .filter(Boolean);
-  if (!neatline || holes.some(isFullTile)) return [buildRegion("margin", page)];
 
-  const cropFraction = 1 - measureRingArea(neatline) / measureRingArea(page);
-  if (holes.length === 0 && cropFraction < MAX_INVISIBLE_CROP_FRACTION)
-    return [buildRegion("interior", page)];
-  return [buildRegion("margin", page), buildRegion("edge", neatline, holes)];
+  const hasMap = Boolean(page && neatline) && !holes.some(isFullTile);
+  const isInterior =
+    hasMap &&
+    holes.length === 0 &&
+    1 - measureRingArea(neatline) / measureRingArea(page) <
+      MAX_INVISIBLE_CROP_FRACTION;
+  return { page, neatline, holes, hasMap, isInterior };
+}
+
+/**
+ * Returns the file of a tile of the page: `interior` if cropping to the neatline leaves it
+ * unchanged, and otherwise `margin`.
+ *
+ * @param {import("./footprint.js").Footprint} footprint
+ * @returns {TileRegion}
+ */
+export function getPageRegion(footprint, tile) {
+  const { page, isInterior } = clipFootprint(footprint, tile);
+  return buildRegion(isInterior ? "interior" : "margin", tile, page);
+}
+
+/**
+ * Lists the cropped version of every `margin` tile that shows some of the map.
+ *
+ * @param {import("./footprint.js").Footprint} footprint
+ * @returns {TileRegion[]}
+ */
+export function listEdgeRegions(footprint, maxZoom) {
+  function listRegions(tile) {
+    const { neatline, holes, hasMap, isInterior } = clipFootprint(
+      footprint,
+      tile,
+    );
+    if (!hasMap) return [];
+
+    const children = tile.z < maxZoom ? listChildAddresses(tile) : [];
+    const regions = isInterior
+      ? []
+      : [buildRegion("edge", tile, neatline, holes)];
+    return [...regions, ...children.flatMap(listRegions)];
+  }
+
+  return ROOT_ADDRESSES.flatMap(listRegions);
 }

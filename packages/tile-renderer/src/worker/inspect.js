@@ -1,11 +1,21 @@
 import { assertPdfSize, readGeoPdf } from "@flankline/core/geopdf";
 import { createSourceReader } from "./source-reader.js";
 
+/** The parser slices out every stream. As in Node's Buffer, a slice is a view, so the file is held once. */
+class SharedSliceArray extends Uint8Array {
+  slice(start, end) {
+    return new Uint8Array(this.buffer, this.byteOffset, this.length).subarray(
+      start,
+      end,
+    );
+  }
+}
+
 /** Runs `readGeoPdf`, which is too slow for the app's JavaScript engine. */
 export function inspect({ source }) {
   assertPdfSize(source.sizeBytes);
 
-  const bytes = new Uint8Array(source.sizeBytes);
+  const bytes = new SharedSliceArray(source.sizeBytes);
   createSourceReader(source)(0, bytes);
   return readGeoPdf(bytes);
 }

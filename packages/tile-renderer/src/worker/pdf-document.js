@@ -1,11 +1,10 @@
 import { init } from "@embedpdf/pdfium";
 import { RendererError } from "../protocol.js";
+import { readPageContent } from "./page-content.js";
 import { createSourceReader } from "./source-reader.js";
 
-// Values from PDFium's fpdfview.h and fpdf_edit.h.
+// Values from PDFium's fpdfview.h.
 const FPDF_ERR_PASSWORD = 4;
-const FPDF_PAGEOBJ_IMAGE = 3;
-const FPDF_PAGEOBJ_FORM = 5;
 const FPDF_BITMAP_BGRX = 3;
 const FPDF_ANNOT = 0x01;
 const FPDF_REVERSE_BYTE_ORDER = 0x10;
@@ -35,7 +34,7 @@ function instantiatePdfium(wasmModule) {
  * Opens a PDF in PDFium. Its memory is released when the Worker ends.
  *
  * @param {import("../protocol.js").PdfSource} source
- * @param {import("./main.js").JobContext} context
+ * @param {import("./serve-jobs.js").JobContext} context
  */
 export async function openPdfDocument(source, { wasmModule, sendHeartbeat }) {
   const library = await instantiatePdfium(wasmModule);
@@ -88,39 +87,6 @@ export async function openPdfDocument(source, { wasmModule, sendHeartbeat }) {
     return [left, bottom, right, top];
   }
 
-  function measureImagePx(object) {
-    const type = library.FPDFPageObj_GetType(object);
-    if (type === FPDF_PAGEOBJ_FORM) {
-      return measureLargestImagePx(
-        object,
-        library.FPDFFormObj_CountObjects,
-        library.FPDFFormObj_GetObject,
-      );
-    }
-    if (type !== FPDF_PAGEOBJ_IMAGE) return 0;
-
-    const size = allocateWords(2);
-    const hasSize = library.FPDFImageObj_GetImagePixelSize(
-      object,
-      size.pointer,
-      size.pointer + WORD_SIZE_BYTES,
-    );
-    const [widthPx, heightPx] = size.getView();
-    size.free();
-    return hasSize ? widthPx * heightPx : 0;
-  }
-
-  function measureLargestImagePx(container, countObjects, getObject) {
-    let largestSizePx = 0;
-    for (let index = countObjects(container) - 1; index >= 0; index--) {
-      largestSizePx = Math.max(
-        largestSizePx,
-        measureImagePx(getObject(container, index)),
-      );
-    }
-    return largestSizePx;
-  }
-
   function loadPage(pageIndex) {
     const handle = library.FPDF_LoadPage(documentHandle, pageIndex);
     if (!handle)
@@ -135,21 +101,20 @@ export async function openPdfDocument(source, { wasmModule, sendHeartbeat }) {
       aspectRatio:
         library.FPDF_GetPageWidthF(handle) /
         library.FPDF_GetPageHeightF(handle),
-      measureLargestImagePx: () =>
-        measureLargestImagePx(
-          handle,
-          library.FPDFPage_CountObjects,
-          library.FPDFPage_GetObject,
-        ),
+      readContent: () => readPageContent({ library, allocateWords }, handle),
       clearRotation: () => library.FPDFPage_SetRotation(handle, 0),
       close: () => library.FPDF_ClosePage(handle),
 
-      /** Renders rows of the page, scaled to `widthPx` by `heightPx`, as RGBA pixels at `pointer`. */
-      renderRows(pointer, { widthPx, heightPx, firstRow, rowCount }) {
-        const stride = widthPx * WORD_SIZE_BYTES;
+      /**
+       * Renders part of the page, scaled to the size of `raster`, as RGBA rows of the raster's width.
+       *
+       * @param {number} pointer The address of the area's top left pixel.
+       */
+      renderArea(pointer, raster, { left, top, widthPx, heightPx }) {
+        const stride = raster.widthPx * WORD_SIZE_BYTES;
         const bitmap = library.FPDFBitmap_CreateEx(
           widthPx,
-          rowCount,
+          heightPx,
           FPDF_BITMAP_BGRX,
           pointer,
           stride,
@@ -159,16 +124,16 @@ export async function openPdfDocument(source, { wasmModule, sendHeartbeat }) {
           0,
           0,
           widthPx,
-          rowCount,
+          heightPx,
           OPAQUE_WHITE,
         );
         library.FPDF_RenderPageBitmap(
           bitmap,
           handle,
-          0,
-          -firstRow,
-          widthPx,
-          heightPx,
+          -left,
+          -top,
+          raster.widthPx,
+          raster.heightPx,
           0,
           RENDER_FLAGS,
         );

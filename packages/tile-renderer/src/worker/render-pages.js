@@ -6,7 +6,7 @@ const MAX_LONG_EDGE_PX = 4096;
 /**
  * Sends an image of each page, as a PDF viewer displays it.
  *
- * @param {import("./main.js").JobContext} context
+ * @param {import("./serve-jobs.js").JobContext} context
  */
 export async function renderPages(
   { source, pageIndexes, longEdgePx },
@@ -24,21 +24,14 @@ export async function renderPages(
     const widthPx = Math.ceil(longEdgePx * Math.min(1, page.aspectRatio));
     const heightPx = Math.ceil(longEdgePx / Math.max(1, page.aspectRatio));
 
+    const size = { widthPx, heightPx };
     const buffer = pdfDocument.allocateWords(widthPx * heightPx);
-    page.renderRows(buffer.pointer, {
-      widthPx,
-      heightPx,
-      firstRow: 0,
-      rowCount: heightPx,
-    });
+    page.renderArea(buffer.pointer, size, { left: 0, top: 0, ...size });
     page.close();
 
-    await context.sendImage({
-      pageIndex,
-      widthPx,
-      heightPx,
-      pixels: buffer.getView(),
-    });
+    await context.sendImage({ pageIndex, ...size }, (pixels) =>
+      pixels.set(buffer.getView()),
+    );
     buffer.free();
   }
 }

@@ -1,42 +1,38 @@
 import { buildFootprint } from "../tiling/footprint.js";
+import { listMeshCells } from "../tiling/mesh.js";
 import { planTiles } from "../tiling/plan-tiles.js";
 import {
-  createPyramidBuilder,
+  completeTile,
   listBaseTiles,
   listCompleteSubtrees,
 } from "../tiling/pyramid.js";
 import { createRaster } from "../tiling/raster.js";
 import { scheduleTiles } from "../tiling/schedule-tiles.js";
-import { createTilePixels } from "../tiling/tile-geometry.js";
-import { listTileRegions } from "../tiling/tile-regions.js";
-import { warpTile } from "../tiling/warp-tile.js";
+import { getPageRegion } from "../tiling/tile-regions.js";
 import { openPdfDocument } from "./pdf-document.js";
 import { createRowWindow } from "./row-window.js";
 import { createStripRenderer } from "./strip-renderer.js";
 
-/** Yields each step of a schedule with its pixels, which the next step overwrites. */
-function* warpScheduledTiles(sheet, raster, steps) {
-  const minRowCount = Math.max(
-    ...steps.map((step) => step.stopRow - step.startRow),
-  );
-  const endRow = steps.at(-1).stopRow;
-  const rowWindow = createRowWindow({ ...sheet, raster, minRowCount, endRow });
-  const pixels = createTilePixels();
+/** Sends the patch of each step, with the fields that `describeStep` returns for the tiles that it completes. */
+async function sendPatches(sheet, raster, steps, describeStep) {
+  const rowWindow = createRowWindow(sheet, raster, steps);
 
   for (const step of steps) {
-    warpTile(
-      rowWindow.readBand(step.startRow, step.stopRow),
-      step.mesh,
-      pixels,
+    const tiles = completeTile(step.tile).map(({ z, x, y }) => ({ z, x, y }));
+    const patch = { ...step.area, cells: listMeshCells(step.mesh), tiles };
+    await sheet.sendImage(
+      { ...patch, ...describeStep(step, tiles) },
+      (pixels) => rowWindow.readArea(step, pixels),
     );
-    yield { ...step, pixels };
   }
   rowWindow.close();
 }
 
 /** Unfinished lower zooms need the area before the checkpoint, which is cheap to render at their scale. */
-function restorePyramid(sheet, addToPyramid, completedTiles) {
-  const subtreeRoots = listCompleteSubtrees(completedTiles);
+async function restorePyramid(sheet, completedSteps) {
+  const subtreeRoots = listCompleteSubtrees(
+    completedSteps.map(({ tile }) => tile),
+  );
 
   for (const zoom of new Set(subtreeRoots.map(({ z }) => z))) {
     const raster = createRaster({ ...sheet, zoom });
@@ -44,16 +40,15 @@ function restorePyramid(sheet, addToPyramid, completedTiles) {
       raster,
       subtreeRoots.filter(({ z }) => z === zoom),
     );
-    for (const { tile, pixels } of warpScheduledTiles(sheet, raster, steps))
-      addToPyramid(tile, pixels);
+    await sendPatches(sheet, raster, steps, () => ({ regions: [] }));
   }
 }
 
 /**
- * Sends the tile pyramid of a viewport. `checkpoint` is a raster row: every tile that
- * ends above it has been sent.
+ * Sends the patches from which the page draws the tile pyramid of a viewport. `checkpoint` is a
+ * raster row: every tile that ends above it has been sent.
  *
- * @param {import("./main.js").JobContext} context
+ * @param {import("./serve-jobs.js").JobContext} context
  */
 export async function renderTiles(
   { source, page, viewport, detail, checkpoint },
@@ -64,13 +59,15 @@ export async function renderTiles(
   const pdfPage = pdfDocument.loadPage(page.index);
   pdfPage.clearRotation();
 
-  const stripRenderer = createStripRenderer(pdfDocument, pdfPage, {
+  const stripRenderer = createStripRenderer(pdfPage, {
     isResumed: Boolean(checkpoint),
   });
   const sheet = {
     pdfDocument,
     stripRenderer,
+    sendImage: context.sendImage,
     pageBox: pdfPage.box,
+    maxWidthPx: stripRenderer.maxWidthPx,
     viewport,
     detail,
   };
@@ -82,29 +79,20 @@ export async function renderTiles(
     0,
     steps.findIndex((step) => step.stopRow >= checkpoint),
   );
-  const addToPyramid = createPyramidBuilder();
-  restorePyramid(
-    sheet,
-    addToPyramid,
-    steps.slice(0, completedCount).map((step) => step.tile),
-  );
+  await restorePyramid(sheet, steps.slice(0, completedCount));
 
-  for (const step of warpScheduledTiles(
+  await sendPatches(
     sheet,
     raster,
     steps.slice(completedCount),
-  )) {
-    const images = [step, ...addToPyramid(step.tile, step.pixels)];
-    for (const image of images) {
-      if (image === images.at(-1)) completedCount++;
-      await context.sendImage({
-        pixels: image.pixels,
-        regions: listTileRegions(footprint, image.tile),
+    (step, tiles) => ({
+      regions: tiles.map((tile) => getPageRegion(footprint, tile)),
+      status: {
         checkpoint: step.stopRow,
-        progress: completedCount / steps.length,
+        progress: ++completedCount / steps.length,
         totalTileCount: steps.length,
-      });
-    }
-  }
+      },
+    }),
+  );
   return { minZoom, maxZoom };
 }

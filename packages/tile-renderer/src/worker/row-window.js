@@ -1,25 +1,20 @@
-const PIXEL_SIZE_BYTES = 4;
+import { PIXEL_SIZE_BYTES } from "../protocol.js";
 
 /**
  * Creates a buffer that holds consecutive rows of the page's raster and slides down it, so that a
  * sheet of any height is rendered once, in bounded memory.
  *
- * @param {object} options
- * @param {import("../tiling/raster.js").Raster} options.raster
- * @param {number} options.minRowCount The most rows that are needed at once.
- * @param {number} options.endRow No row from this one onwards is needed.
+ * @param {import("../tiling/raster.js").Raster} raster
+ * @param {ReturnType<typeof import("../tiling/schedule-tiles.js").scheduleTiles>} steps
  */
-export function createRowWindow({
-  pdfDocument,
-  stripRenderer,
-  raster,
-  minRowCount,
-  endRow,
-}) {
+export function createRowWindow({ pdfDocument, stripRenderer }, raster, steps) {
   const { widthPx, heightPx } = raster;
+  const stepRowCount = Math.max(
+    ...steps.map((step) => step.stopRow - step.startRow),
+  );
   const capacityRows = Math.min(
     heightPx,
-    minRowCount + Math.ceil(stripRenderer.maxStripSizePx / widthPx),
+    stepRowCount + stripRenderer.countStripRows(raster),
   );
   const buffer = pdfDocument.allocateWords(widthPx * capacityRows);
   let firstRow = 0;
@@ -31,28 +26,28 @@ export function createRowWindow({
       .getView()
       .copyWithin(0, (rowCount - keptRowCount) * widthPx, rowCount * widthPx);
     firstRow = newFirstRow;
-    rowCount = Math.min(capacityRows, endRow - firstRow);
+    rowCount = Math.min(capacityRows, steps.at(-1).stopRow - firstRow);
 
-    stripRenderer.renderRows(
+    stripRenderer.renderStrip(
       buffer.pointer + keptRowCount * widthPx * PIXEL_SIZE_BYTES,
-      {
-        widthPx,
-        heightPx,
-        firstRow: firstRow + keptRowCount,
-        rowCount: rowCount - keptRowCount,
-      },
+      raster,
+      { top: firstRow + keptRowCount, heightPx: rowCount - keptRowCount },
     );
   }
 
   return {
-    /**
-     * Returns a band that includes the rows from `startRow` up to `stopRow`. Neither may decrease.
-     *
-     * @returns {import("../tiling/warp-tile.js").Band}
-     */
-    readBand(startRow, stopRow) {
+    /** Copies the area of a step to `target`. Steps must be read in order. */
+    readArea({ area, startRow, stopRow }, target) {
       if (stopRow > firstRow + rowCount) slideTo(startRow);
-      return { pixels: buffer.getView(), widthPx, firstRow, rowCount };
+
+      const pixels = buffer.getView();
+      for (let row = 0; row < area.heightPx; row++) {
+        const offset = (area.top + row - firstRow) * widthPx + area.left;
+        target.set(
+          pixels.subarray(offset, offset + area.widthPx),
+          row * area.widthPx,
+        );
+      }
     },
 
     close: buffer.free,

@@ -1,54 +1,59 @@
-const PIXEL_SIZE_BYTES = 4;
+import { PIXEL_SIZE_BYTES } from "../protocol.js";
 
-/** PDFium does not cache a larger image: every render call decodes it again from its first row. */
+// PDFium reuses a decoded image only while the area being rendered is no larger than the image.
+// It never holds all of an image over this size: a wider area decodes it again from its first row.
 const MAX_CACHED_IMAGE_SIZE_PX = 20_000_000;
 
-const SMALL_STRIP_PX = 2_000_000;
-const DEFAULT_STRIP_PX = 6_000_000;
-const SCAN_STRIP_PX = 12_000_000;
+const DEFAULT_STRIP_SIZE_PX = 6_000_000;
+const LARGE_STRIP_SIZE_PX = 12_000_000;
 
-/** Each nested transparency group takes a copy of the strip, which shows as growth of the heap. */
-const MAX_HEAP_GROWTH_BYTES = 3 * SMALL_STRIP_PX * PIXEL_SIZE_BYTES;
+/** Each level of transparency group takes a copy of the area being rendered, so a page with more is rendered in columns. */
+const MAX_FULL_WIDTH_GROUP_DEPTH = 1;
+const COLUMN_WIDTH_PX = 1600;
 
 /**
- * Renders rows of a page in strips, whose size trades memory for fewer render calls. A scan gets
- * the largest. Any other page starts with a small one, and keeps that size if it proved costly.
+ * Renders full-width strips of a page, in calls whose size trades memory for time.
  *
  * @param {{ isResumed: boolean }} options A resumed job may follow an out-of-memory kill, so it uses less.
  */
-export function createStripRenderer(pdfDocument, pdfPage, { isResumed }) {
-  const isScan = pdfPage.measureLargestImagePx() > MAX_CACHED_IMAGE_SIZE_PX;
-  const maxStripSizePx =
-    (isScan ? SCAN_STRIP_PX : DEFAULT_STRIP_PX) / (isResumed ? 2 : 1);
-  let stripSizePx = isScan ? Infinity : null;
+export function createStripRenderer(pdfPage, { isResumed }) {
+  const { images, groupDepth, isSingleImage } = pdfPage.readContent();
+  const largeImage = images.find(
+    ({ widthPx, heightPx }) => widthPx * heightPx > MAX_CACHED_IMAGE_SIZE_PX,
+  );
+  const isScan = Boolean(largeImage) && isSingleImage;
+  const [pageLeft, , pageRight] = pdfPage.box;
 
-  function renderStrip(pointer, strip) {
-    const heapSizeBytes = pdfDocument.getHeapSizeBytes();
-    pdfPage.renderRows(pointer, strip);
-
-    const isCostly =
-      pdfDocument.getHeapSizeBytes() - heapSizeBytes > MAX_HEAP_GROWTH_BYTES;
-    stripSizePx ??= isCostly ? SMALL_STRIP_PX : Infinity;
+  function countStripRows({ widthPx }) {
+    const isDecodingRepeated = widthPx > largeImage?.widthPx;
+    const sizePx = isDecodingRepeated
+      ? LARGE_STRIP_SIZE_PX
+      : DEFAULT_STRIP_SIZE_PX;
+    return Math.ceil(sizePx / widthPx / (isResumed ? 2 : 1));
   }
 
-  function renderRows(pointer, { widthPx, heightPx, firstRow, rowCount }) {
-    let renderedRowCount = 0;
-    while (renderedRowCount < rowCount) {
-      const maxRowCount = Math.ceil((stripSizePx ?? SMALL_STRIP_PX) / widthPx);
-      const strip = {
-        widthPx,
-        heightPx,
-        firstRow: firstRow + renderedRowCount,
-        rowCount: Math.min(maxRowCount, rowCount - renderedRowCount),
-      };
+  function renderStrip(pointer, raster, rows) {
+    const columnWidthPx =
+      groupDepth > MAX_FULL_WIDTH_GROUP_DEPTH
+        ? COLUMN_WIDTH_PX
+        : raster.widthPx;
 
-      renderStrip(
-        pointer + renderedRowCount * widthPx * PIXEL_SIZE_BYTES,
-        strip,
-      );
-      renderedRowCount += strip.rowCount;
+    for (let left = 0; left < raster.widthPx; left += columnWidthPx) {
+      const widthPx = Math.min(columnWidthPx, raster.widthPx - left);
+      pdfPage.renderArea(pointer + left * PIXEL_SIZE_BYTES, raster, {
+        ...rows,
+        left,
+        widthPx,
+      });
     }
   }
 
-  return { maxStripSizePx, renderRows };
+  return {
+    /** A scan has no detail beyond its own resolution, so its raster need not be wider than this. */
+    maxWidthPx: isScan
+      ? (pageRight - pageLeft) * largeImage.pixelsPerUnit
+      : Infinity,
+    countStripRows,
+    renderStrip,
+  };
 }

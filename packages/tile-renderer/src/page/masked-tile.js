@@ -1,0 +1,36 @@
+import { TILE_SIZE_PX } from "../protocol.js";
+import { createCanvasContext, encodeCanvas } from "./canvas.js";
+
+const context = createCanvasContext(TILE_SIZE_PX, TILE_SIZE_PX);
+
+/** Rounds colours to 6 bits, which is finer than JPEG's error and makes a PNG about a quarter smaller. */
+function reduceColourDepth() {
+  const imageData = context.getImageData(0, 0, TILE_SIZE_PX, TILE_SIZE_PX);
+  const pixels = new Int32Array(imageData.data.buffer);
+  for (let index = 0; index < pixels.length; index++) pixels[index] |= 0x030303;
+  context.putImageData(imageData, 0, 0);
+}
+
+function fillRing(ring, compositeOperation) {
+  context.globalCompositeOperation = compositeOperation;
+  context.beginPath();
+  for (const [x, y] of ring) context.lineTo(x, y);
+  context.fill();
+}
+
+/**
+ * Encodes a tile as a PNG that is transparent outside a region.
+ *
+ * @param {CanvasImageSource} image
+ * @param {import("../tiling/tile-regions.js").TileRegion} region
+ * @returns {string} Base64.
+ */
+export function encodeMaskedTile(image, { ring, holes }) {
+  context.globalCompositeOperation = "copy";
+  context.drawImage(image, 0, 0);
+  reduceColourDepth();
+
+  fillRing(ring, "destination-in");
+  for (const hole of holes) fillRing(hole, "destination-out");
+  return encodeCanvas(context.canvas, "image/png");
+}

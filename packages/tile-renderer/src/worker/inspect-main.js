@@ -1,0 +1,4 @@
+import { inspect } from "./inspect.js";
+import { serveJobs } from "./serve-jobs.js";
+
+serveJobs({ inspect });
