@@ -25,6 +25,7 @@ export function HomePanel() {
       footer={<MapDock />}
     >
       <FirstRunCard />
+      <DraftBanner />
       <TileAttribution />
     </MapOverlay>
   );
@@ -60,7 +61,7 @@ function Notices() {
       <RecordingBar />
       <SharingIndicator />
       <LayerFailureBanner />
-      <DraftBanner />
+
       <ReadOnlyBanner floating />
       <LayerNotices />
     </>
