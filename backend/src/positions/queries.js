@@ -2,7 +2,7 @@ import { and, eq, sql } from "drizzle-orm";
 import { effectiveRoles } from "../members/tables.js";
 import { personColumns, selectPersonName } from "../users/queries.js";
 import { users } from "../users/tables.js";
-import { livePositions, positionHistory } from "./tables.js";
+import { livePositions } from "./tables.js";
 
 const isSharing = sql`coalesce(${livePositions.stoppedAt} < ${livePositions.at}, true)`;
 

@@ -51,7 +51,11 @@ export function ItemPanel({ item, onEdit, onClose, children }) {
       onClose={onClose}
     >
       {item.notes && <Text className={styles.notes}>{item.notes}</Text>}
-      <ValueRows rows={rows} position={getItemCentre(item)} />
+      <ValueRows
+        rows={rows}
+        position={getItemCentre(item)}
+        isCentre={!["point", "label"].includes(item.type)}
+      />
       <div className={styles.actions}>
         {canEdit && (
           <Button variant="secondary" icon={Pencil} onClick={onEdit}>
@@ -63,7 +67,9 @@ export function ItemPanel({ item, onEdit, onClose, children }) {
           variant="secondary"
           icon={ScanSearch}
           label={t("zoomTo")}
-          onClick={() => camera.fitBounds(getItemBounds(item))}
+          onClick={() =>
+            camera.fitBounds(getItemBounds(item), { avoidsRightPanel: true })
+          }
         />
       </div>
     </MapPanel>

@@ -58,8 +58,8 @@
 }
 
 /* Where there is room, the zoom buttons stay clear. */
-@media (height >= 860px) {
+@media (height >= 740px) {
   .right {
-    max-height: calc(100% - 148px);
+    max-height: calc(100% - 142px);
   }
 }

@@ -5,7 +5,7 @@ import styles from "./MapPanel.module.css";
 import { useStrings } from "./strings.js";
 
 /** A MapPanel's facts: `rows` of `{ label, value }`, then `position` with a button that copies it. */
-export function ValueRows({ rows = [], position }) {
+export function ValueRows({ rows = [], position, isCentre }) {
   const t = useStrings();
   const copyText = useCopyText();
   const { formatPosition } = useFormatters();
@@ -23,7 +23,7 @@ export function ValueRows({ rows = [], position }) {
       {position && (
         <div className={styles.valueRow}>
           <Text as="dt" variant="label" tone="secondary">
-            {t("position")}
+            {t(isCentre ? "centre" : "position")}
           </Text>
           <dd className={styles.position}>
             {formatPosition(position)}

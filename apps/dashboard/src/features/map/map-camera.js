@@ -1,4 +1,5 @@
 import {
+  containsPosition,
   getBoundsCentre,
   getLongitudeSpan,
   intersectsBounds,
@@ -31,6 +32,19 @@ export function readMapView(map) {
   };
 }
 
+/** Bounds that would fit must show their centre. Larger ones need only show in part. */
+function isShownWithin(viewBounds, bounds) {
+  const [west, south, east, north] = bounds;
+  const [viewWest, viewSouth, viewEast, viewNorth] = viewBounds;
+  const wouldFit =
+    north - south <= viewNorth - viewSouth &&
+    getLongitudeSpan(west, east) <= getLongitudeSpan(viewWest, viewEast);
+
+  return wouldFit
+    ? containsPosition(viewBounds, getBoundsCentre(bounds))
+    : intersectsBounds(viewBounds, bounds);
+}
+
 /** Moves a MapLibre map in Flankline's terms. MapLibre cuts instead of easing under Reduce Motion. */
 export function createMapCamera(map) {
   return {
@@ -41,6 +55,7 @@ export function createMapCamera(map) {
         maxZoom = DEFAULT_MAX_ZOOM,
         isAnimated = true,
         avoidsLeftPanel = false,
+        avoidsRightPanel = false,
       } = {},
     ) {
       const { clientWidth, clientHeight } = map.getContainer();
@@ -51,7 +66,7 @@ export function createMapCamera(map) {
       map.fitBounds([west, south, west + getLongitudeSpan(west, east), north], {
         padding: {
           top: TOOLBAR_PX + paddingPx / 2,
-          right: paddingPx,
+          right: paddingPx + (avoidsRightPanel ? RIGHT_PANEL_PX : 0),
           bottom: paddingPx,
           left: paddingPx + Math.min(leftInsetPx, clientWidth / 2),
         },
@@ -75,7 +90,7 @@ export function createMapCamera(map) {
         wrapLongitude(northEast.lng),
         northEast.lat,
       ];
-      if (intersectsBounds(clearBounds, bounds)) return;
+      if (isShownWithin(clearBounds, bounds)) return;
 
       map.easeTo({
         center: getBoundsCentre(bounds),

@@ -4,6 +4,7 @@ export const useStrings = defineStrings("map", {
   canvas: "Map. Arrow keys pan; plus and minus zoom; Enter selects the centre.",
   close: "Close",
   position: "Position",
+  centre: "Centre",
   copyPosition: "Copy position",
   showAll: "Show the whole map",
   zoomIn: "Zoom in",
