@@ -25,7 +25,9 @@ export function useFormatters() {
         formatCoordinate(position, coordinateFormat, { gridSystem }),
       /** Distance and direction: "1.10 km SE". */
       formatOffset(from, to) {
-        const distance = formatDistance(measureDistanceM(from, to), units);
+        const distanceM = measureDistanceM(from, to);
+        const distance = formatDistance(distanceM, units);
+        if (distanceM < 1) return distance;
         return `${distance} ${getCompassPoint(measureBearingDeg(from, to))}`;
       },
     }),
