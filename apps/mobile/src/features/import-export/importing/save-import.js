@@ -2,7 +2,7 @@ import { buildBaseName } from "@flankline/core/format-catalog";
 import { definePersistedStore } from "../../../runtime/index.js";
 import { getMapData } from "../../map-data/index.js";
 
-/** Holds `lastImport`, `{ mapId, fileName, itemIds }`, so that it can be undone after a restart too. */
+/** Holds the latest result of `saveImport`, so that it can be undone after a restart too. */
 export const getLastImportStore = definePersistedStore("lastImport", {
   lastImport: null,
 });
@@ -23,7 +23,7 @@ async function importIntoNewMap(mapData, { fileName, items }, jobOptions) {
  * Adds every item to a map, or none of them.
  *
  * @param {{ mapId: string | null, fileName: string, items: object[] }} request A null `mapId` creates a private map.
- * @returns {Promise<{ mapId: string, fileName: string, itemIds: string[] }>}
+ * @returns {Promise<{ mapId: string, fileName: string, itemIds: string[], importedAt: number }>}
  */
 export async function saveImport(services, request, jobOptions) {
   const mapData = getMapData(services);
@@ -31,7 +31,15 @@ export async function saveImport(services, request, jobOptions) {
     ? await mapData.importItems(request.mapId, request.items, jobOptions)
     : await importIntoNewMap(mapData, request, jobOptions);
 
-  const lastImport = { mapId, fileName: request.fileName, itemIds };
+  const firstItem = (await mapData.listItems(mapId)).find(
+    ({ id }) => id === itemIds[0],
+  );
+  const lastImport = {
+    mapId,
+    fileName: request.fileName,
+    itemIds,
+    importedAt: firstItem.createdAt,
+  };
   getLastImportStore(services).setState({ lastImport });
   return lastImport;
 }
@@ -41,7 +49,7 @@ export async function saveImport(services, request, jobOptions) {
  *
  * @returns {Promise<{ keptCount: number }>}
  */
-export async function undoImport(services, { mapId, itemIds }) {
+export async function undoImport(services, { mapId, itemIds, importedAt }) {
   const mapData = getMapData(services);
   const importedIds = new Set(itemIds);
   const photographedIds = new Set(
@@ -50,9 +58,11 @@ export async function undoImport(services, { mapId, itemIds }) {
   const items = (await mapData.listItems(mapId)).filter((item) =>
     importedIds.has(item.id),
   );
+  // Sharing a private map resets `createdAt`, so that comparison alone would miss an earlier edit.
+  const isEdited = (item) =>
+    item.updatedAt > Math.min(item.createdAt, importedAt);
   const unchangedItems = items.filter(
-    (item) =>
-      item.updatedAt === item.createdAt && !photographedIds.has(item.id),
+    (item) => !isEdited(item) && !photographedIds.has(item.id),
   );
 
   await mapData.changeItems(mapId, {
