@@ -254,3 +254,9 @@ test("a scene built in steps equals one built at once", async () => {
 
   assert.deepEqual(scene, drawItems(items));
 });
+
+test("a plain area that is named only after its type has no label", () => {
+  const { labels } = drawItems([buildSquare("Area", [100])]);
+
+  assert.deepEqual(labels, []);
+});

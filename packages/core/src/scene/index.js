@@ -9,6 +9,7 @@ export {
 } from "./item-icons.js";
 export { chooseClearLabels } from "./label-placement.js";
 export { buildPillLabel, buildTextLabel } from "./labels.js";
+export { findNearestItemPosition } from "./nearest-position.js";
 export { createSceneIndex, createSceneIndexInSteps } from "./scene-index.js";
 export { findNearestSegment, findSelfCrossing } from "./segments.js";
 export { renderSceneSvg } from "./scene-svg.js";

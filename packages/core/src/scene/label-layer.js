@@ -1,4 +1,8 @@
-import { getItemColour, getItemSymbol } from "../symbols/index.js";
+import {
+  describeItemSymbol,
+  getItemColour,
+  getItemSymbol,
+} from "../symbols/index.js";
 import { findInteriorPoint } from "./item-geometry.js";
 import { buildTextLabel } from "./labels.js";
 import { findPathMidpoint } from "./line-patterns.js";
@@ -10,6 +14,13 @@ const LABEL_ITEM_FONT_SIZE_PT = 15;
 /** A pattern already says what a shape is, so its name waits until there is room to spare. */
 const MIN_NAMED_SYMBOL_SHAPE_SIZE_PT = 320;
 const MIN_NAMED_PLAIN_SHAPE_SIZE_PT = 60;
+
+/** A plain item saved with no name is named after its type, such as "Area", which the map already shows. */
+function hasInformativeName(item) {
+  const isTypeName =
+    !getItemSymbol(item) && item.name === describeItemSymbol(item);
+  return Boolean(item.name) && !isTypeName;
+}
 
 function buildNameLabel(item, coordinate, tone, fields) {
   return buildTextLabel({
@@ -36,7 +47,7 @@ export function listMarkerNameOptions(
   { tone, selectedItemId },
 ) {
   const { item } = entries[0];
-  if (!item.name) return [];
+  if (!hasInformativeName(item)) return [];
 
   const offsetYPt =
     item.id === selectedItemId ? SELECTED_NAME_OFFSET_PT : POINT_NAME_OFFSET_PT;
@@ -50,7 +61,8 @@ export function listShapeNameOptions({ entry, shape }, viewport, tone) {
   const minSizePt = getItemSymbol(item)
     ? MIN_NAMED_SYMBOL_SHAPE_SIZE_PT
     : MIN_NAMED_PLAIN_SHAPE_SIZE_PT;
-  if (!item.name || entry.size * viewport.scale < minSizePt) return [];
+  if (entry.size * viewport.scale < minSizePt || !hasInformativeName(item))
+    return [];
 
   if (fillRings.length > 0)
     return [buildNameLabel(item, findInteriorPoint(fillRings), tone)];

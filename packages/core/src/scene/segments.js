@@ -1,13 +1,19 @@
 import { wrapLongitude } from "../measurement/index.js";
 
-/** Returns the planar distance from `x`, `y` to the segment between two points. */
-export function measureSegmentDistance(x, y, from, to) {
+/** Returns the point of a planar segment that is nearest to `x`, `y`. */
+export function findSegmentPoint(x, y, from, to) {
   const dx = to[0] - from[0];
   const dy = to[1] - from[1];
   const projection =
     ((x - from[0]) * dx + (y - from[1]) * dy) / (dx * dx + dy * dy || 1);
   const fraction = Math.max(0, Math.min(1, projection));
-  return Math.hypot(from[0] + dx * fraction - x, from[1] + dy * fraction - y);
+  return [from[0] + dx * fraction, from[1] + dy * fraction];
+}
+
+/** Returns the planar distance from `x`, `y` to the segment between two points. */
+export function measureSegmentDistance(x, y, from, to) {
+  const point = findSegmentPoint(x, y, from, to);
+  return Math.hypot(point[0] - x, point[1] - y);
 }
 
 /**

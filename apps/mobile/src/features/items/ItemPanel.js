@@ -65,7 +65,7 @@ function ItemDetail({ item, pressPosition, photoStrip }) {
       leading={<ItemIcon item={item} size={48} />}
       footer={<ItemActions item={item} centre={centre} canEdit={canEdit} />}
     >
-      <ItemStats item={item} centre={centre} />
+      <ItemStats item={item} />
       <PositionRow item={item} centre={centre} />
       {item.notes !== "" && <Text selectable>{item.notes}</Text>}
       {photoStrip}

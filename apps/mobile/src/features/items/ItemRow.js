@@ -1,4 +1,4 @@
-import { getItemCentre } from "@flankline/core/scene";
+import { findNearestItemPosition } from "@flankline/core/scene";
 import { describeItemSymbol } from "@flankline/core/symbols";
 import { useWindowDimensions } from "react-native";
 import { IconTile, ListRow } from "../../ui/index.js";
@@ -22,15 +22,20 @@ export function ItemIcon({ item, size = 44 }) {
 export function ItemRow({ item, origin, onPress }) {
   const { formatOffset } = useFormatters();
   const { fontScale } = useWindowDimensions();
+  const title = getItemTitle(item);
   const symbolName = describeItemSymbol(item);
-  const offset = origin && formatOffset(origin, getItemCentre(item));
+  const offset =
+    origin && formatOffset(origin, findNearestItemPosition(item, origin));
   const isStacked = offset && fontScale > MAX_SIDE_BY_SIDE_FONT_SCALE;
+  const subtitle = [isStacked && offset, symbolName !== title && symbolName]
+    .filter(Boolean)
+    .join(" · ");
 
   return (
     <ListRow
       leading={<ItemIcon item={item} />}
-      title={getItemTitle(item)}
-      subtitle={isStacked ? `${offset} · ${symbolName}` : symbolName}
+      title={title}
+      subtitle={subtitle || undefined}
       value={isStacked ? undefined : offset}
       onPress={onPress}
     />

@@ -2,7 +2,10 @@ import {
   measureBearingDeg,
   measureGeometry,
 } from "@flankline/core/measurement";
-import { findSelfCrossing } from "@flankline/core/scene";
+import {
+  findNearestItemPosition,
+  findSelfCrossing,
+} from "@flankline/core/scene";
 import { getItemSymbol } from "@flankline/core/symbols";
 import { formatBearing } from "@flankline/core/units";
 import { useMemo } from "react";
@@ -12,8 +15,8 @@ import { usePosition } from "../position/index.js";
 import { useFormatters } from "../preferences/index.js";
 import { useStrings } from "./strings.js";
 
-/** An item's measurements and, while there is a GPS fix, the way to its `centre`. */
-export function ItemStats({ item, centre }) {
+/** An item's measurements and, while there is a GPS fix, the way to its nearest part. */
+export function ItemStats({ item }) {
   const t = useStrings();
   const { fix } = usePosition();
   const { describeBearing } = useNorthReference();
@@ -29,6 +32,10 @@ export function ItemStats({ item, centre }) {
     [item],
   );
 
+  const nearest = useMemo(
+    () => fix && findNearestItemPosition(item, fix),
+    [item, fix],
+  );
   const isPoint = item.type === "point" || item.type === "label";
   const hasDirection =
     getItemSymbol(item)?.isRotatable && item.rotationDeg !== null;
@@ -46,13 +53,13 @@ export function ItemStats({ item, centre }) {
       value: t("bearing", { bearing: formatBearing(item.rotationDeg) }),
     },
     fix && {
-      label: t(isPoint ? "stats.fromYou" : "stats.toCentre"),
-      value: formatOffset(fix, centre),
+      label: t(isPoint ? "stats.fromYou" : "stats.nearest"),
+      value: formatOffset(fix, nearest),
     },
     fix &&
       isPoint && {
         label: t("stats.bearing"),
-        value: describeBearing(measureBearingDeg(fix, centre), fix),
+        value: describeBearing(measureBearingDeg(fix, nearest), fix),
       },
   ].filter(Boolean);
 

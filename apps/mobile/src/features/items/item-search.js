@@ -1,5 +1,5 @@
 import { measureDistanceM } from "@flankline/core/measurement";
-import { getItemCentre } from "@flankline/core/scene";
+import { findNearestItemPosition } from "@flankline/core/scene";
 import { describeItemSymbol } from "@flankline/core/symbols";
 
 const nameCollator = new Intl.Collator("en", {
@@ -57,7 +57,10 @@ export function sortItems(items, order, origin) {
   return items
     .map((item) => ({
       item,
-      distanceM: measureDistanceM(origin, getItemCentre(item)),
+      distanceM: measureDistanceM(
+        origin,
+        findNearestItemPosition(item, origin),
+      ),
     }))
     .sort((first, second) => first.distanceM - second.distanceM)
     .map(({ item }) => item);

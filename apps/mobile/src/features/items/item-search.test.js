@@ -48,3 +48,22 @@ test("sorting by name orders numbers by value", () => {
     listNames(sortItems([buildItem("DP-10"), buildItem("DP-2")], "name")),
   ).toEqual(["DP-2", "DP-10"]);
 });
+
+test("sorting by distance measures to the nearest part of a line", () => {
+  const geometry = {
+    type: "LineString",
+    coordinates: [
+      [0.01, 0],
+      [1, 0],
+    ],
+  };
+  const items = [
+    buildItem("Dam", { lon: 0.1 }),
+    buildItem("Edge", { type: "line", geometry }),
+  ];
+
+  expect(listNames(sortItems(items, "distance", { lat: 0, lon: 0 }))).toEqual([
+    "Edge",
+    "Dam",
+  ]);
+});

@@ -8,7 +8,7 @@ export const useStrings = defineStrings("items", {
     radiusM: "Radius",
     areaM2: "Area",
     perimeterM: "Perimeter",
-    toCentre: "To centre",
+    nearest: "Nearest part",
     fromYou: "From you",
     bearing: "Bearing",
     direction: "Points to",
