@@ -1,6 +1,6 @@
 import { useEffectEvent, useLayoutEffect, useState } from "react";
 import { Button, Text } from "../../ui/index.js";
-import { useMapItem } from "../map-data/index.js";
+import { useCurrentMap, useMapItem } from "../map-data/index.js";
 import { MapSheet, useMapCamera, usePanels } from "../map/index.js";
 import { useSession } from "../session/index.js";
 import { useDraft, useDrawing } from "./drawing-instance.js";
@@ -84,6 +84,7 @@ function DraftConflict({ draft, onResume, onReplace }) {
 function DraftSteps({ draft }) {
   const drawing = useDrawing();
   const { openPanel, closePanel } = usePanels();
+  const mapId = useCurrentMap().id;
   const [isLeaving, setIsLeaving] = useState(false);
   const Step = draft.step === "shape" ? ShapeStep : SaveForm;
 
@@ -100,7 +101,8 @@ function DraftSteps({ draft }) {
 
   return (
     <>
-      <Step draft={draft} onLeave={requestLeave} />
+      {/* A save error and the symbol set belong to one map. */}
+      <Step key={mapId} draft={draft} onLeave={requestLeave} />
       {isLeaving && (
         <LeaveSheet
           draft={draft}

@@ -1,4 +1,4 @@
-import { fireEventAsync, screen } from "@testing-library/react-native";
+import { act, fireEventAsync, screen } from "@testing-library/react-native";
 import { Text } from "react-native";
 import { renderWithServices } from "../../../test/render.js";
 import { createTestServices } from "../../../test/services.js";
@@ -40,9 +40,17 @@ async function renderPanel({
   renderWithServices(
     <DrawPanel position={position} itemId={itemIds[editedIndex]} />,
     services,
-    { routes: { subscription: () => <Text>Subscription</Text> } },
+    {
+      routes: {
+        maps: () => <Text>Maps</Text>,
+        subscription: () => <Text>Subscription</Text>,
+      },
+    },
   );
-  return { listItems: () => mapData.listItems(mapId) };
+  return {
+    listItems: () => mapData.listItems(mapId),
+    archiveMap: () => mapData.archiveMap(mapId),
+  };
 }
 
 const pressControl = (name, role = "button") =>
@@ -130,4 +138,16 @@ test("an item named after its symbol is renamed with a new symbol", async () => 
   await pressControl("Save changes");
 
   expect(await listItems()).toMatchObject([{ name: "Helipad" }]);
+});
+
+test("a drawing that an archived map refuses leads to the other maps", async () => {
+  const { archiveMap } = await renderPanel({
+    position: { lat: -27, lon: 134 },
+  });
+  await act(archiveMap);
+
+  await pressControl("Save to My map");
+  await pressControl("Switch map");
+
+  expect(await screen.findByText("Maps")).toBeOnTheScreen();
 });

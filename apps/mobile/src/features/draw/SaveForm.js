@@ -8,7 +8,7 @@ import Move from "lucide-react-native/icons/move";
 import { useEffect, useEffectEvent, useMemo } from "react";
 import { useController, useForm, useWatch } from "react-hook-form";
 import { Banner, Button, ButtonRow, TextField } from "../../ui/index.js";
-import { describeMapDataError, useCurrentMap } from "../map-data/index.js";
+import { useCurrentMap } from "../map-data/index.js";
 import {
   MapSheet,
   useMapCamera,
@@ -19,6 +19,7 @@ import { findSketchCrossing, flipSketch } from "../sketch/index.js";
 import { ColourField } from "./ColourField.js";
 import { getDefaultName, getDraftShape } from "./draft-model.js";
 import { useDrawing } from "./drawing-instance.js";
+import { SaveFailureBanner } from "./SaveFailureBanner.js";
 import { useStrings } from "./strings.js";
 import {
   BandField,
@@ -118,12 +119,7 @@ export function SaveForm({ draft, onLeave }) {
       onClose={draft.original ? onLeave : showShapeStep}
       footer={
         <>
-          {error && (
-            <Banner
-              title={describeMapDataError(error)}
-              message={t("form.kept")}
-            />
-          )}
+          {error && <SaveFailureBanner error={error} />}
           <Button
             icon={Check}
             label={

@@ -63,6 +63,7 @@ export const useStrings = defineStrings("draw", {
     crossing: "The outline crosses itself",
     crossingMessage: "You can save it, but its area cannot be measured.",
     kept: "Your drawing is kept as a draft.",
+    switchMap: "Switch map",
   },
   split: "Line split in two",
   undo: "Undo",
