@@ -1,5 +1,5 @@
 import { once } from "node:events";
-import { mkdtempSync, rmSync, writeFileSync } from "node:fs";
+import { mkdtempSync, readFileSync, rmSync, writeFileSync } from "node:fs";
 import { tmpdir } from "node:os";
 import path from "node:path";
 import { pathToFileURL } from "node:url";
@@ -24,12 +24,30 @@ function installBridge(socketUrl) {
   };
 }
 
+/** Writes the shipped page with `scripts` ahead of its own, and returns its URL. */
+function writePage(directory, scripts) {
+  const html = readFileSync(
+    new URL(import.meta.resolve("@flankline/tile-renderer/renderer.html")),
+    "utf8",
+  );
+  const pagePath = path.join(directory, "renderer.html");
+  writeFileSync(
+    pagePath,
+    html.replace(
+      "<script",
+      () => `<script>${scripts.join(";")}</script><script`,
+    ),
+  );
+  return pathToFileURL(pagePath).href;
+}
+
 /**
  * Loads the shipped renderer.html from a file URL in its own Chromium, as the phone's WebView does.
+ * The returned `page` is a blank one, for decoding images.
  *
  * @param {{ initScript?: () => void }} [options] `initScript` runs in the page before the renderer.
  */
-export async function openRenderer({ initScript } = {}) {
+export async function openRenderer({ initScript = () => {} } = {}) {
   const chunkDirectory = mkdtempSync(
     path.join(tmpdir(), "flankline-renderer-"),
   );
@@ -40,9 +58,12 @@ export async function openRenderer({ initScript } = {}) {
     postMessage: (text) =>
       server.clients.forEach((socket) => socket.send(text)),
   });
-  server.on("connection", (socket) =>
-    socket.on("message", (data) => client.receiveMessage(String(data))),
-  );
+  const firstMessage = new Promise((resolve) => {
+    server.on("connection", (socket) => {
+      socket.on("message", (data) => client.receiveMessage(String(data)));
+      socket.once("message", resolve);
+    });
+  });
   await once(server, "listening");
 
   // The argument is the equivalent of the WebView's `allowFileAccessFromFileURLs`.
@@ -50,14 +71,16 @@ export async function openRenderer({ initScript } = {}) {
     args: ["--allow-file-access-from-files"],
   });
   const page = await browser.newPage();
-  await page.addInitScript(
-    installBridge,
-    `ws://127.0.0.1:${server.address().port}`,
-  );
-  if (initScript) await page.addInitScript(initScript);
-  await page.goto(
-    import.meta.resolve("@flankline/tile-renderer/renderer.html"),
-  );
+
+  // Playwright copies every socket frame of its own pages through DevTools, which no WebView does.
+  const session = await browser.newBrowserCDPSession();
+  await session.send("Target.createTarget", {
+    url: writePage(chunkDirectory, [
+      `(${installBridge})("ws://127.0.0.1:${server.address().port}")`,
+      `(${initScript})()`,
+    ]),
+  });
+  await firstMessage;
 
   function createSource(bytes) {
     const chunkUrls = [];

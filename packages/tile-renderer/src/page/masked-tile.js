@@ -3,14 +3,6 @@ import { createCanvasContext, encodeCanvas } from "./canvas.js";
 
 const context = createCanvasContext(TILE_SIZE_PX, TILE_SIZE_PX);
 
-/** Rounds colours to 6 bits, which is finer than JPEG's error and makes a PNG about a quarter smaller. */
-function reduceColourDepth() {
-  const imageData = context.getImageData(0, 0, TILE_SIZE_PX, TILE_SIZE_PX);
-  const pixels = new Int32Array(imageData.data.buffer);
-  for (let index = 0; index < pixels.length; index++) pixels[index] |= 0x030303;
-  context.putImageData(imageData, 0, 0);
-}
-
 function fillRing(ring, compositeOperation) {
   context.globalCompositeOperation = compositeOperation;
   context.beginPath();
@@ -28,7 +20,6 @@ function fillRing(ring, compositeOperation) {
 export function encodeMaskedTile(image, { ring, holes }) {
   context.globalCompositeOperation = "copy";
   context.drawImage(image, 0, 0);
-  reduceColourDepth();
 
   fillRing(ring, "destination-in");
   for (const hole of holes) fillRing(hole, "destination-out");

@@ -7,7 +7,7 @@ const MAX_TILE_ZOOM = 21;
 
 // Sizes for a detailed sheet, so that the estimate errs high.
 const JPEG_TILE_BYTES = 80_000;
-const PNG_TILE_BYTES = 200_000;
+const PNG_TILE_BYTES = 250_000;
 
 /** The page's edge and the neatline each add a border of PNG tiles. */
 function estimatePyramidBytes(sizeAtZoomZero, maxZoom) {

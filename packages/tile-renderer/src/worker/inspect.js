@@ -1,5 +1,5 @@
 import { assertPdfSize, readGeoPdf } from "@flankline/core/geopdf";
-import { createSourceReader } from "./source-reader.js";
+import { readWholeSource } from "./source-reader.js";
 
 /** The parser slices out every stream. As in Node's Buffer, a slice is a view, so the file is held once. */
 class SharedSliceArray extends Uint8Array {
@@ -12,10 +12,10 @@ class SharedSliceArray extends Uint8Array {
 }
 
 /** Runs `readGeoPdf`, which is too slow for the app's JavaScript engine. */
-export function inspect({ source }) {
+export async function inspect({ source }) {
   assertPdfSize(source.sizeBytes);
 
   const bytes = new SharedSliceArray(source.sizeBytes);
-  createSourceReader(source)(0, bytes);
+  await readWholeSource(source, bytes);
   return readGeoPdf(bytes);
 }

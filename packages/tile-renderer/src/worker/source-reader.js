@@ -2,24 +2,17 @@ import { PDF_CHUNK_SIZE_BYTES, RendererError } from "../protocol.js";
 
 const MAX_CACHED_CHUNK_COUNT = 4;
 
-/** PDFium reads synchronously, and Android's WebView refuses `fetch` on file URLs. */
-function requestBytes(url) {
+/** Android's WebView refuses `fetch` on file URLs. */
+function openRequest(url, { isAsync }) {
   const request = new XMLHttpRequest();
-  try {
-    request.open("GET", url, false);
-    request.responseType = "arraybuffer";
-    request.send();
-  } catch (error) {
-    throw new RendererError(
-      "source_unreadable",
-      `request for ${url} failed: ${error.message}`,
-    );
-  }
-  return new Uint8Array(request.response);
+  request.open("GET", url, isAsync);
+  request.responseType = "arraybuffer";
+  return request;
 }
 
-function loadChunk({ chunkUrls, sizeBytes }, index) {
-  const chunk = requestBytes(chunkUrls[index]);
+/** A failed request has an empty response. */
+function readResponse(request, { sizeBytes }, index) {
+  const chunk = new Uint8Array(request.response);
   const expectedLength = Math.min(
     PDF_CHUNK_SIZE_BYTES,
     sizeBytes - index * PDF_CHUNK_SIZE_BYTES,
@@ -33,7 +26,42 @@ function loadChunk({ chunkUrls, sizeBytes }, index) {
   return chunk;
 }
 
+function loadChunk(source, index) {
+  const url = source.chunkUrls[index];
+  const request = openRequest(url, { isAsync: false });
+  try {
+    request.send();
+  } catch (error) {
+    throw new RendererError(
+      "source_unreadable",
+      `request for ${url} failed: ${error.message}`,
+    );
+  }
+  return readResponse(request, source, index);
+}
+
 /**
+ * Fills `target` with the whole file. Synchronous requests would leave extra copies of it for the collector.
+ *
+ * @param {import("../protocol.js").PdfSource} source
+ */
+export async function readWholeSource(source, target) {
+  for (const [index, url] of source.chunkUrls.entries()) {
+    const request = openRequest(url, { isAsync: true });
+    await new Promise((resolve) => {
+      request.onloadend = resolve;
+      request.send();
+    });
+    target.set(
+      readResponse(request, source, index),
+      index * PDF_CHUNK_SIZE_BYTES,
+    );
+  }
+}
+
+/**
+ * Creates the synchronous reader that PDFium needs.
+ *
  * @param {import("../protocol.js").PdfSource} source
  * @returns {(offset: number, target: Uint8Array) => void} Fills `target` with the bytes at `offset`.
  */

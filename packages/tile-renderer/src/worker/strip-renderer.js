@@ -4,6 +4,7 @@ import { PIXEL_SIZE_BYTES } from "../protocol.js";
 // It never holds all of an image over this size: a wider area decodes it again from its first row.
 const MAX_CACHED_IMAGE_SIZE_PX = 20_000_000;
 
+const SMALL_STRIP_SIZE_PX = 1_000_000;
 const DEFAULT_STRIP_SIZE_PX = 6_000_000;
 const LARGE_STRIP_SIZE_PX = 12_000_000;
 
@@ -24,13 +25,13 @@ export function createStripRenderer(pdfPage, { isResumed }) {
   const isScan = Boolean(largeImage) && isSingleImage;
   const [pageLeft, , pageRight] = pdfPage.box;
 
-  function countStripRows({ widthPx }) {
-    const isDecodingRepeated = widthPx > largeImage?.widthPx;
-    const sizePx = isDecodingRepeated
-      ? LARGE_STRIP_SIZE_PX
-      : DEFAULT_STRIP_SIZE_PX;
-    return Math.ceil(sizePx / widthPx / (isResumed ? 2 : 1));
+  function chooseStripSizePx(raster) {
+    if (raster.widthPx > largeImage?.widthPx) return LARGE_STRIP_SIZE_PX;
+    return isScan ? SMALL_STRIP_SIZE_PX : DEFAULT_STRIP_SIZE_PX;
   }
+
+  const countStripRows = (raster) =>
+    Math.ceil(chooseStripSizePx(raster) / raster.widthPx / (isResumed ? 2 : 1));
 
   function renderStrip(pointer, raster, rows) {
     const columnWidthPx =
