@@ -4,6 +4,10 @@ import path from "node:path";
 import { after, test } from "node:test";
 import { PDFDocument, PDFName } from "@cantoo/pdf-lib";
 import { planTiles } from "@flankline/tile-renderer";
+import {
+  buildIsoViewport,
+  buildPdf,
+} from "../../packages/core/test-support/build-pdf.js";
 import { openRenderer } from "../tile-renderer/open-renderer.js";
 import {
   collectTiles,
@@ -81,6 +85,49 @@ for (const expected of files.filter(({ file }) =>
     assert.ok(Math.max(...errorsPx) < 1);
   });
 }
+
+/** Builds a page that is one 4800 px square image, with a mark centred on its pixel (1200, 3600). */
+async function buildMarkedScan() {
+  const sizePx = 4800;
+  const pixels = new Uint8Array(sizePx * sizePx).fill(255);
+  for (let row = 3596; row < 3604; row++)
+    pixels.fill(0, row * sizePx + 1196, row * sizePx + 1204);
+
+  const pdfDocument = await PDFDocument.load(
+    await buildPdf([
+      {
+        content: "400 0 0 400 0 0 cm /Scan Do",
+        UserUnit: 3,
+        VP: [buildIsoViewport({ bounds: [150, -34, 150.12, -33.9] })],
+      },
+    ]),
+  );
+  const { context } = pdfDocument;
+  const image = context.flateStream(pixels, {
+    Subtype: "Image",
+    Width: sizePx,
+    Height: sizePx,
+    ColorSpace: "DeviceGray",
+    BitsPerComponent: 8,
+  });
+  pdfDocument
+    .getPage(0)
+    .node.setXObject(PDFName.of("Scan"), context.register(image));
+  return pdfDocument.save();
+}
+
+test("a mark on a scan that is rendered at its own resolution lands within 1 px", async () => {
+  const parameters = await prepareConversion(
+    renderer,
+    await buildMarkedScan(),
+    "full",
+  );
+  const pyramid = await collectTiles(renderer, parameters);
+
+  assert.ok(
+    (await measureMarkErrorPx(renderer, pyramid, [150.03, -33.975])) < 1,
+  );
+});
 
 for (const expected of files) {
   test(`${expected.file}: PDFium renders the page in the shape that readGeoPdf reports`, async () => {
