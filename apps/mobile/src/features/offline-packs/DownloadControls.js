@@ -25,7 +25,7 @@ export function BasemapRow({ basemaps, basemap, onChange }) {
     <>
       <ListRow
         title={t("download.basemap")}
-        value={basemap.name}
+        subtitle={basemap.name}
         chevron
         onPress={() => setIsChoosing(true)}
       />

@@ -135,7 +135,7 @@ function PackOptions({ map, bounds, sources, onChangeArea, onStart }) {
           <AreaPreview source={basemap} bounds={bounds} />
           <ListRow
             title={t("download.changeArea")}
-            value={areaSize}
+            subtitle={areaSize}
             chevron
             onPress={onChangeArea}
           />
