@@ -13,6 +13,9 @@ async function visitCompass(phone) {
   await phone.openRoute(COMPASS_ROUTE);
   await captureDeviceState(phone, "compass-no-fix", {}, "° mag");
   await captureDeviceState(phone, "compass", { hasFix: true }, "° right");
+  await phone.press("Show on map");
+  await phone.capture("compass-on-map");
+  await phone.press(/· Tea Tree Dam$/);
   await captureDeviceState(
     phone,
     "compass-interference",

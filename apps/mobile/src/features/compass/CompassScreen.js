@@ -1,7 +1,9 @@
 import { spacing } from "@flankline/core/design";
+import { getCoordinateBounds } from "@flankline/core/measurement";
+import { useLocalSearchParams, useRouter } from "expo-router";
 import MapIcon from "lucide-react-native/icons/map";
 import X from "lucide-react-native/icons/x";
-import { useEffect } from "react";
+import { useEffect, useEffectEvent } from "react";
 import { ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useServices } from "../../runtime/index.js";
@@ -16,7 +18,7 @@ import {
   Screen,
   useGoBack,
 } from "../../ui/index.js";
-import { usePanels } from "../map/index.js";
+import { useMapCamera, usePanels } from "../map/index.js";
 import {
   LocationDenied,
   PositionReadout,
@@ -25,9 +27,12 @@ import {
 import { CompassInstrument } from "./CompassInstrument.js";
 import { useStrings } from "./strings.js";
 import { TargetCard } from "./TargetCard.js";
+import { useSavedTarget } from "./use-saved-target.js";
 import { useTarget } from "./use-target.js";
 
 const KEEP_AWAKE_TAG = "compass";
+// The margins clear the recording bar above and `NavigationIndicator` below.
+const FIT_OPTIONS = { marginPt: 108, bottomMarginPt: 140, maxZoom: 16 };
 
 function useKeepAwake() {
   const { keepAwake } = useServices();
@@ -38,20 +43,55 @@ function useKeepAwake() {
   }, [keepAwake]);
 }
 
-/** Bearing, distance and bearing error to the route's target, or a plain compass without one. */
+/** Returns and saves the route's target. A route that names none resumes the saved one. */
+function useRouteTarget() {
+  const { lat, lon, name, itemId, userId } = useLocalSearchParams();
+  const { savedParams, saveTarget } = useSavedTarget();
+  const routeParams =
+    lat === undefined ? null : { lat, lon, name, itemId, userId };
+  const target = useTarget(routeParams ?? savedParams);
+
+  const saveRouteTarget = useEffectEvent(() => {
+    if (routeParams && target) saveTarget(routeParams);
+  });
+  useEffect(() => saveRouteTarget(), [lat, lon, name, itemId, userId]);
+
+  return target;
+}
+
+/** Bearing, distance and bearing error to the target, or a plain compass without one. */
 export function CompassScreen() {
   const styles = useStyles();
   const t = useStrings();
   const insets = useSafeAreaInsets();
   const goBack = useGoBack();
-  const { openPanel } = usePanels();
+  const router = useRouter();
+  const camera = useMapCamera();
+  const { openPanel, closePanel } = usePanels();
   const position = usePosition();
-  const target = useTarget();
+  const target = useRouteTarget();
+  const { clearTarget } = useSavedTarget();
 
   useKeepAwake();
 
+  function stopNavigation() {
+    clearTarget();
+    goBack();
+  }
+
+  function showUserAndTarget() {
+    const coordinates = [position.fix, target].map(({ lat, lon }) => [
+      lon,
+      lat,
+    ]);
+    closePanel();
+    router.dismissTo("/");
+    camera.fitBounds(getCoordinateBounds(coordinates), FIT_OPTIONS);
+  }
+
   function showTargetOnMap() {
-    if (target.item) openPanel("item", { itemId: target.item.id });
+    if (position.fix) showUserAndTarget();
+    else if (target.item) openPanel("item", { itemId: target.item.id });
     else
       openPanel("position", {
         lat: target.lat,
@@ -96,7 +136,7 @@ export function CompassScreen() {
             variant="secondary"
             icon={X}
             label={t(target ? "stop" : "close")}
-            onPress={goBack}
+            onPress={target ? stopNavigation : goBack}
           />
           {target && (
             <Button

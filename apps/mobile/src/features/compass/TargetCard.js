@@ -7,6 +7,7 @@ import { useFormatters } from "../preferences/index.js";
 import { useStrings } from "./strings.js";
 import { TargetIcon } from "./TargetIcon.js";
 import { TargetPicker } from "./TargetPicker.js";
+import { isShapeCentre } from "./use-target.js";
 
 /** Names the target, with the age of a crew's position. Tapping it chooses another. */
 export function TargetCard({ target }) {
@@ -27,8 +28,7 @@ export function TargetCard({ target }) {
     }
 
     const position = formatPosition(target);
-    const isShape = ["line", "polygon", "circle"].includes(target.item?.type);
-    return isShape ? t("centre", { position }) : position;
+    return isShapeCentre(target) ? t("centre", { position }) : position;
   }
 
   function getRowProps() {

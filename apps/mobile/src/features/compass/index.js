@@ -1,1 +1,3 @@
 export { CompassScreen } from "./CompassScreen.js";
+export { NavigationIndicator } from "./NavigationIndicator.js";
+export { TargetLayer } from "./TargetLayer.js";

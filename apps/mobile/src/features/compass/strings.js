@@ -30,6 +30,8 @@ export const useStrings = defineStrings("compass", {
   unknown: "–",
   northUp: "North is up",
   stop: "Stop",
+  noFix: "No GPS fix",
+  notOnMap: "Not on this map",
   close: "Close",
   showOnMap: "Show on map",
   showNamedOnMap: "Show {{name}} on the map",

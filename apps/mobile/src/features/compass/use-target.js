@@ -1,5 +1,4 @@
 import { getItemCentre } from "@flankline/core/scene";
-import { useLocalSearchParams } from "expo-router";
 import { useMemo, useState } from "react";
 import { useCrewPositions } from "../crews/index.js";
 import { useCurrentMap, useMapItem } from "../map-data/index.js";
@@ -27,14 +26,13 @@ function useLastKnownPosition(targetId, position) {
 }
 
 /**
- * Returns the route's target, or null. An `itemId` or a crew's `userId` is followed as it moves.
+ * Returns the target in route `params`, or null. An `itemId` or a crew's `userId` is followed as it moves.
  * If it leaves the map, `isMissing` is set and the target stays where it was last seen.
  *
  * @returns {{ lat: number, lon: number, name: string, item?: object, crew?: object, isMissing: boolean } | null}
  */
-export function useTarget() {
+export function useTarget(params) {
   const t = useStrings();
-  const params = useLocalSearchParams();
   const item = useMapItem(params.itemId);
   const itemCentre = useMemo(() => item && getItemCentre(item), [item]);
   const crew = useCrewPositions(useCurrentMap().id).find(
@@ -57,4 +55,9 @@ export function useTarget() {
       isMissing: Boolean(params.userId || params.itemId) && !livePosition,
     }
   );
+}
+
+/** Tests whether a target is the centre of a line or area, whose edge can be much nearer. */
+export function isShapeCentre({ item }) {
+  return ["line", "polygon", "circle"].includes(item?.type);
 }

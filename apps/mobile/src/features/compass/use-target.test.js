@@ -1,9 +1,7 @@
 import { renderHook } from "@testing-library/react-native";
-import { useLocalSearchParams } from "expo-router";
 import { useCrewPositions } from "../crews/index.js";
 import { useTarget } from "./use-target.js";
 
-jest.mock("expo-router", () => ({ useLocalSearchParams: jest.fn() }));
 jest.mock("../crews/index.js", () => ({ useCrewPositions: jest.fn() }));
 jest.mock("../map-data/index.js", () => ({
   useCurrentMap: () => ({ id: "map" }),
@@ -14,9 +12,8 @@ const CREW_PARAMS = { lat: "-33.6", lon: "150.3", userId: "ridge-2" };
 const MOVED_CREW = { lat: -33.7, lon: 150.4, userId: "ridge-2" };
 
 function renderTarget(params, crews = []) {
-  useLocalSearchParams.mockReturnValue(params);
   useCrewPositions.mockReturnValue(crews);
-  return renderHook(useTarget);
+  return renderHook(() => useTarget(params));
 }
 
 test("a crew is followed from where the route placed it", async () => {

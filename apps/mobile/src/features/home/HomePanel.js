@@ -2,6 +2,7 @@ import { useRouter } from "expo-router";
 import ChevronsUpDown from "lucide-react-native/icons/chevrons-up-down";
 import Menu from "lucide-react-native/icons/menu";
 import { useState } from "react";
+import { NavigationIndicator } from "../compass/index.js";
 import { SharingIndicator, useLiveCrewSummary } from "../crews/index.js";
 import { DraftBanner } from "../draw/index.js";
 import { LayerNotices, TileAttribution } from "../layers/index.js";
@@ -26,6 +27,7 @@ export function HomePanel() {
     >
       <FirstRunCard />
       <DraftBanner />
+      <NavigationIndicator />
       <TileAttribution />
     </MapOverlay>
   );
@@ -61,7 +63,6 @@ function Notices() {
       <RecordingBar />
       <SharingIndicator />
       <LayerFailureBanner />
-
       <ReadOnlyBanner floating />
       <LayerNotices />
     </>

@@ -1,4 +1,5 @@
 import { useIsFocused } from "expo-router";
+import { TargetLayer } from "../compass/index.js";
 import { CrewLayer } from "../crews/index.js";
 import { DrawLayer } from "../draw/index.js";
 import { GridLayer } from "../grid/index.js";
@@ -27,6 +28,7 @@ export function MapLayers() {
       <TrackLayer />
       <CrewLayer />
       <OwnPositionWithHeading />
+      <TargetLayer />
       <SearchLayer />
       <DrawLayer />
       <MeasureLayer />

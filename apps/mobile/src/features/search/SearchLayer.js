@@ -12,9 +12,8 @@ import {
   usePanels,
   Z_INDEX,
 } from "../map/index.js";
-import { ImageMarker, MapChildren, ScenePrimitives } from "../scene/index.js";
-import { MARKER_IMAGES } from "./generated/marker-images.js";
-import { PIN_ANCHOR } from "./marker-svgs.js";
+import { MapChildren, ScenePrimitives } from "../scene/index.js";
+import { PinMarker } from "./PinMarker.js";
 import { getPinIdentifier, getPinStore } from "./pins.js";
 import { useStrings } from "./strings.js";
 
@@ -46,20 +45,12 @@ export function SearchLayer() {
       )}
       <MapChildren>
         {candidates.map((candidate, index) => (
-          <ImageMarker
+          <PinMarker
             key={`${index}/${candidate === selectedCandidate}`}
             identifier={getPinIdentifier(index)}
-            testID={getPinIdentifier(index)}
-            accessibilityLabel={candidate.text}
-            image={
-              MARKER_IMAGES[
-                candidate === selectedCandidate ? "selected" : "unselected"
-              ]
-            }
-            lat={candidate.lat}
-            lon={candidate.lon}
-            anchor={PIN_ANCHOR}
-            zIndex={Z_INDEX.tool + (candidate === selectedCandidate ? 11 : 10)}
+            position={candidate}
+            label={candidate.text}
+            isSelected={candidate === selectedCandidate}
           />
         ))}
       </MapChildren>

@@ -1,3 +1,4 @@
+export { PinMarker } from "./PinMarker.js";
 export { PositionPanel } from "./PositionPanel.js";
 export { ReadingNotes } from "./result/ReadingNotes.js";
 export { SearchLayer } from "./SearchLayer.js";

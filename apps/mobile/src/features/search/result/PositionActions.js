@@ -38,6 +38,8 @@ function useActionProps({ lat, lon, name: positionName }, shareHeading) {
 /** Share, Directions, Save point and Navigate for a pin. */
 export function PinActions({ position, shareHeading }) {
   const { shareProps, saveProps } = useActionProps(position, shareHeading);
+  // The compass would otherwise show a radioed 100 m square only as a 1 m position.
+  const target = { ...position, name: position.name ?? position.text };
 
   return (
     <View style={styles.row}>
@@ -46,10 +48,10 @@ export function PinActions({ position, shareHeading }) {
         component={ToolButton}
         filled
         style={styles.tool}
-        target={position}
+        target={target}
       />
       {saveProps && <ToolButton filled style={styles.tool} {...saveProps} />}
-      <NavigateButton small target={position} />
+      <NavigateButton small target={target} />
     </View>
   );
 }
