@@ -90,6 +90,7 @@ test("acceptance 6: after the Owner archives a map, an Editor cannot add items b
   await owner.press(/^Kestrel Ridge exercise/);
   await owner.press("Options for Kestrel Ridge exercise");
   await owner.press("Archive");
+  await owner.press("Archive map");
 
   await editor.waitForText("This map is archived");
   assert.equal(await countButtons(editor, /^(Draw|Camera)$/), 0);

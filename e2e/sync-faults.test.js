@@ -4,7 +4,7 @@ import { runFaultSimulation } from "./sync/fault-simulation.js";
 import { startServerCluster } from "./sync/server-cluster.js";
 
 const cluster = await startServerCluster(2);
-after(() => cluster.stop());
+after(() => cluster.stopCluster());
 
 for (const seed of [1, 2, 3]) {
   test(`five phones converge and lose no edit under the faults of seed ${seed}`, async () => {

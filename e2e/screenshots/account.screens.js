@@ -54,11 +54,18 @@ defineScreens("account", async ({ t, openPhone }) => {
   await phone.press("Delete account");
   await phone.capture("delete-account");
 
-  const newPhone = await openPhone({
-    server,
-    account: await server.createUser(),
-    route: "/teams",
-  });
+  const newPhone = await openPhone({ server, route: "/teams" });
+  await newPhone.press("Sign in");
+  await newPhone.page.getByLabel("Email").fill("recruit@example.org");
+  await newPhone.press("Send me a code");
+  await newPhone.waitForText("Enter your code");
+  await newPhone.page
+    .getByLabel("Sign-in code")
+    .fill(await server.readSignInCode("recruit@example.org"));
+  await newPhone.page.getByLabel("Callsign").fill("Gully 9");
+  await newPhone.press("Tanker", "radio");
+  await newPhone.capture("sign-in-profile");
+  await newPhone.press("Continue");
   await newPhone.waitForText("No teams yet");
   await newPhone.capture("teams-empty");
   await newPhone.openRoute("/team");

@@ -38,7 +38,7 @@ defineScreens("maps", async ({ t, openPhone }) => {
   await phone.press("Close");
   await phone.press("All", "radio");
   await phone.press("Options for My map");
-  await phone.press("Share with a crew");
+  await phone.press("Share this map");
   await phone.capture("share");
   await phone.press("Close");
 
@@ -56,4 +56,14 @@ defineScreens("maps", async ({ t, openPhone }) => {
   await phone.capture("menu");
   await phone.press("Delete");
   await phone.capture("delete");
+  await phone.press("Keep it");
+
+  await phone.press("New map");
+  await phone.page.getByLabel("Name").fill("Lyrebird Creek fire");
+  await phone.press(/^Shared Syncs/, "radio");
+  await phone.press("Create map");
+  await phone.waitForText("Invite, valid to");
+  await phone.press("Options for Lyrebird Creek fire");
+  await phone.press("Archive");
+  await phone.capture("archive");
 });

@@ -63,7 +63,7 @@ defineScreens("sync", async ({ t, openPhone }) => {
     },
   ]);
   await phone.setDevice({ isOnline: true });
-  await phone.waitForText("Synced at");
+  await phone.waitForText("The work is kept below");
   await phone.capture("notice");
   await phone.press(/Ridge 2’s version/);
   await phone.capture("replaced");
@@ -72,6 +72,7 @@ defineScreens("sync", async ({ t, openPhone }) => {
   await phone.setDevice({ isOnline: false });
   await editItems(phone);
   await phone.waitForText("Note changed");
+  await phone.page.getByText("Offline since").scrollIntoViewIfNeeded();
   await phone.capture("offline");
   await phone.press(/Deleted by Ridge 2/);
   await phone.capture("not-sent");

@@ -182,13 +182,13 @@ export async function runFaultSimulation({ cluster, seed, countEvent }) {
       phones.map((phone) => readSavedState(phone, mapId)),
     );
     const { changes: serverEntities } = await ownerClient.getChanges(mapId, 0);
-    for (const outcome of verifyRun({
+    for (const result of verifyRun({
       actions,
       network,
       serverEntities,
       phoneStates,
     }))
-      countEvent(`edits ${outcome}`);
+      countEvent(`edits ${result}`);
   } finally {
     for (const phone of phones) phone.killApp();
   }

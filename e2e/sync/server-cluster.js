@@ -35,7 +35,7 @@ export async function startServerCluster(processCount) {
     return true;
   }
 
-  async function stop() {
+  async function stopCluster() {
     await restart;
     await Promise.all([setupServer, ...servers].map((server) => server.stop()));
     await database.drop();
@@ -46,6 +46,6 @@ export async function startServerCluster(processCount) {
     urls: servers.map(({ url }) => url),
     killServer,
     waitForRestart: async () => restart,
-    stop,
+    stopCluster,
   };
 }

@@ -10,14 +10,9 @@ import {
 } from "../../ui/index.js";
 import { describeMapDataError } from "../map-data/index.js";
 import { getSession, useSession } from "../session/index.js";
+import { MAX_PROFILE_LENGTHS, VEHICLE_OPTIONS } from "./profile-fields.js";
 import { useServerAction } from "./server-data.js";
 import { useStrings } from "./strings.js";
-
-const VEHICLE_OPTIONS = Object.entries(VEHICLE_NAMES).map(([value, label]) => ({
-  value,
-  label,
-}));
-const MAX_LENGTHS = { displayName: 60, callsign: 24 };
 
 /** Editable rows for the signed-in user's profile, after any rows given as children. */
 export function ProfileRows({ includesName, children }) {
@@ -54,13 +49,13 @@ export function ProfileRows({ includesName, children }) {
           onPress={() => setEditedField("vehicleType")}
         />
       </ListGroup>
-      {editedField in MAX_LENGTHS && (
+      {editedField in MAX_PROFILE_LENGTHS && (
         <PromptSheet
           title={t("profile.section")}
           label={t(`profile.${editedField}`)}
           hint={isCallsign && t("profile.callsignHint")}
           initialValue={user[editedField] ?? ""}
-          maxLength={MAX_LENGTHS[editedField]}
+          maxLength={MAX_PROFILE_LENGTHS[editedField]}
           autoCapitalize="words"
           optional={isCallsign}
           describeError={describeMapDataError}

@@ -52,6 +52,7 @@ export const useStrings = defineStrings("account", {
     done: "Continue",
     section: "Profile",
     displayName: "Name",
+    nameRequired: "Enter your name.",
     callsign: "Callsign",
     callsignHint: "As you are called on the radio, like Ridge 1.",
     notSet: "Not set",

@@ -79,7 +79,7 @@ export function createCrewPositions({
   }
 
   /** Returns the function that stops following positions. */
-  function start() {
+  function followPositions() {
     followAccount();
     const unsubscribers = [
       session.store.subscribe(followAccount),
@@ -93,5 +93,5 @@ export function createCrewPositions({
     };
   }
 
-  return { store, start, refreshPositions };
+  return { store, followPositions, refreshPositions };
 }

@@ -116,7 +116,7 @@ export function createPositionPublisher({
   }
 
   /** Returns the function that stops publishing. */
-  function start() {
+  function startPublishing() {
     const unsubscribers = [
       mapData.store.subscribe(updateTargets),
       positionTracker.subscribeToFixes(receiveFixes),
@@ -133,5 +133,5 @@ export function createPositionPublisher({
     };
   }
 
-  return { store, start };
+  return { store, startPublishing };
 }

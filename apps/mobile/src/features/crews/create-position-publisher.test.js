@@ -46,7 +46,7 @@ async function startSharing() {
     mapData,
     positionTracker,
   });
-  publisher.start();
+  publisher.startPublishing();
 
   const [receiveFixes] = positionTracker.subscribeToFixes.mock.calls[0];
   async function deliverFixes(timesSeconds, acc = 5) {

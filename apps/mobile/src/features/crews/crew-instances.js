@@ -35,8 +35,8 @@ export const getPositionPublisher = defineInstance((services) =>
 /** Resumes location sharing and follows crews, after `startSync`. Resolves with a stop function. */
 export async function startCrews(services) {
   const stopFunctions = [
-    getCrewPositions(services).start(),
-    getPositionPublisher(services).start(),
+    getCrewPositions(services).followPositions(),
+    getPositionPublisher(services).startPublishing(),
   ];
   return () => stopFunctions.forEach((stopFunction) => stopFunction());
 }

@@ -55,7 +55,7 @@ export const useStrings = defineStrings("crews", {
     noTrackHint: "Choose a longer period.",
     unavailableOffline: "Unavailable offline",
     failed: "Could not load the track",
-    retry: "Retry",
+    retry: "Try again",
   },
   layers: {
     tracks: "Crew tracks",

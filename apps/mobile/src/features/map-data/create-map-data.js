@@ -60,8 +60,8 @@ export function createMapData({
   }
 
   /** Loads the list of maps, and resolves with the function that stops following the session. */
-  async function start() {
-    await storage.load();
+  async function openMaps() {
+    await storage.loadMaps();
     endSignedOutSharing(session.store.getState());
 
     const updateViews = () =>
@@ -80,7 +80,7 @@ export function createMapData({
   }
 
   return {
-    start,
+    openMaps,
     store: catalog.store,
     getMap: catalog.getMap,
     getCurrentMap: catalog.getCurrentMap,

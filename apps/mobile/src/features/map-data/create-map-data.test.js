@@ -63,11 +63,11 @@ describe("private maps", () => {
   test("simultaneous requests cannot exceed the free plan's three maps", async () => {
     const { mapData } = await installApp();
 
-    const outcomes = await Promise.allSettled(
+    const results = await Promise.allSettled(
       ["A", "B", "C"].map((name) => mapData.createMap({ name })),
     );
 
-    expect(outcomes.map(({ reason }) => reason?.code)).toEqual([
+    expect(results.map(({ reason }) => reason?.code)).toEqual([
       undefined,
       undefined,
       "map_limit",

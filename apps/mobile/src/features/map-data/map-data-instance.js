@@ -14,4 +14,4 @@ export const getMapData = defineInstance((services) =>
 );
 
 /** Loads the list of maps, creating "My map" on first launch. Await it after `startSession`. */
-export const startMapData = (services) => getMapData(services).start();
+export const startMapData = (services) => getMapData(services).openMaps();

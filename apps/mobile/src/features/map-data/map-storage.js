@@ -122,7 +122,7 @@ export function createMapStorage({ database }) {
   return {
     store,
 
-    load: () =>
+    loadMaps: () =>
       runExclusively(async () => {
         const maps = await repository.selectMaps(database);
         store.setState({

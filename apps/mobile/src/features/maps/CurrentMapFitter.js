@@ -7,7 +7,8 @@ import {
 import { useActivePanel, useMapCamera } from "../map/index.js";
 import { getCombinedBounds } from "./item-bounds.js";
 
-const MAX_FIT_ZOOM = 15;
+// The margin leaves room for the names of the outermost items.
+const FIT_OPTIONS = { maxZoom: 15, marginPt: 56 };
 
 /** Fits the camera to a map's items once, after the user switches to it and it has downloaded. */
 export function CurrentMapFitter() {
@@ -24,7 +25,7 @@ export function CurrentMapFitter() {
     fittedMapIdRef.current = mapId;
     // An open panel owns the camera: a fit would move a crosshair or leave a search result.
     if (items.length > 0 && !isPanelOpen)
-      camera.fitBounds(getCombinedBounds(items), { maxZoom: MAX_FIT_ZOOM });
+      camera.fitBounds(getCombinedBounds(items), FIT_OPTIONS);
   }, [camera, isPanelOpen, isReady, items, mapId]);
 
   return null;

@@ -7,10 +7,8 @@ import Pencil from "lucide-react-native/icons/pencil";
 import Share from "lucide-react-native/icons/share";
 import Trash2 from "lucide-react-native/icons/trash-2";
 import Users from "lucide-react-native/icons/users";
-import { useInstance } from "../../runtime/index.js";
 import { ActionSheet, useSnackbar } from "../../ui/index.js";
 import { describeMapDataError, useMapData } from "../map-data/index.js";
-import { getSyncEngine } from "../sync/index.js";
 import { useStrings } from "./strings.js";
 import { useLimitRedirect } from "./use-limit-redirect.js";
 
@@ -19,15 +17,12 @@ export function MapActionSheet({ map, omitsSettings, onOpenSheet, onClose }) {
   const t = useStrings();
   const router = useRouter();
   const mapData = useMapData();
-  const syncEngine = useInstance(getSyncEngine);
   const showSnackbar = useSnackbar();
   const redirectOnLimit = useLimitRedirect();
 
   async function setArchived(isArchived) {
     const changeState = isArchived ? mapData.archiveMap : mapData.restoreMap;
     try {
-      // An archived map would refuse the edits that are still waiting.
-      if (map.pendingCount > 0) await syncEngine.syncNow();
       await changeState(map.id).catch(redirectOnLimit);
       showSnackbar({
         message: t(isArchived ? "archived" : "restored", { name: map.name }),
@@ -67,7 +62,9 @@ export function MapActionSheet({ map, omitsSettings, onOpenSheet, onClose }) {
       buildAction("export", Share, () => openRoute("/export")),
     isOwner &&
       isActive &&
-      buildAction("archive", Archive, () => setArchived(true)),
+      buildAction("archive", Archive, () =>
+        isShared ? onOpenSheet("archive") : setArchived(true),
+      ),
     isOwner &&
       !isActive &&
       buildAction("restore", ArchiveRestore, () => setArchived(false)),

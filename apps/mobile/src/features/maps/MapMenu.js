@@ -1,12 +1,18 @@
 import { useState } from "react";
 import { MapActionSheet } from "./MapActionSheet.js";
 import { OptionsButton } from "./MapButtons.js";
-import { DeleteMapSheet, LeaveMapSheet, RenameMapSheet } from "./MapSheets.js";
+import {
+  ArchiveMapSheet,
+  DeleteMapSheet,
+  LeaveMapSheet,
+  RenameMapSheet,
+} from "./MapSheets.js";
 import { ShareMapSheet } from "./ShareMapSheet.js";
 
 const FOLLOW_UP_SHEETS = {
   share: ShareMapSheet,
   rename: RenameMapSheet,
+  archive: ArchiveMapSheet,
   delete: DeleteMapSheet,
   leave: LeaveMapSheet,
 };

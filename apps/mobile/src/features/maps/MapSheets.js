@@ -1,8 +1,11 @@
 import { MAX_MAP_NAME_LENGTH } from "@flankline/core/sync";
+import Archive from "lucide-react-native/icons/archive";
 import LogOut from "lucide-react-native/icons/log-out";
 import Trash2 from "lucide-react-native/icons/trash-2";
+import { useInstance } from "../../runtime/index.js";
 import { ConfirmSheet, PromptSheet } from "../../ui/index.js";
 import { describeMapDataError, useMapData } from "../map-data/index.js";
+import { getSyncEngine } from "../sync/index.js";
 import { useStrings } from "./strings.js";
 
 /** Asks for a map's new name. */
@@ -18,6 +21,32 @@ export function RenameMapSheet({ map, onClose }) {
       maxLength={MAX_MAP_NAME_LENGTH}
       describeError={describeMapDataError}
       onSubmit={(mapName) => mapData.renameMap(map.id, mapName)}
+      onClose={onClose}
+    />
+  );
+}
+
+/** Confirms archiving a shared map, because restoring it does not resume anyone's location sharing. */
+export function ArchiveMapSheet({ map, onClose }) {
+  const t = useStrings();
+  const mapData = useMapData();
+  const syncEngine = useInstance(getSyncEngine);
+
+  async function archiveMap() {
+    // An archived map would refuse the edits that are still waiting.
+    if (map.pendingCount > 0) await syncEngine.syncNow();
+    await mapData.archiveMap(map.id);
+  }
+
+  return (
+    <ConfirmSheet
+      title={t("archive.title", { name: map.name })}
+      message={t("archive.message")}
+      confirmVariant="outline"
+      confirmIcon={Archive}
+      confirmLabel={t("archive.confirm")}
+      describeError={describeMapDataError}
+      onConfirm={archiveMap}
       onClose={onClose}
     />
   );

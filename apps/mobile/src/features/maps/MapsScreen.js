@@ -69,6 +69,12 @@ export function MapsScreen() {
     }
   }
 
+  async function openNewMap(map) {
+    await openMap(map);
+    // An Owner's next step is to show the invite.
+    if (map.kind === "shared") router.push(`/map-settings?mapId=${map.id}`);
+  }
+
   const buildMapProps = (map) => ({
     map,
     packStatus: packStatuses[map.id],
@@ -154,7 +160,7 @@ export function MapsScreen() {
       {sheet?.name === "new" && (
         <NewMapSheet
           initialKind={filter === "shared" ? "shared" : "private"}
-          onCreated={openMap}
+          onCreated={openNewMap}
           onClose={() => setSheet(null)}
         />
       )}

@@ -48,7 +48,7 @@ export const useStrings = defineStrings("maps", {
   },
   actions: {
     settings: "Invite and map settings",
-    share: "Share with a crew",
+    share: "Share this map",
     rename: "Rename",
     download: "Download for offline use",
     export: "Export",
@@ -67,6 +67,12 @@ export const useStrings = defineStrings("maps", {
       "Its items, photos and tracks will be sent to the server for the people you invite. It cannot be made private again.",
     confirm: "Share map",
     signIn: "Sign in to share",
+  },
+  archive: {
+    title: "Archive “{{name}}”?",
+    message:
+      "It becomes read-only until an Owner restores it, and everyone’s location sharing on it stops.",
+    confirm: "Archive map",
   },
   delete: {
     title: "Delete “{{name}}”?",
@@ -91,11 +97,11 @@ export const useStrings = defineStrings("maps", {
   readOnly: {
     archived: {
       title: "This map is archived",
-      message: "It is read-only until the owner restores it.",
+      message: "It is read-only until an Owner restores it.",
     },
     viewer: {
       title: "You are a Viewer on this map",
-      message: "Ask an owner for the Editor role to make changes.",
+      message: "Ask an Owner for the Editor role to make changes.",
     },
   },
 });

@@ -36,6 +36,7 @@ export function useMembersQuery(mapId) {
 /** Everyone with access to a map. An Owner can change each role. */
 export function MemberList({ map }) {
   const t = useStrings();
+  const { user } = useSession();
   const query = useMembersQuery(map.id);
   const positions = useCrewPositions(map.id);
   const { members, teams } = query.data ?? {};
@@ -44,6 +45,15 @@ export function MemberList({ map }) {
     positions.some(
       (position) => position.userId === userId && position.freshness === "live",
     );
+  const isOwnMember = ({ userId }) => userId === user.id;
+  const renderMember = (member) => (
+    <MemberRow
+      key={member.userId}
+      map={map}
+      member={member}
+      isLive={isMemberLive(member)}
+    />
+  );
 
   return (
     <Section
@@ -53,6 +63,7 @@ export function MemberList({ map }) {
       <QueryStatus query={query} />
       {members && (
         <ListGroup>
+          {members.filter(isOwnMember).map(renderMember)}
           {teams.map((team) => (
             <ListRow
               key={team.teamId}
@@ -65,14 +76,7 @@ export function MemberList({ map }) {
               action={isOwner && <TeamRoleSelect mapId={map.id} {...team} />}
             />
           ))}
-          {members.map((member) => (
-            <MemberRow
-              key={member.userId}
-              map={map}
-              member={member}
-              isLive={isMemberLive(member)}
-            />
-          ))}
+          {members.filter((member) => !isOwnMember(member)).map(renderMember)}
         </ListGroup>
       )}
     </Section>

@@ -16,7 +16,7 @@ export const useStrings = defineStrings("sharing", {
     sharedBy: "Shared by {{name}} · {{people}}",
     asViewer: "You will join as a Viewer",
     asViewerMessage:
-      "You can see the map and crew positions. The owner can make you an Editor.",
+      "You can see the map and crew positions. An Owner can make you an Editor.",
     alreadyMember: "You are already on this map",
     alreadyMemberMessage: "Your role stays {{role}}.",
     join: "Join this map",
@@ -25,12 +25,12 @@ export const useStrings = defineStrings("sharing", {
     misreadMessage:
       "A code never has the digits 0 or 1, or the letters O, I or L.",
     invalid: "Invite no longer valid",
-    invalidMessage: "Check the code, or ask the map’s owner for a new one.",
+    invalidMessage: "Check the code, or ask an Owner for a new one.",
   },
   invite: {
     code: "Invite, valid to {{date}}",
     qrLabel: "QR code of the invite",
-    role: "New people join as Viewer",
+    role: "People join as Viewer",
     share: "Share",
     shareText: "Join “{{name}}” in Flankline: {{url}}\nInvite code: {{code}}",
     rotate: "Make a new code",

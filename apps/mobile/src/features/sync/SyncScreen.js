@@ -21,6 +21,13 @@ import { CONDITION_STYLES } from "./SyncStatus.js";
 import { UnsentSection } from "./UnsentSection.js";
 import { useSyncSummary } from "./use-sync-summary.js";
 
+/** "synced" is shown only when none of the user's work is left on the phone. */
+function getBannerCondition({ condition, unsentCount }, uploadCount) {
+  if (condition !== "synced") return condition;
+  if (unsentCount > 0) return "notSent";
+  return uploadCount > 0 ? "uploading" : "synced";
+}
+
 /**
  * What has not been sent, and why.
  *
@@ -33,7 +40,9 @@ export function SyncScreen({ uploadRows, uploadCount = 0, onRetry }) {
   const router = useRouter();
   const { clock } = useServices();
   const syncEngine = useInstance(getSyncEngine);
-  const { condition, failure, lastSyncedAt, pendingCount } = useSyncSummary();
+  const summary = useSyncSummary();
+  const { failure, lastSyncedAt, pendingCount, unsentCount } = summary;
+  const condition = getBannerCondition(summary, uploadCount);
   const notices = useNotices();
   const retry = useAction(async () => {
     onRetry?.();
@@ -77,7 +86,7 @@ export function SyncScreen({ uploadRows, uploadCount = 0, onRetry }) {
       <Banner
         icon={icon}
         tone={tone}
-        title={t(`banner.${condition}.title`, { time })}
+        title={t(`banner.${condition}.title`, { time, count: unsentCount })}
         message={t(`banner.${condition}.message`)}
       />
       {hasQueue && (

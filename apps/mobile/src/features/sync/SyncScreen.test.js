@@ -3,6 +3,7 @@ import { renderWithServices } from "../../../test/render.js";
 import { createTestServices } from "../../../test/services.js";
 import { getMapData, startMapData } from "../map-data/index.js";
 import { getSession } from "../session/index.js";
+import { getSyncEngine } from "./sync-instance.js";
 import { SyncScreen } from "./SyncScreen.js";
 
 function buildRefusedItemNotice(name) {
@@ -24,11 +25,16 @@ function buildRefusedItemNotice(name) {
   };
 }
 
-async function renderRefusedItems(itemNames, userId = "user-1") {
+async function createSignedInServices(userId) {
   jest.useRealTimers();
   const services = await createTestServices();
   await startMapData(services);
   await getSession(services).signIn({ token: "token", user: { id: userId } });
+  return services;
+}
+
+async function renderRefusedItems(itemNames, userId = "user-1") {
+  const services = await createSignedInServices(userId);
   const mapData = getMapData(services);
   await mapData.storage.changeNotices({
     notices: itemNames.map(buildRefusedItemNotice),
@@ -73,4 +79,13 @@ test("copying moves all of Not sent to a private map", async () => {
 
   await screen.findByText("Nothing waiting");
   expect(mapData.getCurrentMap().itemCount).toBe(2);
+});
+
+test("a waiting photo is not reported as synced", async () => {
+  const services = await createSignedInServices("user-1");
+  getSyncEngine(services).store.setState({ lastSyncedAt: 1_000 });
+
+  renderWithServices(<SyncScreen uploadCount={1} />, services);
+
+  expect(await screen.findByText("Photos still to send")).toBeOnTheScreen();
 });

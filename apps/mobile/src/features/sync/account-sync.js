@@ -120,7 +120,7 @@ export function createAccountSync({ user, session, mapData, clock }) {
     if (firstError) throw firstError;
   }
 
-  function stop() {
+  function stopTasks() {
     isStopped = true;
     transfers.abortRequest();
   }
@@ -132,6 +132,6 @@ export function createAccountSync({ user, session, mapData, clock }) {
     runTasks,
     probeServer: transfers.probeServer,
     abortRequest: transfers.abortRequest,
-    stop,
+    stopTasks,
   };
 }

@@ -115,13 +115,13 @@ function startAccount({
   ];
   syncNow();
 
-  function stop() {
+  function stopAccount() {
     unsubscribers.forEach((unsubscribe) => unsubscribe());
     socket.connectTo(null);
-    scheduler.stop();
+    scheduler.stopScheduler();
   }
 
-  return { syncNow, pullMap, stop };
+  return { syncNow, pullMap, stopAccount };
 }
 
 /** Sends pending edits and pulls changes for whichever account is signed in. */
@@ -138,7 +138,7 @@ export function createSyncEngine(dependencies) {
     if (lastSyncedAt === null) return;
 
     const lastSync = {
-      accountId: account.id,
+      accountId: session.store.getState().user.id,
       syncedAt: lastSyncedAt - (lastSyncedAt % MINUTE_MS),
     };
     if (!isEqual(lastSync, lastSyncStore.getState()))
@@ -149,7 +149,7 @@ export function createSyncEngine(dependencies) {
   function setAccount(accountId) {
     if (accountId === (account?.id ?? null)) return;
 
-    account?.stop();
+    account?.stopAccount();
     account = accountId && {
       id: accountId,
       ...startAccount({ ...dependencies, store, onEvent: emitEvent }),
@@ -157,7 +157,7 @@ export function createSyncEngine(dependencies) {
   }
 
   /** Returns the function that stops the engine. */
-  function start() {
+  function startEngine() {
     const followSession = ({ status, user }) =>
       setAccount(status === "signedIn" ? user.id : null);
     const unsubscribers = [
@@ -195,5 +195,5 @@ export function createSyncEngine(dependencies) {
     return () => void eventListeners.delete(listener);
   }
 
-  return { store, start, syncNow, pullMap, subscribeToEvents };
+  return { store, startEngine, syncNow, pullMap, subscribeToEvents };
 }

@@ -12,6 +12,7 @@ export const useStrings = defineStrings("sync", {
     downloading: "Downloading",
     connecting: "Connecting",
     offline: "Offline",
+    unreachable: "No contact",
     failing: "Will retry",
     storageFailing: "Cannot sync",
     expired: "Sign in to sync",
@@ -39,6 +40,16 @@ export const useStrings = defineStrings("sync", {
       message:
         "Your work is saved on this phone. It will send by itself when signal returns.",
     },
+    unreachable: {
+      title: "No server contact since {{time}}",
+      message:
+        "Your work is saved on this phone. It will send by itself when the server answers.",
+    },
+    notSent: {
+      title_one: "{{count}} edit not sent",
+      title_other: "{{count, number}} edits not sent",
+      message: "The work is kept below, under Not sent.",
+    },
     failing: {
       title: "Could not sync since {{time}}",
       message:
@@ -52,6 +63,10 @@ export const useStrings = defineStrings("sync", {
     sending: {
       title: "Sending your edits",
       message: "You can keep working while they send.",
+    },
+    uploading: {
+      title: "Photos still to send",
+      message: "Your edits are synced. Others see each photo once it uploads.",
     },
     connecting: {
       title: "Connecting",
@@ -114,7 +129,7 @@ export const useStrings = defineStrings("sync", {
       title_other: "{{count, number}} of your edits replaced other changes",
       message_one: "Your change is newer, so it replaced theirs.",
       message_other: "Yours are newer, so they are the ones on the map.",
-      summary: "{{actor}}’s version · replaced by yours",
+      summary: "{{actor}}’s version · replaced",
     },
     deletion_kept: {
       title_one: "{{actor}} had changed “{{name}}”",
@@ -123,7 +138,7 @@ export const useStrings = defineStrings("sync", {
         "You deleted it before their change reached you. It stays deleted.",
       message_other:
         "You deleted them before those changes reached you. They stay deleted.",
-      summary: "{{actor}}’s version · deleted by you",
+      summary: "{{actor}}’s version · deleted",
     },
     map_archived: {
       title: "“{{map}}” was archived",

@@ -20,4 +20,5 @@ export const getSyncEngine = defineInstance((services) =>
 );
 
 /** Starts syncing, after `startMapData`. Resolves with the function that stops it. */
-export const startSync = async (services) => getSyncEngine(services).start();
+export const startSync = async (services) =>
+  getSyncEngine(services).startEngine();

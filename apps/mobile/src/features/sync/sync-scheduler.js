@@ -101,13 +101,13 @@ export function createSyncScheduler({
     return requestRun();
   }
 
-  function stop() {
+  function stopScheduler() {
     isStopped = true;
     clearTimeout(retryTimer);
     cancelPoll();
-    accountSync.stop();
+    accountSync.stopTasks();
     store.setState(INITIAL_SYNC_STATE);
   }
 
-  return { requestRun, syncNow, stop };
+  return { requestRun, syncNow, stopScheduler };
 }

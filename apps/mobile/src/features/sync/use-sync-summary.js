@@ -1,5 +1,5 @@
 import { useShallow } from "zustand/react/shallow";
-import { useInstanceState } from "../../runtime/index.js";
+import { useInstanceState, useIsOnline } from "../../runtime/index.js";
 import { getMapData, useNotices } from "../map-data/index.js";
 import { useSession } from "../session/index.js";
 import { countPendingEdits } from "./create-sync-engine.js";
@@ -16,6 +16,7 @@ export function useSyncSummary() {
   const pendingCount = useInstanceState(getMapData, ({ maps }) =>
     countPendingEdits(maps),
   );
+  const isOnline = useIsOnline();
   const notices = useNotices();
   const newNotices = notices.filter((notice) => !notice.isDismissed);
 
@@ -24,6 +25,7 @@ export function useSyncSummary() {
     condition: getSyncCondition({
       ...engineState,
       sessionStatus,
+      isOnline,
       pendingCount,
     }),
     pendingCount,
