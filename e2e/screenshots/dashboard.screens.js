@@ -120,6 +120,8 @@ async function captureNewMap({ page, press, waitForText, capture }) {
   await press("Flankline", "link");
   await press("Actions for Banksia Spur");
   await press("Archive", "menuitem");
+  await capture("maps-archive");
+  await press("Archive map");
   await press("Archived 1", "radio");
   await capture("maps-archived");
   await press("Actions for Banksia Spur");

@@ -76,7 +76,7 @@ export function RenameMapDialog({ map, onClose }) {
   );
 }
 
-/** Confirms an `action` that cannot be undone: "leave" or "delete". */
+/** Confirms an `action` that cannot be fully undone: "archive", "leave" or "delete". */
 export function ConfirmMapDialog({ map, action, sendRequest, onClose }) {
   const t = useStrings();
 
@@ -85,7 +85,7 @@ export function ConfirmMapDialog({ map, action, sendRequest, onClose }) {
       title={t(`${action}.title`, { name: map.name })}
       submitLabel={t(`${action}.submit`)}
       cancelLabel={t(`${action}.cancel`)}
-      isDestructive
+      isDestructive={action !== "archive"}
       sendRequest={sendRequest}
       onClose={onClose}
     >

@@ -22,24 +22,21 @@ export function MapMenu({ map, onChange }) {
   const { name } = map;
   const isOwner = map.role === "owner";
   const isActive = map.state === "active";
+  const confirmedRequests = {
+    archive: apiClient.archiveMap,
+    leave: apiClient.leaveMap,
+    delete: apiClient.deleteMap,
+  };
 
-  async function changeState(sendRequest, message, action) {
+  async function restoreMap() {
     try {
-      await sendRequest(map.id);
-      showSnackbar(message, action);
+      await apiClient.restoreMap(map.id);
+      showSnackbar(t("restored", { name }));
     } catch (error) {
       showSnackbar(getErrorMessage(error));
     }
     onChange();
   }
-
-  const restoreMap = () =>
-    changeState(apiClient.restoreMap, t("restored", { name }));
-  const archiveMap = () =>
-    changeState(apiClient.archiveMap, t("archived", { name }), {
-      label: t("actions.undo"),
-      onSelect: restoreMap,
-    });
 
   function closeDialog() {
     setDialogName(null);
@@ -66,7 +63,7 @@ export function MapMenu({ map, onChange }) {
             isActive && {
               label: t("actions.archive"),
               icon: Archive,
-              onSelect: archiveMap,
+              onSelect: () => setDialogName("archive"),
             },
           isOwner &&
             !isActive && {
@@ -90,19 +87,11 @@ export function MapMenu({ map, onChange }) {
       {dialogName === "rename" && (
         <RenameMapDialog map={map} onClose={closeDialog} />
       )}
-      {dialogName === "leave" && (
+      {dialogName in confirmedRequests && (
         <ConfirmMapDialog
           map={map}
-          action="leave"
-          sendRequest={() => apiClient.leaveMap(map.id)}
-          onClose={closeDialog}
-        />
-      )}
-      {dialogName === "delete" && (
-        <ConfirmMapDialog
-          map={map}
-          action="delete"
-          sendRequest={() => apiClient.deleteMap(map.id)}
+          action={dialogName}
+          sendRequest={() => confirmedRequests[dialogName](map.id)}
           onClose={closeDialog}
         />
       )}

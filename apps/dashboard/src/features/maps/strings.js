@@ -18,7 +18,7 @@ export const useStrings = defineStrings("maps", {
   archivedOn: "Archived {{date}} · read-only",
   empty: {
     active: {
-      title: "No shared maps yet",
+      title: "No active maps",
       message: "Start a map for an incident, or join one with its invite code.",
     },
     archived: {
@@ -53,10 +53,15 @@ export const useStrings = defineStrings("maps", {
     restore: "Restore",
     leave: "Leave",
     delete: "Delete",
-    undo: "Undo",
   },
   rename: { title: "Rename map", submit: "Save name" },
-  archived: "“{{name}}” is archived",
+  archive: {
+    title: "Archive “{{name}}”?",
+    message:
+      "It becomes read-only, and everyone’s location sharing on it stops. Edits still waiting on phones go to their Not sent list.",
+    submit: "Archive map",
+    cancel: "Keep it active",
+  },
   restored: "“{{name}}” is active again",
   leave: {
     title: "Leave “{{name}}”?",
