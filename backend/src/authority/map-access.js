@@ -27,12 +27,28 @@ const rolesByUserId = sql`(
   where map_id = ${maps.id} and user_id = any(${bindIdArray("userIds")})
 )`;
 
-const selectMapsWithRoles = definePreparedQuery("maps_with_roles", (database) =>
-  database
-    .select({ map: maps, owner: mapAccessColumns.owner, rolesByUserId })
-    .from(maps)
-    .innerJoin(users, eq(users.id, maps.ownerId))
-    .where(sql`${maps.id} = any(${bindIdArray("mapIds")})`),
+const selectMapsWithRoles = definePreparedQuery(
+  "maps_with_roles",
+  (database) => {
+    // `limit 1` keeps this a lookup by key. A plain join is planned as a scan of every user.
+    const owner = database
+      .select(mapAccessColumns.owner)
+      .from(users)
+      .where(eq(users.id, maps.ownerId))
+      .limit(1)
+      .as("owner");
+    const { hasProGrant, subscriptionExpiresAt } = owner;
+
+    return database
+      .select({
+        map: maps,
+        owner: { hasProGrant, subscriptionExpiresAt },
+        rolesByUserId,
+      })
+      .from(maps)
+      .crossJoinLateral(owner)
+      .where(sql`${maps.id} = any(${bindIdArray("mapIds")})`);
+  },
 );
 
 const lockMapRow = definePreparedQuery("lock_map", (database) =>
