@@ -93,11 +93,26 @@ function buildFeedRow(feedId, context) {
     coveringProviders.length > 0 ? coveringProviders : providers;
   const isLocked =
     candidates.length > 0 && candidates.every(({ lockReason }) => lockReason);
-  if (isLocked) return lockRow(row, candidates[0].lockReason, t);
+  if (isLocked)
+    return lockRow(
+      { ...row, isWarning: row.isOn },
+      candidates[0].lockReason,
+      t,
+    );
   if (!row.isOn) return isOffline ? describeOfflineRow(row, context) : row;
 
   const { text, isWarning } = describeFreshness(feedId, context);
-  return { ...row, subtitle: text, isWarning };
+  if (isWarning || row.kind !== "incidents")
+    return { ...row, subtitle: text, isWarning };
+
+  // Near a border, one state's fires must not be mistaken for all of them.
+  const names = coveringProviders
+    .filter(({ lockReason }) => lockReason)
+    .map(({ name }) => name)
+    .join(", ");
+  return names
+    ? { ...row, subtitle: t("status.noData", { names }), isWarning: true }
+    : { ...row, subtitle: text, isWarning };
 }
 
 /** A working feed that lacks one region's provider says so in a row of its own. */

@@ -2,7 +2,11 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { createInstance } from "i18next";
 import { EMPTY_FEED } from "./feed-loader.js";
-import { filterLayerRows, listLayerRows } from "./layer-rows.js";
+import {
+  filterLayerRows,
+  listLayerRows,
+  selectWarningRows,
+} from "./layer-rows.js";
 import { DEFAULT_LAYER_SETTINGS, setLayerEnabled } from "./layer-settings.js";
 import { LAYER_STRINGS } from "./strings.js";
 
@@ -180,5 +184,26 @@ test("switching one hotspot feed on switches the other off", () => {
   assert.deepEqual(settings.enabledLayerIds, [
     "incidents",
     "hotspots-australia",
+  ]);
+});
+
+function listMapWarnings(bounds) {
+  const body = { statuses: [{ providerId: "nsw", fetchedAt: NOW_MS }] };
+  const rows = listRows({
+    bounds,
+    feeds: { incidents: { ...EMPTY_FEED, body, receivedAt: NOW_MS } },
+  });
+  return selectWarningRows(rows).map((row) => row.subtitle);
+}
+
+test("the map warns where the only incident provider is locked", () => {
+  assert.deepEqual(listMapWarnings([115, -32, 116, -31]), [
+    "Needs the provider’s permission",
+  ]);
+});
+
+test("the map warns where one of two incident providers is locked", () => {
+  assert.deepEqual(listMapWarnings([115, -34, 151, -31]), [
+    "No data from Emergency WA",
   ]);
 });
