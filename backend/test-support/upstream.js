@@ -21,14 +21,14 @@ export function createAdapterContext(body, { settings, ...options } = {}) {
   const requests = [];
   const skippedRecordErrors = [];
 
-  async function fetch(address, { headers }) {
+  async function fetchFixture(address, { headers }) {
     const url = new URL(address);
     requests.push({ url, headers });
     return buildResponse(typeof body === "function" ? body(url) : body);
   }
 
   return {
-    client: createUpstreamClient({ userAgent: "test", fetch }),
+    client: createUpstreamClient({ userAgent: "test", fetch: fetchFixture }),
     settings: { url: "https://provider.invalid", ...settings },
     reportSkippedRecord: (error) => skippedRecordErrors.push(error),
     requests,

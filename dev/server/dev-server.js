@@ -106,14 +106,14 @@ async function startParts(options, cleanups) {
 export async function startDevServer(options = {}) {
   const cleanups = [];
 
-  async function stop() {
+  async function stopParts() {
     while (cleanups.length > 0) await cleanups.pop()();
   }
 
   try {
-    return { ...(await startParts(options, cleanups)), stop };
+    return { ...(await startParts(options, cleanups)), stop: stopParts };
   } catch (error) {
-    await stop();
+    await stopParts();
     throw error;
   }
 }

@@ -91,7 +91,7 @@ defineScreens("tracks", async ({ openPhone }) => {
   await phone.waitForText("No tracks yet");
   await phone.capture("empty");
 
-  async function capture(name) {
+  async function captureWithSmallMap(name) {
     await phone.page.waitForFunction(() =>
       [...document.querySelectorAll(".maplibregl-map")].every(
         ({ maplibreMap }) =>
@@ -101,6 +101,6 @@ defineScreens("tracks", async ({ openPhone }) => {
     await phone.capture(name);
   }
 
-  await visitFirstTrack({ ...phone, capture });
-  await visitSecondTrack({ ...phone, capture });
+  await visitFirstTrack({ ...phone, capture: captureWithSmallMap });
+  await visitSecondTrack({ ...phone, capture: captureWithSmallMap });
 });

@@ -99,12 +99,12 @@ export async function openRenderer({ initScript = () => {} } = {}) {
     return { sizeBytes: bytes.length, chunkUrls };
   }
 
-  async function close() {
+  async function closeRenderer() {
     client.close();
     await browser.close();
     server.close();
     rmSync(chunkDirectory, { recursive: true });
   }
 
-  return { browser, client, page, createSource, close };
+  return { browser, client, page, createSource, close: closeRenderer };
 }

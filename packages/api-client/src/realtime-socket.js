@@ -45,7 +45,7 @@ export function createRealtimeSocket({
     onStatusChange?.(nextStatus, denialCode);
   }
 
-  function disconnect() {
+  function closeConnection() {
     attemptId += 1;
     clearTimeout(retryTimer);
     connection?.close();
@@ -53,12 +53,12 @@ export function createRealtimeSocket({
   }
 
   function handleFailure(denialCode) {
-    disconnect();
+    closeConnection();
     if (denialCode) {
       setStatus("denied", denialCode);
       return;
     }
-    retryTimer = setTimeout(connect, calculateBackoffMs(failureCount));
+    retryTimer = setTimeout(startConnection, calculateBackoffMs(failureCount));
     failureCount += 1;
     setStatus("waiting");
   }
@@ -72,8 +72,8 @@ export function createRealtimeSocket({
     }
   }
 
-  async function connect() {
-    disconnect();
+  async function startConnection() {
+    closeConnection();
     const ownAttemptId = attemptId;
     setStatus("connecting");
 
@@ -95,7 +95,7 @@ export function createRealtimeSocket({
     }
   }
 
-  connect();
+  startConnection();
 
   return {
     /** @returns {boolean} False if the socket is not open, so the fix was not sent. */
@@ -109,12 +109,12 @@ export function createRealtimeSocket({
     reconnect() {
       if (status !== "waiting" && status !== "connecting") return;
       failureCount = 0;
-      connect();
+      startConnection();
     },
 
     close() {
       status = "closed";
-      disconnect();
+      closeConnection();
     },
   };
 }

@@ -22,7 +22,7 @@ export function openSocketConnection({ WebSocket, url, onEvent, onLost }) {
     socket.send(PING_MESSAGE);
   }, HEARTBEAT_INTERVAL_MS);
 
-  function close() {
+  function closeSocket() {
     clearInterval(heartbeatTimer);
     socket.onmessage = null;
     socket.onclose = null;
@@ -30,7 +30,7 @@ export function openSocketConnection({ WebSocket, url, onEvent, onLost }) {
   }
 
   function reportLoss(closeEvent) {
-    close();
+    closeSocket();
     onLost(closeEvent);
   }
 
@@ -42,5 +42,8 @@ export function openSocketConnection({ WebSocket, url, onEvent, onLost }) {
   // A close event follows every error, and the ws package throws errors that have no handler.
   socket.onerror = () => {};
 
-  return { close, send: (message) => socket.send(JSON.stringify(message)) };
+  return {
+    close: closeSocket,
+    send: (message) => socket.send(JSON.stringify(message)),
+  };
 }

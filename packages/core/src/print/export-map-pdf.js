@@ -33,12 +33,12 @@ async function addContentStreams(page, layout, { resources, task }) {
     );
     pendingText = "";
   }
-  function write(operators) {
+  function writeOperators(operators) {
     if (pendingText.length >= CONTENT_STREAM_LENGTH) flushStream();
     pendingText += `${operators}\n`;
   }
 
-  await writePageContent(layout, { resources, write, task });
+  await writePageContent(layout, { resources, write: writeOperators, task });
   flushStream();
 }
 

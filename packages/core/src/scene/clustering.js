@@ -12,7 +12,7 @@ const DENSE_ENTRIES_PER_GROUP = 4;
 const DENSE_CELL_SIZE_PT = 48;
 const CELL_GROWTH = 1.5;
 
-function clamp(value, min, max) {
+function clampValue(value, min, max) {
   return Math.min(max, Math.max(min, value));
 }
 
@@ -26,13 +26,13 @@ export function locateEntry(entry, viewport) {
   const reachX = ((entry.maxX - entry.minX) * scale) / 2;
   const reachY = ((entry.maxY - entry.minY) * scale) / 2;
   return {
-    x: clamp(
-      clamp(x, visibleBox.minX * scale, visibleBox.maxX * scale),
+    x: clampValue(
+      clampValue(x, visibleBox.minX * scale, visibleBox.maxX * scale),
       x - reachX,
       x + reachX,
     ),
-    y: clamp(
-      clamp(y, visibleBox.minY * scale, visibleBox.maxY * scale),
+    y: clampValue(
+      clampValue(y, visibleBox.minY * scale, visibleBox.maxY * scale),
       y - reachY,
       y + reachY,
     ),

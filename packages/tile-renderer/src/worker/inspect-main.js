@@ -1,4 +1,4 @@
-import { inspect } from "./inspect.js";
+import { inspectPdf } from "./inspect.js";
 import { serveJobs } from "./serve-jobs.js";
 
-serveJobs({ inspect });
+serveJobs({ inspect: inspectPdf });

@@ -12,7 +12,7 @@ class SharedSliceArray extends Uint8Array {
 }
 
 /** Runs `readGeoPdf`, which is too slow for the app's JavaScript engine. */
-export async function inspect({ source }) {
+export async function inspectPdf({ source }) {
   assertPdfSize(source.sizeBytes);
 
   const bytes = new SharedSliceArray(source.sizeBytes);

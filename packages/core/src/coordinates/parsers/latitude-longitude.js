@@ -9,7 +9,7 @@ import {
 } from "./angle-pair-rules.js";
 import { canStartAngle, getAngleAxis, readAngles } from "./angle.js";
 import { markTentative, REGIONAL_DISTANCE_M } from "./readings.js";
-import { getToken, tokenize } from "./tokens.js";
+import { getToken, tokenizeText } from "./tokens.js";
 
 const SEPARATORS = new Set([
   ",",
@@ -198,7 +198,7 @@ const compareByQuality = (first, second) =>
 
 /** Finds latitude and longitude in decimal degrees, degrees and minutes, DMS and aviation form. */
 export function findLatitudeLongitudeMatches(query, options) {
-  const tokens = tokenize(query.text);
+  const tokens = tokenizeText(query.text);
   const matches = [];
   let pairs = listPairs(query, tokens);
 

@@ -13,7 +13,7 @@ const TOKEN = /(\d+(?:\.\d+){2,}|[A-ZÀ-ɏ]+(?:'[A-Z]+)?)|(\d+(?:\.\d+)?)|\S/g;
 const BOUNDARY_TOKEN = { text: "", type: "boundary", isAttached: false };
 
 /** Splits normalised text into `Token`s. */
-export function tokenize(text) {
+export function tokenizeText(text) {
   const tokens = [];
   let previousEnd = -1;
 
