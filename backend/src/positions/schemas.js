@@ -58,10 +58,8 @@ export const historySchema = z
     tracks: z.array(
       personSchema.extend({ points: z.array(historyPointSchema) }),
     ),
-    intervalMs: z
-      .int()
-      .openapi({
-        description: "Each track has at most one point per interval",
-      }),
+    intervalMs: z.int().openapi({
+      description: "Each track has at most one point per interval",
+    }),
   })
   .openapi("History");

@@ -55,18 +55,13 @@ export const editSchema = z
     entityId: idSchema,
     op: z.enum(["create", "update", "delete", "restore"]),
     baseVersion: z.int().nonnegative(),
-    payload: z
-      .unknown()
-      .optional()
-      .openapi({
-        description: "The changed fields of the Item, Photo or TrackChunk",
-      }),
+    payload: z.unknown().optional().openapi({
+      description: "The changed fields of the Item, Photo or TrackChunk",
+    }),
     updatedAt: timestampSchema,
-    fieldUpdatedAt: fieldTimesSchema
-      .nullish()
-      .openapi({
-        description: "Overrides updatedAt for the fields that it names",
-      }),
+    fieldUpdatedAt: fieldTimesSchema.nullish().openapi({
+      description: "Overrides updatedAt for the fields that it names",
+    }),
   })
   .openapi("Edit");
 
@@ -74,12 +69,10 @@ export const editSchema = z
 export const editBatchSchema = z.object({
   edits: z
     .array(
-      z
-        .unknown()
-        .openapi({
-          type: "object",
-          allOf: [{ $ref: "#/components/schemas/Edit" }],
-        }),
+      z.unknown().openapi({
+        type: "object",
+        allOf: [{ $ref: "#/components/schemas/Edit" }],
+      }),
     )
     .max(PROTOCOL_LIMITS.editsPerBatch),
   omitAppliedEntities: z.boolean().default(false),
