@@ -1,4 +1,4 @@
-import { defineScreens } from "../harness/index.js";
+import { defineScreens, startServer } from "../harness/index.js";
 
 defineScreens(
   "home",
@@ -30,6 +30,30 @@ defineScreens(
     await phone.capture("denied-offline");
     await phone.page.getByText("Turn on").click();
     await phone.capture("location-access");
+  },
+  { includesTablet: true },
+);
+
+defineScreens(
+  "home-shared",
+  async ({ t, openPhone }) => {
+    const server = await startServer(t);
+    const phone = await openPhone({
+      server,
+      account: await server.signIn("owner@example.org"),
+    });
+    await phone.openSharedMap(server.exerciseMapId);
+    await phone.waitForText("crews live");
+    await phone.map.moveTo({
+      centre: { lat: -33.6458, lon: 150.3512 },
+      zoom: 13.85,
+    });
+    await phone.capture("map");
+
+    await phone.press("Menu");
+    await phone.capture("menu");
+    await phone.openRoute("/unknown");
+    await phone.capture("unknown-link");
   },
   { includesTablet: true },
 );

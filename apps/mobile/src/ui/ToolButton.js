@@ -35,6 +35,7 @@ export function ToolButton({
         color={contentColor}
         numberOfLines={1}
         adjustsFontSizeToFit
+        maxFontSizeMultiplier={1.25}
       >
         {label}
       </Text>

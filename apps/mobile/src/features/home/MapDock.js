@@ -40,10 +40,9 @@ export function MapDock() {
         >
           <Icon icon={Search} />
           <Text
-            variant="headline"
-            weight={400}
             color="colorTextSecondary"
-            numberOfLines={1}
+            numberOfLines={2}
+            maxFontSizeMultiplier={1.25}
             style={styles.searchText}
           >
             {t("dock.search")}

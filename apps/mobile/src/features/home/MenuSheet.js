@@ -87,7 +87,12 @@ export function MenuSheet({ onClose }) {
             style={styles.tile}
           >
             <Icon icon={icon} size={26} />
-            <Text variant="control" numberOfLines={1} adjustsFontSizeToFit>
+            <Text
+              variant="control"
+              numberOfLines={1}
+              adjustsFontSizeToFit
+              maxFontSizeMultiplier={1.4}
+            >
               {t(`menu.${textKey}`)}
             </Text>
           </Touchable>

@@ -134,7 +134,12 @@ function GpsPill({ icon, text, isWarning }) {
   return (
     <View style={[styles.pill, isWarning && styles.warningPill]}>
       <Icon icon={icon} size={15} color={color} />
-      <Text variant="caption" color={color} tabular>
+      <Text
+        variant="caption"
+        color={color}
+        tabular
+        maxFontSizeMultiplier={1.25}
+      >
         {text}
       </Text>
     </View>
