@@ -1,4 +1,4 @@
-import { containsPosition } from "../../measurement/index.js";
+import { containsPosition, intersectsBounds } from "../../measurement/index.js";
 
 /** The worldwide grid, which also stands in for a regional one outside its region. */
 export const DEFAULT_GRID_SYSTEM = "wgs84-utm";
@@ -108,4 +108,20 @@ export function getApplicableGridSystem(gridSystem, position) {
 /** Returns the entries of `GRID_SYSTEMS` that apply at `position`. */
 export function listGridSystemsAt(position) {
   return GRID_SYSTEMS.filter(({ id }) => isInGridRegion(id, position));
+}
+
+// More than any datum shift.
+const REGION_MARGIN_DEG = 0.01;
+
+/** As `isInGridRegion`, for a position whose datum has not been shifted yet. */
+export function isNearGridRegion(gridSystem, { lat, lon }) {
+  const surroundings = [
+    lon - REGION_MARGIN_DEG,
+    lat - REGION_MARGIN_DEG,
+    lon + REGION_MARGIN_DEG,
+    lat + REGION_MARGIN_DEG,
+  ];
+  return getGridSystem(gridSystem).region.some((bounds) =>
+    intersectsBounds(bounds, surroundings),
+  );
 }

@@ -3,7 +3,7 @@ import {
   DEFAULT_GRID_SYSTEM,
   getApplicableGridSystem,
   getGridSystem,
-  isInGridRegion,
+  isNearGridRegion,
 } from "../grids/grid-systems.js";
 import { createUtmGrid } from "../grids/projection.js";
 import {
@@ -36,7 +36,8 @@ export function chooseGridSystem(
   position,
 ) {
   if (!gridName) return getApplicableGridSystem(gridSystem, position);
-  if (isInGridRegion(gridName.gridSystem, position)) return gridName.gridSystem;
+  if (isNearGridRegion(gridName.gridSystem, position))
+    return gridName.gridSystem;
   throw new QueryError("outside_grid", { part: "region", text: gridName.text });
 }
 
