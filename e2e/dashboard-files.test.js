@@ -84,9 +84,7 @@ test("files between the dashboard and the phone", async (t) => {
       await phone.openRoute("/pdf-maps");
       await importPdf(phone, file);
 
-      const errorM = await measureMarkErrorM(phone, CIRCLE_CENTRE, {
-        overzoom: 0,
-      });
+      const errorM = await measureMarkErrorM(phone, CIRCLE_CENTRE);
       assert.ok(
         errorM < 3,
         `the printed circle is ${errorM} m from the live one`,
