@@ -31,18 +31,19 @@ const isTentative = ({ readings }) =>
   readings.every(({ maxDistanceM }) => maxDistanceM !== undefined);
 
 /** Drops each match that overlaps a longer certain one. A tentative match displaces nothing. */
-function selectMatches(matches) {
+function selectMatches(matches, textLength) {
   const certainMatches = [];
-  const isDisplaced = (match) =>
-    certainMatches.some(
-      ({ start, end }) => match.start < end && start < match.end,
-    );
+  const isCharacterMatched = new Array(textLength).fill(false);
+  const isDisplaced = ({ start, end }) =>
+    isCharacterMatched.slice(start, end).includes(true);
 
   const longestFirst = matches
     .filter((match) => !isTentative(match))
     .sort((first, second) => getLength(second) - getLength(first));
   for (const match of longestFirst) {
-    if (!isDisplaced(match)) certainMatches.push(match);
+    if (isDisplaced(match)) continue;
+    certainMatches.push(match);
+    isCharacterMatched.fill(true, match.start, match.end);
   }
 
   const tentativeMatches = matches.filter(
@@ -56,6 +57,7 @@ function selectMatches(matches) {
 function findMatches(query, options) {
   const matches = selectMatches(
     PARSERS.flatMap((findFormatMatches) => findFormatMatches(query, options)),
+    query.text.length,
   );
   return matches.flatMap((match) =>
     isTentative(match)
