@@ -50,7 +50,7 @@ async function captureItems(phone) {
     .click();
   await phone.waitForText("items here");
   await phone.capture("item-chooser");
-  await phone.press(/^Helipad Helipad/);
+  await phone.press("Helipad");
   await phone.capture("item-point");
 
   await phone.openRoute("/items");
@@ -154,17 +154,21 @@ async function captureReadOnly(phone) {
   await phone.capture("item-read-only");
 }
 
-defineScreens("drawing", async ({ openPhone }) => {
-  const phone = await openPhone();
-  await phone.openRoute("/items");
-  await phone.waitForText("No items yet");
-  await phone.capture("item-list-empty");
-  await phone.press("Back");
-  await addExerciseItems(phone);
+defineScreens(
+  "drawing",
+  async ({ openPhone }) => {
+    const phone = await openPhone();
+    await phone.openRoute("/items");
+    await phone.waitForText("No items yet");
+    await phone.capture("item-list-empty");
+    await phone.press("Back");
+    await addExerciseItems(phone);
 
-  await captureBasemaps(phone);
-  await captureItems(phone);
-  await captureDrawing(phone);
-  await captureTools(phone);
-  await captureReadOnly(phone);
-});
+    await captureBasemaps(phone);
+    await captureItems(phone);
+    await captureDrawing(phone);
+    await captureTools(phone);
+    await captureReadOnly(phone);
+  },
+  { includesTablet: true },
+);

@@ -25,45 +25,49 @@ function createOtherMaps(phone) {
   });
 }
 
-defineScreens("maps", async ({ t, openPhone }) => {
-  const server = await startServer(t);
-  const phone = await openPhone({ server });
-  await phone.press(/^My map/);
-  await phone.waitForText("No items");
-  await phone.capture("first-run");
-  await phone.press("Shared", "radio");
-  await phone.capture("empty-filter");
-  await phone.press("New map");
-  await phone.capture("new");
-  await phone.press("Close");
-  await phone.press("All", "radio");
-  await phone.press("Options for My map");
-  await phone.press("Share this map");
-  await phone.capture("share");
-  await phone.press("Close");
+defineScreens(
+  "maps",
+  async ({ t, openPhone }) => {
+    const server = await startServer(t);
+    const phone = await openPhone({ server });
+    await phone.press(/^My map/);
+    await phone.waitForText("No items");
+    await phone.capture("first-run");
+    await phone.press("Shared", "radio");
+    await phone.capture("empty-filter");
+    await phone.press("New map");
+    await phone.capture("new");
+    await phone.press("Close");
+    await phone.press("All", "radio");
+    await phone.press("Options for My map");
+    await phone.press("Share this map");
+    await phone.capture("share");
+    await phone.press("Close");
 
-  const { token, user } = await server.signIn("owner@example.org");
-  await phone.runInApp(
-    ({ services, getFeature }, account) =>
-      getFeature("session").getSession(services).signIn(account),
-    { token, user },
-  );
-  await phone.openSharedMap(server.exerciseMapId);
-  await createOtherMaps(phone);
-  await phone.waitForText("read-only");
-  await phone.capture("list");
-  await phone.press("Options for Kestrel Ridge exercise");
-  await phone.capture("menu");
-  await phone.press("Delete");
-  await phone.capture("delete");
-  await phone.press("Keep it");
+    const { token, user } = await server.signIn("owner@example.org");
+    await phone.runInApp(
+      ({ services, getFeature }, account) =>
+        getFeature("session").getSession(services).signIn(account),
+      { token, user },
+    );
+    await phone.openSharedMap(server.exerciseMapId);
+    await createOtherMaps(phone);
+    await phone.waitForText("read-only");
+    await phone.capture("list");
+    await phone.press("Options for Kestrel Ridge exercise");
+    await phone.capture("menu");
+    await phone.press("Delete");
+    await phone.capture("delete");
+    await phone.press("Keep it");
 
-  await phone.press("New map");
-  await phone.page.getByLabel("Name").fill("Lyrebird Creek fire");
-  await phone.press(/^Shared Syncs/, "radio");
-  await phone.press("Create map");
-  await phone.waitForText("Invite, valid to");
-  await phone.press("Options for Lyrebird Creek fire");
-  await phone.press("Archive");
-  await phone.capture("archive");
-});
+    await phone.press("New map");
+    await phone.page.getByLabel("Name").fill("Lyrebird Creek fire");
+    await phone.press(/^Shared Syncs/, "radio");
+    await phone.press("Create map");
+    await phone.waitForText("Invite, valid to");
+    await phone.press("Options for Lyrebird Creek fire");
+    await phone.press("Archive");
+    await phone.capture("archive");
+  },
+  { includesTablet: true },
+);

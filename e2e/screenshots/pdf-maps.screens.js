@@ -160,14 +160,18 @@ async function visitConversion(phone) {
   await phone.capture("sheet-full-detail");
 }
 
-defineScreens("pdf", async ({ openPhone }) => {
-  const phone = await openPhone();
-  await phone.openRoute("/pdf-maps");
-  await phone.waitForText("No PDF maps yet");
-  await phone.capture("empty");
+defineScreens(
+  "pdf",
+  async ({ openPhone }) => {
+    const phone = await openPhone();
+    await phone.openRoute("/pdf-maps");
+    await phone.waitForText("No PDF maps yet");
+    await phone.capture("empty");
 
-  await visitFailures(phone);
-  await visitImport(phone);
-  await visitLibrary(phone);
-  await visitConversion(phone);
-});
+    await visitFailures(phone);
+    await visitImport(phone);
+    await visitLibrary(phone);
+    await visitConversion(phone);
+  },
+  { includesTablet: true },
+);
