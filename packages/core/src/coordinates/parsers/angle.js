@@ -60,6 +60,14 @@ export function getAngleAxis({ hemisphere, label }) {
   return HEMISPHERE_AXES[hemisphere] ?? LABEL_AXES.get(label);
 }
 
+/** Signs, unit marks, hemispheres and labels. */
+export const ANGLE_MARKERS = [
+  "-",
+  ...UNIT_MARKS,
+  ...HEMISPHERE_WORDS.keys(),
+  ...LABEL_AXES.keys(),
+];
+
 /** Tests whether an angle can begin at the token `index`. A number never leaves its sign behind. */
 export function canStartAngle(tokens, index) {
   const { type, text, isAttached } = tokens[index];
