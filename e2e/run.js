@@ -35,13 +35,10 @@ function selectTestArguments() {
   const testFiles = listFiles(import.meta.dirname, ".test.js");
   if (!options.acceptance) return testFiles;
 
-  const acceptanceFiles = testFiles.filter((file) =>
+  // Whole files run, because a name filter would skip the parent of an acceptance subtest.
+  return testFiles.filter((file) =>
     ACCEPTANCE_TITLE_PATTERN.test(readFileSync(file, "utf8")),
   );
-  return [
-    `--test-name-pattern=${ACCEPTANCE_TITLE_PATTERN.source}`,
-    ...acceptanceFiles,
-  ];
 }
 
 console.log("Building the preview");
