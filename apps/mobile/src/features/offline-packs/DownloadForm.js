@@ -39,7 +39,7 @@ export function DownloadForm({ map, bounds, onStart }) {
       (source) =>
         source.allowsOffline && intersectsBounds(source.bounds, bounds),
     ) ?? [];
-  const changeArea = () => openPanel("offline-area", { mapId: map.id, bounds });
+  const changeArea = () => openPanel("offlineArea", { mapId: map.id, bounds });
 
   if (sources.some(({ role }) => role === "basemap")) {
     return (

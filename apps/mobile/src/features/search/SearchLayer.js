@@ -18,7 +18,7 @@ import { getPinIdentifier, getPinStore } from "./pins.js";
 import { useStrings } from "./strings.js";
 
 // Other panels can hold unsaved work, which a stray long press must not replace.
-const REPLACEABLE_PANEL_NAMES = ["position", "pdf-sheet"];
+const REPLACEABLE_PANEL_NAMES = ["position", "pdfSheet"];
 const LABEL_OFFSET_PT = 20;
 
 const { colorAccent, colorOnDark, colorPrimary } = lightColors;

@@ -20,7 +20,7 @@ import { DetailNotice } from "./DetailNotice.js";
 import { SheetControls } from "./SheetControls.js";
 import { fitSheet } from "./fit-sheet.js";
 
-/** The panel "pdf-sheet": one sheet fitted between its header and its controls. */
+/** The panel "pdfSheet": one sheet fitted between its header and its controls. */
 export function PdfSheetPanel({ pdfMapId }) {
   const pdfMap = usePdfMap(pdfMapId);
   const { closePanel } = usePanels();

@@ -19,6 +19,6 @@ export function useOpenSheet() {
     }
 
     changeDisplay(pdfMapId, { isVisible: true, openedAt: clock.now() });
-    openPanel("pdf-sheet", { pdfMapId });
+    openPanel("pdfSheet", { pdfMapId });
   };
 }

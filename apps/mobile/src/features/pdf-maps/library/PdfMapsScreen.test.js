@@ -41,7 +41,7 @@ test("pressing a hidden sheet shows it and opens its panel", async () => {
 
   expect(getPdfLibrary(services).getPdfMap(pdfMapId).isVisible).toBe(true);
   expect(getPanelStore(services).getState().panel).toMatchObject({
-    name: "pdf-sheet",
+    name: "pdfSheet",
     params: { pdfMapId },
   });
 });

@@ -82,7 +82,7 @@ export function DraftCard({ file: { photoId, draft } }) {
           variant="secondary"
           icon={MapPin}
           label={t("review.place")}
-          onPress={() => openPanel("photo-position", { draftId: photoId })}
+          onPress={() => openPanel("photoPosition", { draftId: photoId })}
         />
       )}
       <RemoveButton photoId={photoId} isOnlyCopy={draft.origin === "camera"} />

@@ -30,7 +30,7 @@ export function PhotoActions({ photo }) {
       <ToolButton
         icon={Move}
         label={t("detail.move")}
-        onPress={() => openPanel("photo-position", { photoId: photo.id })}
+        onPress={() => openPanel("photoPosition", { photoId: photo.id })}
       />
       {file && (
         <ToolButton
