@@ -207,10 +207,10 @@ test("an edit that a proxy refuses as too large does not block the queue", async
 });
 
 test("a request that hangs is abandoned when the network changes", async (t) => {
-  let isLinkDead = true;
+  let isConnectionStalled = true;
   let hasHung = false;
-  function hangOnDeadLink(config) {
-    if (!isLinkDead || !isPush(config)) return sendHttpRequest(config);
+  function sendUnlessStalled(config) {
+    if (!isConnectionStalled || !isPush(config)) return sendHttpRequest(config);
     hasHung = true;
     return new Promise((resolve, reject) =>
       config.signal.addEventListener("abort", () =>
@@ -219,14 +219,14 @@ test("a request that hangs is abandoned when the network changes", async (t) => 
     );
   }
   const { mapId, editor } = await openCrew(t, server, {
-    editorOptions: { httpAdapter: hangOnDeadLink },
+    editorOptions: { httpAdapter: sendUnlessStalled },
   });
   await editor.mapData.createItem(mapId, POINT_FIELDS);
   editor.setDevice({ isOnline: true });
   await waitUntil(() => hasHung);
 
   editor.setDevice({ isOnline: false });
-  isLinkDead = false;
+  isConnectionStalled = false;
   editor.setDevice({ isOnline: true });
 
   await waitUntil(() => editor.mapData.getMap(mapId).pendingCount === 0);

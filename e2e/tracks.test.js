@@ -11,7 +11,9 @@ import { deliverFixes, startTrack } from "./tracks/track-actions.js";
 const WALK_DURATION_MS = 150_000;
 
 const generateWalk = () =>
-  createSimulatedWalk({ startMs: Date.now() - WALK_DURATION_MS }).walkDistance({
+  createSimulatedWalk({
+    startMs: Date.now() - WALK_DURATION_MS,
+  }).generateWalkFixes({
     distanceM: 200,
   });
 

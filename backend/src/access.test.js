@@ -114,7 +114,7 @@ function openEachActorSocket(server, { clients, parameters }) {
   );
 }
 
-async function readOutcomes(sockets, ...types) {
+async function readEventCodes(sockets, ...types) {
   const events = await Promise.all(
     sockets.map((socket) => socket.readEvent(...types)),
   );
@@ -163,7 +163,7 @@ for (const state of STATES) {
       for (const socket of sockets) socket.send({ type, position: buildFix() });
 
       assert.deepEqual(
-        await readOutcomes(sockets, "pong", "position", "error"),
+        await readEventCodes(sockets, "pong", "position", "error"),
         access[state],
       );
     });
@@ -180,7 +180,7 @@ for (const [type, { states, cause }] of Object.entries(EVENT_ACCESS)) {
       await cause(scenario.clients.owner, scenario.path);
 
       assert.deepEqual(
-        await readOutcomes(sockets, type),
+        await readEventCodes(sockets, type),
         expectForMembers(type),
       );
     });

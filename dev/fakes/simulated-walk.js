@@ -61,10 +61,10 @@ export function createSimulatedWalk({
   }
 
   return {
-    walkDistance({ distanceM, bearingDeg = 125, speedMps = 1.4 }) {
+    generateWalkFixes({ distanceM, bearingDeg = 125, speedMps = 1.4 }) {
       const fixCount = Math.ceil(distanceM / speedMps);
       return generateFixes(fixCount, distanceM / fixCount, bearingDeg);
     },
-    standStill: ({ durationS }) => generateFixes(durationS, 0, 0),
+    generateStationaryFixes: ({ durationS }) => generateFixes(durationS, 0, 0),
   };
 }

@@ -12,7 +12,7 @@ function listForecastHours(nowMs, lat, lon) {
 
   return Array.from({ length: HOUR_COUNT }, (_, hour) => {
     const hoursSinceChange = hour - WIND_CHANGE_HOUR;
-    const dailyWarmth = Math.cos((hoursSinceChange / 24) * 2 * Math.PI);
+    const diurnalFactor = Math.cos((hoursSinceChange / 24) * 2 * Math.PI);
     const conditions =
       hoursSinceChange < 0
         ? {
@@ -22,8 +22,8 @@ function listForecastHours(nowMs, lat, lon) {
             windFromDeg: 225,
           }
         : {
-            temperatureC: 20 + 7 * dailyWarmth,
-            humidityPercent: 60 - 22 * dailyWarmth,
+            temperatureC: 20 + 7 * diurnalFactor,
+            humidityPercent: 60 - 22 * diurnalFactor,
             windKmh: Math.max(12, 46 - 4 * hoursSinceChange),
             windFromDeg: 130 - hoursSinceChange,
           };

@@ -34,12 +34,12 @@ async function findFreePorts(count) {
 }
 
 async function retryUntilReady(sendRequest) {
-  const deadline = Date.now() + START_TIMEOUT_MS;
+  const deadlineMs = Date.now() + START_TIMEOUT_MS;
   while (true) {
     try {
       return await sendRequest();
     } catch (error) {
-      if (Date.now() > deadline) throw error;
+      if (Date.now() > deadlineMs) throw error;
       await delay(500);
     }
   }

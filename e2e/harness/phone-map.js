@@ -5,9 +5,9 @@ export function createMapDriver(page) {
   /** Resolves when the camera has been at rest, with every tile loaded, for several frames. */
   function waitUntilIdle() {
     return mapElement.evaluate(async ({ maplibreMap }) => {
-      const deadline = performance.now() + 30_000;
+      const deadlineMs = performance.now() + 30_000;
       for (let idleFrameCount = 0; idleFrameCount < 6;) {
-        if (performance.now() > deadline)
+        if (performance.now() > deadlineMs)
           throw new Error("map was not idle within 30000 ms");
         await new Promise(requestAnimationFrame);
         idleFrameCount =

@@ -19,7 +19,10 @@ async function walkRoute(phone, { legCount, bearingDeg, turnDeg }) {
   );
   const fixes = legBearings
     .flatMap((legBearingDeg) =>
-      walk.walkDistance({ distanceM: LEG_LENGTH_M, bearingDeg: legBearingDeg }),
+      walk.generateWalkFixes({
+        distanceM: LEG_LENGTH_M,
+        bearingDeg: legBearingDeg,
+      }),
     )
     .map((fix, index) => ({
       ...fix,

@@ -94,7 +94,7 @@ export async function runFaultSimulation({ cluster, seed, countEvent }) {
   const phones = [];
   const actions = [];
 
-  async function makeEdit(phone) {
+  async function applyRandomEdit(phone) {
     try {
       const phoneIndex = phones.indexOf(phone);
       actions.push(
@@ -126,19 +126,19 @@ export async function runFaultSimulation({ cluster, seed, countEvent }) {
     countEvent("clock jumps");
   }
 
-  async function archiveBriefly(phone) {
+  async function archiveAndRestoreMap(phone) {
     await ownerClient.archiveMap(mapId);
     await retrySync(phone);
     await ownerClient.restoreMap(mapId);
   }
 
   const stepWeights = [
-    [makeEdit, 36],
+    [applyRandomEdit, 36],
     [retrySync, 8],
     [toggleNetwork, 6],
     [scheduleKill, 4],
     [changeClock, 1],
-    [archiveBriefly, 1],
+    [archiveAndRestoreMap, 1],
   ];
   const weightedSteps = stepWeights.flatMap(([runStep, weight]) =>
     Array(weight).fill(runStep),

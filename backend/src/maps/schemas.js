@@ -8,7 +8,7 @@ import {
 import { mapRole } from "../members/tables.js";
 import { symbolSet } from "./tables.js";
 
-const MAP_NAME_LENGTH = 120;
+const MAX_MAP_NAME_LENGTH = 120;
 
 export const mapParamsSchema = z.object({ mapId: idSchema });
 
@@ -17,7 +17,7 @@ export const roleSchema = z.enum(mapRole.enumValues);
 export const symbolSetSchema = z.enum(symbolSet.enumValues);
 
 export const mapSettingsSchema = z.object({
-  name: createNameSchema(MAP_NAME_LENGTH).min(1),
+  name: createNameSchema(MAX_MAP_NAME_LENGTH).min(1),
   symbolSet: symbolSetSchema,
 });
 

@@ -10,9 +10,9 @@ import { PROTOCOL_LIMITS } from "../protocol-limits.js";
 import { geometrySchema } from "./geometry-schema.js";
 
 const { nameLength, notesLength, pointsPerChunk } = PROTOCOL_LIMITS;
-const CODE_LENGTH = 100;
+const MAX_CODE_LENGTH = 100;
 const MAX_ATTRIBUTE_COUNT = 32;
-const ATTRIBUTE_VALUE_LENGTH = 1000;
+const MAX_ATTRIBUTE_VALUE_LENGTH = 1000;
 const MAX_RADIUS_M = 20_000_000;
 
 const GEOMETRY_TYPES = {
@@ -31,13 +31,13 @@ function createTextSchema(maxLength) {
     .overwrite((text) => text.replaceAll("\0", "").toWellFormed());
 }
 
-const codeSchema = createTextSchema(CODE_LENGTH);
+const codeSchema = createTextSchema(MAX_CODE_LENGTH);
 
 const attributesSchema = z
   .record(
     codeSchema,
     z.union([
-      createTextSchema(ATTRIBUTE_VALUE_LENGTH),
+      createTextSchema(MAX_ATTRIBUTE_VALUE_LENGTH),
       z.number(),
       z.boolean(),
       z.null(),

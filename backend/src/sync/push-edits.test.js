@@ -24,7 +24,7 @@ async function createMapWithItem(server) {
   return { ...fixture, pushEdits, createEdit };
 }
 
-function listOutcomes(response) {
+function listResultCodes(response) {
   return response.body.results.map((result) => result.code ?? result.status);
 }
 
@@ -81,7 +81,7 @@ test("a resent edit succeeds after the map was archived", async (t) => {
 
   const response = await pushEdits(createEdit, buildItemEdit());
 
-  assert.deepEqual(listOutcomes(response), ["applied", "map_archived"]);
+  assert.deepEqual(listResultCodes(response), ["applied", "map_archived"]);
 });
 
 test("a removed member's resent edit succeeds without revealing the item", async (t) => {
@@ -110,7 +110,7 @@ test("a stale edit gets 409 with the server's item, and the rest of its batch ap
   );
 
   assert.equal(response.status, 409);
-  assert.deepEqual(listOutcomes(response), ["conflict", "applied"]);
+  assert.deepEqual(listResultCodes(response), ["conflict", "applied"]);
   assert.equal(response.body.results[0].entity.name, "First");
 });
 
@@ -124,7 +124,7 @@ test("of concurrent updates to one version, exactly one applies", async (t) => {
     ),
   );
 
-  assert.deepEqual(responses.flatMap(listOutcomes).sort(), [
+  assert.deepEqual(responses.flatMap(listResultCodes).sort(), [
     "applied",
     "conflict",
     "conflict",
@@ -143,7 +143,7 @@ test("an update cannot undo a deletion", async (t) => {
     }),
   );
 
-  assert.deepEqual(listOutcomes(response), ["conflict"]);
+  assert.deepEqual(listResultCodes(response), ["conflict"]);
 });
 
 test("a restore brings back a deleted item with its fields", async (t) => {
@@ -171,7 +171,7 @@ test("invalid edits never block the edit behind them", async (t) => {
     buildItemEdit(),
   );
 
-  assert.deepEqual(listOutcomes(response), [
+  assert.deepEqual(listResultCodes(response), [
     "invalid_edit",
     "invalid_edit",
     "invalid_edit",
@@ -201,7 +201,7 @@ test("an edit cannot reach an item of another map", async (t) => {
     buildFollowUpEdit(createEdit, { op: "delete" }),
   );
 
-  assert.deepEqual(listOutcomes(response), ["entity_not_found"]);
+  assert.deepEqual(listResultCodes(response), ["entity_not_found"]);
 });
 
 test("a free map holds 200 items, also under concurrent requests", async (t) => {
@@ -225,7 +225,7 @@ test("a full map stays editable, and a deletion makes room", async (t) => {
     buildItemEdit(),
   );
 
-  assert.deepEqual(listOutcomes(response), [
+  assert.deepEqual(listResultCodes(response), [
     "item_limit",
     "applied",
     "applied",
@@ -242,7 +242,7 @@ test("an item of a free map holds five photos", async (t) => {
 
   const response = await pushEdits(buildAttachedPhotoEdit(), buildPhotoEdit());
 
-  assert.deepEqual(listOutcomes(response), ["photo_limit", "applied"]);
+  assert.deepEqual(listResultCodes(response), ["photo_limit", "applied"]);
 });
 
 test("a free map holds 1000 track chunks", async (t) => {
@@ -258,7 +258,7 @@ test("a free map holds 1000 track chunks", async (t) => {
     edits: buildChunkEdits(2),
   });
 
-  assert.deepEqual(listOutcomes(response), ["applied", "track_limit"]);
+  assert.deepEqual(listResultCodes(response), ["applied", "track_limit"]);
 });
 
 test("a batch of more than 1000 edits is refused with the limit", async (t) => {

@@ -3,12 +3,12 @@ import { createNameSchema, idSchema } from "../http/schemas.js";
 import { roleSchema } from "../maps/schemas.js";
 import { personSchema } from "../users/schemas.js";
 
-const TEAM_NAME_LENGTH = 120;
+const MAX_TEAM_NAME_LENGTH = 120;
 
 export const teamParamsSchema = z.object({ teamId: idSchema });
 
 export const teamSettingsSchema = z.object({
-  name: createNameSchema(TEAM_NAME_LENGTH).min(1),
+  name: createNameSchema(MAX_TEAM_NAME_LENGTH).min(1),
 });
 
 export const teamSchema = teamSettingsSchema

@@ -1,5 +1,5 @@
 import { eq, sql } from "drizzle-orm";
-import { DISPLAY_NAME_LENGTH } from "./schemas.js";
+import { MAX_DISPLAY_NAME_LENGTH } from "./schemas.js";
 import { users } from "./tables.js";
 
 /** The selection of `personSchema`. */
@@ -17,7 +17,7 @@ export function selectPersonName() {
 
 /** Returns the account of `email`, and creates it if there is none. */
 export async function findOrCreateUser(database, email) {
-  const displayName = email.split("@")[0].slice(0, DISPLAY_NAME_LENGTH);
+  const displayName = email.split("@")[0].slice(0, MAX_DISPLAY_NAME_LENGTH);
 
   // The update changes nothing; it makes the statement return an existing row.
   const [user] = await database

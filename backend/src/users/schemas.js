@@ -7,12 +7,12 @@ import {
 } from "../http/schemas.js";
 import { vehicleType } from "./tables.js";
 
-export const DISPLAY_NAME_LENGTH = 60;
-const CALLSIGN_LENGTH = 24;
+export const MAX_DISPLAY_NAME_LENGTH = 60;
+const MAX_CALLSIGN_LENGTH = 24;
 
 export const profileSchema = z.object({
-  displayName: createNameSchema(DISPLAY_NAME_LENGTH).min(1),
-  callsign: createNameSchema(CALLSIGN_LENGTH).nullable(),
+  displayName: createNameSchema(MAX_DISPLAY_NAME_LENGTH).min(1),
+  callsign: createNameSchema(MAX_CALLSIGN_LENGTH).nullable(),
   vehicleType: z.enum(vehicleType.enumValues),
 });
 

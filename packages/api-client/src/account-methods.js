@@ -3,15 +3,15 @@
 
 /** Sign-in, the user's own account, plans and tickets. */
 export function createAccountMethods({ request }) {
-  const post = (url, data) => request({ method: "post", url, data });
+  const postJson = (url, data) => request({ method: "post", url, data });
 
   return {
     getHealth: () => request({ url: "/health" }),
-    requestCode: (email) => post("/auth/code", { email }),
+    requestCode: (email) => postJson("/auth/code", { email }),
     /** @returns {Promise<{ token: string, user: User, isNewUser: boolean }>} */
-    verifyCode: ({ email, code }) => post("/auth/verify", { email, code }),
-    signOut: () => post("/auth/sign-out"),
-    createTicket: (resource) => post("/tickets", { resource }),
+    verifyCode: ({ email, code }) => postJson("/auth/verify", { email, code }),
+    signOut: () => postJson("/auth/sign-out"),
+    createTicket: (resource) => postJson("/tickets", { resource }),
 
     /** @returns {Promise<User>} */
     getMe: () => request({ url: "/me" }),
@@ -22,7 +22,7 @@ export function createAccountMethods({ request }) {
 
     /** @returns {Promise<User>} */
     verifyPurchase: ({ store, receipt }) =>
-      post("/billing/verify", { store, receipt }),
+      postJson("/billing/verify", { store, receipt }),
     /** @returns {Promise<components["schemas"]["HouseAd"]>} */
     getHouseAd: () => request({ url: "/ads/house" }),
   };

@@ -8,11 +8,11 @@ const DENIALS_BY_CLOSE_CODE = { 4403: "not_a_member", 4404: "map_not_found" };
 
 /** Exponential, with jitter so that a restarted server is not reconnected to all at once. */
 function calculateBackoffMs(failureCount) {
-  const ceilingMs = Math.min(
+  const maxDelayMs = Math.min(
     INITIAL_BACKOFF_MS * 2 ** failureCount,
     MAX_BACKOFF_MS,
   );
-  return ceilingMs * (0.5 + Math.random() / 2);
+  return maxDelayMs * (0.5 + Math.random() / 2);
 }
 
 /**

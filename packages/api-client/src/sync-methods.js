@@ -5,7 +5,7 @@ import { TRANSFER_TIMEOUT_MS } from "./transport.js";
 
 /** A map's contents: edits, changes, photo bytes and positions. */
 export function createSyncMethods({ request, buildUrl }) {
-  const transfer = (options) =>
+  const requestTransfer = (options) =>
     request({ ...options, timeout: TRANSFER_TIMEOUT_MS });
 
   return {
@@ -18,7 +18,7 @@ export function createSyncMethods({ request, buildUrl }) {
      */
     async pushEdits(mapId, edits, { omitAppliedEntities, signal } = {}) {
       try {
-        return await transfer({
+        return await requestTransfer({
           method: "post",
           url: `/maps/${mapId}/edits`,
           data: { edits, omitAppliedEntities },
@@ -32,7 +32,7 @@ export function createSyncMethods({ request, buildUrl }) {
 
     /** @returns {Promise<Schemas["ChangesPage"]>} */
     getChanges: (mapId, since, { limit, signal } = {}) =>
-      transfer({
+      requestTransfer({
         url: `/maps/${mapId}/changes`,
         params: { since, limit },
         signal,
@@ -50,12 +50,17 @@ export function createSyncMethods({ request, buildUrl }) {
 
       // On React Native, axios would otherwise label the form as URL-encoded.
       const headers = { "Content-Type": "multipart/form-data" };
-      return transfer({ method: "post", url: "/photos", data: form, headers });
+      return requestTransfer({
+        method: "post",
+        url: "/photos",
+        data: form,
+        headers,
+      });
     },
 
     async downloadPhoto(mapId, photoId) {
       return new Uint8Array(
-        await transfer({
+        await requestTransfer({
           url: `/maps/${mapId}/photos/${photoId}`,
           responseType: "arraybuffer",
         }),
@@ -78,7 +83,7 @@ export function createSyncMethods({ request, buildUrl }) {
 
     /** @returns {Promise<Schemas["History"]>} */
     getHistory: (mapId, { from, to, userId }) =>
-      transfer({
+      requestTransfer({
         url: `/maps/${mapId}/history`,
         params: { from: Math.floor(from), to: Math.ceil(to), userId },
       }),

@@ -2,19 +2,20 @@
 
 /** Teams and their members. */
 export function createTeamMethods({ request }) {
-  const send = (method, url, data) => request({ method, url, data });
+  const sendRequest = (method, url, data) => request({ method, url, data });
 
   return {
     /** @returns {Promise<{ teams: components["schemas"]["Team"][] }>} */
-    listTeams: () => send("get", "/teams"),
+    listTeams: () => sendRequest("get", "/teams"),
     /** @returns {Promise<components["schemas"]["TeamDetail"]>} */
-    getTeam: (teamId) => send("get", `/teams/${teamId}`),
-    createTeam: (settings) => send("post", "/teams", settings),
-    renameTeam: (teamId, name) => send("patch", `/teams/${teamId}`, { name }),
-    deleteTeam: (teamId) => send("delete", `/teams/${teamId}`),
+    getTeam: (teamId) => sendRequest("get", `/teams/${teamId}`),
+    createTeam: (settings) => sendRequest("post", "/teams", settings),
+    renameTeam: (teamId, name) =>
+      sendRequest("patch", `/teams/${teamId}`, { name }),
+    deleteTeam: (teamId) => sendRequest("delete", `/teams/${teamId}`),
     addTeamMember: (teamId, email) =>
-      send("post", `/teams/${teamId}/members`, { email }),
+      sendRequest("post", `/teams/${teamId}/members`, { email }),
     removeTeamMember: (teamId, userId) =>
-      send("delete", `/teams/${teamId}/members/${userId}`),
+      sendRequest("delete", `/teams/${teamId}/members/${userId}`),
   };
 }

@@ -1,7 +1,7 @@
 import { createBrowserRouter, Navigate } from "react-router";
 import { MapsPage } from "../features/maps/index.js";
 import { ErrorPage, MapLayout, NotFoundPage } from "../features/shell/index.js";
-import { SignInGate } from "../features/sign-in/index.js";
+import { SignInGuard } from "../features/sign-in/index.js";
 import { ViewerPage } from "../features/viewer/index.js";
 
 const mapRoutes = [
@@ -32,7 +32,7 @@ const mapRoutes = [
 export const router = createBrowserRouter(
   [
     {
-      Component: SignInGate,
+      Component: SignInGuard,
       ErrorBoundary: ErrorPage,
       HydrateFallback: () => null,
       children: [

@@ -99,10 +99,10 @@ export function describeImportNotices({ skippedFeatures, warnings }, t) {
  * @returns {{ title: string, message: string }}
  */
 export function describeImportError({ code, details }, t) {
-  const translate = (part) =>
+  const translatePart = (part) =>
     t(
       [`importError.${code}.${part}`, `importError.unreadable.${part}`],
       details,
     );
-  return { title: translate("title"), message: translate("message") };
+  return { title: translatePart("title"), message: translatePart("message") };
 }

@@ -65,7 +65,7 @@ export function createFeedLoader({
   }
 
   /** An old request that times out says nothing once a newer one has been answered. */
-  function reportOutcome(task, isReachable) {
+  function reportReachability(task, isReachable) {
     if (task.index < lastReportedIndex) return;
     lastReportedIndex = task.index;
     onRequestEnd?.({ isReachable });
@@ -87,11 +87,11 @@ export function createFeedLoader({
       task.hasResponse = true;
       updateFeed(task, { ...EMPTY_FEED, body, areas: bounds ? [bounds] : [] });
       savedFeeds?.saveResponse(task.request, body);
-      reportOutcome(task, true);
+      reportReachability(task, true);
       return getRefreshDelayMs(body);
     } catch (error) {
       updateFeed(task, { isSaved: true, hasFailed: true });
-      reportOutcome(
+      reportReachability(
         task,
         error.status > 0 && error.code !== "server_unavailable",
       );

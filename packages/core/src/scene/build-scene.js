@@ -119,9 +119,9 @@ function* generateScene(
   const viewport = createViewport(bounds, zoom, MARGIN_PT);
   const labelPlacer = createLabelPlacer(headingDeg);
   const style = { tone, selectedItemId };
-  let spentCount = 0;
+  let usedPrimitiveCount = 0;
   const getBudget = (share) =>
-    Math.floor(maxPrimitiveCount * share) - spentCount;
+    Math.floor(maxPrimitiveCount * share) - usedPrimitiveCount;
 
   const { shapeEntries, markerEntries, selectedGroups } = partitionEntries(
     index.entries,
@@ -136,7 +136,7 @@ function* generateScene(
   );
   const selectedMarkers = selectedGroups.flatMap(drawSelectedMarkers);
   labelPlacer.reserveSpace(selectedMarkers);
-  spentCount += primitiveCount + selectedMarkers.length;
+  usedPrimitiveCount += primitiveCount + selectedMarkers.length;
   yield;
 
   const groups = clusterEntries(
@@ -152,12 +152,12 @@ function* generateScene(
     labelPlacer,
     tone,
   );
-  spentCount += groups.length;
+  usedPrimitiveCount += groups.length;
 
   const bandMarkers = markerGroups
     .flatMap(drawBandMarkers)
     .slice(0, getBudget(SHARE_AFTER_NAMES));
-  spentCount += bandMarkers.length;
+  usedPrimitiveCount += bandMarkers.length;
   yield;
 
   const getNameBudget = () => (showsNames ? getBudget(SHARE_AFTER_NAMES) : 0);
@@ -167,7 +167,7 @@ function* generateScene(
     labelPlacer,
     getNameBudget(),
   );
-  spentCount += markerNames.length;
+  usedPrimitiveCount += markerNames.length;
   yield;
 
   const shapeNames = placeNames(
@@ -176,7 +176,7 @@ function* generateScene(
     labelPlacer,
     getNameBudget(),
   );
-  spentCount += shapeNames.length;
+  usedPrimitiveCount += shapeNames.length;
   yield;
 
   const { stamps, guides } = thinStamps(drawings, getBudget(1));

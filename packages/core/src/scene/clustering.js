@@ -39,7 +39,7 @@ export function locateEntry(entry, viewport) {
   };
 }
 
-function absorbGroup(group, other) {
+function mergeIntoGroup(group, other) {
   const weight =
     other.entries.length / (group.entries.length + other.entries.length);
   group.x += (other.x - group.x) * weight;
@@ -77,7 +77,7 @@ function mergeByCell(groups, cellSizePt) {
   for (const group of groups) {
     const cellKey = getCellKey(group.x, group.y, cellSizePt);
     if (groupsByCell.has(cellKey))
-      absorbGroup(groupsByCell.get(cellKey), group);
+      mergeIntoGroup(groupsByCell.get(cellKey), group);
     else groupsByCell.set(cellKey, group);
   }
   return [...groupsByCell.values()];
@@ -93,7 +93,7 @@ function mergeOverlapping(groups) {
     const box = buildCentredBox(group.x, group.y, spacingPt);
     const neighbour = occupied.search(box)[0];
     if (neighbour) {
-      absorbGroup(neighbour.group, group);
+      mergeIntoGroup(neighbour.group, group);
     } else {
       occupied.insert({ ...box, group });
       keptGroups.push(group);

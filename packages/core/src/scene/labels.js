@@ -20,14 +20,14 @@ const CHARACTER_WIDTHS = [
   [/\d/, 0.65],
   [/[ -\u052f]/, 0.74],
 ];
-const OTHER_CHARACTER_WIDTH = 1.25;
+const FALLBACK_CHARACTER_WIDTH_EM = 1.25;
 
 function estimateTextWidthPt(text, fontSizePt) {
   let widthEm = 0;
   for (const character of text) {
     widthEm +=
       CHARACTER_WIDTHS.find((entry) => entry[0].test(character))?.[1] ??
-      OTHER_CHARACTER_WIDTH;
+      FALLBACK_CHARACTER_WIDTH_EM;
   }
   return Math.ceil(widthEm * fontSizePt);
 }

@@ -79,11 +79,11 @@ export function findSymbolByName({ set, name, geometry }) {
 /** Lists the symbols offered in `set` for `geometry` whose name or category has every word of `query`. */
 export function searchSymbols({ set, geometry, query = "" }) {
   const words = query.split(/\s+/).map(normalizeName);
-  const borrowedSymbols =
+  const inheritedSymbols =
     set === "agency" ? AAHS_CODES_IN_AGENCY_SET.map(getSymbol) : [];
   const offeredSymbols = [
     ...SYMBOLS.filter((symbol) => symbol.set === set),
-    ...borrowedSymbols,
+    ...inheritedSymbols,
   ];
 
   return offeredSymbols.filter((symbol) => {

@@ -60,7 +60,7 @@ test("a finished part keeps its identity when the line grows", () => {
 test("the line item is as long as the track", () => {
   const { summary, points } = appendFixes(
     EMPTY_TRACK_SUMMARY,
-    createSimulatedWalk().walkDistance({ distanceM: 300 }),
+    createSimulatedWalk().generateWalkFixes({ distanceM: 300 }),
   );
 
   assert.equal(

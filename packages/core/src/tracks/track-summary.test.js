@@ -140,7 +140,10 @@ for (const [errorKind, correlation] of [
 ]) {
   test(`a 200 m walk measures 180 to 220 m with ${errorKind} error`, () => {
     for (let seed = 1; seed <= 20; seed++) {
-      const fixes = createSimulatedWalk({ seed, correlation }).walkDistance({
+      const fixes = createSimulatedWalk({
+        seed,
+        correlation,
+      }).generateWalkFixes({
         distanceM: 200,
       });
 
@@ -154,7 +157,7 @@ for (const [errorKind, correlation] of [
         seed,
         correlation,
         accuracyM: 10,
-      }).standStill({ durationS: 600 });
+      }).generateStationaryFixes({ durationS: 600 });
 
       assertBetween(measureTrackM(fixes), 0, 20);
     }
@@ -163,8 +166,11 @@ for (const [errorKind, correlation] of [
   test(`ten minutes standing still after a walk adds under 20 m with ${errorKind} error`, () => {
     for (let seed = 1; seed <= 20; seed++) {
       const walk = createSimulatedWalk({ seed, correlation, accuracyM: 15 });
-      const walkFixes = walk.walkDistance({ distanceM: 200 });
-      const allFixes = [...walkFixes, ...walk.standStill({ durationS: 600 })];
+      const walkFixes = walk.generateWalkFixes({ distanceM: 200 });
+      const allFixes = [
+        ...walkFixes,
+        ...walk.generateStationaryFixes({ durationS: 600 }),
+      ];
 
       assertBetween(
         measureTrackM(allFixes) - measureTrackM(walkFixes),
@@ -178,11 +184,11 @@ for (const [errorKind, correlation] of [
 test("noise in the speed of a phone that is standing still is not movement", () => {
   const walk = createSimulatedWalk({ correlation: 0.98, accuracyM: 10 });
   const walkFixes = [
-    ...walk.walkDistance({ distanceM: 200 }),
-    ...walk.standStill({ durationS: 10 }),
+    ...walk.generateWalkFixes({ distanceM: 200 }),
+    ...walk.generateStationaryFixes({ durationS: 10 }),
   ];
   const noisyFixes = walk
-    .standStill({ durationS: 600 })
+    .generateStationaryFixes({ durationS: 600 })
     .map((fix, index) => ({ ...fix, speed: 0.6 * (index % 2) }));
 
   assert.equal(
@@ -192,7 +198,7 @@ test("noise in the speed of a phone that is standing still is not movement", () 
 });
 
 test("one fix that jumps 300 m adds no length", () => {
-  const fixes = createSimulatedWalk().walkDistance({ distanceM: 200 });
+  const fixes = createSimulatedWalk().generateWalkFixes({ distanceM: 200 });
   fixes[70] = { ...fixes[70], ...computeDestination(fixes[70], 300, 0) };
 
   assertBetween(measureTrackM(fixes), 180, 220);
@@ -212,15 +218,15 @@ test("a poor first fix is not the start of a movement", () => {
 test("a crew that slows to 0.2 m/s is still measured", () => {
   const walk = createSimulatedWalk();
   const fixes = [
-    ...walk.walkDistance({ distanceM: 100 }),
-    ...walk.walkDistance({ distanceM: 400, speedMps: 0.2 }),
+    ...walk.generateWalkFixes({ distanceM: 100 }),
+    ...walk.generateWalkFixes({ distanceM: 400, speedMps: 0.2 }),
   ];
 
   assertBetween(measureTrackM(fixes), 460, 540);
 });
 
 test("a flight at 120 m/s is followed", () => {
-  const fixes = createSimulatedWalk().walkDistance({
+  const fixes = createSimulatedWalk().generateWalkFixes({
     distanceM: 12_000,
     speedMps: 120,
   });
@@ -229,7 +235,7 @@ test("a flight at 120 m/s is followed", () => {
 });
 
 test("a phone that always reports a speed of 0 still measures a walk", () => {
-  const fixes = createSimulatedWalk().walkDistance({ distanceM: 200 });
+  const fixes = createSimulatedWalk().generateWalkFixes({ distanceM: 200 });
 
   assertBetween(
     measureTrackM(fixes.map((fix) => ({ ...fix, speed: 0 }))),
@@ -241,7 +247,7 @@ test("a phone that always reports a speed of 0 still measures a walk", () => {
 test("a 4 km drive with right-angle bends measures within 2%", () => {
   const drive = createSimulatedWalk();
   const fixes = [0, 90, 0, 90, 0, 90, 0, 90].flatMap((bearingDeg) =>
-    drive.walkDistance({ distanceM: 500, bearingDeg, speedMps: 15 }),
+    drive.generateWalkFixes({ distanceM: 500, bearingDeg, speedMps: 15 }),
   );
 
   assertBetween(measureTrackM(fixes), 3920, 4080);
@@ -250,13 +256,13 @@ test("a 4 km drive with right-angle bends measures within 2%", () => {
 test("a walk across the antimeridian keeps its length", () => {
   const fixes = createSimulatedWalk({
     start: { lat: -16.8, lon: 179.999 },
-  }).walkDistance({ distanceM: 200, bearingDeg: 90 });
+  }).generateWalkFixes({ distanceM: 200, bearingDeg: 90 });
 
   assertBetween(measureTrackM(fixes), 180, 220);
 });
 
 test("storing the summary as JSON between any two fixes changes no point", () => {
-  const fixes = createSimulatedWalk().walkDistance({ distanceM: 100 });
+  const fixes = createSimulatedWalk().generateWalkFixes({ distanceM: 100 });
   const expectedPoints = appendFixes(EMPTY_TRACK_SUMMARY, fixes).points;
 
   const property = fc.property(fc.nat(fixes.length), (splitIndex) => {

@@ -13,23 +13,23 @@ const TRACK_COLOURS = [
 ];
 const HALO_COLOUR = "#FFFFFF";
 
-// A trail is drawn in pieces that keep their identity between steps, so each is projected only once.
-const PIECE_LENGTH = 64;
+// A trail is drawn in chunks that keep their identity between steps, so each is projected only once.
+const CHUNK_POINT_COUNT = 64;
 // Shared between the crews, so that painting a frame takes the same time however many there are.
-const MAX_PIECE_COUNT = 500;
+const MAX_CHUNK_COUNT = 500;
 
-/** Pieces overlap by two points, which joins their corners. */
-function splitIntoPieces(points) {
+/** Chunks overlap by two points, which joins their corners. */
+function splitIntoChunks(points) {
   return Array.from(
-    { length: Math.ceil((points.length - 1) / PIECE_LENGTH) },
+    { length: Math.ceil((points.length - 1) / CHUNK_POINT_COUNT) },
     (_, index) => {
-      const piecePoints = points.slice(
-        index * PIECE_LENGTH,
-        (index + 1) * PIECE_LENGTH + 2,
+      const chunkPoints = points.slice(
+        index * CHUNK_POINT_COUNT,
+        (index + 1) * CHUNK_POINT_COUNT + 2,
       );
       return {
-        points: piecePoints,
-        coordinates: piecePoints.map(({ lat, lon }) => [lon, lat]),
+        points: chunkPoints,
+        coordinates: chunkPoints.map(({ lat, lon }) => [lon, lat]),
       };
     },
   );
@@ -42,7 +42,7 @@ export function indexHistory({ tracks, intervalMs }) {
     colour: TRACK_COLOURS[trackIndex % TRACK_COLOURS.length],
     segments: splitHistoryAtGaps(points, intervalMs).map((segmentPoints) => ({
       points: segmentPoints,
-      pieces: splitIntoPieces(segmentPoints),
+      chunks: splitIntoChunks(segmentPoints),
       startTime: segmentPoints[0].t,
       endTime: segmentPoints.at(-1).t,
     })),
@@ -59,11 +59,11 @@ function countPointsUntil(points, time) {
   return low;
 }
 
-/** The last `maxPieceCount` pieces of a track up to `time`, as paths. */
-function listTrailPaths(segments, time, maxPieceCount) {
+/** The last `maxChunkCount` chunks of a track up to `time`, as paths. */
+function listTrailPaths(segments, time, maxChunkCount) {
   return segments
-    .flatMap(({ pieces }) => pieces.filter(({ points }) => points[1].t <= time))
-    .slice(-maxPieceCount)
+    .flatMap(({ chunks }) => chunks.filter(({ points }) => points[1].t <= time))
+    .slice(-maxChunkCount)
     .map(({ points, coordinates }) =>
       points.at(-1).t <= time
         ? coordinates
@@ -85,9 +85,9 @@ export function listCrewsAt(tracks, time) {
 
 /** The scene of the tracks' trails up to `time`. */
 export function buildTrailScene(tracks, time) {
-  const maxPieceCount = Math.ceil(MAX_PIECE_COUNT / tracks.length);
+  const maxChunkCount = Math.ceil(MAX_CHUNK_COUNT / tracks.length);
   const trails = tracks.flatMap(({ segments, colour }) =>
-    listTrailPaths(segments, time, maxPieceCount).map((coordinates) => ({
+    listTrailPaths(segments, time, maxChunkCount).map((coordinates) => ({
       coordinates,
       colour,
       widthPt: 3.5,

@@ -9,10 +9,10 @@ import { useStrings } from "./strings.js";
 export function DropZone({ disabled, onFile }) {
   const t = useStrings();
   const [isDragging, setIsDragging] = useState(false);
-  const [hasSeveralFiles, setHasSeveralFiles] = useState(false);
+  const [hasMultipleFiles, setHasMultipleFiles] = useState(false);
 
   function receiveFiles(files) {
-    setHasSeveralFiles(files.length > 1);
+    setHasMultipleFiles(files.length > 1);
     if (files.length === 1 && !disabled) onFile(files[0]);
   }
 
@@ -55,7 +55,7 @@ export function DropZone({ disabled, onFile }) {
           {t("supportedFormats")}
         </Text>
       </label>
-      {hasSeveralFiles && (
+      {hasMultipleFiles && (
         <Banner tone="warning" title={t("severalFiles.title")}>
           {t("severalFiles.message")}
         </Banner>

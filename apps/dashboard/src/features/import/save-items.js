@@ -1,5 +1,5 @@
 // The server's answers to deleting an item that was never created, and one that has changed since.
-const HARMLESS_DELETION_CODES = ["entity_not_found", "conflict"];
+const IGNORED_DELETION_CODES = ["entity_not_found", "conflict"];
 
 /**
  * Deletes the items of an import.
@@ -9,7 +9,7 @@ const HARMLESS_DELETION_CODES = ["entity_not_found", "conflict"];
 export async function removeItems(itemEditor, itemIds) {
   const { error, failures } = await itemEditor.deleteCreatedItems(itemIds);
   const refusal = failures.find(
-    ({ code }) => !HARMLESS_DELETION_CODES.includes(code),
+    ({ code }) => !IGNORED_DELETION_CODES.includes(code),
   );
   return {
     error: error ?? refusal ?? null,

@@ -29,11 +29,12 @@ export function ItemPanel({ item, onEdit, onClose, children }) {
 
   const title = getItemTitle(item);
   const symbolName = describeItemSymbol(item);
-  const facts = [
+  const summaryParts = [
     item.authorName ?? t("unknownAuthor"),
     formatDateTime(item.updatedAt, now),
   ];
-  if (photos.length > 0) facts.push(t("photos", { count: photos.length }));
+  if (photos.length > 0)
+    summaryParts.push(t("photos", { count: photos.length }));
 
   const rows = listItemMeasurements(item, formatters).map(({ key, value }) => ({
     label: t(`measurements.${key}`),
@@ -45,7 +46,7 @@ export function ItemPanel({ item, onEdit, onClose, children }) {
   return (
     <MapPanel
       title={title}
-      subtitle={facts.join(" · ")}
+      subtitle={summaryParts.join(" · ")}
       leading={<ItemIcon item={item} size={36} />}
       media={photos.length > 0 && <PhotoCarousel photos={photos} />}
       onClose={onClose}

@@ -13,7 +13,7 @@ import { useStrings } from "./strings.js";
 export function MapCard({ map, onChange }) {
   const t = useStrings();
   const now = useNow(60_000);
-  const facts = [
+  const summaryParts = [
     ROLE_NAMES[map.role],
     t("people", { count: map.memberCount }),
     t("items", { count: map.itemCount }),
@@ -34,7 +34,7 @@ export function MapCard({ map, onChange }) {
             {map.name}
           </Text>
           <Text variant="label" tone="secondary">
-            {facts.join(" · ")}
+            {summaryParts.join(" · ")}
           </Text>
           {map.archivedAt ? (
             <StatusLine icon={Archive}>

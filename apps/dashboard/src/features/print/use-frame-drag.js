@@ -1,11 +1,11 @@
 import { useState } from "react";
 
-const KEY_STEP = 40;
+const KEY_STEP_PT = 40;
 const KEY_OFFSETS = {
-  ArrowLeft: [KEY_STEP, 0],
-  ArrowRight: [-KEY_STEP, 0],
-  ArrowUp: [0, KEY_STEP],
-  ArrowDown: [0, -KEY_STEP],
+  ArrowLeft: [KEY_STEP_PT, 0],
+  ArrowRight: [-KEY_STEP_PT, 0],
+  ArrowUp: [0, KEY_STEP_PT],
+  ArrowDown: [0, -KEY_STEP_PT],
 };
 
 function readPagePoint({ clientX, clientY, currentTarget }) {

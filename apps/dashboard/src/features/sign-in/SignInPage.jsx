@@ -50,6 +50,6 @@ function SignInPage() {
 }
 
 /** Shows sign-in in place of any page, so that the page's URL survives it. */
-export function SignInGate() {
+export function SignInGuard() {
   return useUser() ? <Outlet /> : <SignInPage />;
 }

@@ -1,1 +1,1 @@
-export { SignInGate } from "./SignInPage.jsx";
+export { SignInGuard } from "./SignInPage.jsx";

@@ -39,7 +39,7 @@ export function ViewerSidebar() {
   const deferredFilterTexts = useDeferredValue(filterTexts);
 
   const List = LISTS[kind];
-  const facts = [
+  const summaryParts = [
     t(`states.${map.state}`),
     ROLE_NAMES[map.role],
     memberCount && t("people", { count: memberCount }),
@@ -48,7 +48,7 @@ export function ViewerSidebar() {
   return (
     <Sidebar
       title={map.name}
-      subtitle={facts.filter(Boolean).join(" · ")}
+      subtitle={summaryParts.filter(Boolean).join(" · ")}
       action={
         <IconButton
           to="/maps"

@@ -86,8 +86,8 @@ export function createPositionPublisher({
     await flushQueue();
   }
 
-  function setGpsHeld(isHeld) {
-    if (isHeld) {
+  function setGpsAcquired(isAcquired) {
+    if (isAcquired) {
       releaseGps ??= positionTracker.acquireGps({ isBackground: true });
     } else {
       releaseGps?.();
@@ -105,7 +105,7 @@ export function createPositionPublisher({
     if (isEqual(targets, previousTargets)) return;
 
     store.setState({ lastFixAt: null, lastSentAt: null });
-    setGpsHeld(targets.length > 0);
+    setGpsAcquired(targets.length > 0);
 
     const endedTargets = previousTargets.filter(
       ({ mapId }) => !mapIds.includes(mapId),
@@ -129,7 +129,7 @@ export function createPositionPublisher({
 
     return () => {
       unsubscribers.forEach((unsubscribe) => unsubscribe());
-      setGpsHeld(false);
+      setGpsAcquired(false);
     };
   }
 

@@ -46,13 +46,13 @@ export function NoBasemapNotice() {
         </Text>
       </MapWarning>
       {isSheetOpen && (
-        <RemedySheet bounds={bounds} onClose={() => setIsSheetOpen(false)} />
+        <NoBasemapSheet bounds={bounds} onClose={() => setIsSheetOpen(false)} />
       )}
     </>
   );
 }
 
-function RemedySheet({ bounds, onClose }) {
+function NoBasemapSheet({ bounds, onClose }) {
   const t = useStrings();
   const router = useRouter();
   const hasPacks = usePacks().length > 0;

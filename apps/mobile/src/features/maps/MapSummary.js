@@ -41,7 +41,7 @@ function MapStatus({ map, packStatus, isCurrent }) {
 export function MapSummary({ map, packStatus, isCurrent }) {
   const t = useStrings();
   const isShared = map.kind === "shared";
-  const facts = [
+  const summaryParts = [
     t(`filters.${map.kind}`),
     isShared && ROLE_NAMES[map.role],
     isShared && isCurrent && t("memberCount", { count: map.memberCount }),
@@ -55,7 +55,7 @@ export function MapSummary({ map, packStatus, isCurrent }) {
       <Text variant="headline" numberOfLines={2}>
         {map.name}
       </Text>
-      <Subtitle>{facts.filter(Boolean).join(" · ")}</Subtitle>
+      <Subtitle>{summaryParts.filter(Boolean).join(" · ")}</Subtitle>
       <View style={styles.status}>
         <MapStatus map={map} packStatus={packStatus} isCurrent={isCurrent} />
       </View>

@@ -14,11 +14,15 @@ import { OwnPositionActions } from "./result/PositionActions.js";
 import { useStrings } from "./strings.js";
 
 /** The "position" panel: a `{ lat, lon, name }` in every format, or with `isOwnPosition` the user's. */
-export function PositionPanel({ isOwnPosition, ...spot }) {
-  return isOwnPosition ? <OwnPositionSheet /> : <SpotSheet {...spot} />;
+export function PositionPanel({ isOwnPosition, ...position }) {
+  return isOwnPosition ? (
+    <OwnPositionSheet />
+  ) : (
+    <FixedPositionSheet {...position} />
+  );
 }
 
-function SpotSheet({ lat, lon, name: spotName }) {
+function FixedPositionSheet({ lat, lon, name: positionName }) {
   const camera = useMapCamera();
   const gridSystem = useGridSystem();
   const text = formatCoordinate(
@@ -27,8 +31,8 @@ function SpotSheet({ lat, lon, name: spotName }) {
     { gridSystem },
   );
   const position = useMemo(
-    () => ({ lat, lon, name: spotName, text }),
-    [lat, lon, spotName, text],
+    () => ({ lat, lon, name: positionName, text }),
+    [lat, lon, positionName, text],
   );
 
   useEffect(() => camera.moveTo({ centre: { lat, lon } }), [camera, lat, lon]);

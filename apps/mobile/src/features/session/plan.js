@@ -28,7 +28,8 @@ const PRO_PLAN = { plan: "pro", isPro: true, limits: PLAN_LIMITS.pro };
 export function resolvePlan({ user, purchase }, nowMs) {
   const hasProAccount =
     user?.plan === "pro" && (user.planExpiresAt ?? Infinity) > nowMs;
-  const isJudgedByServer = user !== null && purchase?.checkedUserId === user.id;
-  const hasProPurchase = purchase?.expiresAt > nowMs && !isJudgedByServer;
+  const isCheckedByServer =
+    user !== null && purchase?.checkedUserId === user.id;
+  const hasProPurchase = purchase?.expiresAt > nowMs && !isCheckedByServer;
   return hasProAccount || hasProPurchase ? PRO_PLAN : FREE_PLAN;
 }

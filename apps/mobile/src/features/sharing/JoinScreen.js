@@ -48,8 +48,8 @@ function JoinForm({ initialCode }) {
   const mapData = useMapData();
   const { haptics } = useServices();
   const [code, setCode] = useState(initialCode);
-  const isMisread = hasAmbiguousCharacter(code);
-  const isComplete = code.length === CODE_LENGTH && !isMisread;
+  const isAmbiguous = hasAmbiguousCharacter(code);
+  const isComplete = code.length === CODE_LENGTH && !isAmbiguous;
   const query = useServerQuery(
     ["invitePreview", code],
     (apiClient) => apiClient.previewInvite(code),
@@ -99,12 +99,12 @@ function JoinForm({ initialCode }) {
       <CodeInput
         label={t("join.label")}
         value={code}
-        invalid={isInvalid || isMisread}
+        invalid={isInvalid || isAmbiguous}
         autoFocus={initialCode === ""}
         autoCapitalize="characters"
         onChangeText={handleChangeText}
       />
-      {isMisread && (
+      {isAmbiguous && (
         <Banner title={t("join.misread")} message={t("join.misreadMessage")} />
       )}
       {isInvalid && (

@@ -69,10 +69,10 @@ export function createAccountSync({ user, session, mapData, clock }) {
     try {
       await syncMap(map);
     } catch (error) {
-      const isStillOnPhone = listMaps().some(({ key }) => key === map.key);
+      const isStoredLocally = listMaps().some(({ key }) => key === map.key);
       if (ACCESS_LOST_CODES.includes(error.code))
         await replication.removeSharedMap(map.key);
-      else if (isStillOnPhone) throw error;
+      else if (isStoredLocally) throw error;
     }
   }
 

@@ -15,14 +15,14 @@ import { listShownTileDirectories } from "../storage-paths.js";
 import { useShownSheets } from "./shown-sheets.js";
 import { listTiledSheets } from "./tiled-sheets.js";
 
-const MIN_NOTICEABLE_WIDTH_PT = 14;
+const MIN_VISIBLE_WIDTH_PT = 14;
 const TILE_LAYERS_PER_SHEET = 2;
-const MIN_GROUND_OPACITY = 0.5;
+const MIN_BACKGROUND_OPACITY = 0.5;
 
-function isGroundOfView(pdfMap, view) {
+function isViewBackground(pdfMap, view) {
   const bounds = getSheetBounds(pdfMap);
   return (
-    pdfMap.opacity >= MIN_GROUND_OPACITY &&
+    pdfMap.opacity >= MIN_BACKGROUND_OPACITY &&
     containsPosition(bounds, view.centre) &&
     !isFitNeeded(bounds, view)
   );
@@ -35,7 +35,7 @@ export function PdfMapsLayer() {
 
   // The dark theme's white lines would be lost on paper.
   useMapToneOverride(
-    sheets.some((pdfMap) => isGroundOfView(pdfMap, view)) ? "light" : null,
+    sheets.some((pdfMap) => isViewBackground(pdfMap, view)) ? "light" : null,
     "sheet",
   );
 
@@ -43,7 +43,7 @@ export function PdfMapsLayer() {
   const markedSheets = sheets.filter((pdfMap) => {
     const bounds = getSheetBounds(pdfMap);
     return tiledSheets.includes(pdfMap)
-      ? measureWidthPt(bounds, view.zoom) < MIN_NOTICEABLE_WIDTH_PT
+      ? measureWidthPt(bounds, view.zoom) < MIN_VISIBLE_WIDTH_PT
       : isNearView(bounds, view);
   });
   const childCount =

@@ -46,7 +46,7 @@ export function ImportFailure({ state, origin, onChoose }) {
             label={t("import.chooseAnother")}
             onChoose={onChoose}
           />
-          <OpenElsewhereButton state={state} link={origin.link} />
+          <OpenExternallyButton state={state} link={origin.link} />
         </>
       }
     >
@@ -67,7 +67,7 @@ export function ImportFailure({ state, origin, onChoose }) {
   );
 }
 
-function OpenElsewhereButton({
+function OpenExternallyButton({
   state: { failure, fileSizeBytes, pdfPath },
   link,
 }) {

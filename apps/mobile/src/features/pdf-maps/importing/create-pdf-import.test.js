@@ -23,7 +23,7 @@ async function pickFile({
   return createPdfImport(app, { source, fileName });
 }
 
-async function answerInspection(pdfImport, inspection) {
+async function resolveInspection(pdfImport, inspection) {
   const reading = pdfImport.readPdf();
   (await app.renderer.waitForJob()).sendResult(inspection);
   (await app.renderer.waitForJob()).sendResult({});
@@ -32,7 +32,7 @@ async function answerInspection(pdfImport, inspection) {
 
 async function reviewSample(options) {
   const pdfImport = await pickFile(options);
-  await answerInspection(pdfImport, await inspectSamplePdf());
+  await resolveInspection(pdfImport, await inspectSamplePdf());
   return pdfImport;
 }
 
@@ -50,7 +50,7 @@ describe("bad files", () => {
   test("a PDF with no georeferencing fails", async () => {
     const pdfImport = await pickFile();
 
-    await answerInspection(pdfImport, {
+    await resolveInspection(pdfImport, {
       pages: [{ index: 0, mainViewport: null }],
     });
 

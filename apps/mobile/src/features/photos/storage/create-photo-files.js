@@ -70,7 +70,7 @@ export function createPhotoFiles({ database, fileSystem, imageManipulator }) {
     return { width, height };
   }
 
-  async function writeAllOrNothing(photoId, writeFiles) {
+  async function writeWithRollback(photoId, writeFiles) {
     try {
       await writeFiles();
     } catch (error) {
@@ -87,7 +87,7 @@ export function createPhotoFiles({ database, fileSystem, imageManipulator }) {
       originalExtension: readExtension(sourceUri),
     };
 
-    return writeAllOrNothing(photoId, async () => {
+    return writeWithRollback(photoId, async () => {
       await fileSystem.copyFile(sourceUri, getPhotoPath(file, "original"));
       const displaySize = await writeResizedCopy(
         file,
@@ -109,7 +109,7 @@ export function createPhotoFiles({ database, fileSystem, imageManipulator }) {
       draft: null,
     };
 
-    return writeAllOrNothing(photoId, async () => {
+    return writeWithRollback(photoId, async () => {
       await fileSystem.writeBytes(getPhotoPath(file, "display"), bytes);
       if (bytes[0] !== JPEG_FIRST_BYTE)
         await writeResizedCopy(file, "display", "display", DISPLAY_EDGE_PX);

@@ -16,7 +16,7 @@ async function startQueue({
   failures = [],
 } = {}) {
   const networkStore = createStore(() => isOnline);
-  const subscribeToNothing = () => () => {};
+  const subscribeStub = () => () => {};
   const file = { state: "pending", draft: { mapId: "map" } };
   const attemptedIds = [];
 
@@ -31,7 +31,7 @@ async function startQueue({
           isSynced,
           isUploaded: false,
         })),
-      subscribeToEntities: subscribeToNothing,
+      subscribeToEntities: subscribeStub,
     },
     apiClient: {
       async uploadPhoto({ photoId }) {
@@ -46,7 +46,7 @@ async function startQueue({
       isOnline: networkStore.getState,
       subscribe: networkStore.subscribe,
     },
-    appState: { subscribe: subscribeToNothing },
+    appState: { subscribe: subscribeStub },
     errorReporter: { reportError: jest.fn() },
   });
   queue.startUploads();

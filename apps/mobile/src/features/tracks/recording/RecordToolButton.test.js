@@ -99,7 +99,7 @@ test("at the item limit, the typed name outlasts the visit to Subscription", asy
   );
   await act(() =>
     getPositionTracker(services).receiveFixes(
-      createSimulatedWalk().walkDistance({ distanceM: 100 }),
+      createSimulatedWalk().generateWalkFixes({ distanceM: 100 }),
     ),
   );
   await pressButton("Stop");

@@ -51,9 +51,9 @@ async function runTaskInNewProcess(fixes) {
 
 test("a noisy 200 m walk with no UI is saved as 180 to 220 m, though the process is killed halfway", async () => {
   const walk = createSimulatedWalk();
-  await runTaskInNewProcess(walk.walkDistance({ distanceM: 100 }));
+  await runTaskInNewProcess(walk.generateWalkFixes({ distanceM: 100 }));
   const services = await runTaskInNewProcess(
-    walk.walkDistance({ distanceM: 100 }),
+    walk.generateWalkFixes({ distanceM: 100 }),
   );
 
   await getTrackRecorder(services).saveRecording({
@@ -68,10 +68,10 @@ test("a noisy 200 m walk with no UI is saved as 180 to 220 m, though the process
 
 test("ten minutes standing still after a walk adds under 20 m", async () => {
   const walk = createSimulatedWalk();
-  await runTaskInNewProcess(walk.walkDistance({ distanceM: 200 }));
+  await runTaskInNewProcess(walk.generateWalkFixes({ distanceM: 200 }));
   const before = await selectUnsavedTrack(database);
 
-  await runTaskInNewProcess(walk.standStill({ durationS: 600 }));
+  await runTaskInNewProcess(walk.generateStationaryFixes({ durationS: 600 }));
 
   const after = await selectUnsavedTrack(database);
   expect(
