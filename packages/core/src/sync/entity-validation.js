@@ -18,7 +18,8 @@ const MIN_PATH_LENGTHS = {
   Polygon: 4,
 };
 
-function isValidPosition(lon, lat) {
+/** Tests whether `lon` and `lat` are numbers within the range of degrees. */
+export function isValidPosition(lon, lat) {
   return (
     Number.isFinite(lon) &&
     Number.isFinite(lat) &&
