@@ -204,7 +204,7 @@ export function createShiftFinder(queryRows, wgs84EllipsoidCodes) {
     );
     return {
       shift: formatShift(defaultChoice),
-      regionalShifts: regions.length > 1 ? regions.join(" ") : "",
+      regionalShifts: regions.join(" "),
     };
   };
 }

@@ -1,4 +1,3 @@
-import { containsPosition } from "../measurement/bounds.js";
 import { DATUM_ROWS } from "./epsg-table.generated.js";
 import { normalizeName } from "./normalize-name.js";
 
@@ -7,7 +6,7 @@ import { normalizeName } from "./normalize-name.js";
  * @property {string} name
  * @property {string} parameters The ellipsoid and prime meridian, as PROJ parameters.
  * @property {number[] | null} shift The 3 or 7 Helmert parameters to WGS 84, or null if unknown.
- * @property {RegionalShift[]} [regionalShifts] In order of preference.
+ * @property {RegionalShift[]} [regionalShifts] In order of preference. None if it counts as WGS 84.
  */
 
 /** @typedef {{ bounds: import("../measurement/bounds.js").Bounds, shift: number[] }} RegionalShift */
@@ -60,24 +59,4 @@ export function findDatumByName(datumName) {
   if (!datumsByName.has(datumName))
     datumsByName.set(datumName, searchDatums(normalizeName(datumName)));
   return datumsByName.get(datumName);
-}
-
-const hasSameTranslation = (first, second) =>
-  [0, 1, 2].every((axis) => first[axis] === second[axis]);
-
-/**
- * Returns `crs` with its datum's published shift for the region of a `[lon, lat]`. Producers write
- * one region's shift wherever the map is, so only a file's custom shift is kept.
- */
-export function applyRegionalShift(crs, [lon, lat]) {
-  const regions = findDatumByName(crs.datumName)?.regionalShifts ?? [];
-  const isPublishedShift = regions.some(({ shift }) =>
-    hasSameTranslation(shift, crs.datumShift),
-  );
-  const region = regions.find(({ bounds }) =>
-    containsPosition(bounds, { lat, lon }),
-  );
-  return isPublishedShift && region
-    ? { ...crs, datumShift: region.shift }
-    : crs;
 }

@@ -3,7 +3,8 @@ export { createCrsConverter } from "./converter.js";
 export { CrsError } from "./crs-error.js";
 export {
   applyRegionalShift,
-  findDatumByCode,
-  findDatumByName,
-} from "./datums.js";
+  classifyDatumCoverage,
+  validateDatumCoverage,
+} from "./datum-areas.js";
+export { findDatumByCode, findDatumByName } from "./datums.js";
 export { resolveCrs } from "./resolve-crs.js";

@@ -61,7 +61,7 @@ test("a neatline of two points is a box", async () => {
 test("a datum code's regional suffix is ignored", async () => {
   const viewport = await readViewport({
     ...FRAME,
-    Projection: { ...UTM_55_SOUTH, Datum: "NAS-C" },
+    Projection: { ...UTM_55_SOUTH, Zone: 10, Hemisphere: "N", Datum: "NAS-C" },
   });
 
   assert.equal(viewport.crs.datumName, "NAD27");

@@ -190,3 +190,10 @@ for (const [fault, measure] of Object.entries(INVALID_MEASURES)) {
     });
   });
 }
+
+test("a map of Australia that names NAD27 is refused", async () => {
+  await assert.rejects(readViewport({ GCS: { EPSG: 4267 } }), {
+    code: "datum_outside_area",
+    crsName: "NAD27",
+  });
+});

@@ -1,4 +1,4 @@
-import { applyRegionalShift } from "../crs/index.js";
+import { applyRegionalShift, validateDatumCoverage } from "../crs/index.js";
 import { wrapLongitude } from "../measurement/bounds.js";
 import { GeoPdfError } from "./geopdf-error.js";
 import { getOutlineBounds, traceGroundOutline } from "./ground-outline.js";
@@ -114,13 +114,16 @@ export function buildViewport({ readGeoreference, ...frame }, page) {
   const pageRing = convertBoxToRing(page.cropBox);
   const outline = traceGroundOutline(georeference, neatline);
   const pageOutline = traceGroundOutline(georeference, pageRing);
+  const bounds = getOutlineBounds(georeference, outline);
+  validateDatumCoverage(georeference.crs, bounds);
+
   return {
     ...frame,
     ...georeference,
     ...scale,
     outline,
     pageOutline,
-    bounds: getOutlineBounds(georeference, outline),
+    bounds,
     pageBounds: getOutlineBounds(georeference, pageOutline),
     pageAreaFraction: measureRingArea(neatline) / measureRingArea(pageRing),
   };

@@ -37,6 +37,7 @@ const TIPS_BY_CODE = {
   password_required: ["unlock"],
   unsupported_projection: ["reproject"],
   unknown_datum: ["reproject"],
+  datum_outside_area: ["reproject"],
   invalid_georeferencing: ["original", "georeference"],
   file_too_large: ["split", "flatten"],
   too_many_pages: ["split"],

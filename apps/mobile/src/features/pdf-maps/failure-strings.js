@@ -34,6 +34,11 @@ export const FAILURE_STRINGS = {
     message:
       "The map uses {{crsName}}. Without its shift to GPS, your position could be hundreds of metres out.",
   },
+  datum_outside_area: {
+    title: "The datum doesn’t fit this map",
+    message:
+      "The map is marked {{crsName}}, which isn’t used in the area it shows. Your position could be hundreds of metres out.",
+  },
   invalid_georeferencing: {
     title: "The map position doesn’t add up",
     message:

@@ -101,9 +101,6 @@ export const useStrings = defineStrings("pdfMaps", {
     repeated_one: "You have this sheet as {{name}}. It won’t be added twice.",
     repeated_other:
       "You have {{count}} of these sheets. They won’t be added twice.",
-    datumTitle: "This map doesn’t name its datum",
-    datumMessage:
-      "WGS 84 is assumed, which can be about 200 m out. Check your position at a point you know.",
     insetTitle: "This may be only an inset",
     insetMessage:
       "A larger map on this page could not be read. Check the size of this frame before you rely on it.",
@@ -159,8 +156,21 @@ export const useStrings = defineStrings("pdfMaps", {
     fit: "Fit",
     done: "Done",
     sharpen: "Get full detail",
-    datumAssumed: "No datum: this map may be 200 m out",
     layerSubtitle: "PDF map · {{scale}}",
+  },
+  datumWarning: {
+    assumed: {
+      title: "This map doesn’t name its datum",
+      message:
+        "WGS 84 is assumed, which can be about 200 m out. Check your position at a point you know.",
+      summary: "No datum: this map may be 200 m out",
+    },
+    outlying: {
+      title: "This map is outside its datum’s area",
+      message:
+        "It can be hundreds of metres out. Check your position at a point you know.",
+      summary: "Datum in doubt: may be hundreds of metres out",
+    },
   },
   viewer: {
     drawing: "Drawing the page",

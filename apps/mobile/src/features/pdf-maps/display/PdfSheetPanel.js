@@ -10,6 +10,7 @@ import {
   usePanels,
 } from "../../map/index.js";
 import { PositionReadout, usePosition } from "../../position/index.js";
+import { getDatumWarning } from "../datum-warning.js";
 import { PdfMapMenu } from "../library/PdfMapMenu.js";
 import { OffsetLine } from "../OffsetBadge.js";
 import { usePdfMap } from "../pdf-map-instances.js";
@@ -37,6 +38,7 @@ function OpenedSheet({ pdfMap, onClose }) {
   const router = useRouter();
   const camera = useMapCamera();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const datumWarning = getDatumWarning(pdfMap.viewport);
 
   const handleFit = () => fitSheet(camera, pdfMap);
   const handleOpen = useEffectEvent(handleFit);
@@ -65,8 +67,11 @@ function OpenedSheet({ pdfMap, onClose }) {
         }
         notices={
           <>
-            {pdfMap.viewport.crs.isDatumAssumed && (
-              <Banner floating title={t("sheet.datumAssumed")} />
+            {datumWarning && (
+              <Banner
+                floating
+                title={t(`datumWarning.${datumWarning}.summary`)}
+              />
             )}
             <DetailNotice pdfMap={pdfMap} />
           </>

@@ -12,6 +12,7 @@ import {
 } from "../../../ui/index.js";
 import { usePosition } from "../../position/index.js";
 import { usePreferences } from "../../preferences/index.js";
+import { getDatumWarning } from "../datum-warning.js";
 import { OffsetBadge, OffsetLine } from "../OffsetBadge.js";
 import { measureOffset } from "../sheet-geometry.js";
 import { formatGroundSize, formatScale } from "../sheet-text.js";
@@ -32,6 +33,7 @@ export function FrameDetails({
   const pageFrames = listPageFrames(page);
   const hasOneFrame = pageFrames.length === 1;
   const offset = fix && measureOffset(viewport, fix);
+  const datumWarning = getDatumWarning(viewport);
 
   return (
     <>
@@ -41,10 +43,10 @@ export function FrameDetails({
           message={t("review.insetMessage")}
         />
       )}
-      {viewport.crs.isDatumAssumed && (
+      {datumWarning && (
         <Banner
-          title={t("review.datumTitle")}
-          message={t("review.datumMessage")}
+          title={t(`datumWarning.${datumWarning}.title`)}
+          message={t(`datumWarning.${datumWarning}.message`)}
         />
       )}
       {hasOneFrame && offset && <OffsetLine offset={offset} />}
