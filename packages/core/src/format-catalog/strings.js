@@ -147,6 +147,10 @@ export const FORMAT_STRINGS = {
       message:
         "It may be cut short, or contain NaN, a comment or a comma too many. Export it again.",
     },
+    unsupported_compression: {
+      title: "This ZIP uses a compression that Flankline can't read",
+      message: "Zip the files again with the standard Deflate method.",
+    },
     password_required: {
       title: "This ZIP has a password",
       message: "Zip the files again without one.",

@@ -1,6 +1,6 @@
 import {
   buildCirclePolygon,
-  measureDistanceM,
+  measureLengthM,
   wrapLongitude,
 } from "../measurement/index.js";
 import {
@@ -8,6 +8,7 @@ import {
   getItemSymbol,
   SYMBOL_SETS,
 } from "../symbols/index.js";
+import { isValidPosition } from "../sync/index.js";
 
 const ITEM_TYPES = new Set(["point", "label", "line", "polygon", "circle"]);
 const HEX_COLOUR = /^#[\da-f]{6}$/i;
@@ -73,7 +74,10 @@ export function isFlanklineFeature(attributes) {
 
 /** Restores the symbol and colour from attributes, which another program may have edited. */
 export function restoreItemStyle(attributes) {
-  const rotationDeg = Number.parseFloat(attributes.rotationDeg);
+  // A Shapefile's field names have at most ten characters.
+  const rotationDeg = Number.parseFloat(
+    attributes.rotationDeg ?? attributes.rotation,
+  );
   return {
     symbolSet: SYMBOL_SETS.includes(attributes.symbolSet)
       ? attributes.symbolSet
@@ -86,9 +90,8 @@ export function restoreItemStyle(attributes) {
 }
 
 function isUneditedCircle([ring, ...holes], centre, radiusM) {
-  const isOnCircle = ([lon, lat]) =>
-    Math.abs(measureDistanceM(centre, { lat, lon }) - radiusM) <=
-    CIRCLE_TOLERANCE_M;
+  const isOnCircle = (vertex) =>
+    Math.abs(measureLengthM([centre, vertex]) - radiusM) <= CIRCLE_TOLERANCE_M;
   return holes.length === 0 && ring.every(isOnCircle);
 }
 
@@ -96,27 +99,23 @@ function isUneditedCircle([ring, ...holes], centre, radiusM) {
  * Restores the item types that GIS formats lack. A circle that was moved or reshaped in another
  * program no longer matches its stored centre, and stays the polygon that the file holds.
  *
- * @returns {{ type: string, geometry?: object, radiusM?: number } | null}
+ * @returns {{ type: string, geometry: object, radiusM?: number } | null}
  */
 export function restoreItemShape(attributes, geometry) {
   if (attributes.type === "label" && geometry.type === "Point")
-    return { type: "label" };
+    return { type: "label", geometry };
 
   const radiusM = Number(attributes.radiusM);
   const isValidRadius = radiusM > 0 && radiusM <= MAX_RADIUS_M;
   if (attributes.type !== "circle" || !isValidRadius) return null;
-  if (geometry.type === "Point") return { type: "circle", radiusM };
+  if (geometry.type === "Point") return { type: "circle", geometry, radiusM };
 
-  const centre = {
-    lat: Number(attributes.centreLat),
-    lon: Number(attributes.centreLon),
-  };
-  const hasCentre = Math.abs(centre.lat) <= 90 && Math.abs(centre.lon) <= 180;
-  if (geometry.type !== "Polygon" || !hasCentre) return null;
+  const centre = [Number(attributes.centreLon), Number(attributes.centreLat)];
+  if (geometry.type !== "Polygon" || !isValidPosition(...centre)) return null;
   if (!isUneditedCircle(geometry.coordinates, centre, radiusM)) return null;
   return {
     type: "circle",
     radiusM,
-    geometry: { type: "Point", coordinates: [centre.lon, centre.lat] },
+    geometry: { type: "Point", coordinates: centre },
   };
 }

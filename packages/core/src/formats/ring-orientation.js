@@ -14,10 +14,16 @@ export function computeSignedArea(ring) {
   return area;
 }
 
+function isNearLongitude(path, lon) {
+  for (let index = 0; index < path.length; index++) {
+    if (Math.abs(path[index][0] - lon) > 90) return false;
+  }
+  return true;
+}
+
 /** Continues longitudes past ±180°, so that a GIS does not draw a path the long way round the world. */
 export function unwrapPath(path, originLon = path[0][0]) {
-  if (path.every((vertex) => Math.abs(vertex[0] - originLon) <= 90))
-    return path;
+  if (isNearLongitude(path, originLon)) return path;
 
   let previousLon = originLon;
   return path.map(([lon, lat]) => {

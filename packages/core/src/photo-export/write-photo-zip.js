@@ -1,43 +1,9 @@
-import { Zip, ZipDeflate } from "fflate";
 import { buildBaseName } from "../format-catalog/index.js";
 import { concatenateBytes } from "../formats/concatenate-bytes.js";
 import { writeCsv } from "../formats/export/write-csv.js";
+import { createZipWriter } from "../formats/zip/write-zip.js";
 import { createTask } from "../tasks/index.js";
 import { buildPhotoRecords, listPhotoWarnings } from "./photo-records.js";
-
-const SLICE_BYTES = 262_144;
-
-/** JSZip holds every entry in memory until the end, which a phone cannot do with hundreds of photos. */
-function createStreamingZip(writeChunk) {
-  const pendingChunks = [];
-  const zip = new Zip((error, chunk) => {
-    if (error) throw error;
-    pendingChunks.push(chunk);
-  });
-  const flushChunks = () =>
-    writeChunk(concatenateBytes(pendingChunks.splice(0)));
-
-  return {
-    async addEntry(path, bytes, yieldIfDue) {
-      // Level 0 does not compress. Unlike a stored entry, every reader accepts it when streamed.
-      const entry = new ZipDeflate(path, { level: 0 });
-      zip.add(entry);
-      for (let start = 0; start <= bytes.length; start += SLICE_BYTES) {
-        entry.push(
-          bytes.subarray(start, start + SLICE_BYTES),
-          start + SLICE_BYTES > bytes.length,
-        );
-        await yieldIfDue?.();
-      }
-      await flushChunks();
-    },
-
-    async close() {
-      zip.end();
-      await flushChunks();
-    },
-  };
-}
 
 function buildIndexRow({ photo, number, itemName, gridReference }, path) {
   return {
@@ -85,27 +51,39 @@ export async function writePhotoZip({
   onProgress,
 }) {
   const task = createTask({ signal, onProgress });
-  const zip = createStreamingZip(writeChunk);
+  const pendingChunks = [];
+  const writer = createZipWriter((chunk) => pendingChunks.push(chunk));
+  const flushChunks = () =>
+    writeChunk(concatenateBytes(pendingChunks.splice(0)));
   const rows = [];
 
   for (const record of buildPhotoRecords({ photos, items, gridSystem })) {
-    const reportProgress = () =>
-      task.reportProgress(rows.length / photos.length);
-    await reportProgress();
+    const photoTask = task.createSubtask(
+      rows.length / photos.length,
+      (rows.length + 1) / photos.length,
+    );
+    await photoTask.reportProgress(0);
 
     const image = await loadImage(record.photo);
     const baseName = buildBaseName(
       `${String(record.number).padStart(3, "0")} ${record.itemName}`,
     );
     const path = image ? `photos/${baseName}.${image.extension}` : "";
-    if (image) await zip.addEntry(path, image.bytes, reportProgress);
+    if (image) {
+      await writer.addEntry({ path, content: image.bytes }, photoTask);
+      await flushChunks();
+    }
     rows.push(buildIndexRow(record, path));
   }
 
-  const encoder = new TextEncoder();
-  await zip.addEntry("index.csv", encoder.encode(writeCsv(rows)));
-  await zip.addEntry("index.geojson", encoder.encode(formatIndexGeoJson(rows)));
-  await zip.close();
+  const indexEntries = [
+    { path: "index.csv", content: writeCsv(rows) },
+    { path: "index.geojson", content: formatIndexGeoJson(rows) },
+  ];
+  for (const entry of indexEntries)
+    await writer.addEntry(entry, task.createSubtask(1, 1));
+  writer.close();
+  await flushChunks();
   await task.reportProgress(1);
 
   return {

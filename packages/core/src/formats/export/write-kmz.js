@@ -1,7 +1,7 @@
 import { getItemMarkerId, renderMarkerSvg } from "../../symbols/index.js";
+import { writeCompressedZip } from "../zip/write-compressed-zip.js";
 import { getIconPath } from "./kml-styles.js";
 import { writeKml } from "./write-kml.js";
-import { writeZip } from "./write-zip.js";
 
 const ICON_SIZE_PX = 96;
 
@@ -33,6 +33,6 @@ export async function writeKmz({ mapName, items, rasterizeSvg, task }) {
   }
 
   return {
-    bytes: await writeZip(entries, { task: task.createSubtask(0.6, 1) }),
+    bytes: await writeCompressedZip(entries, task.createSubtask(0.6, 1)),
   };
 }

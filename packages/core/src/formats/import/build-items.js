@@ -23,12 +23,9 @@ import { buildTrackPoints } from "./track-points.js";
 
 // What a decoder puts in place of bytes that are not in its encoding.
 const REPLACEMENT_CHARACTER = "\uFFFD";
-const ITEM_TYPES = { Point: "point", LineString: "line", Polygon: "polygon" };
+const ITEM_TYPES = { Point: "point", Polygon: "polygon" };
 
-function readText(feature, isOwnFeature) {
-  if (!isOwnFeature) return readForeignText(feature);
-
-  const { name, attributes } = feature;
+function readOwnText({ name, attributes }) {
   return {
     name: formatAttribute(name ?? attributes.name),
     notes: formatAttribute(attributes.notes),
@@ -47,7 +44,10 @@ function splitLine({ coordinates }, part) {
       startIndex,
       startIndex + MAX_VERTEX_COUNT,
     );
-    const shape = { geometry: { type: "LineString", coordinates: section } };
+    const shape = {
+      type: "line",
+      geometry: { type: "LineString", coordinates: section },
+    };
 
     if (Array.isArray(part.times) && part.times.length === coordinates.length) {
       const points = buildTrackPoints(section, {
@@ -66,65 +66,80 @@ function countRingVertices(rings) {
   return rings.reduce((count, ring) => count + ring.length, 0);
 }
 
-function convertFeature(feature) {
-  const { attributes, layerName } = feature;
-  const isOwnFeature = isFlanklineFeature(attributes);
-  const { name, notes, isShortened } = fitItemText(
-    readText(feature, isOwnFeature),
-  );
-  const items = [];
-  const warningCodes = isShortened ? ["notes_shortened"] : [];
+/** Returns the shapes of the items that one geometry part becomes, or why it becomes none. */
+function buildShapes(part, ownAttributes) {
+  const { geometry, skipReason } = normalizeGeometryPart(part);
+  if (!geometry) return { shapes: [], skipReason };
+  if (geometry.type === "LineString")
+    return { shapes: splitLine(geometry, part) };
+
+  const isTooLarge =
+    geometry.type === "Polygon" &&
+    countRingVertices(geometry.coordinates) > MAX_VERTEX_COUNT;
+  if (isTooLarge) return { shapes: [], skipReason: "too_many_points" };
+
+  const restoredShape =
+    ownAttributes && restoreItemShape(ownAttributes, geometry);
+  return {
+    shapes: [restoredShape ?? { type: ITEM_TYPES[geometry.type], geometry }],
+  };
+}
+
+function buildItem({ shape, text, style, feature }) {
+  const item = {
+    type: shape.type,
+    geometry: shape.geometry,
+    radiusM: shape.radiusM ?? null,
+    name: text.name,
+    notes: text.notes,
+    symbolSet: style.symbolSet,
+    symbolCode: style.symbolCode,
+    status: style.status,
+    rotationDeg: style.rotationDeg,
+    colour: style.colour,
+    layerName: feature.layerName,
+    sourceAttributes: feature.attributes,
+  };
+  if (shape.trackSegments) item.trackSegments = shape.trackSegments;
+  return item;
+}
+
+function listTextWarningCodes({ name, notes, isShortened }) {
+  const codes = isShortened ? ["notes_shortened"] : [];
   if (
     name.includes(REPLACEMENT_CHARACTER) ||
     notes.includes(REPLACEMENT_CHARACTER)
   )
-    warningCodes.push("unreadable_text");
+    codes.push("unreadable_text");
+  return codes;
+}
 
+/** Appends a feature's items to `items`, and returns what must be reported about it. */
+function convertFeature(feature, items) {
+  const ownAttributes = isFlanklineFeature(feature.attributes)
+    ? feature.attributes
+    : null;
+  const text = fitItemText(
+    ownAttributes ? readOwnText(feature) : readForeignText(feature),
+  );
+  const warningCodes = listTextWarningCodes(text);
   let skipReason =
     feature.skipReason ??
     (feature.parts.length === 0 ? "no_geometry" : undefined);
 
-  for (const part of feature.parts) {
-    const { geometry, skipReason: partSkipReason } =
-      normalizeGeometryPart(part);
-    if (!geometry) {
-      skipReason = partSkipReason;
-      continue;
-    }
+  feature.parts.forEach((part) => {
+    const result = buildShapes(part, ownAttributes);
+    skipReason = result.skipReason ?? skipReason;
+    if (result.shapes.length > 1) warningCodes.push("line_split");
 
-    const type = ITEM_TYPES[geometry.type];
-    if (
-      type === "polygon" &&
-      countRingVertices(geometry.coordinates) > MAX_VERTEX_COUNT
-    ) {
-      skipReason = "too_many_points";
-      continue;
-    }
-
-    const style = isOwnFeature
-      ? restoreItemStyle(attributes)
-      : readForeignStyle(feature, type);
-    const restoredShape = isOwnFeature
-      ? restoreItemShape(attributes, geometry)
-      : null;
-    const shapes =
-      type === "line" ? splitLine(geometry, part) : [restoredShape];
-    if (shapes.length > 1) warningCodes.push("line_split");
-
-    for (const shape of shapes) {
-      const item = {
-        type,
-        geometry,
-        radiusM: null,
-        name,
-        notes,
-        layerName,
-        sourceAttributes: attributes,
-      };
-      items.push(Object.assign(item, style, shape));
-    }
-  }
-  return { name, items, skipReason, warningCodes };
+    result.shapes.forEach((shape) => {
+      const style = ownAttributes
+        ? restoreItemStyle(ownAttributes)
+        : readForeignStyle(feature, shape.type);
+      items.push(buildItem({ shape, text, style, feature }));
+    });
+  });
+  return { name: text.name, skipReason, warningCodes };
 }
 
 /**
@@ -144,14 +159,9 @@ export async function buildItems(features, task) {
     const row = (rowCounts.get(layerName) ?? 0) + 1;
     rowCounts.set(layerName, row);
 
-    const {
-      name,
-      items: featureItems,
-      skipReason,
-      warningCodes,
-    } = convertFeature(feature);
-    const isPartial = featureItems.length > 0;
-    featureItems.forEach((item) => items.push(item));
+    const previousItemCount = items.length;
+    const { name, skipReason, warningCodes } = convertFeature(feature, items);
+    const isPartial = items.length > previousItemCount;
     if (skipReason)
       skippedFeatures.push({
         layerName,

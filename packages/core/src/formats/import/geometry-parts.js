@@ -1,4 +1,5 @@
 import { wrapLongitude } from "../../measurement/index.js";
+import { isValidPosition, listGeometryPaths } from "../../sync/index.js";
 
 const MAX_COLLECTION_DEPTH = 20;
 // Pacific data sets often count longitude from 0 to 360.
@@ -34,6 +35,18 @@ export function readOrdinate(value) {
   return typeof value === "string" && value.trim() !== "" ? Number(value) : NaN;
 }
 
+/** Tests for a path of plain `[lon, lat]` numbers in range, which nearly every file has. */
+function isNormalizedPath(path) {
+  if (!Array.isArray(path)) return false;
+
+  for (let index = 0; index < path.length; index++) {
+    const position = path[index];
+    if (!Array.isArray(position) || position.length !== 2) return false;
+    if (!isValidPosition(position[0], position[1])) return false;
+  }
+  return true;
+}
+
 function findPathProblem(path) {
   if (!Array.isArray(path)) return "invalid_coordinates";
 
@@ -51,12 +64,10 @@ function findPathProblem(path) {
 }
 
 function normalizePosition(position) {
-  const lon = wrapLongitude(readOrdinate(position[0]));
-  const lat = readOrdinate(position[1]);
-  const isNormalized =
-    position.length === 2 && lon === position[0] && lat === position[1];
-  return isNormalized ? position : [lon, lat];
+  return [wrapLongitude(readOrdinate(position[0])), readOrdinate(position[1])];
 }
+
+const hasArea = (ring) => ring.length >= 4;
 
 function closeRing(ring) {
   const first = ring[0];
@@ -65,9 +76,15 @@ function closeRing(ring) {
   return isClosed ? ring : [...ring, first];
 }
 
-function listPaths({ type, coordinates }) {
-  if (type === "Point") return [[coordinates]];
-  return type === "LineString" ? [coordinates] : coordinates;
+function buildGeometry(type, paths) {
+  if (type === "Point") return { type, coordinates: paths[0][0] };
+  if (type === "LineString")
+    return paths[0].length >= 2 ? { type, coordinates: paths[0] } : null;
+
+  const rings = paths.map(closeRing);
+  return hasArea(rings[0])
+    ? { type, coordinates: rings.filter(hasArea) }
+    : null;
 }
 
 /**
@@ -81,22 +98,13 @@ export function normalizeGeometryPart(part) {
     return { skipReason: "invalid_coordinates" };
   if (part.coordinates.length === 0) return { skipReason: "no_geometry" };
 
-  const paths = listPaths(part);
-  const skipReason = paths.map(findPathProblem).find(Boolean);
-  if (skipReason) return { skipReason };
-
-  const { type } = part;
-  const normalizedPaths = paths.map((path) => path.map(normalizePosition));
-  const [firstPath] = normalizedPaths;
-  if (type === "Polygon") {
-    const rings = normalizedPaths.map(closeRing);
-    if (rings[0].length < 4) return { skipReason: "too_few_points" };
-    return {
-      geometry: { type, coordinates: rings.filter((ring) => ring.length >= 4) },
-    };
+  let paths = listGeometryPaths(part);
+  if (!paths.every(isNormalizedPath)) {
+    const skipReason = paths.map(findPathProblem).find(Boolean);
+    if (skipReason) return { skipReason };
+    paths = paths.map((path) => path.map(normalizePosition));
   }
-  if (type === "Point")
-    return { geometry: { type, coordinates: firstPath[0] } };
-  if (firstPath.length < 2) return { skipReason: "too_few_points" };
-  return { geometry: { type, coordinates: firstPath } };
+
+  const geometry = buildGeometry(part.type, paths);
+  return geometry ? { geometry } : { skipReason: "too_few_points" };
 }

@@ -33,10 +33,18 @@ function listGisPaths(paths) {
   );
 }
 
+/** Tests for the index of a Shapefile layer whose geometry was not zipped with it. */
+function isOrphanedIndex(path, paths) {
+  if (!/\.shx$/i.test(path)) return false;
+
+  const shpPath = path.toLowerCase().replace(/shx$/, "shp");
+  return !paths.some((other) => other.toLowerCase() === shpPath);
+}
+
 /** Reports the entries that may hold map data and are not read, so that none is left out silently. */
 function listUnreadFeatures(paths, layerName) {
   return paths
-    .filter((path) => UNREAD_ENTRY.test(path))
+    .filter((path) => UNREAD_ENTRY.test(path) || isOrphanedIndex(path, paths))
     .map((path) => ({
       layerName,
       name: getFileName(path),
@@ -56,7 +64,7 @@ function getLayerName(path, paths) {
 }
 
 async function readArchive(bytes, { layerName, task }) {
-  const archive = await openArchive(bytes);
+  const archive = openArchive(bytes);
   const paths = listGisPaths(archive.paths);
   const sources = [];
 

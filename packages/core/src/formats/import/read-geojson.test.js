@@ -64,6 +64,21 @@ test("takes an NWCG symbol from FeatureCategory", async () => {
   assert.equal(items[0].symbolCode, "nwcg-planned-burnout");
 });
 
+for (const [field, value, expectedStatus] of [
+  ["StrategicLineType", "Primary", "primary"],
+  ["RepairStatus", "Completed - Ready for Inspection", "ready-for-inspection"],
+  ["RepairStatus", "No Repair Needed", null],
+]) {
+  test(`NWCG's ${field} "${value}" gives the status ${expectedStatus}`, async () => {
+    const { items } = await importFeature({
+      geometry: LINE,
+      properties: { FeatureCategory: "Completed Dozer Line", [field]: value },
+    });
+
+    assert.equal(items[0].status, expectedStatus);
+  });
+}
+
 test("warns when notes exceed the limit", async () => {
   const { items, warnings } = await importFeature({
     properties: { description: "a".repeat(10_001) },

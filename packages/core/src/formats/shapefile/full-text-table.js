@@ -6,21 +6,14 @@ export const MAX_FIELD_BYTES = 254;
 export const FULL_TEXT_SUFFIX = "-full-text.csv";
 
 const ELLIPSIS = "…";
-const NON_ASCII = /[\u0080-\uFFFF]/;
-
-const encoder = new TextEncoder();
-
-/** Returns the length of `text` in UTF-8. */
-export function countUtf8Bytes(text) {
-  return text && NON_ASCII.test(text)
-    ? encoder.encode(text).length
-    : text.length;
-}
+const ELLIPSIS_BYTES = 3;
 
 /** Cuts text between characters, so that it fits a field together with a closing ellipsis. */
 export function truncateFieldText(text) {
-  const field = new Uint8Array(MAX_FIELD_BYTES - countUtf8Bytes(ELLIPSIS));
-  return text.slice(0, encoder.encodeInto(text, field).read) + ELLIPSIS;
+  const field = new Uint8Array(MAX_FIELD_BYTES - ELLIPSIS_BYTES);
+  return (
+    text.slice(0, new TextEncoder().encodeInto(text, field).read) + ELLIPSIS
+  );
 }
 
 /**

@@ -30,6 +30,9 @@ function containsRing(outerRing, ring) {
  * @returns {number[][][][]} The rings of each polygon, outer ring first, wound as in GeoJSON.
  */
 export function groupRings(rings) {
+  if (rings.length === 1)
+    return [computeSignedArea(rings[0]) < 0 ? [rings[0].reverse()] : rings];
+
   const measuredRings = rings.map((ring) => ({
     ring,
     area: computeSignedArea(ring),

@@ -1,13 +1,19 @@
 import { normalizeEncoding, TextDecoder } from "@exodus/bytes/encoding.js";
 import { ImportError } from "../import/import-error.js";
+import {
+  FIELD_DESCRIPTOR_BYTES,
+  HEADER_BYTES,
+  HEADER_TERMINATOR,
+  RECORD_FLAG_BYTES,
+  SPACE,
+  VALUE_SEPARATOR,
+} from "./dbf-layout.js";
 
-const HEADER_BYTES = 32;
-const FIELD_DESCRIPTOR_BYTES = 32;
 const FIELD_NAME_BYTES = 11;
-const HEADER_TERMINATOR = 0x0d;
 const DELETED_RECORD_FLAG = 0x2a;
 const LANGUAGE_DRIVER_OFFSET = 29;
-const SPACE = 0x20;
+const FOUR_SPACES = 0x20202020;
+const DATE_DIGITS = /^[1-9]\d{7}$/;
 
 const LANGUAGE_DRIVER_ENCODINGS = {
   0x03: "windows-1252",
@@ -52,8 +58,7 @@ function resolveEncoding(codePage, languageDriverId) {
 
 function readFields(bytes, headerBytes, decoder) {
   const fields = [];
-  // The first byte of a record is its deletion flag.
-  let recordOffset = 1;
+  let recordOffset = RECORD_FLAG_BYTES;
 
   for (
     let offset = HEADER_BYTES;
@@ -78,13 +83,22 @@ function readFields(bytes, headerBytes, decoder) {
 }
 
 function parseValue(text, type) {
-  if (type === "N" || type === "F")
-    return Number.isFinite(Number(text)) ? Number(text) : null;
-  if (type === "D")
-    return Number(text)
-      ? text.replace(/^(\d{4})(\d\d)(\d\d)$/, "$1-$2-$3")
-      : null;
-  return text;
+  if (type === "N" || type === "F") {
+    const number = Number(text);
+    return Number.isFinite(number) ? number : null;
+  }
+  if (type !== "D") return text;
+  return DATE_DIGITS.test(text)
+    ? `${text.slice(0, 4)}-${text.slice(4, 6)}-${text.slice(6)}`
+    : null;
+}
+
+/** Returns where a field's padding starts. Most of a table is padding, so it is skipped by words first. */
+function findValueEnd(view, start, fieldEnd) {
+  let end = fieldEnd;
+  while (end - start >= 4 && view.getInt32(end - 4) === FOUR_SPACES) end -= 4;
+  while (end > start && view.getUint8(end - 1) <= SPACE) end--;
+  return end;
 }
 
 /**
@@ -115,20 +129,39 @@ export function openDbf(bytes, codePage) {
   const emptyRecord = Object.fromEntries(
     fields.map(({ name }) => [name, null]),
   );
+  const valueBytes = new Uint8Array(recordBytes + fields.length);
+  if (
+    fields.some((field) => field.recordOffset + field.widthBytes > recordBytes)
+  )
+    throw new ImportError(
+      "damaged",
+      `.dbf fields exceed the record length of ${recordBytes} bytes`,
+    );
 
-  function readRecord(index) {
-    const offset = headerBytes + index * recordBytes;
+  /** Decodes a record's values in one call, which is several times faster than a call for each. */
+  function readTexts(offset) {
+    let length = 0;
+    for (let index = 0; index < fields.length; index++) {
+      let start = offset + fields[index].recordOffset;
+      const end = findValueEnd(view, start, start + fields[index].widthBytes);
+      while (start < end && bytes[start] !== 0)
+        valueBytes[length++] = bytes[start++];
+      valueBytes[length++] = 0;
+    }
+    return decoder
+      .decode(valueBytes.subarray(0, length))
+      .split(VALUE_SEPARATOR);
+  }
+
+  function readRecord(recordIndex) {
+    const offset = headerBytes + recordIndex * recordBytes;
     if (bytes[offset] === DELETED_RECORD_FLAG) return null;
 
+    const texts = readTexts(offset);
     const record = { ...emptyRecord };
-    for (const field of fields) {
-      const start = offset + field.recordOffset;
-      let end = start + field.widthBytes;
-      while (end > start && bytes[end - 1] <= SPACE) end--;
-      if (end === start) continue;
-
-      const text = decoder.decode(bytes.subarray(start, end));
-      record[field.name] = parseValue(text, field.type);
+    for (let index = 0; index < fields.length; index++) {
+      const { name, type } = fields[index];
+      if (texts[index]) record[name] = parseValue(texts[index], type);
     }
     return record;
   }

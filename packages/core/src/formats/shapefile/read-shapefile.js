@@ -5,7 +5,6 @@ import {
   reprojectFeatures,
   WGS84_EPSG_CODE,
 } from "../import/reproject.js";
-import { isFlanklineFeature } from "../item-attributes.js";
 import { createFullTextRestorer, FULL_TEXT_SUFFIX } from "./full-text-table.js";
 import { openDbf } from "./read-dbf.js";
 import { listShapeRecords, readShape } from "./read-shp.js";
@@ -51,7 +50,7 @@ function selectCrsDefinition(wkt, features, layerName) {
 /**
  * Reads one layer of a zipped Shapefile and reprojects it from its .prj file.
  *
- * @param {Awaited<ReturnType<import("../import/open-archive.js").openArchive>>} archive
+ * @param {ReturnType<import("../import/open-archive.js").openArchive>} archive
  * @param {string} shpPath
  */
 export async function readShapefile(archive, shpPath, { layerName, task }) {
@@ -74,10 +73,7 @@ export async function readShapefile(archive, shpPath, { layerName, task }) {
     const attributes = table ? table.readRecord(index) : {};
     if (!attributes) return;
 
-    if (isFlanklineFeature(attributes)) {
-      restoreFullText(attributes, index + 1);
-      attributes.rotationDeg = attributes.rotation;
-    }
+    restoreFullText(attributes, index + 1);
 
     const { parts, skipReason } = readShape(record);
     features.push({ layerName, attributes, parts, skipReason });

@@ -71,6 +71,28 @@ test("reads a layer with no .shx file", async () => {
   );
 });
 
+test("reports a layer with no .shp file as skipped", async () => {
+  const files = await buildLayerFiles(
+    [{}, { type: "circle", radiusM: 5 }],
+    "shp",
+  );
+
+  const { skippedFeatures } = await importArchive(files);
+
+  assert.equal(skippedFeatures[0].name, "points.shx");
+});
+
+test("a NUL in one value does not shift the next", async () => {
+  const files = await buildLayerFiles([{ name: "H\0ut" }, { name: "Dam" }]);
+
+  const { items } = await importArchive(files);
+
+  assert.deepEqual(
+    items.map((item) => item.name),
+    ["Hut", "Dam"],
+  );
+});
+
 test("decodes text in the code page of the .cpg file", async () => {
   const files = await buildLayerFiles([{ name: "Caf?" }]);
   files["points.dbf"][files["points.dbf"].lastIndexOf("?".charCodeAt(0))] =

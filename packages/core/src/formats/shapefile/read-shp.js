@@ -75,13 +75,18 @@ export function listShapeRecords(shpBytes, shxBytes) {
 }
 
 function readPoints(record, offset, pointCount) {
-  const points = [];
+  if (offset + pointCount * POINT_BYTES > record.byteLength)
+    throw new RangeError(
+      `pointCount ${pointCount} exceeds a record of ${record.byteLength} bytes`,
+    );
+
+  const points = new Array(pointCount);
   for (let index = 0; index < pointCount; index++) {
     const pointOffset = offset + index * POINT_BYTES;
-    points.push([
+    points[index] = [
       record.getFloat64(pointOffset, true),
       record.getFloat64(pointOffset + 8, true),
-    ]);
+    ];
   }
   return points;
 }

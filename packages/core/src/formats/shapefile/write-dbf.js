@@ -1,27 +1,23 @@
-import { concatenateBytes } from "../concatenate-bytes.js";
-import { encodeDocument } from "../export/encode-document.js";
+import { MAX_FIELD_BYTES, truncateFieldText } from "./full-text-table.js";
 import {
-  countUtf8Bytes,
-  MAX_FIELD_BYTES,
-  truncateFieldText,
-} from "./full-text-table.js";
+  FIELD_DESCRIPTOR_BYTES,
+  HEADER_BYTES,
+  HEADER_TERMINATOR,
+  RECORD_FLAG_BYTES,
+  SPACE,
+  VALUE_SEPARATOR,
+} from "./dbf-layout.js";
 
 const DBASE_III = 0x03;
-const HEADER_BYTES = 32;
-const FIELD_DESCRIPTOR_BYTES = 32;
-const HEADER_TERMINATOR = 0x0d;
-const LIVE_RECORD_FLAG = " ";
-const END_OF_FILE = "\x1A";
+const END_OF_FILE = 0x1a;
 
-function buildHeader(columns, recordCount) {
+const encoder = new TextEncoder();
+
+function buildHeader(columns, { recordCount, recordBytes }) {
   const bytes = new Uint8Array(
     HEADER_BYTES + columns.length * FIELD_DESCRIPTOR_BYTES + 1,
   );
   const view = new DataView(bytes.buffer);
-  const recordBytes = columns.reduce(
-    (sum, column) => sum + column.widthBytes,
-    LIVE_RECORD_FLAG.length,
-  );
   const today = new Date();
   bytes.set([
     DBASE_III,
@@ -36,7 +32,7 @@ function buildHeader(columns, recordCount) {
   columns.forEach(({ name, decimalCount, widthBytes }, index) => {
     const offset = HEADER_BYTES + index * FIELD_DESCRIPTOR_BYTES;
     const fieldType = decimalCount ? "N" : "C";
-    bytes.set(new TextEncoder().encode(name), offset);
+    bytes.set(encoder.encode(name), offset);
     bytes[offset + 11] = fieldType.charCodeAt(0);
     bytes.set([widthBytes, decimalCount], offset + 16);
   });
@@ -44,34 +40,57 @@ function buildHeader(columns, recordCount) {
   return bytes;
 }
 
-/** Formats one field of every record as `cells`, each padded to the bytes of the longest. */
+function formatValue(value, decimalCount) {
+  if (value === null) return "";
+  if (decimalCount) return value.toFixed(decimalCount);
+  return value.includes(VALUE_SEPARATOR)
+    ? value.replaceAll(VALUE_SEPARATOR, "")
+    : value;
+}
+
+/** Encodes all `texts` in one call, which is several times faster than a call for each. */
+function encodeValues(texts) {
+  const bytes = encoder.encode(texts.join(VALUE_SEPARATOR) + VALUE_SEPARATOR);
+  const byteCounts = new Uint32Array(texts.length);
+  let maxByteCount = 0;
+
+  for (let index = 0, start = 0; index < texts.length; index++) {
+    const byteCount = bytes.indexOf(0, start + texts[index].length) - start;
+    byteCounts[index] = byteCount;
+    if (byteCount > maxByteCount) maxByteCount = byteCount;
+    start += byteCount + 1;
+  }
+  return { bytes, byteCounts, maxByteCount };
+}
+
 function buildColumn({ name, key = name, decimalCount = 0 }, records) {
+  const texts = records.map((record) => formatValue(record[key], decimalCount));
   const truncatedValues = [];
-  const byteCounts = [];
-  let widthBytes = decimalCount + 2;
+  let values = encodeValues(texts);
 
-  const texts = records.map((record, index) => {
-    let text =
-      (decimalCount ? record[key]?.toFixed(decimalCount) : record[key]) ?? "";
-    let byteCount = countUtf8Bytes(text);
-    if (byteCount > MAX_FIELD_BYTES) {
-      truncatedValues.push({ row: index + 1, field: name, text });
-      text = truncateFieldText(text);
-      byteCount = countUtf8Bytes(text);
-    }
-    byteCounts.push(byteCount);
-    if (byteCount > widthBytes) widthBytes = byteCount;
-    return text;
-  });
+  if (values.maxByteCount > MAX_FIELD_BYTES) {
+    values.byteCounts.forEach((byteCount, index) => {
+      if (byteCount <= MAX_FIELD_BYTES) return;
+      truncatedValues.push({ row: index + 1, field: name, text: texts[index] });
+      texts[index] = truncateFieldText(texts[index]);
+    });
+    values = encodeValues(texts);
+  }
 
-  const paddings = Array.from({ length: widthBytes + 1 }, (_, byteCount) =>
-    " ".repeat(widthBytes - byteCount),
-  );
-  const cells = texts.map((text, index) => {
-    const padding = paddings[byteCounts[index]];
-    return decimalCount ? padding + text : text + padding;
-  });
-  return { name, decimalCount, widthBytes, cells, truncatedValues };
+  const widthBytes = Math.max(values.maxByteCount, decimalCount + 2);
+  return { name, decimalCount, widthBytes, values, truncatedValues };
+}
+
+/** Copies a column into `cells`, which starts at its field in the first record. Numbers align right. */
+function writeColumn({ decimalCount, widthBytes, values }, cells, recordBytes) {
+  const { bytes, byteCounts } = values;
+  let sourceOffset = 0;
+
+  for (let index = 0; index < byteCounts.length; index++, sourceOffset++) {
+    const paddingBytes = decimalCount ? widthBytes - byteCounts[index] : 0;
+    let offset = index * recordBytes + paddingBytes;
+    while (bytes[sourceOffset] !== 0) cells[offset++] = bytes[sourceOffset++];
+  }
 }
 
 /**
@@ -79,7 +98,7 @@ function buildColumn({ name, key = name, decimalCount = 0 }, records) {
  *
  * @param {{ name: string, key?: string, decimalCount?: number }[]} fields A field with `decimalCount`
  *   is numeric. `key` is the record's property, when it differs from `name`.
- * @param {object[]} records
+ * @param {object[]} records Null is an empty value.
  * @returns {Promise<{ dbf: Uint8Array, truncatedValues: { row: number, field: string, text: string }[] }>}
  */
 export async function writeDbf(fields, records, task) {
@@ -88,16 +107,24 @@ export async function writeDbf(fields, records, task) {
     .createSubtask(0, 0.6)
     .forEach(fields, (field) => columns.push(buildColumn(field, records)));
 
-  const body = await encodeDocument({
-    header: "",
-    values: records,
-    formatValue: (_record, index) =>
-      LIVE_RECORD_FLAG + columns.map((column) => column.cells[index]).join(""),
-    footer: END_OF_FILE,
-    task: task.createSubtask(0.6, 1),
+  const recordCount = records.length;
+  const recordBytes = columns.reduce(
+    (sum, column) => sum + column.widthBytes,
+    RECORD_FLAG_BYTES,
+  );
+  const header = buildHeader(columns, { recordCount, recordBytes });
+  // A space pads each field, and is also the flag of a record that is not deleted.
+  const dbf = new Uint8Array(header.length + recordCount * recordBytes + 1);
+  dbf.fill(SPACE).set(header);
+  dbf[dbf.length - 1] = END_OF_FILE;
+
+  let offset = header.length + RECORD_FLAG_BYTES;
+  await task.createSubtask(0.6, 1).forEach(columns, (column) => {
+    writeColumn(column, dbf.subarray(offset), recordBytes);
+    offset += column.widthBytes;
   });
   return {
-    dbf: concatenateBytes([buildHeader(columns, records.length), body]),
+    dbf,
     truncatedValues: columns.flatMap((column) => column.truncatedValues),
   };
 }

@@ -1,11 +1,11 @@
 import { listGeometryPaths } from "../../sync/index.js";
 import { writeCsv } from "../export/write-csv.js";
-import { writeZip } from "../export/write-zip.js";
 import {
   buildExportGeometry,
   buildItemAttributes,
 } from "../item-attributes.js";
 import { orientRings, unwrapPath } from "../ring-orientation.js";
+import { writeZip } from "../zip/write-zip.js";
 import { FULL_TEXT_SUFFIX } from "./full-text-table.js";
 import { SHAPE_TYPES } from "./shp-layout.js";
 import { writeDbf } from "./write-dbf.js";
@@ -118,10 +118,7 @@ export async function writeShapefile({ items, task }) {
 
   return {
     // Compressing would make the export five times slower on a phone, mostly on doubles that hardly shrink.
-    bytes: await writeZip(entries, {
-      isCompressed: false,
-      task: task.createSubtask(LAYERS_FRACTION, 1),
-    }),
+    bytes: await writeZip(entries, task.createSubtask(LAYERS_FRACTION, 1)),
     warnings: count > 0 ? [{ code: "long_text", count }] : [],
   };
 }

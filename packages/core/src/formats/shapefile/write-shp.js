@@ -11,22 +11,37 @@ import {
 } from "./shp-layout.js";
 
 const SHAPE_TYPE_BYTES = 4;
+const FILE_BOX_OFFSET = 36;
 
 const createEmptyBox = () => [Infinity, Infinity, -Infinity, -Infinity];
 const countPoints = (paths) =>
   paths.reduce((count, path) => count + path.length, 0);
 
-function extendBox(box, x, y) {
-  if (x < box[0]) box[0] = x;
-  if (y < box[1]) box[1] = y;
-  if (x > box[2]) box[2] = x;
-  if (y > box[3]) box[3] = y;
+function extendBox(box, other) {
+  box[0] = Math.min(box[0], other[0]);
+  box[1] = Math.min(box[1], other[1]);
+  box[2] = Math.max(box[2], other[2]);
+  box[3] = Math.max(box[3], other[3]);
 }
 
-function writeDoubles(view, offset, values) {
-  values.forEach((value, index) =>
-    view.setFloat64(offset + index * 8, value, true),
-  );
+function writeBox(view, offset, box) {
+  for (let index = 0; index < box.length; index++)
+    view.setFloat64(offset + index * 8, box[index], true);
+}
+
+/** Writes the points of `path`, and extends `box` around them. */
+function writePoints(view, offset, path, box) {
+  for (let index = 0; index < path.length; index++) {
+    const x = path[index][0];
+    const y = path[index][1];
+    view.setFloat64(offset + index * POINT_BYTES, x, true);
+    view.setFloat64(offset + index * POINT_BYTES + 8, y, true);
+
+    if (x < box[0]) box[0] = x;
+    if (y < box[1]) box[1] = y;
+    if (x > box[2]) box[2] = x;
+    if (y > box[3]) box[3] = y;
+  }
 }
 
 function measureContentBytes(shapeType, paths) {
@@ -36,34 +51,29 @@ function measureContentBytes(shapeType, paths) {
 
 /** Writes a record's content and returns its bounding box. */
 function writeContent(view, offset, shapeType, paths) {
-  const isPoint = shapeType === SHAPE_TYPES.point;
-  const pointsOffset =
-    offset + (isPoint ? SHAPE_TYPE_BYTES : PARTS_OFFSET + paths.length * 4);
   const box = createEmptyBox();
-  let pointCount = 0;
-
-  paths.forEach((path, partIndex) => {
-    if (!isPoint)
-      view.setInt32(offset + PARTS_OFFSET + partIndex * 4, pointCount, true);
-
-    for (let index = 0; index < path.length; index++, pointCount++) {
-      const vertex = path[index];
-      view.setFloat64(pointsOffset + pointCount * POINT_BYTES, vertex[0], true);
-      view.setFloat64(
-        pointsOffset + pointCount * POINT_BYTES + 8,
-        vertex[1],
-        true,
-      );
-      extendBox(box, vertex[0], vertex[1]);
-    }
-  });
-
   view.setInt32(offset, shapeType, true);
-  if (!isPoint) {
-    writeDoubles(view, offset + SHAPE_TYPE_BYTES, box);
-    view.setInt32(offset + PART_COUNT_OFFSET, paths.length, true);
-    view.setInt32(offset + POINT_COUNT_OFFSET, pointCount, true);
+  if (shapeType === SHAPE_TYPES.point) {
+    writePoints(view, offset + SHAPE_TYPE_BYTES, paths[0], box);
+    return box;
   }
+
+  const pointsOffset = offset + PARTS_OFFSET + paths.length * 4;
+  let pointCount = 0;
+  for (let index = 0; index < paths.length; index++) {
+    view.setInt32(offset + PARTS_OFFSET + index * 4, pointCount, true);
+    writePoints(
+      view,
+      pointsOffset + pointCount * POINT_BYTES,
+      paths[index],
+      box,
+    );
+    pointCount += paths[index].length;
+  }
+
+  writeBox(view, offset + SHAPE_TYPE_BYTES, box);
+  view.setInt32(offset + PART_COUNT_OFFSET, paths.length, true);
+  view.setInt32(offset + POINT_COUNT_OFFSET, pointCount, true);
   return box;
 }
 
@@ -72,7 +82,7 @@ function writeFileHeader(view, shapeType, box) {
   view.setInt32(24, view.byteLength / 2);
   view.setInt32(28, FILE_VERSION, true);
   view.setInt32(32, shapeType, true);
-  if (Number.isFinite(box[0])) writeDoubles(view, 36, box);
+  if (Number.isFinite(box[0])) writeBox(view, FILE_BOX_OFFSET, box);
 }
 
 /**
@@ -107,8 +117,7 @@ export async function writeShp(shapeType, shapes, task) {
       shapeType,
       paths,
     );
-    extendBox(layerBox, box[0], box[1]);
-    extendBox(layerBox, box[2], box[3]);
+    extendBox(layerBox, box);
     offset += RECORD_HEADER_BYTES + contentSizes[index];
   });
 
