@@ -15,6 +15,5 @@ export {
   getMapLimits,
   getPlan,
   getPlanLimits,
-  PLAN_LIMITS,
 } from "./plans.js";
 export { authorizeTeamAction } from "./team-access.js";

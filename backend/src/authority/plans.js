@@ -4,7 +4,7 @@ const DAY_MS = 86_400_000;
 // Lets "the last 7 days" succeed although the request took time or the client's clock is behind.
 const HISTORY_TOLERANCE_MS = 2 * 3_600_000;
 
-export const PLAN_LIMITS = {
+const PLAN_LIMITS = {
   free: {
     maps: 3,
     activeSharedMaps: 1,

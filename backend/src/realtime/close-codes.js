@@ -1,7 +1,7 @@
 import { ApiError } from "../http/api-error.js";
 
 /** Standard codes after which a client reconnects and pulls. */
-export const CLOSE_INTERNAL_ERROR = 1011;
+const CLOSE_INTERNAL_ERROR = 1011;
 export const CLOSE_SERVICE_RESTART = 1012;
 
 /** Closes a socket with 4000 plus an ApiError's HTTP status, and its `code` as the reason. */

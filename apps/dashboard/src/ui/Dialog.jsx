@@ -1,11 +1,10 @@
 import { clsx } from "clsx";
-import { X } from "lucide-react";
 import { useId, useLayoutEffect, useRef } from "react";
-import { Button, IconButton } from "./Button.jsx";
+import { Button } from "./Button.jsx";
 import styles from "./Dialog.module.css";
 import { Stack } from "./Layout.jsx";
 import { useStrings } from "./strings.js";
-import { Text } from "./Text.jsx";
+import { TitleBar } from "./TitleBar.jsx";
 
 /**
  * A modal dialog; render it only while it is open. It is a form, so a `type="submit"` button
@@ -20,7 +19,6 @@ export function Dialog({
   onClose,
   children,
 }) {
-  const t = useStrings();
   const dialogRef = useRef(null);
   const titleId = useId();
 
@@ -52,19 +50,13 @@ export function Dialog({
       onCancel={handleCancel}
     >
       <form className={styles.form} noValidate onSubmit={handleSubmit}>
-        <div className={styles.header}>
-          <div>
-            <Text as="h2" id={titleId} variant="title">
-              {title}
-            </Text>
-            {subtitle && (
-              <Text variant="label" tone="secondary">
-                {subtitle}
-              </Text>
-            )}
-          </div>
-          <IconButton icon={X} label={t("close")} onClick={onClose} />
-        </div>
+        <TitleBar
+          title={title}
+          titleId={titleId}
+          subtitle={subtitle}
+          className={styles.header}
+          onClose={onClose}
+        />
         <Stack gap="lg" className={styles.body}>
           {children}
         </Stack>

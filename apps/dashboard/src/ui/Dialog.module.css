@@ -18,9 +18,6 @@
   max-height: calc(100dvh - 48px);
 }
 .header {
-  display: flex;
-  align-items: center;
-  justify-content: space-between;
   gap: var(--spacing-sm);
   padding: var(--spacing-lg) var(--spacing-md) var(--spacing-sm)
     var(--spacing-xl);

@@ -25,6 +25,7 @@ export { SegmentedControl } from "./SegmentedControl.jsx";
 export { SnackbarProvider, useCopyText, useSnackbar } from "./Snackbar.jsx";
 export { buildSvgUrl } from "./svg-url.js";
 export { StatusLine, Text } from "./Text.jsx";
+export { TitleBar } from "./TitleBar.jsx";
 export { Checkbox, Radio, Switch } from "./Toggle.jsx";
 export { VirtualList } from "./VirtualList.jsx";
 export { FONT_FILE_URLS } from "./font-files.js";

@@ -14,7 +14,7 @@ const xmlParser = new XMLParser({
 });
 
 /** An unsuccessful response. It names only the host, because a path or query can hold an API key. */
-export class UpstreamStatusError extends Error {
+class UpstreamStatusError extends Error {
   constructor(url, status) {
     super(`${new URL(url).host} answered with status ${status}`);
     this.status = status;

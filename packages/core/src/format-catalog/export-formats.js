@@ -69,6 +69,15 @@ export const EXPORT_FORMATS = [
   },
 ];
 
+/** Groups `formats` by their `content`, in order, as `[content, formats]` entries. */
+export function groupFormatsByContent(formats) {
+  const contents = new Set(formats.map((format) => format.content));
+  return [...contents].map((content) => [
+    content,
+    formats.filter((format) => format.content === content),
+  ]);
+}
+
 // Forbidden by some file system, special in a file URI, or able to disguise the extension.
 const UNSAFE_CHARACTERS =
   /[\p{Cc}\\/:*?"<>|#%{}[\]^`\u202A-\u202E\u2066-\u2069\uD800-\uDFFF\s]+/gu;

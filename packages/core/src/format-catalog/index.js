@@ -3,6 +3,7 @@ export {
   buildBaseName,
   describeExportFile,
   EXPORT_FORMATS,
+  groupFormatsByContent,
 } from "./export-formats.js";
 export {
   countItemsByKind,

@@ -1,5 +1,6 @@
+import { containsBounds } from "../measurement/index.js";
 import { formatAge } from "../units/index.js";
-import { containsBounds, isCoarseForView } from "./request-bounds.js";
+import { isCoarseForView } from "./request-bounds.js";
 
 const MINUTE_MS = 60_000;
 // Longer than any provider's refresh interval. The server sends older data while it refreshes an idle feed.

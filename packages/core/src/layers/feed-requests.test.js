@@ -1,9 +1,8 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import * as fc from "fast-check";
-import { wrapLongitude } from "../measurement/index.js";
+import { containsBounds, wrapLongitude } from "../measurement/index.js";
 import { buildFeedRequest, listFeedRequests } from "./feed-requests.js";
-import { containsBounds } from "./request-bounds.js";
 
 const buildDegrees = (min, max) =>
   fc.integer({ min: min * 1000, max: max * 1000 }).map((value) => value / 1000);

@@ -29,18 +29,6 @@ export function getBoundsSizeDeg([west, south, east, north]) {
   return Math.max(getLongitudeSpan(west, east), north - south);
 }
 
-/** Tests whether `inner` lies wholly within `outer`. */
-export function containsBounds(outer, inner) {
-  const outerSpan = getLongitudeSpan(outer[0], outer[2]);
-  const requiredSpan =
-    getLongitudeSpan(outer[0], inner[0]) + getLongitudeSpan(inner[0], inner[2]);
-  return (
-    inner[1] >= outer[1] &&
-    inner[3] <= outer[3] &&
-    outerSpan >= Math.min(360, requiredSpan)
-  );
-}
-
 /** Rounds `bounds` outwards to a grid of at least `snapFraction` of their size. */
 export function snapBounds(bounds, snapFraction) {
   const minStepDeg = Math.max(

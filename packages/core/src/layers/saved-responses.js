@@ -1,6 +1,10 @@
-import { containsPosition, intersectsBounds } from "../measurement/index.js";
+import {
+  containsBounds,
+  containsPosition,
+  intersectsBounds,
+} from "../measurement/index.js";
 import { FEEDS } from "./feed-requests.js";
-import { containsBounds, isCoarseForView } from "./request-bounds.js";
+import { isCoarseForView } from "./request-bounds.js";
 
 const HOUR_MS = 3_600_000;
 const MAX_MERGED_COUNT = 4;

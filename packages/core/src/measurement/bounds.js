@@ -27,6 +27,18 @@ export function containsPosition(bounds, { lat, lon }) {
   return lat >= bounds[1] && lat <= bounds[3] && containsLongitude(bounds, lon);
 }
 
+/** Tests whether `inner` lies wholly within `outer`. */
+export function containsBounds(outer, inner) {
+  const outerSpan = getLongitudeSpan(outer[0], outer[2]);
+  const requiredSpan =
+    getLongitudeSpan(outer[0], inner[0]) + getLongitudeSpan(inner[0], inner[2]);
+  return (
+    inner[1] >= outer[1] &&
+    inner[3] <= outer[3] &&
+    outerSpan >= Math.min(360, requiredSpan)
+  );
+}
+
 /** Tests whether two bounds overlap. */
 export function intersectsBounds(first, second) {
   if (first[1] > second[3] || second[1] > first[3]) return false;

@@ -46,7 +46,7 @@ export function measureLengthM(coordinates) {
 }
 
 /** Returns the area of closed GeoJSON polygon rings, less the holes. */
-export function measureAreaM2(rings) {
+function measureAreaM2(rings) {
   // Turf needs continuous longitudes, so the polygon is moved away from the antimeridian.
   const originLon = rings[0][0][0];
   const coordinates = rings.map((ring) =>

@@ -1,4 +1,5 @@
 export {
+  containsBounds,
   containsPosition,
   getBoundsCentre,
   getCoordinateBounds,
@@ -9,7 +10,6 @@ export {
 export {
   buildCirclePolygon,
   computeDestination,
-  measureAreaM2,
   measureBearingDeg,
   measureDistanceM,
   measureGeometry,

@@ -1,14 +1,18 @@
 export { buildScene, buildSceneInSteps } from "./build-scene.js";
 export { buildRingScene, listRingIntervals } from "./distance-rings.js";
 export { findItemsAt } from "./hit-test.js";
-export { getItemBounds, getItemCentre } from "./item-geometry.js";
+export {
+  getCombinedBounds,
+  getItemBounds,
+  getItemCentre,
+} from "./item-geometry.js";
 export {
   buildItemIcon,
   listLegendEntries,
   renderItemIconSvg,
 } from "./item-icons.js";
 export { chooseClearLabels } from "./label-placement.js";
-export { buildPillLabel, buildTextLabel } from "./labels.js";
+export { buildPillLabel, buildTextLabel, LABEL_STYLE } from "./labels.js";
 export { findNearestItemPosition } from "./nearest-position.js";
 export { createSceneIndex, createSceneIndexInSteps } from "./scene-index.js";
 export { findNearestSegment, findSelfCrossing } from "./segments.js";

@@ -59,3 +59,14 @@ export function getItemBounds({ type, geometry, radiusM }) {
     geometry.type === "LineString" ? coordinates : coordinates.flat(),
   );
 }
+
+/** Returns the bounds of one or more items. */
+export function getCombinedBounds(items) {
+  const corners = items
+    .map(getItemBounds)
+    .flatMap(([west, south, east, north]) => [
+      [west, south],
+      [east, north],
+    ]);
+  return getCoordinateBounds(corners);
+}

@@ -1,6 +1,13 @@
 import { darkColors, lightColors } from "../design/index.js";
 import { adaptColourToTone, HALO_COLOURS } from "../symbols/index.js";
 
+/** How every renderer draws a label. The baseline's offset is from the middle of the line. */
+export const LABEL_STYLE = {
+  haloWidthPt: 3,
+  pillBorderWidthPt: 1.5,
+  baselineOffsetEm: 0.35,
+};
+
 const DEFAULT_FONT_SIZE_PT = 12.5;
 const MAX_CHARACTER_COUNT = 32;
 const TEXT_PADDING_PT = 6;
@@ -12,7 +19,7 @@ const TEXT_COLOURS = {
 };
 
 // Core cannot measure text, so these are generous estimates of Rubik Medium's widths, in ems.
-const CHARACTER_WIDTHS = [
+const CHARACTER_WIDTHS_EM = [
   [/[ iIjl.,:;'!|]/, 0.3],
   [/[frt()/-]/, 0.45],
   [/[mwMW@%&…]/, 0.92],
@@ -26,7 +33,7 @@ function estimateTextWidthPt(text, fontSizePt) {
   let widthEm = 0;
   for (const character of text) {
     widthEm +=
-      CHARACTER_WIDTHS.find((entry) => entry[0].test(character))?.[1] ??
+      CHARACTER_WIDTHS_EM.find((entry) => entry[0].test(character))?.[1] ??
       FALLBACK_CHARACTER_WIDTH_EM;
   }
   return Math.ceil(widthEm * fontSizePt);

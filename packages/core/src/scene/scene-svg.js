@@ -1,14 +1,11 @@
 import { projectToMercator } from "../measurement/index.js";
 import { renderMarkerGroup } from "../symbols/index.js";
 import { buildCentredBox, intersectsBox, measureBox } from "./boxes.js";
+import { LABEL_STYLE } from "./labels.js";
 import { mapSceneCoordinates } from "./scene-coordinates.js";
 import { createViewport } from "./viewport.js";
 
 const FONT_FAMILY = "Rubik, Helvetica, Arial, sans-serif";
-const TEXT_HALO_WIDTH_PT = 3;
-const PILL_BORDER_WIDTH_PT = 1.5;
-/** From the middle of a line of text down to its baseline, in ems. */
-const BASELINE_OFFSET_EM = 0.35;
 /** At least half of the widest stroke. */
 const STROKE_MARGIN_PT = 8;
 
@@ -57,12 +54,12 @@ function renderLabel(label) {
   const x = roundPt(coordinate[0]);
   const y = roundPt(coordinate[1] + label.offsetYPt);
   const renderText = (paint) =>
-    `<text x="${x}" y="${roundPt(y + fontSizePt * BASELINE_OFFSET_EM)}" font-family="${FONT_FAMILY}" font-size="${fontSizePt}" font-weight="500" text-anchor="middle" ${paint}>${escapeText(label.text)}</text>`;
+    `<text x="${x}" y="${roundPt(y + fontSizePt * LABEL_STYLE.baselineOffsetEm)}" font-family="${FONT_FAMILY}" font-size="${fontSizePt}" font-weight="500" text-anchor="middle" ${paint}>${escapeText(label.text)}</text>`;
 
   const backing = backgroundColour
-    ? `<rect x="${x - widthPt / 2}" y="${y - heightPt / 2}" width="${widthPt}" height="${heightPt}" rx="${heightPt / 2}" fill="${backgroundColour}" stroke="${haloColour}" stroke-width="${PILL_BORDER_WIDTH_PT}"/>`
+    ? `<rect x="${x - widthPt / 2}" y="${y - heightPt / 2}" width="${widthPt}" height="${heightPt}" rx="${heightPt / 2}" fill="${backgroundColour}" stroke="${haloColour}" stroke-width="${LABEL_STYLE.pillBorderWidthPt}"/>`
     : renderText(
-        `fill="${haloColour}" stroke="${haloColour}" stroke-width="${TEXT_HALO_WIDTH_PT}" stroke-linejoin="round"`,
+        `fill="${haloColour}" stroke="${haloColour}" stroke-width="${LABEL_STYLE.haloWidthPt}" stroke-linejoin="round"`,
       );
   return backing + renderText(`fill="${colour}"`);
 }

@@ -1,3 +1,4 @@
+import { groupFormatsByContent } from "@flankline/core/format-catalog";
 import { Lock } from "lucide-react";
 import { Badge, Radio, Text } from "../../ui/index.js";
 import { useUser } from "../session/index.js";
@@ -7,24 +8,21 @@ import { useStrings } from "./strings.js";
 /** Chooses one of `formats`, grouped by what they are made from. */
 export function FormatList({ formats, selectedFormat, disabled, onSelect }) {
   const t = useStrings();
-  const contents = [...new Set(formats.map((format) => format.content))];
 
-  return contents.map((content) => (
+  return groupFormatsByContent(formats).map(([content, contentFormats]) => (
     <fieldset key={content} disabled={disabled}>
       <Text as="legend" variant="caption" tone="secondary">
         {t(`section.${content}`)}
       </Text>
       <div className={styles.rows}>
-        {formats
-          .filter((format) => format.content === content)
-          .map((format) => (
-            <FormatRow
-              key={format.id}
-              format={format}
-              isSelected={format === selectedFormat}
-              onSelect={() => onSelect(format)}
-            />
-          ))}
+        {contentFormats.map((format) => (
+          <FormatRow
+            key={format.id}
+            format={format}
+            isSelected={format === selectedFormat}
+            onSelect={() => onSelect(format)}
+          />
+        ))}
       </div>
     </fieldset>
   ));

@@ -1,11 +1,14 @@
 import { lightColors } from "@flankline/core/design";
-import { buildScene, createSceneIndex } from "@flankline/core/scene";
+import {
+  buildScene,
+  createSceneIndex,
+  getCombinedBounds,
+} from "@flankline/core/scene";
 import { getMarkerDrawing, SELECTION_MARKER_ID } from "@flankline/core/symbols";
 import { Eye } from "lucide-react";
 import { useEffect, useMemo } from "react";
 import { Card, Text } from "../../ui/index.js";
 import {
-  getItemsBounds,
   SceneLayer,
   useMapCamera,
   useMapTone,
@@ -49,7 +52,7 @@ export function PreviewLayer({ items, fileItems }) {
   const tone = useMapTone();
 
   useEffect(() => {
-    camera.fitBounds(getItemsBounds(fileItems), {
+    camera.fitBounds(getCombinedBounds(fileItems), {
       maxZoom: 15,
       isAnimated: false,
     });

@@ -1,8 +1,6 @@
 import { clsx } from "clsx";
-import { X } from "lucide-react";
-import { Card, IconButton, Stack, Text } from "../../ui/index.js";
+import { Card, Stack, TitleBar } from "../../ui/index.js";
 import styles from "./MapPanel.module.css";
-import { useStrings } from "./strings.js";
 
 /** Moves the focus into a panel that a button opened by keyboard, and back when it closes. */
 function transferFocus(panel) {
@@ -26,8 +24,6 @@ export function MapPanel({
   onClose,
   children,
 }) {
-  const t = useStrings();
-
   function handleKeyDown(event) {
     if (event.key === "Escape" && !event.target.closest("dialog")) onClose();
   }
@@ -43,20 +39,13 @@ export function MapPanel({
       onKeyDown={handleKeyDown}
     >
       {media}
-      <div className={styles.header}>
-        {leading}
-        <div className={styles.titles}>
-          <Text as="h2" variant="title">
-            {title}
-          </Text>
-          {subtitle && (
-            <Text variant="label" tone="secondary">
-              {subtitle}
-            </Text>
-          )}
-        </div>
-        <IconButton icon={X} label={t("close")} onClick={onClose} />
-      </div>
+      <TitleBar
+        title={title}
+        subtitle={subtitle}
+        leading={leading}
+        className={styles.header}
+        onClose={onClose}
+      />
       <Stack gap="sm" className={styles.body}>
         {children}
       </Stack>

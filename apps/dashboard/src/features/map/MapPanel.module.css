@@ -15,15 +15,9 @@
   width: 320px;
 }
 .header {
-  display: flex;
-  align-items: center;
   gap: var(--spacing-md);
   padding: var(--spacing-md) var(--spacing-xs) var(--spacing-xs)
     var(--spacing-lg);
-}
-.titles {
-  flex: 1;
-  min-width: 0;
 }
 .body {
   padding: var(--spacing-xs) var(--spacing-lg) var(--spacing-lg);

@@ -8,7 +8,6 @@ export { ItemIcon } from "./ItemIcon.jsx";
 export { ItemsLayer } from "./ItemsLayer.jsx";
 export {
   useMapCamera,
-  useMapClick,
   useMapView,
   usePositionPicker,
   Z_INDEX,
@@ -17,7 +16,7 @@ export { MapMarker } from "./MapMarker.jsx";
 export { MapPanel } from "./MapPanel.jsx";
 export { MapView } from "./MapView.jsx";
 export { RasterLayer } from "./RasterLayer.jsx";
-export { getItemsBounds, useInitialView } from "./saved-view.js";
+export { useInitialView } from "./saved-view.js";
 export { SceneLayer } from "./SceneLayer.jsx";
 export { useSelection } from "./selection.js";
 export { useRevealBounds } from "./use-reveal-bounds.js";

@@ -1,7 +1,5 @@
+import { LABEL_STYLE } from "@flankline/core/scene";
 import { FONT_FAMILY } from "../../ui/index.js";
-
-const HALO_WIDTH_PT = 3;
-const PILL_BORDER_PT = 1.5;
 
 function paintPolygon(
   { context, projection },
@@ -45,7 +43,7 @@ function paintLabel({ context, projection }, label) {
   const { text, widthPt, heightPt } = label;
   const [x, anchorY] = projection.projectCoordinate(label.coordinate);
   const y = anchorY + label.offsetYPt;
-  const baselineY = y + label.fontSizePt * 0.35;
+  const baselineY = y + label.fontSizePt * LABEL_STYLE.baselineOffsetEm;
 
   context.font = `500 ${label.fontSizePt}px ${FONT_FAMILY}`;
   context.strokeStyle = label.haloColour;
@@ -59,11 +57,11 @@ function paintLabel({ context, projection }, label) {
       heightPt / 2,
     );
     context.fillStyle = label.backgroundColour;
-    context.lineWidth = PILL_BORDER_PT;
+    context.lineWidth = LABEL_STYLE.pillBorderWidthPt;
     context.fill();
     context.stroke();
   } else {
-    context.lineWidth = HALO_WIDTH_PT;
+    context.lineWidth = LABEL_STYLE.haloWidthPt;
     context.strokeText(text, x, baselineY);
   }
   context.fillStyle = label.colour;

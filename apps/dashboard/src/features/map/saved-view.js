@@ -2,7 +2,7 @@ import {
   getBoundsCentre,
   getCoordinateBounds,
 } from "@flankline/core/measurement";
-import { getItemBounds } from "@flankline/core/scene";
+import { getCombinedBounds } from "@flankline/core/scene";
 import { useState } from "react";
 import { definePersistedStore } from "../../runtime/index.js";
 import { useCurrentMap, useMapItems } from "../map-data/index.js";
@@ -15,20 +15,9 @@ const AUSTRALIA_VIEW = {
 
 const useSavedViews = definePersistedStore("views", {});
 
-/** The bounds of one or more items. */
-export function getItemsBounds(items) {
-  const corners = items
-    .map(getItemBounds)
-    .flatMap(([west, south, east, north]) => [
-      [west, south],
-      [east, north],
-    ]);
-  return getCoordinateBounds(corners);
-}
-
 /** The bounds of a map's items, or of its crews while it has no items. */
 export function getContentBounds({ items, positions }) {
-  if (items.length > 0) return getItemsBounds(items);
+  if (items.length > 0) return getCombinedBounds(items);
 
   const crewCoordinates = Object.values(positions).map(({ lat, lon }) => [
     lon,
@@ -42,7 +31,7 @@ export function getContentBounds({ items, positions }) {
 function buildFittedView(items) {
   if (items.length === 0) return AUSTRALIA_VIEW;
 
-  const bounds = getItemsBounds(items);
+  const bounds = getCombinedBounds(items);
   return { bounds, centre: getBoundsCentre(bounds) };
 }
 

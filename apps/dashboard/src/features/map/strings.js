@@ -2,7 +2,6 @@ import { defineStrings } from "../../runtime/index.js";
 
 export const useStrings = defineStrings("map", {
   canvas: "Map. Arrow keys pan; plus and minus zoom; Enter selects the centre.",
-  close: "Close",
   position: "Position",
   centre: "Centre",
   copyPosition: "Copy position",

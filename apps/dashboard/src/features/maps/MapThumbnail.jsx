@@ -7,13 +7,14 @@ import { getBoundsCentre, TILE_SIZE_PT } from "@flankline/core/measurement";
 import {
   buildScene,
   createSceneIndex,
+  getCombinedBounds,
   renderSceneSvg,
 } from "@flankline/core/scene";
 import { useQuery } from "@tanstack/react-query";
 import { Map as MapIcon } from "lucide-react";
 import { memo } from "react";
 import { buildSvgUrl } from "../../ui/index.js";
-import { getItemsBounds, useLayerCatalogue } from "../map/index.js";
+import { useLayerCatalogue } from "../map/index.js";
 import { useThemeName } from "../preferences/index.js";
 import { useApiClient } from "../session/index.js";
 import styles from "./MapsPage.module.css";
@@ -36,7 +37,7 @@ const ItemsPicture = memo(function ItemsPicture({ items }) {
   const themeName = useThemeName();
   const tileSources = useLayerCatalogue().data?.tileSources ?? [];
 
-  const { zoom, bounds, tiles } = buildThumbnailView(getItemsBounds(items));
+  const { zoom, bounds, tiles } = buildThumbnailView(getCombinedBounds(items));
   const source = selectBasemapSource(tileSources, {
     centre: getBoundsCentre(bounds),
     style: "terrain",

@@ -1,8 +1,9 @@
 import { getApplicableGridSystem } from "@flankline/core/coordinates";
 import { fitPrintView } from "@flankline/core/print";
+import { getCombinedBounds } from "@flankline/core/scene";
 import { useMemo, useState } from "react";
 import { definePersistedStore, useSearchParam } from "../../runtime/index.js";
-import { getItemsBounds, useInitialView } from "../map/index.js";
+import { useInitialView } from "../map/index.js";
 import { useCurrentMap, useMapItems } from "../map-data/index.js";
 import { usePreferences } from "../preferences/index.js";
 
@@ -42,7 +43,7 @@ export function usePrintSettings() {
     centre,
     scaleDenominator: DEFAULT_SCALE_DENOMINATOR,
     ...(items.length > 0 &&
-      fitPrintView(getItemsBounds(items), { ...savedSettings, gridSystem })),
+      fitPrintView(getCombinedBounds(items), { ...savedSettings, gridSystem })),
   }));
 
   const settings = useMemo(
@@ -65,7 +66,7 @@ export function usePrintSettings() {
   const fitItems = () =>
     setPageSettings({
       ...pageSettings,
-      ...fitPrintView(getItemsBounds(items), settings),
+      ...fitPrintView(getCombinedBounds(items), settings),
     });
   return { items, settings, changeSetting, fitItems };
 }

@@ -1,16 +1,9 @@
-import { containsPosition } from "@flankline/core/measurement";
+import { containsBounds } from "@flankline/core/measurement";
 import { getItemBounds, getItemCentre } from "@flankline/core/scene";
 import { useEffect, useEffectEvent } from "react";
 import { useMapCamera } from "../map/index.js";
 
 const MIN_ITEM_ZOOM = 14;
-
-function containsBounds(outerBounds, [west, south, east, north]) {
-  return (
-    containsPosition(outerBounds, { lat: south, lon: west }) &&
-    containsPosition(outerBounds, { lat: north, lon: east })
-  );
-}
 
 /**
  * Brings an item into view when the calling panel opens. It zooms in only from a distant view, and

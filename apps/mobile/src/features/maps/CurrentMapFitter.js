@@ -1,3 +1,4 @@
+import { getCombinedBounds } from "@flankline/core/scene";
 import { useEffect, useRef } from "react";
 import {
   useCurrentMap,
@@ -5,7 +6,6 @@ import {
   useMapItems,
 } from "../map-data/index.js";
 import { useActivePanel, useMapCamera } from "../map/index.js";
-import { getCombinedBounds } from "./item-bounds.js";
 
 // The margin leaves room for the names of the outermost items.
 const FIT_OPTIONS = { maxZoom: 15, marginPt: 56 };

@@ -7,6 +7,7 @@ import { getBoundsCentre } from "@flankline/core/measurement";
 import {
   buildScene,
   createSceneIndex,
+  getCombinedBounds,
   renderSceneSvg,
 } from "@flankline/core/scene";
 import { keepPreviousData, useQuery } from "@tanstack/react-query";
@@ -23,7 +24,6 @@ import {
 } from "../../ui/index.js";
 import { useCatalogue } from "../feeds/index.js";
 import { useMapData } from "../map-data/index.js";
-import { getCombinedBounds } from "./item-bounds.js";
 import { computeThumbnailView } from "./thumbnail-view.js";
 
 // Symbols have their full size at this height, and shrink with it.

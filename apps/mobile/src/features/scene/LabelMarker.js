@@ -1,3 +1,4 @@
+import { LABEL_STYLE } from "@flankline/core/scene";
 import { memo } from "react";
 import { View } from "react-native";
 import Svg, { Rect, Text as SvgText } from "react-native-svg";
@@ -7,10 +8,6 @@ import { convertCoordinateToLatLng } from "../map/index.js";
 import { getLabelIdentifier } from "./marker-identifiers.js";
 import { comparePrimitiveProp } from "./primitive-equality.js";
 import { useTracksViewChanges } from "./use-tracks-view-changes.js";
-
-const TEXT_HALO_WIDTH_PT = 3;
-const PILL_BORDER_WIDTH_PT = 1.5;
-const BASELINE_OFFSET_EM = 0.35;
 
 function LabelFace({ label }) {
   const {
@@ -24,7 +21,7 @@ function LabelFace({ label }) {
   } = label;
   const textProps = {
     x: widthPt / 2,
-    y: heightPt / 2 + fontSizePt * BASELINE_OFFSET_EM,
+    y: heightPt / 2 + fontSizePt * LABEL_STYLE.baselineOffsetEm,
     fontFamily: getFontStyle("caption").fontFamily,
     fontSize: fontSizePt,
     textAnchor: "middle",
@@ -41,14 +38,14 @@ function LabelFace({ label }) {
           rx={heightPt / 2 - 1}
           fill={backgroundColour}
           stroke={haloColour}
-          strokeWidth={PILL_BORDER_WIDTH_PT}
+          strokeWidth={LABEL_STYLE.pillBorderWidthPt}
         />
       ) : (
         <SvgText
           {...textProps}
           fill={haloColour}
           stroke={haloColour}
-          strokeWidth={TEXT_HALO_WIDTH_PT}
+          strokeWidth={LABEL_STYLE.haloWidthPt}
           strokeLinejoin="round"
         >
           {text}

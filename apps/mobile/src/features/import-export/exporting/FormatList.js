@@ -1,4 +1,5 @@
 import { spacing } from "@flankline/core/design";
+import { groupFormatsByContent } from "@flankline/core/format-catalog";
 import Lock from "lucide-react-native/icons/lock";
 import { View } from "react-native";
 import {
@@ -16,21 +17,18 @@ import { useStrings } from "../strings.js";
 /** Chooses one of `formats`, grouped by what they are made from. */
 export function FormatList({ formats, selectedFormat, onSelect }) {
   const t = useStrings();
-  const contents = [...new Set(formats.map((format) => format.content))];
 
-  return contents.map((content) => (
+  return groupFormatsByContent(formats).map(([content, contentFormats]) => (
     <Section key={content} title={t(`export.section.${content}`)}>
       <ListGroup>
-        {formats
-          .filter((format) => format.content === content)
-          .map((format) => (
-            <FormatRow
-              key={format.id}
-              format={format}
-              isSelected={format === selectedFormat}
-              onPress={() => onSelect(format)}
-            />
-          ))}
+        {contentFormats.map((format) => (
+          <FormatRow
+            key={format.id}
+            format={format}
+            isSelected={format === selectedFormat}
+            onPress={() => onSelect(format)}
+          />
+        ))}
       </ListGroup>
     </Section>
   ));

@@ -4,6 +4,7 @@ import {
   PAGE_SIZES,
   PRINT_SCALES,
 } from "@flankline/core/print";
+import { getCombinedBounds } from "@flankline/core/scene";
 import Share from "lucide-react-native/icons/share";
 import { useMemo, useState } from "react";
 import {
@@ -21,7 +22,6 @@ import {
   SwitchRow,
   useBackHandler,
 } from "../../../ui/index.js";
-import { getCombinedBounds } from "../../maps/index.js";
 import { useStrings } from "../strings.js";
 
 const ORIENTATIONS = ["landscape", "portrait"];

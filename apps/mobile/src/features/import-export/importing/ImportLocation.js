@@ -1,8 +1,8 @@
 import { getBoundsCentre } from "@flankline/core/measurement";
+import { getCombinedBounds } from "@flankline/core/scene";
 import MapPin from "lucide-react-native/icons/map-pin";
 import { useMemo } from "react";
 import { StatusLine } from "../../../ui/index.js";
-import { getCombinedBounds } from "../../maps/index.js";
 import { usePosition } from "../../position/index.js";
 import { useFormatters } from "../../preferences/index.js";
 import { useStrings } from "../strings.js";

@@ -1,9 +1,9 @@
+import { getCombinedBounds } from "@flankline/core/scene";
 import { useRouter } from "expo-router";
 import { useServices } from "../../../runtime/index.js";
 import { useAction, useSnackbar } from "../../../ui/index.js";
 import { useMapCamera, usePanels } from "../../map/index.js";
 import { useMapData } from "../../map-data/index.js";
-import { getCombinedBounds } from "../../maps/index.js";
 import { useStrings } from "../strings.js";
 import { useJob } from "../use-job.js";
 import { saveImport } from "./save-import.js";
