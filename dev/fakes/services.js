@@ -46,7 +46,6 @@ export function createFakeServices({ simulator, clock, idGenerator }) {
     },
     linking: {
       openUrl: async (url) => void deviceLog.openedUrls.push(url),
-      canOpenUrl: async (url) => url.startsWith("https:"),
       openSettings: async () => void deviceLog.openedUrls.push("app-settings:"),
     },
     location: createFakeLocation({ simulator, clock }),

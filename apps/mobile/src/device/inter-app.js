@@ -1,5 +1,5 @@
 import { getStringAsync, setStringAsync } from "expo-clipboard";
-import { canOpenURL, openSettings, openURL } from "expo-linking";
+import { openSettings, openURL } from "expo-linking";
 import { shareAsync } from "expo-sharing";
 import { Share } from "react-native";
 
@@ -12,7 +12,6 @@ export const clipboard = {
 /** Opens other apps. `openUrl` rejects when no app handles the URL. */
 export const linking = {
   openUrl: (url) => openURL(url),
-  canOpenUrl: (url) => canOpenURL(url),
   openSettings: () => openSettings(),
 };
 

@@ -31,3 +31,14 @@ export function useNow(intervalMs) {
 
   return nowMs;
 }
+
+/** Keeps the screen on while mounted and `isEnabled`. Each caller needs its own `tag`. */
+export function useKeepAwake(tag, isEnabled = true) {
+  const { keepAwake } = useServices();
+
+  useEffect(() => {
+    if (!isEnabled) return;
+    keepAwake.activate(tag);
+    return () => void keepAwake.deactivate(tag);
+  }, [keepAwake, tag, isEnabled]);
+}

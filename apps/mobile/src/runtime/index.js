@@ -1,6 +1,11 @@
 export { defineInstance } from "./define-instance.js";
 export { defineStrings } from "./define-strings.js";
-export { useIsAppActive, useIsOnline, useNow } from "./device-hooks.js";
+export {
+  useIsAppActive,
+  useIsOnline,
+  useKeepAwake,
+  useNow,
+} from "./device-hooks.js";
 export { definePersistedStore, openStorage } from "./persisted-store.js";
 export {
   ServicesContext,

@@ -12,7 +12,7 @@ import styles from "./TrackTimeline.module.css";
 // One step of a two-hour period is the 15 s between shared fixes.
 const SLIDER_STEP_COUNT = 480;
 
-function formatShare(durationMs, { from, to }) {
+function formatPercentage(durationMs, { from, to }) {
   return `${(100 * durationMs) / (to - from)}%`;
 }
 
@@ -34,8 +34,8 @@ const Lane = memo(function Lane({ track, history }) {
         <span
           key={startTime}
           style={{
-            left: formatShare(startTime - history.from, history),
-            width: formatShare(endTime - startTime, history),
+            left: formatPercentage(startTime - history.from, history),
+            width: formatPercentage(endTime - startTime, history),
           }}
         />
       ))}
@@ -51,7 +51,7 @@ function TimeAxis({ history }) {
       {times.map((time) => (
         <span
           key={time}
-          style={{ left: formatShare(time - history.from, history) }}
+          style={{ left: formatPercentage(time - history.from, history) }}
         >
           {showsDates ? formatDate(time, history.to) : formatClockTime(time)}
         </span>
@@ -74,7 +74,7 @@ export function TimelineChart({
   return (
     <div
       className={styles.chart}
-      style={{ "--progress": formatShare(time - from, history) }}
+      style={{ "--progress": formatPercentage(time - from, history) }}
     >
       <div className={styles.slider}>
         <input

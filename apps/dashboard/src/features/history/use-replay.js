@@ -8,8 +8,8 @@ import { indexHistory } from "./replay.js";
 
 const STEP_INTERVAL_MS = 100;
 const DEFAULT_SPEED = 60;
-// The history is reloaded when this share of its period has passed: every minute for two hours.
-const REFRESH_SHARE = 1 / 120;
+// The history is reloaded when this fraction of its period has passed: every minute for two hours.
+const REFRESH_FRACTION = 1 / 120;
 
 function useHistoryQuery(range, isLive) {
   const apiClient = useApiClient();
@@ -33,7 +33,7 @@ function useHistoryQuery(range, isLive) {
     queryFn: fetchHistory,
     refetchOnWindowFocus: isLive,
     refetchInterval: ({ state: { data } }) =>
-      isLive && data && (data.to - data.from) * REFRESH_SHARE,
+      isLive && data && (data.to - data.from) * REFRESH_FRACTION,
   });
 }
 

@@ -123,8 +123,8 @@ function ImportFooter({
 }) {
   const t = useStrings();
   const limit = useCurrentMap().limits.itemsPerMap;
-  const roomCount = Math.max(0, limit - useMapItems().length);
-  const isOverLimit = items.length > roomCount;
+  const remainingCount = Math.max(0, limit - useMapItems().length);
+  const isOverLimit = items.length > remainingCount;
 
   if (saving)
     return (
@@ -149,7 +149,7 @@ function ImportFooter({
     <>
       {isOverLimit && (
         <Banner tone="warning" title={t("limit.title")}>
-          {t("limit.message", { roomCount, limit })}
+          {t("limit.message", { remainingCount, limit })}
         </Banner>
       )}
       <Button

@@ -32,7 +32,7 @@ export const useStrings = defineStrings("import", {
   limit: {
     title: "Too many items for this map",
     message:
-      "It has room for {{roomCount}} more of the {{limit}} that its Owner’s plan allows. Nothing has been added.",
+      "It has room for {{remainingCount}} more of the {{limit}} that its Owner’s plan allows. Nothing has been added.",
   },
   failed: "Nothing was added",
   interrupted: {

@@ -7,7 +7,7 @@ import styles from "./Photos.module.css";
 import { useStrings } from "./strings.js";
 
 // A ticket lasts an hour.
-const TICKET_REFRESH_MS = 45 * 60_000;
+const TICKET_REFRESH_INTERVAL_MS = 45 * 60_000;
 
 /** The address of a photo's bytes, or null until the map's ticket has arrived. */
 export function usePhotoUrl({ id, mapId }) {
@@ -15,8 +15,8 @@ export function usePhotoUrl({ id, mapId }) {
   const { data } = useQuery({
     queryKey: ["photoTicket", mapId],
     queryFn: () => apiClient.createTicket(`photos:${mapId}`),
-    staleTime: TICKET_REFRESH_MS,
-    refetchInterval: TICKET_REFRESH_MS,
+    staleTime: TICKET_REFRESH_INTERVAL_MS,
+    refetchInterval: TICKET_REFRESH_INTERVAL_MS,
   });
   return data ? apiClient.getPhotoUrl(mapId, id, data.ticket) : null;
 }

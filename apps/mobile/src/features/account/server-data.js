@@ -3,6 +3,7 @@ import CloudOff from "lucide-react-native/icons/cloud-off";
 import { useInstance, useIsOnline } from "../../runtime/index.js";
 import { Banner, SkeletonRows, useSnackbar } from "../../ui/index.js";
 import { describeMapDataError } from "../map-data/index.js";
+import { useErrorSnackbar } from "../maps/index.js";
 import { getApiClient, useSession } from "../session/index.js";
 import { getSyncEngine } from "../sync/index.js";
 import { useStrings } from "./strings.js";
@@ -28,6 +29,7 @@ export function useServerAction() {
   const syncEngine = useInstance(getSyncEngine);
   const { user } = useSession();
   const showSnackbar = useSnackbar();
+  const showError = useErrorSnackbar();
 
   async function applyChange(change) {
     const result = await change(apiClient);
@@ -42,7 +44,7 @@ export function useServerAction() {
       await applyChange(change);
       if (snackbar) showSnackbar(snackbar);
     } catch (error) {
-      showSnackbar({ message: describeMapDataError(error), tone: "warning" });
+      showError(error);
     }
   }
 

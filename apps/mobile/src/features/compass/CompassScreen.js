@@ -6,7 +6,7 @@ import X from "lucide-react-native/icons/x";
 import { useEffect, useEffectEvent } from "react";
 import { ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { useServices } from "../../runtime/index.js";
+import { useKeepAwake } from "../../runtime/index.js";
 import {
   AppBar,
   Button,
@@ -33,15 +33,6 @@ import { useTarget } from "./use-target.js";
 const KEEP_AWAKE_TAG = "compass";
 // The margins clear the recording bar above and `NavigationIndicator` below.
 const FIT_OPTIONS = { marginPt: 108, bottomMarginPt: 140, maxZoom: 16 };
-
-function useKeepAwake() {
-  const { keepAwake } = useServices();
-
-  useEffect(() => {
-    keepAwake.activate(KEEP_AWAKE_TAG);
-    return () => void keepAwake.deactivate(KEEP_AWAKE_TAG);
-  }, [keepAwake]);
-}
 
 /** Returns and saves the route's target. A route that names none resumes the saved one. */
 function useRouteTarget() {
@@ -72,7 +63,7 @@ export function CompassScreen() {
   const target = useRouteTarget();
   const { clearTarget } = useSavedTarget();
 
-  useKeepAwake();
+  useKeepAwake(KEEP_AWAKE_TAG);
 
   function stopNavigation() {
     clearTarget();

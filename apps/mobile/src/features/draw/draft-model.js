@@ -40,10 +40,10 @@ export function createNewDraft(position) {
 function findNearestPartIndex({ type, coordinates }, { lat, lon }) {
   if (type !== "MultiLineString") return 0;
 
-  const distances = coordinates.map(
+  const distancesDeg = coordinates.map(
     (part) => findNearestSegment(part, [lon, lat]).distanceDeg,
   );
-  return distances.indexOf(Math.min(...distances));
+  return distancesDeg.indexOf(Math.min(...distancesDeg));
 }
 
 function convertItemToSketch({ type, geometry, radiusM }, partIndex) {

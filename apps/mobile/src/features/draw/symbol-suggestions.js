@@ -41,12 +41,14 @@ export function addRecentSymbol(recentSymbols, { symbolCode, type, colour }) {
   return [{ symbolCode, type, colour }, ...others].slice(0, MAX_RECENT_COUNT);
 }
 
+function listOfferedCodes(set, type) {
+  const symbols = searchSymbols({ set, geometry: getSymbolGeometry(type) });
+  return symbols.map(({ code }) => code);
+}
+
 /** Lists the symbols on the save form: recent ones, then common ones, always with `selectedCode` if it is in `set`. */
 export function suggestSymbols({ set, type, recentSymbols, selectedCode }) {
-  const offeredCodes = searchSymbols({
-    set,
-    geometry: getSymbolGeometry(type),
-  }).map(({ code }) => code);
+  const offeredCodes = listOfferedCodes(set, type);
   const rankedCodes = [
     ...recentSymbols.map(({ symbolCode }) => symbolCode),
     ...COMMON_POINT_CODES,
@@ -76,10 +78,7 @@ export function buildSymbolFields(type, symbolCode) {
 
 /** Returns the save form's first values: `fields` typed so far, and the last symbol and colour used for `type` in `set`. */
 export function buildInitialFields({ type, set, recentSymbols, fields }) {
-  const offeredCodes = searchSymbols({
-    set,
-    geometry: getSymbolGeometry(type),
-  }).map(({ code }) => code);
+  const offeredCodes = listOfferedCodes(set, type);
   const recent = recentSymbols.find(
     ({ type: recentType, symbolCode }) =>
       recentType === type &&

@@ -1,35 +1,21 @@
-import { useRouter } from "expo-router";
 import { useServices } from "../../runtime/index.js";
 import { useAction, useSnackbar } from "../../ui/index.js";
-import { describeMapDataError, isLimitError } from "../map-data/index.js";
 import { usePanels } from "../map/index.js";
+import { useErrorSnackbar, useLimitRedirect } from "../maps/index.js";
 import { useDrawing } from "./drawing-instance.js";
 import { useStrings } from "./strings.js";
-
-/** At a plan limit, Subscription opens over the Draft, which stays as it is. */
-function useLimitHandler() {
-  const router = useRouter();
-  return (error) => {
-    if (isLimitError(error)) router.push(`/subscription?reason=${error.code}`);
-  };
-}
 
 /** Returns the `useAction` that saves the Draft and shows the saved item. */
 export function useSaveDraft() {
   const drawing = useDrawing();
   const { haptics } = useServices();
   const { openPanel } = usePanels();
-  const handleLimit = useLimitHandler();
+  const redirectOnLimit = useLimitRedirect();
 
   return useAction(async () => {
-    try {
-      const itemId = await drawing.saveDraft();
-      haptics.playHaptic("success");
-      openPanel("item", { itemId });
-    } catch (error) {
-      handleLimit(error);
-      throw error;
-    }
+    const itemId = await drawing.saveDraft().catch(redirectOnLimit);
+    haptics.playHaptic("success");
+    openPanel("item", { itemId });
   });
 }
 
@@ -38,14 +24,15 @@ export function useSplitLine() {
   const t = useStrings();
   const drawing = useDrawing();
   const showSnackbar = useSnackbar();
+  const showError = useErrorSnackbar();
   const { openPanel } = usePanels();
-  const handleLimit = useLimitHandler();
-  const showError = (error) =>
-    showSnackbar({ message: describeMapDataError(error), tone: "warning" });
+  const redirectOnLimit = useLimitRedirect();
 
   return useAction(async () => {
     try {
-      const { itemId, undoSplit } = await drawing.splitLine();
+      const { itemId, undoSplit } = await drawing
+        .splitLine()
+        .catch(redirectOnLimit);
       openPanel("item", { itemId });
       showSnackbar({
         message: t("split"),
@@ -55,7 +42,6 @@ export function useSplitLine() {
         },
       });
     } catch (error) {
-      handleLimit(error);
       showError(error);
     }
   });

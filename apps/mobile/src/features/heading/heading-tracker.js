@@ -31,7 +31,7 @@ export function createHeadingTracker({
   const store = createStore(() => ({ status: "starting", ...NO_HEADINGS }));
   const markUnavailable = () =>
     store.setState({ status: "unavailable", ...NO_HEADINGS });
-  let userCount = 0;
+  let referenceCount = 0;
   let stopSensors = null;
 
   function publishHeadings(
@@ -87,7 +87,7 @@ export function createHeadingTracker({
   }
 
   function updateSensors() {
-    if (userCount > 0 && appState.isActive()) {
+    if (referenceCount > 0 && appState.isActive()) {
       stopSensors ??= startSensors();
     } else {
       stopSensors?.();
@@ -101,10 +101,10 @@ export function createHeadingTracker({
     store,
     /** Keeps the sensors on until the returned function is called. */
     acquireSensors() {
-      userCount++;
+      referenceCount++;
       updateSensors();
       return () => {
-        userCount--;
+        referenceCount--;
         updateSensors();
       };
     },

@@ -20,17 +20,17 @@ const getHeadingTracker = defineInstance((services) =>
   }),
 );
 
-function useTrackedHeading(fieldName, isEnabled) {
+function useTrackedHeading(fieldName) {
   const tracker = useInstance(getHeadingTracker);
-  const isActive = useIsFocused() && isEnabled;
+  const isFocused = useIsFocused();
   const status = useInstanceState(getHeadingTracker, (state) => state.status);
   const headingDeg = useInstanceState(getHeadingTracker, (state) =>
-    isActive ? state[fieldName] : null,
+    isFocused ? state[fieldName] : null,
   );
 
   useEffect(
-    () => (isActive ? tracker.acquireSensors() : undefined),
-    [tracker, isActive],
+    () => (isFocused ? tracker.acquireSensors() : undefined),
+    [tracker, isFocused],
   );
 
   return { status, headingDeg };
@@ -41,20 +41,17 @@ function useTrackedHeading(fieldName, isEnabled) {
  *
  * @returns {import("./heading-source.js").Heading}
  */
-export function useHeading({ isEnabled = true } = {}) {
-  return chooseHeading(
-    useTrackedHeading("headingDeg", isEnabled),
-    usePosition().fix,
-  );
+export function useHeading() {
+  return chooseHeading(useTrackedHeading("headingDeg"), usePosition().fix);
 }
 
 /** Returns the sensor's heading from magnetic north, which needs no position. It may be disturbed. */
 export function useMagneticHeadingDeg() {
-  return useTrackedHeading("magneticHeadingDeg", true).headingDeg;
+  return useTrackedHeading("magneticHeadingDeg").headingDeg;
 }
 
 /** Returns `{ status, headingDeg }` of the back lens. `headingDeg` is true, and null unless reliable. */
-export function useLensHeading({ isEnabled = true } = {}) {
-  const { status, headingDeg } = useTrackedHeading("lensHeadingDeg", isEnabled);
+export function useLensHeading() {
+  const { status, headingDeg } = useTrackedHeading("lensHeadingDeg");
   return { status, headingDeg: status === "ok" ? headingDeg : null };
 }

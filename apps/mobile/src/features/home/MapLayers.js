@@ -1,4 +1,3 @@
-import { useIsFocused } from "expo-router";
 import { TargetLayer } from "../compass/index.js";
 import { CrewLayer } from "../crews/index.js";
 import { DrawLayer } from "../draw/index.js";
@@ -37,6 +36,6 @@ export function MapLayers() {
 }
 
 function OwnPositionWithHeading() {
-  const { headingDeg } = useHeading({ isEnabled: useIsFocused() });
+  const { headingDeg } = useHeading();
   return <OwnPositionLayer headingDeg={headingDeg} />;
 }

@@ -7,6 +7,7 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 import {
   getQueryClient,
   useInstance,
+  useKeepAwake,
   useServices,
 } from "../../runtime/index.js";
 import { FONT_ASSETS, ThemeProvider, useTheme } from "../../ui/index.js";
@@ -60,14 +61,9 @@ function Providers({ children }) {
 
 function Navigation() {
   const theme = useTheme();
-  const { keepAwake } = useServices();
   const { keepsScreenOn } = usePreferences();
 
-  useEffect(() => {
-    if (!keepsScreenOn) return;
-    keepAwake.activate(KEEP_AWAKE_TAG);
-    return () => void keepAwake.deactivate(KEEP_AWAKE_TAG);
-  }, [keepAwake, keepsScreenOn]);
+  useKeepAwake(KEEP_AWAKE_TAG, keepsScreenOn);
 
   return (
     <>

@@ -16,8 +16,9 @@ import {
   NavigateButton,
   NavigationButtons,
 } from "../directions/index.js";
-import { describeMapDataError, useMapData } from "../map-data/index.js";
+import { useMapData } from "../map-data/index.js";
 import { usePanels } from "../map/index.js";
+import { useErrorSnackbar } from "../maps/index.js";
 import { getItemTitle } from "./item-search.js";
 import { useStrings } from "./strings.js";
 
@@ -25,8 +26,7 @@ function useDeleteItem(item) {
   const t = useStrings();
   const mapData = useMapData();
   const showSnackbar = useSnackbar();
-  const showError = (error) =>
-    showSnackbar({ message: describeMapDataError(error), tone: "warning" });
+  const showError = useErrorSnackbar();
   const restoreItem = () =>
     mapData.restoreItem(item.mapId, item.id).catch(showError);
 

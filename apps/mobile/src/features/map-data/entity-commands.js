@@ -120,7 +120,6 @@ export function createEntityCommands({
 
   return {
     editMap,
-    assertCanAddItems,
     changeItems,
     importItems,
     createItem,

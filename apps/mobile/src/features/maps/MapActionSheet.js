@@ -8,8 +8,9 @@ import Share from "lucide-react-native/icons/share";
 import Trash2 from "lucide-react-native/icons/trash-2";
 import Users from "lucide-react-native/icons/users";
 import { ActionSheet, useSnackbar } from "../../ui/index.js";
-import { describeMapDataError, useMapData } from "../map-data/index.js";
+import { useMapData } from "../map-data/index.js";
 import { useStrings } from "./strings.js";
+import { useErrorSnackbar } from "./use-error-snackbar.js";
 import { useLimitRedirect } from "./use-limit-redirect.js";
 
 /** A map's menu, with only the actions that the user's role allows. */
@@ -18,6 +19,7 @@ export function MapActionSheet({ map, omitsSettings, onOpenSheet, onClose }) {
   const router = useRouter();
   const mapData = useMapData();
   const showSnackbar = useSnackbar();
+  const showError = useErrorSnackbar();
   const redirectOnLimit = useLimitRedirect();
 
   async function setArchived(isArchived) {
@@ -31,7 +33,7 @@ export function MapActionSheet({ map, omitsSettings, onOpenSheet, onClose }) {
           : undefined,
       });
     } catch (error) {
-      showSnackbar({ tone: "warning", message: describeMapDataError(error) });
+      showError(error);
     }
   }
 

@@ -16,14 +16,8 @@ import {
   IconButton,
   Screen,
   SegmentedControl,
-  useSnackbar,
 } from "../../ui/index.js";
-import {
-  describeMapDataError,
-  useCurrentMap,
-  useMapData,
-  useMaps,
-} from "../map-data/index.js";
+import { useCurrentMap, useMapData, useMaps } from "../map-data/index.js";
 import { useOfflinePackStatuses } from "../offline-packs/index.js";
 import { AdBanner } from "../subscription/index.js";
 import { getSyncEngine, SyncButton } from "../sync/index.js";
@@ -32,6 +26,7 @@ import { MapMenuSheet } from "./MapMenu.js";
 import { MapRow } from "./MapRow.js";
 import { NewMapSheet } from "./NewMapSheet.js";
 import { useStrings } from "./strings.js";
+import { useErrorSnackbar } from "./use-error-snackbar.js";
 
 const FILTERS = ["all", "shared", "private", "archived"];
 const EMPTY_ICONS = { shared: Users, private: Smartphone, archived: Archive };
@@ -49,7 +44,7 @@ function filterMaps(maps, filter) {
 export function MapsScreen() {
   const t = useStrings();
   const router = useRouter();
-  const showSnackbar = useSnackbar();
+  const showError = useErrorSnackbar();
   const mapData = useMapData();
   const syncEngine = useInstance(getSyncEngine);
   const packStatuses = useOfflinePackStatuses();
@@ -65,7 +60,7 @@ export function MapsScreen() {
       await mapData.switchMap(map.id);
       router.dismissTo("/");
     } catch (error) {
-      showSnackbar({ tone: "warning", message: describeMapDataError(error) });
+      showError(error);
     }
   }
 

@@ -1,18 +1,14 @@
 import { formatAge } from "@flankline/core/units";
 import { useRouter } from "expo-router";
 import LocateFixed from "lucide-react-native/icons/locate-fixed";
-import { useEffect } from "react";
-import {
-  useInstance,
-  useInstanceState,
-  useServices,
-} from "../../runtime/index.js";
+import { useInstanceState } from "../../runtime/index.js";
 import { IconButton, useSnackbar, useTheme } from "../../ui/index.js";
 import { getMapCamera, useMapCamera } from "../map/index.js";
 import { useStrings } from "./strings.js";
-import { getPositionTracker, usePosition } from "./use-position.js";
+import { usePosition } from "./use-position.js";
 
-const LOCATE_ZOOM = 14;
+/** The least zoom at which the map centres on the user. */
+export const LOCATE_ZOOM = 14;
 
 const useIsFollowing = () =>
   useInstanceState(getMapCamera, (state) => state.isFollowing);
@@ -55,29 +51,4 @@ export function LocateButton() {
       onPress={handlePress}
     />
   );
-}
-
-/** Asks for location on first run, moves the camera to the first fix, follows, and signals a lost fix. */
-export function PositionFollower() {
-  const { haptics } = useServices();
-  const tracker = useInstance(getPositionTracker);
-  const camera = useMapCamera();
-  const { status, fix, access } = usePosition();
-
-  useEffect(() => {
-    if (access === "undetermined") tracker.requestAccess();
-  }, [tracker, access]);
-
-  useEffect(() => {
-    if (status === "stale") haptics.playHaptic("warning");
-  }, [haptics, status]);
-
-  useEffect(() => {
-    if (!fix) return;
-    if (!camera.isPositioned())
-      camera.moveTo({ centre: fix, zoom: LOCATE_ZOOM });
-    if (camera.store.getState().isFollowing) camera.followTo({ centre: fix });
-  }, [camera, fix]);
-
-  return null;
 }

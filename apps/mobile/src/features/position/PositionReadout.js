@@ -17,10 +17,9 @@ import {
 } from "../../ui/index.js";
 import { usePanels } from "../map/index.js";
 import { useFormatters, usePreferences } from "../preferences/index.js";
+import { ACCURACY_WARNING_THRESHOLD_M } from "./position-tracker.js";
 import { useStrings } from "./strings.js";
 import { usePosition } from "./use-position.js";
-
-const POOR_ACCURACY_M = 50;
 
 /** The user's position for a `Dock`'s readout. It never shows a guess, and an old fix shows its age. */
 export function PositionReadout() {
@@ -70,7 +69,7 @@ function FixReadout({ fix, ageMs, isStale }) {
   const { formatElevation } = useFormatters();
 
   const parts = formatCoordinateParts(fix, coordinateFormat, { gridSystem });
-  const isPoor = fix.acc > POOR_ACCURACY_M;
+  const isInaccurate = fix.acc > ACCURACY_WARNING_THRESHOLD_M;
   const quality = isStale
     ? {
         icon: Clock,
@@ -78,9 +77,9 @@ function FixReadout({ fix, ageMs, isStale }) {
         isWarning: true,
       }
     : {
-        icon: isPoor ? TriangleAlert : Satellite,
+        icon: isInaccurate ? TriangleAlert : Satellite,
         text: t("accuracy", { distance: formatElevation(fix.acc) }),
-        isWarning: isPoor,
+        isWarning: isInaccurate,
       };
   const position = parts.map((part) => part.text).join("");
 

@@ -1,9 +1,13 @@
+import pLimit from "p-limit";
 import { createStore } from "zustand/vanilla";
 
 /** @typedef {{ lat: number, lon: number, alt: number | null, acc: number, t: number, headingDeg: number | null, speed: number | null }} Fix */
 
 /** A fix older than this is no longer where the user is. */
 export const MAX_CURRENT_FIX_AGE_MS = 30_000;
+
+/** A fix with a larger error than this is shown with a warning. */
+export const ACCURACY_WARNING_THRESHOLD_M = 50;
 
 const WATCH_RETRY_DELAY_MS = 5000;
 
@@ -27,10 +31,10 @@ export function createPositionTracker({
   }));
   const holders = new Set();
   const fixListeners = new Set();
+  const runExclusively = pLimit(1);
   let stopWatch = null;
   // Null until known: updates that an earlier process started outlive it.
   let isBackgroundRunning = null;
-  let refreshQueue = Promise.resolve();
 
   async function receiveFixes(fixes) {
     // With approximate access, the system moves each fix by up to several kilometres.
@@ -101,10 +105,7 @@ export function createPositionTracker({
   }
 
   function refreshSubscriptions() {
-    refreshQueue = refreshQueue
-      .then(updateSubscriptions)
-      .catch(errorReporter.reportError);
-    return refreshQueue;
+    return runExclusively(updateSubscriptions).catch(errorReporter.reportError);
   }
 
   return {

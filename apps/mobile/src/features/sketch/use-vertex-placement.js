@@ -1,14 +1,15 @@
 import { useInstance, useServices } from "../../runtime/index.js";
 import { useSnackbar } from "../../ui/index.js";
 import { useMapCamera, useMapLongPress, useMapPress } from "../map/index.js";
-import { getPositionTracker } from "../position/index.js";
+import {
+  ACCURACY_WARNING_THRESHOLD_M,
+  getPositionTracker,
+} from "../position/index.js";
 import { useFormatters } from "../preferences/index.js";
 import { isLabelPress } from "../scene/index.js";
 import { placeVertex, selectVertex } from "./sketch-model.js";
 import { useStrings } from "./strings.js";
 import { getPressedVertexIndex } from "./VertexHandles.js";
-
-const POOR_ACCURACY_M = 50;
 
 /** Turns map taps into vertices, and returns the other ways to place one. `onPlace` runs after each. */
 export function useVertexPlacement({ onChange, onPlace }) {
@@ -63,7 +64,7 @@ export function useVertexPlacement({ onChange, onPlace }) {
       if (!fix) return showWarning(t("noFix"));
 
       placeAndShow(fix);
-      if (fix.acc > POOR_ACCURACY_M)
+      if (fix.acc > ACCURACY_WARNING_THRESHOLD_M)
         showWarning(t("poorFix", { distance: formatDistance(fix.acc) }));
     },
   };

@@ -1,6 +1,6 @@
 import { useServices } from "../../../runtime/index.js";
 import { useSnackbar } from "../../../ui/index.js";
-import { describeMapDataError } from "../../map-data/index.js";
+import { useErrorSnackbar } from "../../maps/index.js";
 import { useStrings } from "../strings.js";
 import { undoImport } from "./save-import.js";
 
@@ -9,12 +9,12 @@ export function useUndoImport() {
   const t = useStrings();
   const services = useServices();
   const showSnackbar = useSnackbar();
+  const showError = useErrorSnackbar();
 
   return (savedImport) =>
     undoImport(services, savedImport).then(
       ({ keptCount }) =>
         showSnackbar({ message: t("undo.done", { count: keptCount }) }),
-      (error) =>
-        showSnackbar({ tone: "warning", message: describeMapDataError(error) }),
+      showError,
     );
 }

@@ -12,7 +12,7 @@ export function ReadingNotes({ candidate, search, style }) {
   const notes = listReadingNotes(candidate, search);
   if (notes.length === 0) return null;
 
-  const facts = notes
+  const assumptions = notes
     .filter(({ isWarning }) => !isWarning)
     .map(({ key, values }) => t(key, values));
 
@@ -29,7 +29,9 @@ export function ReadingNotes({ candidate, search, style }) {
             text={t(key, values)}
           />
         ))}
-      {facts.length > 0 && <StatusLine icon={Info} text={facts.join(" · ")} />}
+      {assumptions.length > 0 && (
+        <StatusLine icon={Info} text={assumptions.join(" · ")} />
+      )}
     </View>
   );
 }

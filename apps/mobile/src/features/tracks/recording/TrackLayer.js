@@ -1,5 +1,4 @@
-import { useEffect } from "react";
-import { useInstanceState, useServices } from "../../../runtime/index.js";
+import { useInstanceState, useKeepAwake } from "../../../runtime/index.js";
 import { useMapTone } from "../../map/index.js";
 import { TrackLine } from "../TrackLine.js";
 import {
@@ -12,16 +11,11 @@ const KEEP_AWAKE_TAG = "track-recording";
 
 /** Without "always" permission, the automatic screen lock would end the recording. */
 function useKeepAwakeWhileNeeded() {
-  const { keepAwake } = useServices();
   const access = useRecordingAccess();
   const isNeeded =
     useRecordingState() === "recording" && access === "foreground";
 
-  useEffect(() => {
-    if (!isNeeded) return;
-    keepAwake.activate(KEEP_AWAKE_TAG);
-    return () => void keepAwake.deactivate(KEEP_AWAKE_TAG);
-  }, [keepAwake, isNeeded]);
+  useKeepAwake(KEEP_AWAKE_TAG, isNeeded);
 }
 
 /** The live line of the unsaved track on the home map. */

@@ -13,7 +13,8 @@ import {
   useAction,
   useSnackbar,
 } from "../../../ui/index.js";
-import { describeMapDataError, isLimitError } from "../../map-data/index.js";
+import { describeMapDataError } from "../../map-data/index.js";
+import { useLimitRedirect } from "../../maps/index.js";
 import { useFormatters } from "../../preferences/index.js";
 import { useRefreshTracks } from "../history/track-queries.js";
 import { useStrings } from "../strings.js";
@@ -27,6 +28,7 @@ export function SaveTrackSheet({ track, otherActions, onSave, onClose }) {
   const { haptics } = useServices();
   const { formatDistance } = useFormatters();
   const showSnackbar = useSnackbar();
+  const redirectOnLimit = useLimitRedirect();
   const refreshTracks = useRefreshTracks();
   const form = useSaveForm(track);
   const { map } = form;
@@ -37,13 +39,7 @@ export function SaveTrackSheet({ track, otherActions, onSave, onClose }) {
   });
 
   const saving = useAction(async () => {
-    try {
-      await onSave(form.buildSaveOptions());
-    } catch (error) {
-      if (isLimitError(error))
-        router.push(`/subscription?reason=${error.code}`);
-      throw error;
-    }
+    await onSave(form.buildSaveOptions()).catch(redirectOnLimit);
     haptics.playHaptic("success");
     showSnackbar({ message: t("save.done", { map: map.name }) });
     refreshTracks();
