@@ -1,4 +1,5 @@
 import { intersectsBounds } from "../measurement/index.js";
+import { matchesFilter } from "../text-search/index.js";
 import {
   describeAge,
   describeFeedFreshness,
@@ -173,26 +174,13 @@ export function listLayerRows(context) {
   ];
 }
 
-const normalizeText = (text) =>
-  text
-    .normalize("NFD")
-    .replace(/[\u0300-\u036f]/g, "")
-    .toLowerCase();
-
 /** Returns the rows that contain every word of `text` and, with `isRelevantOnly`, cover `bounds`. Locked rows come last. */
 export function filterLayerRows(rows, { text, isRelevantOnly, bounds }) {
-  const words = normalizeText(text).split(/\s+/);
-
   const matchingRows = rows.filter((row) => {
     const isRelevant =
       row.isRelevant ?? (!row.bounds || intersectsBounds(row.bounds, bounds));
-    const rowText = normalizeText(
-      [row.title, row.subtitle, row.keywords].join(" "),
-    );
-    return (
-      (isRelevant || !isRelevantOnly) &&
-      words.every((word) => rowText.includes(word))
-    );
+    const rowTexts = [row.title, row.subtitle, row.keywords];
+    return (isRelevant || !isRelevantOnly) && matchesFilter(text, rowTexts);
   });
   return [
     ...matchingRows.filter((row) => !row.lockReason),

@@ -1,6 +1,6 @@
 import { getPersonName, VEHICLE_NAMES } from "@flankline/core/people";
+import { matchesFilter } from "@flankline/core/text-search";
 import { Truck } from "lucide-react";
-import { matchesFilter } from "../../runtime/index.js";
 import { EmptyState, ListRow, Text, VirtualList } from "../../ui/index.js";
 import { useServerNow } from "../map-data/index.js";
 import { CrewAvatar, PositionStatus } from "./CrewParts.jsx";

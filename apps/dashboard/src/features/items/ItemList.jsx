@@ -1,8 +1,8 @@
 import { describeItemSymbol } from "@flankline/core/symbols";
+import { matchesFilter } from "@flankline/core/text-search";
 import { formatDateTime } from "@flankline/core/units";
 import { FileUp, MapPin } from "lucide-react";
 import { useMemo } from "react";
-import { matchesFilter } from "../../runtime/index.js";
 import {
   Button,
   EmptyState,

@@ -1,6 +1,7 @@
+import { matchesFilter } from "@flankline/core/text-search";
 import { Archive, Map as MapIcon, Search } from "lucide-react";
 import { useState } from "react";
-import { matchesFilter, useSearchParam } from "../../runtime/index.js";
+import { useSearchParam } from "../../runtime/index.js";
 import {
   Button,
   EmptyState,

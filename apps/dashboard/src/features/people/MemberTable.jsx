@@ -1,7 +1,7 @@
 import { getPersonName } from "@flankline/core/people";
+import { matchesFilter } from "@flankline/core/text-search";
 import { Search } from "lucide-react";
 import { useState } from "react";
-import { matchesFilter } from "../../runtime/index.js";
 import { Button, Row, Stack, Text, TextField } from "../../ui/index.js";
 import { useLiveMap, useServerNow } from "../map-data/index.js";
 import { RequestDialog, useApiClient, useUser } from "../session/index.js";

@@ -1,6 +1,6 @@
+import { matchesFilter } from "@flankline/core/text-search";
 import { formatDateTime } from "@flankline/core/units";
 import { Camera } from "lucide-react";
-import { matchesFilter } from "../../runtime/index.js";
 import { EmptyState, ListRow, Text, VirtualList } from "../../ui/index.js";
 import { useMapPhotos, useServerNow } from "../map-data/index.js";
 import { PhotoImage } from "./PhotoImage.jsx";

@@ -1,6 +1,7 @@
 import { measureDistanceM } from "@flankline/core/measurement";
 import { findNearestItemPosition } from "@flankline/core/scene";
 import { describeItemSymbol } from "@flankline/core/symbols";
+import { normalizeSearchText } from "@flankline/core/text-search";
 
 const nameCollator = new Intl.Collator("en", {
   numeric: true,
@@ -10,19 +11,11 @@ const nameCollator = new Intl.Collator("en", {
 // Normalising 10,000 names on each keystroke would take several frames.
 const searchTextsByItem = new WeakMap();
 
-/** Ignores case and accents, so that "otaki" finds "Ōtaki". */
-function normalizeText(text) {
-  return text
-    .normalize("NFD")
-    .replace(/[\u0300-\u036f]/g, "")
-    .toLowerCase();
-}
-
 function getSearchText(item) {
   if (!searchTextsByItem.has(item)) {
     searchTextsByItem.set(
       item,
-      normalizeText(
+      normalizeSearchText(
         [item.name, describeItemSymbol(item), item.notes].join(" "),
       ),
     );
@@ -37,7 +30,7 @@ export function getItemTitle(item) {
 
 /** Lists the items whose name, symbol or notes have every word of `query`. */
 export function filterItems(items, query) {
-  const words = normalizeText(query).split(/\s+/).filter(Boolean);
+  const words = normalizeSearchText(query).split(/\s+/).filter(Boolean);
   return items.filter((item) =>
     words.every((word) => getSearchText(item).includes(word)),
   );
