@@ -1,13 +1,11 @@
 // The @turf/turf index would load every Turf module at start-up, so its modules are imported singly.
 import { area } from "@turf/area";
 import { bearing } from "@turf/bearing";
-import { circle } from "@turf/circle";
 import { destination } from "@turf/destination";
 import { distance } from "@turf/distance";
 import { wrapLongitude } from "./bounds.js";
 
 const IN_METRES = { units: "meters" };
-const CIRCLE_SEGMENT_COUNT = 64;
 
 /** Returns the equivalent bearing from 0 up to, but excluding, 360. */
 export function normalizeBearingDeg(bearingDeg) {
@@ -53,12 +51,6 @@ function measureAreaM2(rings) {
     ring.map(([lon, lat]) => [wrapLongitude(lon - originLon), lat]),
   );
   return area({ type: "Polygon", coordinates });
-}
-
-/** Returns the 64-segment GeoJSON Polygon of a circle around a `[lon, lat]` centre. */
-export function buildCirclePolygon(centre, radiusM) {
-  return circle(centre, radiusM, { ...IN_METRES, steps: CIRCLE_SEGMENT_COUNT })
-    .geometry;
 }
 
 /**

@@ -7,8 +7,8 @@ export {
   intersectsBounds,
   wrapLongitude,
 } from "./bounds.js";
+export { buildCirclePolygon } from "./circle.js";
 export {
-  buildCirclePolygon,
   computeDestination,
   measureBearingDeg,
   measureDistanceM,

@@ -66,7 +66,7 @@ export function describeItemSymbol(item) {
 
   const status = getItemStatus(item) ?? getItemBand(item)?.status;
   return status
-    ? `${symbol.name} (${formatStatus(status).toLowerCase()})`
+    ? `${symbol.name} (${status.replaceAll("-", " ")})`
     : symbol.name;
 }
 
