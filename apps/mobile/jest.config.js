@@ -41,6 +41,8 @@ module.exports = {
       testPathIgnorePatterns: ["/node_modules/", "/create-"],
     },
   ],
+  // The default leaves one core idle, which on two cores doubles the time.
+  maxWorkers: "100%",
   // The first render includes uncached Babel transforms.
   testTimeout: 120_000,
 };
