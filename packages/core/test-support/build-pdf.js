@@ -38,3 +38,10 @@ export async function buildPdf(pages) {
   }
   return pdfDocument.save({ useObjectStreams: false });
 }
+
+/** Returns a copy of a PDF that opens only with `password`. */
+export async function encryptPdf(bytes, password) {
+  const pdfDocument = await PDFDocument.load(bytes, { updateMetadata: false });
+  pdfDocument.encrypt({ userPassword: password, ownerPassword: "owner" });
+  return pdfDocument.save();
+}

@@ -14,7 +14,7 @@
  * - `{ type: "error", jobId, error: { code, message, crsName } }`
  */
 
-/** @typedef {{ sizeBytes: number, chunkUrls: string[] }} PdfSource */
+/** @typedef {{ sizeBytes: number, chunkUrls: string[], password?: string }} PdfSource */
 
 /** WebKit ignores `Range` on file URLs, so a PDF is read as separate files of this size. */
 export const PDF_CHUNK_SIZE_BYTES = 1024 * 1024;

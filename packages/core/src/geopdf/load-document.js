@@ -40,11 +40,10 @@ export function assertPdfSize(sizeBytes) {
   );
 }
 
-async function parseDocument(bytes) {
+async function parseDocument(bytes, password) {
   try {
-    // The empty password opens files that have only an owner password.
     const pdfDocument = await PDFDocument.load(bytes, {
-      password: "",
+      password,
       updateMetadata: false,
       parseSpeed: ParseSpeeds.Fastest,
     });
@@ -65,16 +64,17 @@ async function parseDocument(bytes) {
  * Parses a PDF with pdf-lib, after the checks that need no parsing.
  *
  * @param {Uint8Array} bytes
+ * @param {string} [password] The default opens files that have only an owner password.
  * @throws {GeoPdfError}
  */
-export async function loadDocument(bytes) {
+export async function loadDocument(bytes, password = "") {
   assertPdfSize(bytes.length);
   if (!hasMarkerNear(bytes, 0, "%PDF-"))
     throw new GeoPdfError("not_pdf", "bytes has no %PDF- header");
   if (isTruncated(bytes))
     throw new GeoPdfError("truncated", "bytes does not end with %%EOF");
 
-  const { pdfDocument, pdfPages } = await parseDocument(bytes);
+  const { pdfDocument, pdfPages } = await parseDocument(bytes, password);
   if (pdfPages.length === 0)
     throw new GeoPdfError("damaged", "the PDF has no pages");
   if (pdfPages.length > MAX_PDF_PAGE_COUNT) {

@@ -1,7 +1,11 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import fc from "fast-check";
-import { buildIsoViewport, buildPdf } from "../../test-support/build-pdf.js";
+import {
+  buildIsoViewport,
+  buildPdf,
+  encryptPdf,
+} from "../../test-support/build-pdf.js";
 import { readGeoPdf } from "./index.js";
 
 const bytes = await buildPdf([{ VP: [buildIsoViewport()] }]);
@@ -29,6 +33,21 @@ test("a PDF with no objects is damaged", async () => {
   await assert.rejects(readGeoPdf(Buffer.from("%PDF-1.7\n%%EOF")), {
     code: "damaged",
   });
+});
+
+test("an encrypted PDF is read with its password", async () => {
+  const { pages } = await readGeoPdf(await encryptPdf(bytes, "ridge 7"), {
+    password: "ridge 7",
+  });
+
+  assert.equal(pages[0].mainViewport.bounds[0].toFixed(6), "150.000000");
+});
+
+test("an encrypted PDF is refused with another password", async () => {
+  await assert.rejects(
+    readGeoPdf(await encryptPdf(bytes, "ridge 7"), { password: "ridge 8" }),
+    { code: "password_required" },
+  );
 });
 
 test("a file over 250 MB is refused", async () => {

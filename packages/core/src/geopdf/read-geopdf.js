@@ -105,12 +105,14 @@ function readPage({ node }, index) {
  * `mainViewport` null; one whose georeferencing is all unusable throws.
  *
  * @param {Uint8Array | ArrayBuffer} bytes
+ * @param {{ password?: string }} [options]
  * @returns {Promise<{ title: string | null, pages: Page[] }>} Plain JSON.
  * @throws {GeoPdfError | CrsError}
  */
-export async function readGeoPdf(bytes) {
+export async function readGeoPdf(bytes, { password } = {}) {
   const { pdfDocument, pdfPages } = await loadDocument(
     ArrayBuffer.isView(bytes) ? bytes : new Uint8Array(bytes),
+    password,
   );
   const results = pdfPages.map(readPage);
 

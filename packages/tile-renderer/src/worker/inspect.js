@@ -17,5 +17,5 @@ export async function inspectPdf({ source }) {
 
   const bytes = new SharedSliceArray(source.sizeBytes);
   await readWholeSource(source, bytes);
-  return readGeoPdf(bytes);
+  return readGeoPdf(bytes, { password: source.password });
 }

@@ -67,7 +67,10 @@ export async function openPdfDocument(source, { wasmModule, sendHeartbeat }) {
     fileAccess
       .getView()
       .set([source.sizeBytes, runtime.addFunction(readBlock, "iiiii"), 0]);
-    const handle = library.FPDF_LoadCustomDocument(fileAccess.pointer, "");
+    const handle = library.FPDF_LoadCustomDocument(
+      fileAccess.pointer,
+      source.password ?? "",
+    );
     if (handle) return handle;
 
     const errorNumber = library.FPDF_GetLastError();

@@ -21,8 +21,9 @@ export const FAILURE_STRINGS = {
       "Its pages can’t be read, so nothing on it can be placed reliably.",
   },
   password_required: {
-    title: "This PDF needs a password",
-    message: "Flankline can’t open a PDF that is locked with a password.",
+    title: "This PDF needs its password again",
+    message:
+      "This phone no longer has it. That can happen after restoring a backup.",
   },
   unsupported_projection: {
     title: "This projection isn’t supported",
@@ -120,8 +121,8 @@ export const TIP_STRINGS = {
     hint: "Download it again, or ask for a new copy",
   },
   unlock: {
-    title: "Ask for an unlocked copy",
-    hint: "Printing it to PDF loses the map position",
+    title: "Import the same PDF again",
+    hint: "Enter its password, then come back here",
   },
   reproject: {
     title: "Ask for a copy in UTM or MGA",

@@ -74,6 +74,16 @@ export const useStrings = defineStrings("pdfMaps", {
     pageCount_one: "1 page",
     pageCount_other: "{{count}} pages",
   },
+  password: {
+    title: "This PDF needs a password",
+    label: "Password",
+    hint: "Ask whoever sent the map. This phone remembers it until you delete the map.",
+    show: "Show password",
+    hide: "Hide password",
+    missing: "Enter the PDF’s password",
+    wrong: "That password didn’t open it. Check capitals and spaces.",
+    unlock: "Unlock the map",
+  },
   review: {
     title: "Check before adding",
     pages: "Pages",

@@ -90,12 +90,13 @@ export function createTileRenderer({ fileSystem, rendererPage, idGenerator }) {
     return session.pdfsByPath.get(pdfPath);
   }
 
-  async function runWithPdf({ pdfPath, signal }, job) {
+  async function runWithPdf({ pdfPath, password, signal }, job) {
     const session = await openSession();
     const { client } = session;
     const pdf = await preparePdf(session, pdfPath, signal);
+    const startJob = () => job(client, { ...pdf.source, password });
     try {
-      return await job(client, pdf.source);
+      return await startJob();
     } catch (error) {
       if (error.code !== "source_unreadable") throw error;
 
@@ -105,7 +106,7 @@ export function createTileRenderer({ fileSystem, rendererPage, idGenerator }) {
         chunkPaths: pdf.chunkPaths,
         signal,
       });
-      return job(client, pdf.source);
+      return startJob();
     }
   }
 
@@ -115,7 +116,7 @@ export function createTileRenderer({ fileSystem, rendererPage, idGenerator }) {
     holdSession,
     /** Calls `job(client)` with the renderer's client, and returns its result. */
     runJob: (job) => holdSession(async () => job((await openSession()).client)),
-    /** Calls `job(client, source)` for the PDF at `options.pdfPath`, and returns its result. */
+    /** Calls `job(client, source)` for the PDF at `options.pdfPath`, with its `password` if it has one. */
     runPdfJob: (options, job) => holdSession(() => runWithPdf(options, job)),
   };
 }

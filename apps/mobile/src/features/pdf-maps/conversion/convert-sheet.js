@@ -61,8 +61,9 @@ export async function convertSheet(
     estimatedBytes * (1 - conversion.progress) + pdfMap.fileSizeBytes,
   );
 
+  const password = await pdfLibrary.readPassword(pdfMap);
   const { maxZoom } = await tileRenderer.runPdfJob(
-    { pdfPath: getDocumentPath(pdfMap), signal },
+    { pdfPath: getDocumentPath(pdfMap), password, signal },
     async (client, source) => {
       if (!pdfMap.hasThumbnail) {
         await client.renderPages(

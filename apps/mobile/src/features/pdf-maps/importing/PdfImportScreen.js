@@ -15,6 +15,7 @@ import { SlowWorkNotice } from "../SlowWorkNotice.js";
 import { useStrings } from "../strings.js";
 import { ImportButtons } from "./ImportButtons.js";
 import { ImportFailure } from "./ImportFailure.js";
+import { ImportPassword } from "./ImportPassword.js";
 import { ImportReview } from "./ImportReview.js";
 import { useInitialOrigin } from "./pending-import.js";
 import { usePdfImport } from "./use-pdf-import.js";
@@ -44,8 +45,10 @@ export function PdfImportScreen() {
 }
 
 function ImportAttempt({ origin, onChoose }) {
-  const { state, addFrames } = usePdfImport(origin);
+  const { state, unlockPdf, addFrames } = usePdfImport(origin);
 
+  if (state.status === "locked")
+    return <ImportPassword state={state} onUnlock={unlockPdf} />;
   if (state.status === "review")
     return <ImportReview review={state} onAddFrames={addFrames} />;
   if (state.status === "failed")

@@ -37,7 +37,7 @@ function getPageGeometry({
  * Adds frames of a reviewed PDF to the library, each queued for its overview.
  *
  * @param {object} dependencies
- * @param {object} review The state of a `createPdfImport` store.
+ * @param {object} review The state of a `createPdfImport` store, and the PDF's `password` if it has one.
  * @param {{ name: string, page: object, viewport: object }[]} frames
  * @returns {Promise<import("../library/repository.js").PdfMap[]>}
  */
@@ -89,6 +89,7 @@ export async function addSheets(
     }
     if (!sibling)
       await fileSystem.copyFile(pdfPath, getDocumentPath(pdfMaps[0]));
+    if (review.password) await pdfLibrary.savePassword(review, review.password);
 
     await pdfLibrary.addPdfMaps(pdfMaps);
   } catch (error) {

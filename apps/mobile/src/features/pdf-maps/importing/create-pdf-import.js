@@ -8,7 +8,8 @@ import { copyPdf, downloadPdf } from "./stage-pdf.js";
 
 /**
  * One attempt to import a PDF. Until `addFrames`, it writes only to a temporary directory of its own.
- * `store`'s `status` goes from `downloading` or `reading` to `review` or `failed`.
+ * `store`'s `status` goes from `downloading` or `reading` to `review` or `failed`. In between it is
+ * `locked` while the PDF waits for its password.
  *
  * @param {object} dependencies
  * @param {{ source: string, fileName: string } | { link: string }} origin
@@ -16,6 +17,7 @@ import { copyPdf, downloadPdf } from "./stage-pdf.js";
 export function createPdfImport(dependencies, origin) {
   const {
     fileSystem,
+    pdfLibrary,
     tileRenderer,
     conversionQueue,
     idGenerator,
@@ -29,6 +31,7 @@ export function createPdfImport(dependencies, origin) {
   const controller = new AbortController();
   const { signal } = controller;
   let reading = Promise.resolve();
+  let password;
 
   const store = createStore(() => ({
     status: origin.link ? "downloading" : "reading",
@@ -70,6 +73,11 @@ export function createPdfImport(dependencies, origin) {
   async function inspectPdf(client, source) {
     const { title, pages } = await client.inspect({ source }, { signal });
     const fingerprint = await fileSystem.computeChecksum(pdfPath);
+
+    // A phone that was restored from a backup can have the sheets without their password.
+    if (password && pdfLibrary.listDocumentSheets({ fingerprint }).length > 0)
+      await pdfLibrary.savePassword({ fingerprint }, password);
+
     const hasMap = pages.some((page) => page.mainViewport);
     const statusFields = hasMap
       ? { status: "review" }
@@ -86,33 +94,42 @@ export function createPdfImport(dependencies, origin) {
       .catch(() => {});
   }
 
-  async function stageAndInspectPdf() {
-    try {
-      await stagePdf();
-      await tileRenderer.runPdfJob({ pdfPath, signal }, inspectPdf);
-    } catch (error) {
-      if (signal.aborted) return;
+  const runInspection = () =>
+    tileRenderer.runPdfJob({ pdfPath, password, signal }, inspectPdf);
 
-      const isWebPage = origin.link && error.code === "not_pdf";
-      const failure = isWebPage
-        ? { code: "link_not_pdf" }
-        : convertErrorToFailure(error, errorReporter);
-      store.setState({ status: "failed", failure });
-    }
+  function handleError(error) {
+    if (signal.aborted) return;
+    if (error.code === "password_required")
+      return store.setState({ status: "locked" });
+
+    const isWebPage = origin.link && error.code === "not_pdf";
+    const failure = isWebPage
+      ? { code: "link_not_pdf" }
+      : convertErrorToFailure(error, errorReporter);
+    store.setState({ status: "failed", failure });
   }
 
   return {
     store,
 
-    /** Resolves when the thumbnails are drawn or the import has failed. */
+    /** Resolves when the thumbnails are drawn, the PDF is locked or the import has failed. */
     readPdf() {
-      reading = stageAndInspectPdf();
+      reading = stagePdf().then(runInspection).catch(handleError);
       return reading;
+    },
+
+    /** Reads a locked PDF again, with no new download. Resolves to false if `enteredPassword` is wrong. */
+    async unlockPdf(enteredPassword) {
+      password = enteredPassword;
+      reading = runInspection().catch(handleError);
+      await reading;
+      return store.getState().status !== "locked";
     },
 
     /** @param {{ name: string, page: object, viewport: object }[]} frames */
     async addFrames(frames) {
-      const pdfMaps = await addSheets(dependencies, store.getState(), frames);
+      const review = { ...store.getState(), password };
+      const pdfMaps = await addSheets(dependencies, review, frames);
       conversionQueue.processQueue();
       return pdfMaps;
     },

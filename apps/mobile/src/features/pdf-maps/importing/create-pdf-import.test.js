@@ -60,7 +60,6 @@ describe("bad files", () => {
   test.each([
     "not_pdf",
     "truncated",
-    "password_required",
     "unsupported_projection",
     "too_many_pages",
   ])("%s keeps its code and leaves no file", async (code) => {

@@ -24,5 +24,6 @@ export function usePdfImport(origin) {
       void pdfImport.closeImport().catch(services.errorReporter.reportError);
   }, [pdfImport, services]);
 
-  return { state: useStore(pdfImport.store), addFrames: pdfImport.addFrames };
+  const { store, unlockPdf, addFrames } = pdfImport;
+  return { state: useStore(store), unlockPdf, addFrames };
 }

@@ -6,6 +6,7 @@ import {
   getTileDirectory,
   SHEETS_DIRECTORY,
 } from "../storage-paths.js";
+import { createPasswordStore } from "./password-store.js";
 import {
   deletePdfMapRow,
   insertPdfMaps,
@@ -13,32 +14,42 @@ import {
   updatePdfMapRow,
 } from "./repository.js";
 
-/** Holds the imported sheets, and keeps their rows and files in step. */
-export function createPdfLibrary({ database, fileSystem, errorReporter }) {
+/** Holds the imported sheets, and keeps their rows, files and passwords in step. */
+export function createPdfLibrary({
+  database,
+  fileSystem,
+  secureStore,
+  errorReporter,
+}) {
+  const { savePassword, readPassword, deletePassword } = createPasswordStore({
+    secureStore,
+    errorReporter,
+  });
   const store = createStore(() => ({ pdfMaps: [] }));
   const listPdfMaps = () => store.getState().pdfMaps;
   const getPdfMap = (id) => listPdfMaps().find((pdfMap) => pdfMap.id === id);
   const listDocumentSheets = ({ fingerprint }) =>
     listPdfMaps().filter((pdfMap) => pdfMap.fingerprint === fingerprint);
 
-  async function deleteEntriesExcept(directory, keptNames) {
-    for (const entryName of await fileSystem.listDirectory(directory)) {
-      if (!keptNames.includes(entryName))
-        await fileSystem.deletePath(`${directory}/${entryName}`);
-    }
+  /** The password goes first, because only the directory's name leads to it. */
+  async function deleteUnusedDocument(pdf) {
+    if (listDocumentSheets(pdf).length > 0) return;
+
+    await deletePassword(pdf);
+    await fileSystem.deletePath(getDocumentDirectory(pdf));
   }
 
   /** Rows are deleted before their files and inserted after them, so a killed app can leave only files. */
   async function deleteOrphanedFiles() {
     const pdfMaps = listPdfMaps();
-    await deleteEntriesExcept(
-      DOCUMENTS_DIRECTORY,
-      pdfMaps.map((pdfMap) => pdfMap.fingerprint),
-    );
-    await deleteEntriesExcept(
-      SHEETS_DIRECTORY,
-      pdfMaps.map((pdfMap) => pdfMap.id),
-    );
+    const fingerprints = await fileSystem.listDirectory(DOCUMENTS_DIRECTORY);
+    for (const fingerprint of fingerprints) {
+      await deleteUnusedDocument({ fingerprint });
+    }
+    for (const id of await fileSystem.listDirectory(SHEETS_DIRECTORY)) {
+      if (!getPdfMap(id))
+        await fileSystem.deletePath(getSheetDirectory({ id }));
+    }
 
     for (const pdfMap of pdfMaps.filter(({ conversion }) => !conversion)) {
       await fileSystem.deletePath(
@@ -56,6 +67,8 @@ export function createPdfLibrary({ database, fileSystem, errorReporter }) {
     listDocumentSheets,
     getPdfMap,
     deleteOrphanedFiles,
+    savePassword,
+    readPassword,
 
     async loadPdfMaps() {
       store.setState({ pdfMaps: await selectPdfMaps(database) });
@@ -91,9 +104,7 @@ export function createPdfLibrary({ database, fileSystem, errorReporter }) {
       });
 
       await fileSystem.deletePath(getSheetDirectory(pdfMap));
-      if (listDocumentSheets(pdfMap).length === 0) {
-        await fileSystem.deletePath(getDocumentDirectory(pdfMap));
-      }
+      await deleteUnusedDocument(pdfMap);
     },
   };
 }
