@@ -1,6 +1,6 @@
 import { computeBackoffMs } from "@flankline/core/sync";
 import { downloadFeeds } from "./download-feeds.js";
-import { downloadTiles } from "./download-tiles.js";
+import { assertFreeSpace, downloadTiles } from "./download-tiles.js";
 import { getPackPath } from "./pack-plan.js";
 
 const KEEP_AWAKE_TAG = "offline-pack";
@@ -14,7 +14,8 @@ export const PACK_STEPS = ["items", "feeds", "tiles", "photos"];
  *
  * @param {object} dependencies
  * @param {(mapId: string) => Promise<void>} dependencies.downloadItems
- * @param {(mapId: string, options: { signal: AbortSignal }) => Promise<void>} dependencies.downloadPhotos
+ * @param {(mapId: string, options: { signal: AbortSignal, onBeforePhoto(): Promise<void> }) => Promise<void>} dependencies.downloadPhotos
+ * @param {(mapId: string) => Promise<number>} dependencies.countMissingPhotos
  */
 export function createPackDownloader(dependencies) {
   const {
@@ -33,7 +34,10 @@ export function createPackDownloader(dependencies) {
     feeds: (pack, options) => downloadFeeds(dependencies, pack, options),
     tiles: (pack, options) => downloadTiles(dependencies, pack, options),
     photos: (pack, { signal }) =>
-      dependencies.downloadPhotos(pack.mapId, { signal }),
+      dependencies.downloadPhotos(pack.mapId, {
+        signal,
+        onBeforePhoto: () => assertFreeSpace(fileSystem),
+      }),
   };
   let activeDownload = null;
   let isStarted = false;
@@ -114,6 +118,17 @@ export function createPackDownloader(dependencies) {
     await activeDownload.completion;
   }
 
+  const hasPack = (isMatch) => store.getState().packs.some(isMatch);
+
+  function restartReadyPacks(mapId, step) {
+    const isReadyPack = (pack) =>
+      pack.mapId === mapId && pack.state === "ready";
+    if (!hasPack(isReadyPack)) return;
+
+    updatePacks(isReadyPack, { state: "downloading", step });
+    downloadNextPack();
+  }
+
   return {
     store,
     pausePack,
@@ -158,13 +173,14 @@ export function createPackDownloader(dependencies) {
     },
 
     /** Downloads a map's items, feeds and photos again. Its tiles are kept. */
-    reloadMapContent(mapId) {
-      const isReadyPack = (pack) =>
-        pack.mapId === mapId && pack.state === "ready";
-      if (!store.getState().packs.some(isReadyPack)) return;
+    reloadMapContent: (mapId) => restartReadyPacks(mapId, PACK_STEPS[0]),
 
-      updatePacks(isReadyPack, { state: "downloading", step: PACK_STEPS[0] });
-      downloadNextPack();
+    /** Downloads the photos that were added to a map after its pack was ready. */
+    async downloadNewPhotos(mapId) {
+      if (!hasPack((pack) => pack.mapId === mapId)) return;
+
+      const missingCount = await dependencies.countMissingPhotos(mapId);
+      if (missingCount > 0) restartReadyPacks(mapId, "photos");
     },
 
     /** Withdraws "Ready offline" from a map's packs, after its photos were removed. */

@@ -171,6 +171,29 @@ test("reloading a map's content pulls its items and keeps its tiles", async () =
   expect([downloadItems.mock.calls.length, tileUrls.length]).toEqual([2, 29]);
 });
 
+test("a photo added to a downloaded map is fetched without its items or tiles", async () => {
+  const { downloadPack, downloader, downloadItems, downloadPhotos } =
+    await startDownloader({ countMissingPhotos: () => 1 });
+  await downloadPack();
+
+  await downloader.downloadNewPhotos("map");
+
+  expect(
+    [downloadPhotos, downloadItems].map(({ mock }) => mock.calls.length),
+  ).toEqual([2, 1]);
+});
+
+test("a pack stays ready after a change that adds no photo", async () => {
+  const { downloadPack, downloader, store } = await startDownloader({
+    countMissingPhotos: () => 0,
+  });
+  await downloadPack();
+
+  await downloader.downloadNewPhotos("map");
+
+  expect(store.getState().packs[0].state).toBe("ready");
+});
+
 test("deleting a pack during its download leaves no file", async () => {
   const { downloader, store, fileSystem } = await startDownloader();
   const packId = downloader.addPack(NEW_PACK);

@@ -11,7 +11,7 @@ function createDownloadError(code, message, { isRetryable = false } = {}) {
 }
 
 /** A size estimate can be too low, and on a full disk no edit or track point can be saved. */
-async function assertFreeSpace(fileSystem) {
+export async function assertFreeSpace(fileSystem) {
   const freeBytes = await fileSystem.getFreeBytes();
   if (freeBytes < RESERVED_BYTES) {
     throw createDownloadError(

@@ -7,6 +7,8 @@ export function createPhotoDownloads({
   apiClient,
   fileSystem,
 }) {
+  // Photos whose file the server does not have, which must not hold up a map's other photos.
+  const unavailableIds = new Set();
   let lastDownload = Promise.resolve();
 
   /** Resolves once the photo's files are on this phone. */
@@ -29,13 +31,24 @@ export function createPhotoDownloads({
   async function listMissingPhotos(mapId) {
     const photos = await mapData.listPhotos(mapId);
     return photos.filter(
-      ({ id, isUploaded }) => isUploaded && !photoFiles.getFile(id),
+      ({ id, isUploaded }) =>
+        isUploaded && !photoFiles.getFile(id) && !unavailableIds.has(id),
     );
   }
 
-  async function downloadMapPhotos(mapId, options) {
-    for (const photo of await listMissingPhotos(mapId))
-      await downloadPhoto(photo, options);
+  /** Also fetches the photos that reach the map meanwhile. */
+  async function downloadMapPhotos(mapId, { signal, onBeforePhoto } = {}) {
+    let [photo] = await listMissingPhotos(mapId);
+    while (photo) {
+      await onBeforePhoto?.();
+      try {
+        await downloadPhoto(photo, { signal });
+      } catch (error) {
+        if (error.code !== "photo_not_found") throw error;
+        unavailableIds.add(photo.id);
+      }
+      [photo] = await listMissingPhotos(mapId);
+    }
   }
 
   async function readPhotoImage(photo, size) {

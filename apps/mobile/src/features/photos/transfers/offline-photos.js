@@ -1,6 +1,6 @@
 import { getPhotoDownloads } from "../instances.js";
 
-/** Fetches every uploaded photo of a map that is not on this phone. `options.signal` stops it between photos. */
+/** Fetches every uploaded photo of a map that is not on this phone. `options.signal`, or an error from `options.onBeforePhoto`, stops it between photos. */
 export const downloadMapPhotos = (services, mapId, options) =>
   getPhotoDownloads(services).downloadMapPhotos(mapId, options);
 
