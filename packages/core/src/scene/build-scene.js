@@ -5,6 +5,7 @@ import {
   listShapeNameOptions,
 } from "./label-layer.js";
 import { createLabelPlacer } from "./label-placement.js";
+import { drawOmittedHoleLabels } from "./omitted-holes.js";
 import {
   drawBandMarkers,
   drawClusterLabel,
@@ -135,8 +136,14 @@ function* generateScene(
     style,
   );
   const selectedMarkers = selectedGroups.flatMap(drawSelectedMarkers);
-  labelPlacer.reserveSpace(selectedMarkers);
-  usedPrimitiveCount += primitiveCount + selectedMarkers.length;
+  const holeLabels = showsNames
+    ? drawings.flatMap((drawing) =>
+        drawOmittedHoleLabels(drawing, viewport, tone),
+      )
+    : [];
+  labelPlacer.reserveSpace([...selectedMarkers, ...holeLabels]);
+  usedPrimitiveCount +=
+    primitiveCount + selectedMarkers.length + holeLabels.length;
   yield;
 
   const groups = clusterEntries(
@@ -192,7 +199,7 @@ function* generateScene(
       ...markerGroups.map(drawItemMarker),
       ...selectedMarkers,
     ],
-    labels: [...shapeNames, ...markerNames, ...labels],
+    labels: [...shapeNames, ...markerNames, ...labels, ...holeLabels],
   };
   return mapSceneCoordinates(worldScene, (point) =>
     unprojectWorldPoint(point, viewport),

@@ -20,7 +20,7 @@ function insertCrossings(ring, { angleDeg, spacingPt, offsetPt = 0 }) {
       const fraction = (row - fromRow) / (toRow - fromRow);
       const x = from[0] + (to[0] - from[0]) * fraction;
       const y = from[1] + (to[1] - from[1]) * fraction;
-      stops.push({ point: [x, y], row, distance: x * cos + y * sin });
+      stops.push({ point: [x, y], row, distance: x * cos + y * sin, stops });
     }
     stops.push({ point: to });
   }
@@ -28,8 +28,9 @@ function insertCrossings(ring, { angleDeg, spacingPt, offsetPt = 0 }) {
 }
 
 /**
- * Returns one path per ring that draws a polygon's hatching. The map SDK has no pattern fill, so
- * the path follows the ring and runs out and back along each hatch line that starts on it.
+ * Returns the paths that draw a polygon's hatching: one, unless its rings overlap. The map SDK has
+ * no pattern fill, so the path follows the outer ring and runs out and back along each hatch line.
+ * Where a line first meets a hole, the path goes around that hole in the same way.
  *
  * @param {number[][][]} rings Closed rings of `[x, y]` in points. Holes are left clear.
  */
@@ -45,15 +46,28 @@ export function traceHatching(rings, hatch) {
 
   // Along a row, crossings alternately enter and leave the polygon.
   for (let index = 0; index + 1 < crossings.length; index += 2) {
-    crossings[index].exitPoint = crossings[index + 1].point;
+    crossings[index].exit = crossings[index + 1];
   }
 
-  return stopsByRing.map((stops) => {
-    const trace = [];
-    for (const { point, exitPoint } of stops) {
+  const tracedRings = new Set();
+  function traceRing(stops, startIndex, trace) {
+    tracedRings.add(stops);
+    for (let offset = 0; offset < stops.length; offset++) {
+      const { point, exit } = stops[(startIndex + offset) % stops.length];
       trace.push(point);
-      if (exitPoint) trace.push(exitPoint, point);
+      if (!exit) continue;
+
+      if (!tracedRings.has(exit.stops))
+        traceRing(exit.stops, exit.stops.indexOf(exit), trace);
+      trace.push(exit.point, point);
     }
     return trace;
-  });
+  }
+
+  const traces = [];
+  for (const stops of stopsByRing) {
+    if (!tracedRings.has(stops) && stops.some(({ exit }) => exit))
+      traces.push(traceRing(stops, 0, []));
+  }
+  return traces;
 }

@@ -17,12 +17,9 @@ test("a hatch line runs across the polygon and back", () => {
   ]);
 });
 
-test("a hatch line stops at a hole and resumes after it", () => {
+test("one path stops at a hole, goes around it and resumes after it", () => {
   assert.deepEqual(
     listRowPositions([buildSquareRing(20), buildSquareRing(5)]),
-    [
-      [20, -20, -5, -20],
-      [5, 20, 5, -5],
-    ],
+    [[20, -20, -5, 5, 20, 5, -5, -20]],
   );
 });

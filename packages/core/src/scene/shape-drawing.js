@@ -165,7 +165,11 @@ export function drawPatternedShape(shape, tone) {
 }
 
 /** Draws a ClippedShape with a single stroke, for a view that is too crowded for its pattern. */
-export function drawSummaryShape({ item, outlines }, tone) {
+export function drawSummaryShape(
+  { item, outlines },
+  tone,
+  layerName = "summary",
+) {
   const { colour, widthPt, dashPt } = getItemStroke(item);
   const style = {
     colour: adaptColourToTone(colour, tone),
@@ -175,7 +179,7 @@ export function drawSummaryShape({ item, outlines }, tone) {
   };
   return {
     polygons: [],
-    polylines: buildPolylines(item, "summary", outlines, style),
+    polylines: buildPolylines(item, layerName, outlines, style),
     markers: [],
   };
 }

@@ -1,3 +1,4 @@
+import { getItemStyle } from "../symbols/index.js";
 import { clipShape } from "./shape-clipping.js";
 import {
   drawPatternedShape,
@@ -8,8 +9,10 @@ import {
 
 /** Patterns may use this share of the budget. The rest buys many more single strokes. */
 const PATTERNED_SHARE = 0.6;
-/** Each hole costs up to six primitives, and a mapped perimeter can have hundreds of unburnt islands. */
-const BUDGET_PER_HOLE = 12;
+/** A patterned outline costs several primitives, and a mapped perimeter can have hundreds of unburnt islands. */
+const BUDGET_PER_OUTLINED_HOLE = 12;
+/** A hole in a fill or a hatching costs no primitive, only time. */
+const CLEARED_HOLES_PER_PRIMITIVE = 2;
 const VERTICES_PER_PRIMITIVE = 70;
 /** One huge perimeter must not use up the vertices of every shape after it. */
 const MAX_CHARGED_VERTEX_COUNT = 1500;
@@ -45,12 +48,18 @@ function countVertices({ polylines, markers }) {
 
 /**
  * Draws lines and areas in the order given until `maxPrimitiveCount` is spent: first with their
- * patterns, then as single strokes. Stamps are not counted, as `thinStamps` fits them afterwards.
+ * patterns, then as single strokes. What is left outlines the areas' small holes. Those that are
+ * neither outlined nor cut out of a fill are each drawing's `omittedHoles`.
+ *
+ * Stamps are not counted, as `thinStamps` fits them afterwards.
  */
 export function drawShapeLayer(entries, viewport, maxPrimitiveCount, options) {
   const drawings = [];
   const undrawnEntries = [];
-  const maxHoleCount = Math.floor(maxPrimitiveCount / BUDGET_PER_HOLE);
+  const holeLimits = {
+    maxOutlinedCount: Math.floor(maxPrimitiveCount / BUDGET_PER_OUTLINED_HOLE),
+    maxClearedCount: maxPrimitiveCount * CLEARED_HOLES_PER_PRIMITIVE,
+  };
   let primitiveCount = 0;
   let vertexCount = 0;
 
@@ -61,7 +70,7 @@ export function drawShapeLayer(entries, viewport, maxPrimitiveCount, options) {
   function drawWithinBudget(entry) {
     if (!hasBudget(1, 1)) return null;
 
-    const shape = clipShape(entry, viewport, maxHoleCount);
+    const shape = clipShape(entry, viewport, holeLimits);
     const patterned =
       hasBudget(PATTERNED_SHARE, 1) && drawPatterned(shape, options);
     if (patterned && hasBudget(PATTERNED_SHARE, countPrimitives(patterned)))
@@ -69,6 +78,31 @@ export function drawShapeLayer(entries, viewport, maxPrimitiveCount, options) {
 
     const summary = drawSummary(shape, options);
     return hasBudget(1, countPrimitives(summary)) ? summary : null;
+  }
+
+  function outlineSmallHoles(drawing) {
+    const { item, smallHoles } = drawing.shape;
+    const isFilled = drawing.polygons.length > 0;
+    const needsOutlines = !isFilled || Boolean(getItemStyle(item).strokes);
+
+    const outlines = [];
+    for (const { path } of smallHoles) {
+      if (!needsOutlines || !path || !hasBudget(1, 1)) break;
+      outlines.push(path);
+      primitiveCount += 1;
+      vertexCount += path.length;
+    }
+    if (outlines.length > 0) {
+      const { polylines } = drawSummaryShape(
+        { item, outlines },
+        options.tone,
+        "hole",
+      );
+      drawing.polylines.push(...polylines);
+    }
+    drawing.omittedHoles = smallHoles
+      .slice(outlines.length)
+      .filter(({ path }) => !isFilled || !path);
   }
 
   for (const entry of entries) {
@@ -81,6 +115,7 @@ export function drawShapeLayer(entries, viewport, maxPrimitiveCount, options) {
     primitiveCount += countPrimitives(drawing);
     drawings.push({ ...drawing, entry });
   }
+  drawings.forEach(outlineSmallHoles);
   return { drawings, undrawnEntries, primitiveCount };
 }
 

@@ -101,26 +101,29 @@ function simplifyPath({ points, chunks }, offsetX, viewport) {
   ]);
 }
 
-function selectLargestHoles(holes, offsetX, viewport, maxHoleCount) {
-  return holes
+/** Lists the holes of an area that reach the viewport, largest first. */
+export function listHolesInView(entry, viewport) {
+  if (entry.item.type === "line") return [];
+
+  const offsetX = getWorldOffset(entry, viewport);
+  return getEntryPaths(entry)
+    .slice(1)
     .filter(({ box }) => intersectsBox(box, offsetX, viewport.box))
-    .sort((first, second) => getBoxSize(second.box) - getBoxSize(first.box))
-    .slice(0, maxHoleCount);
+    .sort((first, second) => getBoxSize(second.box) - getBoxSize(first.box));
 }
 
 /**
- * Returns a shape's paths in world points, without the detail that the viewport cannot show. Of an
- * area's holes, it keeps the `maxHoleCount` largest in view.
+ * Returns a shape's paths in world points, without the detail that the viewport cannot show: each
+ * part of a line, or an area's outer ring and then its `holes`.
  */
-export function getWorldPaths(entry, viewport, maxHoleCount = Infinity) {
+export function getWorldPaths(
+  entry,
+  viewport,
+  holes = listHolesInView(entry, viewport),
+) {
   const offsetX = getWorldOffset(entry, viewport);
-  const [firstPath, ...otherPaths] = getEntryPaths(entry);
-  const keptPaths =
-    entry.item.type === "line"
-      ? otherPaths
-      : selectLargestHoles(otherPaths, offsetX, viewport, maxHoleCount);
+  const paths = getEntryPaths(entry);
+  const keptPaths = entry.item.type === "line" ? paths : [paths[0], ...holes];
 
-  return [firstPath, ...keptPaths].map((path) =>
-    simplifyPath(path, offsetX, viewport),
-  );
+  return keptPaths.map((path) => simplifyPath(path, offsetX, viewport));
 }
