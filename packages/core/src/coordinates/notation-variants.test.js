@@ -150,13 +150,7 @@ const QUERIES_BY_REASON = {
   band_mismatch: ["fire at 56G KH 553 727 now"],
   square_not_in_zone: ["55 KH 553 727"],
   outside_grid: ["255350 627275", "6272750 255350", "553727123456"],
-  unsupported_datum: [
-    "AGD84 56 255350 6272750",
-    "NZMG 2411800 5763200",
-    "19H 346000 6297000 PSAD56",
-    "30T 440290 4474257 European Datum 1950",
-    "EPSG:3857 255350 6272750",
-  ],
+  unsupported_datum: ["NZMG 2411800 5763200", "EPSG:3857 255350 6272750"],
   latitude_out_of_range: [
     "geo:150.361,-33.657",
     "https://maps.google.com/?q=(150.361,-33.657)",

@@ -19,7 +19,8 @@ export const MAX_QUERY_LENGTH = 2000;
  * @property {boolean} [usesChosenGrid] Another `gridSystem` could put it elsewhere.
  * @property {boolean} [isCorrection] It adds a minus sign to the text, or swaps its axes.
  * @property {boolean} [mayBePhoneNumber] The text is only ten digits without a space.
- * @property {string} [ignoredDatumName] A datum that the text names but that was not applied.
+ * @property {string} [sourceDatumName] The named datum from which it was converted.
+ * @property {string} [ignoredDatumName] An older grid that the text names but that was not applied.
  * @property {import("./grids/projection.js").Grid} [grid] The grid on which it was read.
  */
 

@@ -81,10 +81,10 @@ test("square letters without a zone are read on the chosen grid system", () => {
   ]);
 });
 
-test("latitude and longitude report a named datum that was not applied", () => {
+test("latitude and longitude report a named grid that was not applied", () => {
   assert.equal(
-    parseQuery("44.3, -121.6 NAD27").candidates[0].ignoredDatumName,
-    "NAD27",
+    parseQuery("AMG -33.657, 150.361").candidates[0].ignoredDatumName,
+    "AMG",
   );
 });
 

@@ -17,13 +17,14 @@ function getGridName(systemId) {
  * @returns {{ key: string, values?: object, isWarning?: boolean }[]} `key` is of the strings' `notes`.
  */
 export function listReadingNotes(candidate, chosenSystemId) {
-  const { grid, ignoredDatumName } = candidate;
+  const { grid, ignoredDatumName, sourceDatumName } = candidate;
   const values = grid && {
     gridName: getGridName(grid.gridSystem),
     chosenGridName: getGridName(chosenSystemId),
   };
   const ignoresChosenDatum =
     grid &&
+    !sourceDatumName &&
     grid.gridSystem !== chosenSystemId &&
     getGridSystem(chosenSystemId).isLegacy;
 
@@ -35,6 +36,7 @@ export function listReadingNotes(candidate, chosenSystemId) {
     candidate.distanceM > DISTANT_M && { key: "distant" },
   ].filter(Boolean);
   const assumptions = [
+    sourceDatumName && { key: "convertedDatum", values: { sourceDatumName } },
     candidate.usesChosenGrid && !ignoresChosenDatum && { key: "grid", values },
     candidate.usesReference && { key: "assumedSquare" },
   ].filter(Boolean);

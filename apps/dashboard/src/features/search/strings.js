@@ -11,6 +11,7 @@ export const useStrings = defineStrings("search", {
   correction: "Corrected · {{distance}} from the map centre",
   notes: {
     grid: "Read on {{gridName}}",
+    convertedDatum: "Converted from {{sourceDatumName}}",
     assumedSquare: "Nearest match to the map centre",
     otherGrid: "Read on {{gridName}}, not your chosen {{chosenGridName}}",
     ignoredDatum:

@@ -130,6 +130,7 @@ export const useStrings = defineStrings("search", {
     otherChosenGrid: "Read on {{gridName}}, not your chosen {{chosenGridName}}",
     ignoredDatum:
       "Read as WGS 84, not {{datumName}}. It may be up to 200 m out.",
+    convertedDatum: "Converted from {{datumName}}",
     distant: "This is a long way off. Check every letter and digit.",
     phoneNumber:
       "Read as a grid reference. Check that it is not a phone number.",

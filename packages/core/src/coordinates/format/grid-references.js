@@ -18,7 +18,7 @@ const ROUND_TRIP_ERROR_M = 1e-6;
 const SHIFTED_ROUND_TRIP_ERROR_M = 0.01;
 
 function projectToWholeMetres(grid, position) {
-  const errorM = hasDatumShift(grid.gridSystem)
+  const errorM = hasDatumShift(grid)
     ? SHIFTED_ROUND_TRIP_ERROR_M
     : ROUND_TRIP_ERROR_M;
   const { easting, northing } = projectToGrid(grid, position);

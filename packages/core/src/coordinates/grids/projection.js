@@ -14,6 +14,7 @@ import { getZoneAndBand, isPolarPosition } from "./utm-zones.js";
  * @property {string} gridSystem
  * @property {number} [zone] For UTM.
  * @property {boolean} [isSouth] For UTM and UPS.
+ * @property {number} [datumCode] The EPSG code of a datum that replaces the grid system's own.
  */
 
 /** @typedef {{ easting: number, northing: number }} GridPoint Metres. */
@@ -80,7 +81,7 @@ function getProjectionDefinition({ projection, zone, isSouth }) {
 }
 
 function getConverter(grid, position) {
-  const definition = `${getProjectionDefinition(grid)} ${getDatumDefinition(grid.gridSystem, position)}`;
+  const definition = `${getProjectionDefinition(grid)} ${getDatumDefinition(grid, position)}`;
   if (!convertersByDefinition.has(definition)) {
     convertersByDefinition.set(definition, proj4("WGS84", definition));
   }
@@ -108,5 +109,5 @@ export function unprojectFromGrid(grid, { easting, northing }) {
 
   // A datum shift depends on the region, which only a first estimate can tell.
   const estimate = unprojectNear(undefined);
-  return hasDatumShift(grid.gridSystem) ? unprojectNear(estimate) : estimate;
+  return hasDatumShift(grid) ? unprojectNear(estimate) : estimate;
 }

@@ -1,6 +1,5 @@
 import { normalizeCharacters } from "../normalize/characters.js";
 import { createQuery } from "../normalize/create-query.js";
-import { findNameForMatch } from "../normalize/grid-system-names.js";
 import { findEastingNorthingMatches } from "./easting-northing.js";
 import { findLatitudeLongitudeMatches } from "./latitude-longitude.js";
 import { findLetteredSquareMatches } from "./lettered-square.js";
@@ -10,6 +9,7 @@ import {
   findLocalReferenceMatches,
 } from "./local-reference.js";
 import { findMgrsMatches } from "./mgrs.js";
+import { listNamedReadings } from "./named-readings.js";
 import { findPlusCodeMatches } from "./plus-code.js";
 import { findPolarMgrsMatches } from "./polar-mgrs.js";
 import { findTopo50Matches } from "./topo50.js";
@@ -85,9 +85,8 @@ export function findReadings(text, options) {
   const query = createQuery(links.remainingText);
   const matches = findMatches(query, options);
 
-  const textReadings = matches.flatMap((match) => {
-    const gridName = findNameForMatch(query.names, match, matches);
-    return match.readings.map((reading) => ({ ...reading, gridName }));
-  });
+  const textReadings = matches.flatMap((match) =>
+    listNamedReadings(query, match, matches),
+  );
   return [...textReadings, ...links.readings];
 }

@@ -1,11 +1,11 @@
 import { measureDistanceM } from "../../measurement/index.js";
-import { getGridSystem } from "../grids/grid-systems.js";
 import { LOCAL_DISTANCE_M } from "../parsers/readings.js";
 import { resolveAngles, resolveLink } from "./angles.js";
 import {
   resolveEastingNorthing,
   resolvePolarPoint,
 } from "./eastings-northings.js";
+import { applyNamedDatum, resolveOnOtherDatum } from "./named-datums.js";
 import {
   resolveBritishSquare,
   resolveMgrs,
@@ -51,28 +51,16 @@ function resolveReading(reading, options) {
   if (kind === "invalid")
     throw new QueryError(reading.reason, { text: reading.faultText });
 
-  if (kind in GRID_RESOLVERS) {
-    if (gridName?.gridSystem === null)
-      throw new QueryError("unsupported_datum", { text: gridName.text });
+  if (kind in WGS84_RESOLVERS)
+    return applyNamedDatum(WGS84_RESOLVERS[kind](reading, options), reading);
+  if (gridName?.gridSystem === null)
+    return resolveOnOtherDatum(reading, options, GRID_RESOLVERS[kind]);
 
-    const usesChosenGrid = !gridName && CHOSEN_GRID_KINDS.includes(kind);
-    return GRID_RESOLVERS[kind](reading, options).map((candidate) => ({
-      ...candidate,
-      usesChosenGrid,
-    }));
-  }
-
-  const candidates = WGS84_RESOLVERS[kind](reading, options);
-  const namesOtherDatum =
-    gridName &&
-    (gridName.gridSystem === null ||
-      getGridSystem(gridName.gridSystem).isLegacy);
-  return namesOtherDatum
-    ? candidates.map((candidate) => ({
-        ...candidate,
-        ignoredDatumName: gridName.text,
-      }))
-    : candidates;
+  const usesChosenGrid = !gridName && CHOSEN_GRID_KINDS.includes(kind);
+  return GRID_RESOLVERS[kind](reading, options).map((candidate) => ({
+    ...candidate,
+    usesChosenGrid,
+  }));
 }
 
 /** Returns `{ candidates }`, with an `error` if the reading is invalid. */

@@ -166,7 +166,7 @@ const DESCRIBERS = {
   unsupported_datum: ({ text }) =>
     buildText(
       `${text} is not supported`,
-      "Ask for the position as latitude and longitude.",
+      "Ask for the position as latitude and longitude on WGS 84.",
     ),
   input_too_long: () =>
     buildText(

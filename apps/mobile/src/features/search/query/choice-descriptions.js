@@ -7,11 +7,17 @@ import {
 /** Returns the key, under "chooser" in the strings, that explains why `result` needs a choice. */
 export function getChoiceKind({
   status,
-  candidates: [{ format }],
+  candidates,
   positionCount,
   hasMorePositions,
 }) {
+  const [{ format }] = candidates;
+  const convertedCount = candidates.filter(
+    ({ sourceDatumName }) => sourceDatumName,
+  ).length;
+
   if (hasMorePositions) return "truncated";
+  if (candidates.length === 2 && convertedCount === 1) return "datum";
   if (positionCount > 1) return "several";
   if (format === "local") return "local";
   if (format === "utm") return "gridded";
@@ -25,6 +31,8 @@ export function describeChoice(t, candidate, { choices, origin }) {
   if (candidate.isCorrection) return t("chooser.correction");
   if (choices.some(({ isCorrection }) => isCorrection))
     return t("chooser.asTyped");
+  if (candidate.sourceDatumName)
+    return t("notes.convertedDatum", { datumName: candidate.sourceDatumName });
   if (candidate.format === "mgrs") {
     const { datumName } = getGridSystem(candidate.grid.gridSystem);
     return t("notes.grid", { gridName: datumName });

@@ -59,6 +59,12 @@ function buildGridNote(
     : { key: "notes.grid", values };
 }
 
+function buildDatumNote(candidate, activeGrid) {
+  const { grid, sourceDatumName: datumName } = candidate;
+  if (datumName) return { key: "notes.convertedDatum", values: { datumName } };
+  return grid && buildGridNote(candidate, activeGrid);
+}
+
 /**
  * Lists every assumption behind a pin that its text does not state, and any reason to doubt it.
  *
@@ -66,7 +72,7 @@ function buildGridNote(
  */
 export function listReadingNotes(candidate, { origin, activeGrid }) {
   return [
-    candidate.grid && buildGridNote(candidate, activeGrid),
+    buildDatumNote(candidate, activeGrid),
     candidate.usesReference && { key: `nearest.${origin.source}` },
     candidate.ignoredDatumName && {
       key: "notes.ignoredDatum",

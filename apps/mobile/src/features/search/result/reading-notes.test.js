@@ -49,3 +49,9 @@ test("a mistyped band that is still valid gets a warning of its distance", () =>
     "This is a long way off. Check every letter and digit.",
   ]);
 });
+
+test("a position on a named datum says that it was converted", () => {
+  expect(listNoteTexts("AGD84 56H 255350 6272750")).toEqual([
+    "Converted from AGD84",
+  ]);
+});
