@@ -23,6 +23,7 @@ function createFixColumns() {
   };
 }
 
+/** Each member's newest fix on each map. */
 export const livePositions = pgTable(
   "live_positions",
   {
@@ -39,6 +40,7 @@ export const livePositions = pgTable(
   ],
 );
 
+/** Queried only in raw SQL. The export is for drizzle-kit, which generates the migrations. */
 export const positionHistory = pgTable(
   "position_history",
   createFixColumns(),

@@ -12,6 +12,7 @@ const messageSchema = z.discriminatedUnion("type", [
   z.object({ type: z.literal("position"), position: fixSchema }),
 ]);
 
+/** The access test checks that it covers each of these. */
 export const CLIENT_MESSAGE_TYPES = messageSchema.options.map(
   (option) => option.shape.type.value,
 );

@@ -29,6 +29,7 @@ const mapRoutes = [
   },
 ];
 
+/** Every page of the dashboard, behind sign-in. */
 export const router = createBrowserRouter(
   [
     {

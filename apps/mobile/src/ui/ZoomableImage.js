@@ -15,7 +15,7 @@ import { changeImageZoom, FITTED_ZOOM } from "./image-zoom.js";
 
 const ZOOM_STEP = 2;
 
-/** A stored `image`, `{ path, widthPx, heightPx }`. Pinch, drag, tap a spot to zoom to it, or use the buttons. */
+/** A stored `image`, `{ path, widthPx, heightPx }`. Pinch, drag, tap a point to zoom to it, or use the buttons. */
 export function ZoomableImage({ image, label }) {
   const t = useStrings();
   const { fileSystem } = useServices();

@@ -72,7 +72,7 @@ export async function renewLease(database, key) {
     .where(and(eq(feedCache.key, key), isLeased));
 }
 
-/** Stores the outcome of a refresh and ends its lease. */
+/** Stores the result of a refresh and ends its lease. */
 export async function releaseLease(database, key, changes) {
   await database
     .update(feedCache)

@@ -4,7 +4,7 @@ import { useFormatters } from "../preferences/index.js";
 import styles from "./MapPanel.module.css";
 import { useStrings } from "./strings.js";
 
-/** A MapPanel's facts: `rows` of `{ label, value }`, then `position` with a button that copies it. */
+/** A MapPanel's description list: `rows` of `{ label, value }`, then `position` with a button that copies it. */
 export function ValueRows({ rows = [], position, isCentre }) {
   const t = useStrings();
   const copyText = useCopyText();

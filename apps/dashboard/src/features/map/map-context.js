@@ -12,6 +12,7 @@ export const Z_INDEX = {
   tools: 60,
 };
 
+/** Carries the result of `createMapController` from a MapView to its layers. */
 export const MapContext = createContext(null);
 
 /** `{ centre, zoom, bounds }` of the enclosing MapView, updated when it comes to rest. */

@@ -3,7 +3,7 @@ import { useLiveMap } from "../map-data/index.js";
 import { useErrorMessage } from "../session/index.js";
 import { useStrings } from "./strings.js";
 
-/** Returns a function that sends a change of access and reports the outcome, with Undo if it can be undone. */
+/** Returns a function that sends a change of access and reports the result, with Undo if it can be undone. */
 export function useAccessChange() {
   const t = useStrings();
   const { refresh } = useLiveMap();

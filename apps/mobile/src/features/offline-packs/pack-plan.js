@@ -1,10 +1,6 @@
 import { countTiles, getTileRange, padBounds } from "@flankline/core/layers";
-import {
-  getBoundsCentre,
-  getCoordinateBounds,
-  measureDistanceM,
-} from "@flankline/core/measurement";
-import { getItemBounds } from "@flankline/core/scene";
+import { getBoundsCentre, measureDistanceM } from "@flankline/core/measurement";
+import { getCombinedBounds } from "@flankline/core/scene";
 
 /** Government tile servers tolerate only limited bulk downloads. */
 const MAX_PACK_TILE_COUNT = 50_000;
@@ -92,13 +88,7 @@ export function getDefaultOption(options) {
 
 /** Returns the bounds of a map's items, or else `viewBounds`, with about 2 km around them. */
 export function getDefaultArea(items, viewBounds) {
-  const corners = items
-    .map(getItemBounds)
-    .flatMap(([west, south, east, north]) => [
-      [west, south],
-      [east, north],
-    ]);
-  const bounds = items.length > 0 ? getCoordinateBounds(corners) : viewBounds;
+  const bounds = items.length > 0 ? getCombinedBounds(items) : viewBounds;
   return padBounds(bounds, AREA_MARGIN_DEG);
 }
 

@@ -9,6 +9,7 @@ import { waitForFix } from "./storage/wait-for-fix.js";
 import { createPhotoDownloads } from "./transfers/create-photo-downloads.js";
 import { createUploadQueue } from "./transfers/create-upload-queue.js";
 
+/** Returns the phone's photo files and their index. */
 export const getPhotoFiles = defineInstance(createPhotoFiles);
 
 const collectDependencies = (services) => ({
@@ -20,12 +21,15 @@ const collectDependencies = (services) => ({
   waitForFix: () => waitForFix(getPositionTracker(services)),
 });
 
+/** Returns the photos that are on no map yet, and their commands. */
 export const getPhotoDrafts = defineInstance((services) =>
   createPhotoDrafts(collectDependencies(services)),
 );
+/** Returns the downloader of other members' photos. */
 export const getPhotoDownloads = defineInstance((services) =>
   createPhotoDownloads(collectDependencies(services)),
 );
+/** Returns the queue that uploads the user's photos. */
 export const getUploadQueue = defineInstance((services) =>
   createUploadQueue(collectDependencies(services)),
 );

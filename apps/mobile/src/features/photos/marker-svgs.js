@@ -19,6 +19,7 @@ const drawCone = (sizePt, fill, fillOpacity) => `
     <path d="M0 0L-22.5 -39A45 45 0 0 1 22.5 -39Z" fill="${fill}" fill-opacity="${fillOpacity}" stroke="${colorPrimary}" stroke-linejoin="round"/>
   </svg>`;
 
+/** The photo marker and its direction cone, prerendered to PNG by `build:assets`. */
 export const MARKER_SVGS = {
   photo: drawSquare(
     48,

@@ -23,7 +23,7 @@ const LABEL_OFFSET_PT = 20;
 
 const { colorAccent, colorOnDark, colorPrimary } = lightColors;
 
-/** The temporary pins on the home map. It also opens a long-pressed spot's coordinates. */
+/** The temporary pins on the home map. It also opens the position of a long press. */
 export function SearchLayer() {
   const { haptics } = useServices();
   const { openPanel } = usePanels();

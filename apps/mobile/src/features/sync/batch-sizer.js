@@ -8,7 +8,7 @@ const SLOW_FAILURE_MS = 5_000;
 export function createBatchSizer({ maxSize, clock }) {
   let size = maxSize;
 
-  /** Runs `sendRequest`, which carries `requestSize` entities, and adapts to its outcome. */
+  /** Runs `sendRequest`, which carries `requestSize` entities, and adapts to its result. */
   async function trackRequest(requestSize, sendRequest) {
     const startedAt = clock.now();
     try {

@@ -174,7 +174,7 @@ export function createSyncEngine(dependencies) {
     };
   }
 
-  /** Resolves when the attempt ends, and never rejects: `store` has the outcome. */
+  /** Resolves when the attempt ends, and never rejects: `store` has the result. */
   async function syncNow() {
     await account?.syncNow();
   }

@@ -7,7 +7,7 @@ const POLL_INTERVAL_MS = 60_000;
 /** The engine's state before its first attempt. A `failure` is `{ error, since, retryAt }`. */
 export const INITIAL_SYNC_STATE = { lastSyncedAt: null, failure: null };
 
-/** Decides when `accountSync` runs, and publishes the outcome in `store`. */
+/** Decides when `accountSync` runs, and publishes the result in `store`. */
 export function createSyncScheduler({
   accountSync,
   store,

@@ -18,10 +18,9 @@ export function HeadingPill({ ref }) {
   const { status, headingDeg } = useLensHeading();
   const { lastFix } = usePosition();
   const { describeBearing, labelBearing } = useNorthReference();
-  const trustedHeadingDeg = status === "ok" ? headingDeg : null;
-  useImperativeHandle(ref, () => trustedHeadingDeg);
+  useImperativeHandle(ref, () => headingDeg);
 
-  if (trustedHeadingDeg === null) {
+  if (headingDeg === null) {
     return (
       <View style={styles.pill}>
         <Icon icon={Compass} size={20} color="colorWarningOnReadout" />

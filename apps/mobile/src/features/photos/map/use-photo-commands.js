@@ -6,7 +6,7 @@ import { getPhotoFiles } from "../instances.js";
 import { getPhotoPath } from "../storage/create-photo-files.js";
 import { useStrings } from "../strings.js";
 
-/** Returns the commands on a photo. Each reports its own outcome, and a change can be undone. */
+/** Returns the commands on a photo. Each reports its own result, and a change can be undone. */
 export function usePhotoCommands(photo) {
   const t = useStrings();
   const services = useServices();

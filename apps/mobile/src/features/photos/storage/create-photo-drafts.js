@@ -65,7 +65,7 @@ export function createPhotoDrafts({
     return readPhotoMetadata({ ...fileTags, ...exif });
   }
 
-  function findHiddenTwin({ takenAt }) {
+  function findHiddenDuplicate({ takenAt }) {
     return photoFiles
       .listFiles("draft")
       .find(
@@ -82,7 +82,7 @@ export function createPhotoDrafts({
     const metadata = await readMetadata(asset);
     const fix = metadata.position ? null : await fixPromise;
     const fields = buildImportedFields(metadata, fix, clock.now());
-    const hiddenTwin = replacesHidden && findHiddenTwin(fields);
+    const hiddenDuplicate = replacesHidden && findHiddenDuplicate(fields);
 
     await photoFiles.saveDraft(idGenerator.createId(), asset.uri, {
       ...fields,
@@ -90,7 +90,7 @@ export function createPhotoDrafts({
       note: "",
       itemId,
     });
-    if (hiddenTwin) await photoFiles.deleteFile(hiddenTwin.photoId);
+    if (hiddenDuplicate) await photoFiles.deleteFile(hiddenDuplicate.photoId);
   }
 
   /**
