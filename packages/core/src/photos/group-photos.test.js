@@ -25,3 +25,7 @@ test("photos outside the bounds are left out", () => {
     [],
   );
 });
+
+test("photos beyond maxGroupCount join a wider group", () => {
+  assert.deepEqual(listGroupSizes({ zoom: 17, maxGroupCount: 1 }), [2]);
+});

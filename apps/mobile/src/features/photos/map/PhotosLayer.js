@@ -50,10 +50,11 @@ function usePhotoGroups({ photoId, itemId, returnItemId }) {
       (photo) =>
         photo.id !== photoId && [null, openItemId].includes(photo.itemId),
     );
-    return groupPhotos([...openPhotos, ...otherPhotos], { bounds, zoom }).slice(
-      0,
-      MAX_GROUP_COUNT,
-    );
+    return groupPhotos([...openPhotos, ...otherPhotos], {
+      bounds,
+      zoom,
+      maxGroupCount: MAX_GROUP_COUNT,
+    });
   }, [photos, photoId, openItemId, bounds, zoom]);
 }
 
