@@ -4,6 +4,7 @@ import { useRouter } from "expo-router";
 import CloudOff from "lucide-react-native/icons/cloud-off";
 import Navigation from "lucide-react-native/icons/navigation";
 import Route from "lucide-react-native/icons/route";
+import ZoomIn from "lucide-react-native/icons/zoom-in";
 import { useEffect, useEffectEvent } from "react";
 import {
   Banner,
@@ -11,6 +12,7 @@ import {
   IconButton,
   ListRow,
   SkeletonRows,
+  StatusLine,
 } from "../../ui/index.js";
 import { useCurrentMap } from "../map-data/index.js";
 import { MapSheet, useMapCamera, usePanels } from "../map/index.js";
@@ -21,7 +23,11 @@ import { useStrings } from "./strings.js";
 import { TrackRangeControl } from "./TrackRangeControl.js";
 import { TrackTimeline } from "./TrackTimeline.js";
 import { useSavedCrews } from "./use-crew-positions.js";
-import { useCrewTracks, useTrackRange } from "./use-crew-tracks.js";
+import {
+  useCrewTracks,
+  useOmittedTracksText,
+  useTrackRange,
+} from "./use-crew-tracks.js";
 
 // The margin leaves room for the crew's marker at either end of the track.
 const FIT_OPTIONS = { maxZoom: 15, marginPt: 64 };
@@ -110,6 +116,7 @@ function PastTrack({ crew }) {
 export function CrewTrackPanel({ userId }) {
   const { closePanel } = usePanels();
   const range = useTrackRange();
+  const omittedTracksText = useOmittedTracksText();
   const crew = useSavedCrews(useCurrentMap().id).find(
     (candidate) => candidate.userId === userId,
   );
@@ -131,6 +138,13 @@ export function CrewTrackPanel({ userId }) {
     >
       <LastPositionRow crew={crew} />
       <Divider />
+      {omittedTracksText && (
+        <StatusLine
+          icon={ZoomIn}
+          color="colorWarning"
+          text={omittedTracksText}
+        />
+      )}
       <PastTrack key={range} crew={crew} />
       <TrackRangeControl />
     </MapSheet>

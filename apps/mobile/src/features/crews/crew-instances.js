@@ -8,8 +8,18 @@ import {
   INITIAL_CREW_STATE,
 } from "./create-crew-positions.js";
 import { createPositionPublisher } from "./create-position-publisher.js";
+import {
+  followEndedSharing,
+  INITIAL_ENDED_SHARING_STATE,
+} from "./ended-sharing.js";
 
 const getCrewStore = definePersistedStore("crew-positions", INITIAL_CREW_STATE);
+
+/** Holds the `endedMaps` whose end of location sharing the user has not yet dismissed. */
+export const getEndedSharingStore = definePersistedStore(
+  "ended-sharing",
+  INITIAL_ENDED_SHARING_STATE,
+);
 
 /** Returns the last positions of each map's members. */
 export const getCrewPositions = defineInstance((services) =>
@@ -37,6 +47,11 @@ export async function startCrews(services) {
   const stopFunctions = [
     getCrewPositions(services).followPositions(),
     getPositionPublisher(services).startPublishing(),
+    followEndedSharing({
+      store: getEndedSharingStore(services),
+      session: getSession(services),
+      mapData: getMapData(services),
+    }),
   ];
   return () => stopFunctions.forEach((stopFunction) => stopFunction());
 }

@@ -4,6 +4,8 @@ export { CrewLayer } from "./CrewLayer.js";
 export { CrewsScreen } from "./CrewsScreen.js";
 export { CrewTrackPanel } from "./CrewTrackPanel.js";
 export { LocationSharingRow } from "./LocationSharingRow.js";
+export { SharingEndedBanner } from "./SharingEndedBanner.js";
 export { SharingIndicator } from "./SharingIndicator.js";
 export { useCrewLayerRows } from "./use-crew-layer-rows.js";
 export { useCrewPositions, useLiveCrewSummary } from "./use-crew-positions.js";
+export { useOmittedTracksText } from "./use-crew-tracks.js";

@@ -9,6 +9,8 @@ export const useStrings = defineStrings("crews", {
   live: "Live now",
   ago: "{{age}} ago",
   stopped: "Not sharing · {{age}} ago",
+  omittedTracks_one: "Zoom in for 1 older track section",
+  omittedTracks_other: "Zoom in for {{count, number}} older track sections",
   offline: {
     title: "Showing saved positions",
     message: "Crews may have moved. Check the age of each position.",
@@ -36,6 +38,13 @@ export const useStrings = defineStrings("crews", {
       "Everyone on these maps can see your position and your past track.",
     lastSent: "Last sent {{age}} ago",
     notSent: "Nothing sent yet",
+    ended: {
+      title: "Location sharing ended",
+      archived: "“{{map}}” was archived. Its crews cannot see where you are.",
+      removed:
+        "You are no longer on “{{map}}”. Its crews cannot see where you are.",
+      dismiss: "OK",
+    },
     indicator: {
       sending: "Sharing location",
       queued: "Sharing · not sending",

@@ -9,6 +9,7 @@ import {
 } from "../../runtime/index.js";
 import { useCurrentMap } from "../map-data/index.js";
 import { getSession, usePlan, useSession } from "../session/index.js";
+import { useStrings } from "./strings.js";
 
 const MINUTE_MS = 60_000;
 const HOUR_MS = 60 * MINUTE_MS;
@@ -31,6 +32,18 @@ export const getTrackSettings = definePersistedStore("crew-tracks", {
 export const getTrackCursor = defineInstance(() =>
   createStore(() => ({ point: null })),
 );
+
+/** Holds the `omittedCount` of track segments in view that the map has no budget for. */
+export const getOmittedTracks = defineInstance(() =>
+  createStore(() => ({ omittedCount: 0 })),
+);
+
+/** Returns the warning that some track segments in view are not drawn, or null. */
+export function useOmittedTracksText() {
+  const t = useStrings();
+  const { omittedCount: count } = useInstanceState(getOmittedTracks);
+  return count > 0 ? t("omittedTracks", { count }) : null;
+}
 
 /** Returns the chosen track period, shortened if the plan no longer allows it. */
 export function useTrackRange() {

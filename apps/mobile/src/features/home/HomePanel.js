@@ -3,7 +3,11 @@ import ChevronsUpDown from "lucide-react-native/icons/chevrons-up-down";
 import Menu from "lucide-react-native/icons/menu";
 import { useState } from "react";
 import { NavigationIndicator } from "../compass/index.js";
-import { SharingIndicator, useLiveCrewSummary } from "../crews/index.js";
+import {
+  SharingEndedBanner,
+  SharingIndicator,
+  useLiveCrewSummary,
+} from "../crews/index.js";
 import { DraftBanner } from "../draw/index.js";
 import { LayerNotices, TileAttribution } from "../layers/index.js";
 import { useCurrentMap } from "../map-data/index.js";
@@ -62,6 +66,7 @@ function Notices() {
     <>
       <RecordingBar />
       <SharingIndicator />
+      <SharingEndedBanner />
       <LayerFailureBanner />
       <ReadOnlyBanner floating />
       <LayerNotices />

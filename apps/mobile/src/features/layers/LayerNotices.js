@@ -4,6 +4,7 @@ import ZoomIn from "lucide-react-native/icons/zoom-in";
 import { useMemo } from "react";
 import { useIsOnline } from "../../runtime/index.js";
 import { Text } from "../../ui/index.js";
+import { useOmittedTracksText } from "../crews/index.js";
 import { NOTICE_TEXT_PROPS, useFeedContext, useFeeds } from "../feeds/index.js";
 import { HotspotLegend } from "../incidents/index.js";
 import { useMapCamera, useMapView, usePanels } from "../map/index.js";
@@ -23,6 +24,7 @@ export function LayerNotices() {
       {!isOnline && <NoBasemapNotice />}
       <DataAgeNotice />
       <OmittedAreasNotice />
+      <OmittedTracksNotice />
     </>
   );
 }
@@ -48,13 +50,24 @@ function DataAgeNotice() {
 function OmittedAreasNotice() {
   const { t } = useFeedContext();
   const feeds = useFeeds();
-  const camera = useMapCamera();
-  const { bounds, centre, zoom } = useMapView();
+  const { bounds } = useMapView();
   const count = useMemo(
     () => countOmittedAreas(feeds, bounds),
     [feeds, bounds],
   );
   if (count === 0) return null;
+
+  return <ZoomInWarning text={t("incidents.omittedAreas", { count })} />;
+}
+
+function OmittedTracksNotice() {
+  const text = useOmittedTracksText();
+  return text && <ZoomInWarning text={text} />;
+}
+
+function ZoomInWarning({ text }) {
+  const camera = useMapCamera();
+  const { centre, zoom } = useMapView();
 
   return (
     <MapWarning
@@ -62,7 +75,7 @@ function OmittedAreasNotice() {
       onPress={() => camera.moveTo({ centre, zoom: zoom + 1 })}
     >
       <Text {...NOTICE_TEXT_PROPS} color="colorWarning">
-        {t("incidents.omittedAreas", { count })}
+        {text}
       </Text>
     </MapWarning>
   );

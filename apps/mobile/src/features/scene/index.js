@@ -1,6 +1,10 @@
 export { ImageMarker } from "./ImageMarker.js";
 export { LabelMarker } from "./LabelMarker.js";
-export { useItemChildBudget } from "./map-child-budget.js";
+export {
+  useItemChildBudget,
+  useMapChildReservation,
+  useTrackChildBudget,
+} from "./map-child-budget.js";
 export { MapChildren } from "./MapChildren.js";
 export { findPressedPrimitive, isLabelPress } from "./marker-identifiers.js";
 export { ScenePrimitives } from "./ScenePrimitives.js";
