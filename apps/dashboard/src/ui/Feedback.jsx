@@ -1,6 +1,7 @@
 import { clsx } from "clsx";
 import { CircleCheck, Info, TriangleAlert } from "lucide-react";
 import styles from "./Feedback.module.css";
+import { Illustration } from "./Illustration.jsx";
 import { useStrings } from "./strings.js";
 import { Text } from "./Text.jsx";
 
@@ -72,7 +73,7 @@ export function ProgressBar({ label, value }) {
 
 /** Says what belongs here, or why it is not here, with at most one `action`. */
 export function EmptyState({
-  icon: Icon,
+  icon,
   title,
   titleElement = "h2",
   action,
@@ -80,9 +81,7 @@ export function EmptyState({
 }) {
   return (
     <div className={styles.emptyState}>
-      <span className={styles.emptyIcon}>
-        <Icon size={32} />
-      </span>
+      <Illustration icon={icon} className={styles.illustration} />
       <Text as={titleElement} variant="title">
         {title}
       </Text>

@@ -64,21 +64,16 @@
   align-items: center;
   justify-content: center;
   gap: var(--spacing-sm);
-  max-width: 440px;
+  width: 100%;
+  max-width: 420px;
   margin: auto;
-  padding: 48px var(--spacing-lg);
+  padding: var(--spacing-xl) 0;
   text-align: center;
+  text-wrap: balance;
 }
-.emptyIcon {
-  display: grid;
-  place-items: center;
-  width: 72px;
-  height: 72px;
+.illustration {
   margin-bottom: var(--spacing-lg);
   border-radius: var(--radius-xl);
-  background: var(--color-primary);
-  box-shadow: 0 0 0 8px var(--color-selected);
-  color: var(--color-icon-on-primary);
 }
 .emptyAction {
   margin-top: var(--spacing-md);

@@ -41,4 +41,5 @@ export function applyTheme(themeName) {
       `${weight} ${fontSize / 16}rem/${lineHeight / 16}rem ${FONT_FAMILY}`,
   );
   document.documentElement.style.colorScheme = themeName;
+  document.documentElement.dataset.theme = themeName;
 }

@@ -10,6 +10,7 @@ export {
   SkeletonRows,
 } from "./Feedback.jsx";
 export { FieldLabel, Select, TextField } from "./Field.jsx";
+export { Illustration } from "./Illustration.jsx";
 export {
   Card,
   PageHeader,

@@ -17,3 +17,4 @@ export { findNearestItemPosition } from "./nearest-position.js";
 export { createSceneIndex, createSceneIndexInSteps } from "./scene-index.js";
 export { findNearestSegment, findSelfCrossing } from "./segments.js";
 export { renderSceneSvg } from "./scene-svg.js";
+export { computeThumbnailView } from "./thumbnail-view.js";

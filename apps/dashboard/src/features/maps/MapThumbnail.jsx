@@ -3,9 +3,10 @@ import {
   getSourceTone,
   selectBasemapSource,
 } from "@flankline/core/layers";
-import { getBoundsCentre, TILE_SIZE_PT } from "@flankline/core/measurement";
+import { getBoundsCentre } from "@flankline/core/measurement";
 import {
   buildScene,
+  computeThumbnailView,
   createSceneIndex,
   getCombinedBounds,
   renderSceneSvg,
@@ -13,17 +14,15 @@ import {
 import { useQuery } from "@tanstack/react-query";
 import { Map as MapIcon } from "lucide-react";
 import { memo } from "react";
-import { buildSvgUrl } from "../../ui/index.js";
+import { buildSvgUrl, Illustration } from "../../ui/index.js";
 import { useLayerCatalogue } from "../map/index.js";
 import { useThemeName } from "../preferences/index.js";
 import { useApiClient } from "../session/index.js";
 import styles from "./MapsPage.module.css";
-import {
-  buildThumbnailView,
-  THUMBNAIL_HEIGHT_PT,
-  THUMBNAIL_WIDTH_PT,
-} from "./thumbnail-view.js";
 
+const THUMBNAIL_WIDTH_PT = 400;
+const THUMBNAIL_HEIGHT_PT = 220;
+const SYMBOL_SCALE = 0.75;
 const SAMPLE_LENGTH = 100;
 // Scaled tiles would otherwise show hairline gaps.
 const TILE_OVERLAP_PT = 0.5;
@@ -37,7 +36,14 @@ const ItemsPicture = memo(function ItemsPicture({ items }) {
   const themeName = useThemeName();
   const tileSources = useLayerCatalogue().data?.tileSources ?? [];
 
-  const { zoom, bounds, tiles } = buildThumbnailView(getCombinedBounds(items));
+  const { zoom, bounds, tiles } = computeThumbnailView(
+    getCombinedBounds(items),
+    {
+      widthPt: THUMBNAIL_WIDTH_PT,
+      heightPt: THUMBNAIL_HEIGHT_PT,
+      symbolScale: SYMBOL_SCALE,
+    },
+  );
   const source = selectBasemapSource(tileSources, {
     centre: getBoundsCentre(bounds),
     style: "terrain",
@@ -73,7 +79,7 @@ const ItemsPicture = memo(function ItemsPicture({ items }) {
               href={url}
               x={tile.leftPt}
               y={tile.topPt}
-              width={TILE_SIZE_PT + TILE_OVERLAP_PT}
+              width={tile.sizePt + TILE_OVERLAP_PT}
             />
           );
         })}
@@ -107,7 +113,7 @@ export function MapThumbnail({ map }) {
       {items?.length > 0 ? (
         <ItemsPicture items={items} />
       ) : (
-        <MapIcon size={40} />
+        <Illustration icon={MapIcon} />
       )}
     </div>
   );

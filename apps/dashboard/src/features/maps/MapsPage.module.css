@@ -24,7 +24,6 @@
   aspect-ratio: 400 / 220;
   overflow: hidden;
   background: var(--color-surface-muted);
-  color: var(--color-border-strong);
 }
 .picture {
   width: 100%;

@@ -6,6 +6,7 @@ import {
 import { getBoundsCentre } from "@flankline/core/measurement";
 import {
   buildScene,
+  computeThumbnailView,
   createSceneIndex,
   getCombinedBounds,
   renderSceneSvg,
@@ -24,7 +25,6 @@ import {
 } from "../../ui/index.js";
 import { useCatalogue } from "../feeds/index.js";
 import { useMapData } from "../map-data/index.js";
-import { computeThumbnailView } from "./thumbnail-view.js";
 
 // Symbols have their full size at this height, and shrink with it.
 const FULL_SIZE_HEIGHT_PT = 270;

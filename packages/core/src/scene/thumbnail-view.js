@@ -4,11 +4,12 @@ import {
   TILE_SIZE_PT,
   unprojectFromMercator,
   wrapLongitude,
-} from "@flankline/core/measurement";
+} from "../measurement/index.js";
 
 const MIN_ZOOM = 2;
 const MAX_ZOOM = 14;
-const MARGIN_PT = 11;
+// At full symbol size, this keeps the outermost markers whole.
+const MARGIN_PT = 24;
 
 function listTiles({ left, top, right, bottom }, zoom, z) {
   const tileCount = 2 ** z;
@@ -51,9 +52,10 @@ export function computeThumbnailView(
     south,
   ]);
 
+  const marginPt = MARGIN_PT * symbolScale;
   const fittedWorldSizePt = Math.min(
-    (widthPt - 2 * MARGIN_PT) / (maxX - minX),
-    (heightPt - 2 * MARGIN_PT) / (maxY - minY),
+    (widthPt - 2 * marginPt) / (maxX - minX),
+    (heightPt - 2 * marginPt) / (maxY - minY),
   );
   const zoom = Math.max(
     MIN_ZOOM,
