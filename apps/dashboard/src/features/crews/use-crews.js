@@ -1,3 +1,4 @@
+import { addDistinctNames } from "@flankline/core/people";
 import { getPositionFreshness } from "@flankline/core/sync";
 import { useMemo } from "react";
 import { useLiveMapState } from "../map-data/index.js";
@@ -9,9 +10,11 @@ export function useCrews() {
 
   return useMemo(
     () =>
-      (members ?? [])
-        .filter(({ userId }) => positions[userId])
-        .map((member) => ({ ...positions[member.userId], ...member })),
+      addDistinctNames(
+        (members ?? [])
+          .filter(({ userId }) => positions[userId])
+          .map((member) => ({ ...positions[member.userId], ...member })),
+      ),
     [members, positions],
   );
 }

@@ -1,3 +1,4 @@
+import { addDistinctNames } from "@flankline/core/people";
 import { splitHistoryAtGaps } from "@flankline/core/sync";
 
 /** Each has 3:1 contrast on both themes' surfaces, and none could be taken for a fire edge or a road. */
@@ -37,7 +38,7 @@ function splitIntoChunks(points) {
 
 /** Prepares a `getHistory` response: each track gains a `colour`, and `segments` between its gaps. */
 export function indexHistory({ tracks, intervalMs }) {
-  return tracks.map(({ points, ...person }, trackIndex) => ({
+  return addDistinctNames(tracks).map(({ points, ...person }, trackIndex) => ({
     person,
     colour: TRACK_COLOURS[trackIndex % TRACK_COLOURS.length],
     segments: splitHistoryAtGaps(points, intervalMs).map((segmentPoints) => ({

@@ -11,7 +11,7 @@ const points = [0, 1, 2, 20, 21].map((minute) => ({
   t: minute * MINUTE_MS,
 }));
 const tracks = indexHistory({
-  tracks: [{ userId: "ridge-1", points }],
+  tracks: [{ userId: "ridge-1", displayName: "Sam", points }],
   intervalMs: 1000,
 });
 

@@ -1,4 +1,4 @@
-import { getPersonName } from "@flankline/core/people";
+import { addDistinctNames, getPersonName } from "@flankline/core/people";
 import { getPositionFreshness } from "@flankline/core/sync";
 import { useEffect } from "react";
 import { useInstance, useInstanceState, useNow } from "../../runtime/index.js";
@@ -34,7 +34,7 @@ export function useSavedCrews(mapId) {
     useInstanceState(getSession, (state) => state.clockOffsetMs);
   const { user } = useSession();
 
-  return positions
+  return addDistinctNames(positions)
     .map((position) => buildCrew(position, nowMs, user?.id))
     .sort(
       (first, second) =>
