@@ -19,8 +19,7 @@
 }
 .header {
   gap: var(--spacing-sm);
-  padding: var(--spacing-lg) var(--spacing-md) var(--spacing-sm)
-    var(--spacing-xl);
+  padding: 20px var(--spacing-md) var(--spacing-md) var(--spacing-xl);
 }
 .body {
   position: relative;

@@ -35,3 +35,8 @@
   background: var(--color-primary);
   color: var(--color-on-primary);
 }
+[data-theme="dark"] .segment:has(:checked) {
+  background: var(--color-selected);
+  box-shadow: inset 0 0 0 2px var(--color-primary);
+  color: var(--color-primary);
+}

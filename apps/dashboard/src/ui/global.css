@@ -15,6 +15,7 @@ body {
   background: var(--color-background);
   color: var(--color-text);
   font: var(--font-body);
+  text-wrap: pretty;
   -webkit-font-smoothing: antialiased;
 }
 h1,

@@ -5,7 +5,7 @@ import { EmptyState, ListRow, Text, VirtualList } from "../../ui/index.js";
 import { useServerNow } from "../map-data/index.js";
 import { CrewAvatar, PositionStatus } from "./CrewParts.jsx";
 import { useStrings } from "./strings.js";
-import { useCrews } from "./use-crews.js";
+import { isPositionLive, useCrews } from "./use-crews.js";
 
 /** Each member's last position and its age, however old. */
 export function CrewList({ filterText, selectedId, onSelect }) {
@@ -36,7 +36,12 @@ export function CrewList({ filterText, selectedId, onSelect }) {
           as="button"
           isTruncated
           {...rowProps}
-          leading={<CrewAvatar vehicleType={crew.vehicleType} />}
+          leading={
+            <CrewAvatar
+              vehicleType={crew.vehicleType}
+              isStale={!isPositionLive(crew, now)}
+            />
+          }
           title={getPersonName(crew)}
           subtitle={<PositionStatus position={crew} now={now} />}
           trailing={

@@ -1,4 +1,5 @@
 import { formatAge } from "@flankline/core/units";
+import { clsx } from "clsx";
 import { Clock, LocateOff, Radio } from "lucide-react";
 import { StatusLine } from "../../ui/index.js";
 import styles from "./Crews.module.css";
@@ -6,11 +7,11 @@ import { useStrings } from "./strings.js";
 import { isPositionLive } from "./use-crews.js";
 import { VEHICLE_ICONS } from "./vehicle-icons.js";
 
-/** A person's vehicle on a disc. */
-export function CrewAvatar({ vehicleType }) {
+/** A person's vehicle on a disc, which is grey when their position `isStale`. */
+export function CrewAvatar({ vehicleType, isStale }) {
   const Icon = VEHICLE_ICONS[vehicleType];
   return (
-    <span className={styles.avatar}>
+    <span className={clsx(styles.avatar, isStale && styles.stale)}>
       <Icon size={22} />
     </span>
   );

@@ -39,4 +39,5 @@
 }
 .stale {
   background: var(--color-stale);
+  color: var(--color-on-dark);
 }

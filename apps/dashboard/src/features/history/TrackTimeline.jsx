@@ -55,7 +55,12 @@ function TimelineBody({ replay, ...chartProps }) {
         {t("locked.message")}
       </Banner>
     );
-  if (!error) return <SkeletonRows count={1} />;
+  if (!error)
+    return (
+      <div className={styles.loading}>
+        <SkeletonRows count={1} />
+      </div>
+    );
   return (
     <RequestError
       title={t("loadFailed")}

@@ -2,10 +2,14 @@
   display: flex;
   flex-direction: column;
   gap: var(--spacing-md);
-  height: 220px;
-  padding: 14px var(--spacing-xl) var(--spacing-sm);
+  padding: 14px var(--spacing-xl);
   border-top: 1px solid var(--color-border);
   background: var(--color-surface);
+}
+/* The loading state has the chart's height, so that the map does not resize when tracks arrive. */
+.timeline:has(.chart, .loading) {
+  height: 220px;
+  padding-bottom: var(--spacing-sm);
 }
 .timeline .playButton {
   width: 56px;

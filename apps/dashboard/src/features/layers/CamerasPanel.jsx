@@ -19,6 +19,7 @@ export function CamerasPanel({ records, onClose }) {
   const { t } = useFeedContext();
   const [selectedCamera, setSelectedCamera] = useState(records[0]);
   const groups = groupCamerasByRegion(records);
+  const hasChoice = records.length > 1;
 
   return (
     <MapPanel
@@ -42,19 +43,21 @@ export function CamerasPanel({ records, onClose }) {
           {cameras.map((camera) => (
             <ListRow
               key={camera.id}
-              as="label"
+              as={hasChoice ? "label" : "div"}
               title={camera.name}
               subtitle={
                 camera.direction &&
                 t("cameras.looking", { direction: camera.direction })
               }
-              isSelected={camera.id === selectedCamera.id}
+              isSelected={hasChoice && camera.id === selectedCamera.id}
               trailing={
-                <Radio
-                  name="camera"
-                  checked={camera.id === selectedCamera.id}
-                  onChange={() => setSelectedCamera(camera)}
-                />
+                hasChoice && (
+                  <Radio
+                    name="camera"
+                    checked={camera.id === selectedCamera.id}
+                    onChange={() => setSelectedCamera(camera)}
+                  />
+                )
               }
             />
           ))}

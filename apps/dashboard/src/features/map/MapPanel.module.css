@@ -5,6 +5,8 @@
   max-width: calc(50% - 20px);
   max-height: calc(100% - 96px);
   overflow-y: auto;
+  /* A focused control scrolls clear of the header. */
+  scroll-padding-top: 72px;
 }
 .left {
   left: var(--spacing-lg);
@@ -15,6 +17,10 @@
   width: 320px;
 }
 .header {
+  position: sticky;
+  top: 0;
+  z-index: 1;
+  background: var(--color-surface);
   gap: var(--spacing-md);
   padding: var(--spacing-md) var(--spacing-xs) var(--spacing-xs)
     var(--spacing-lg);
@@ -54,6 +60,6 @@
 /* Where there is room, the zoom buttons stay clear. */
 @media (height >= 740px) {
   .right {
-    max-height: calc(100% - 142px);
+    max-height: calc(100% - 148px);
   }
 }

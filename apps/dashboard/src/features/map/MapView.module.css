@@ -43,7 +43,7 @@
   max-width: calc(100% - 192px);
   padding: var(--spacing-xs) 10px;
   border-radius: var(--radius-sm);
-  background: color-mix(in srgb, var(--color-surface) 88%, transparent);
+  background: var(--color-surface);
   color: var(--color-text-secondary);
   font: var(--font-caption);
   font-weight: 400;

@@ -12,6 +12,7 @@ export const useStrings = defineStrings("maps", {
   retry: "Try again",
   people_one: "1 person",
   people_other: "{{count}} people",
+  items_zero: "No items",
   items_one: "1 item",
   items_other: "{{count}} items",
   changed: "Changed {{time}}",
@@ -44,7 +45,7 @@ export const useStrings = defineStrings("maps", {
     submit: "Join this map",
     failed: "Could not join",
     preview: "From {{ownerName}} · {{people}}",
-    invalid: "Invite no longer valid",
+    invalid: "Invite no longer valid. Check the code, or ask for a new one.",
   },
   actions: {
     label: "Actions for {{name}}",

@@ -1,7 +1,7 @@
 import { matchesFilter } from "@flankline/core/text-search";
 import { formatDateTime } from "@flankline/core/units";
 import { Camera } from "lucide-react";
-import { EmptyState, ListRow, Text, VirtualList } from "../../ui/index.js";
+import { EmptyState, ListRow, VirtualList } from "../../ui/index.js";
 import { useMapPhotos, useServerNow } from "../map-data/index.js";
 import { PhotoImage } from "./PhotoImage.jsx";
 import { useStrings } from "./strings.js";
@@ -33,12 +33,7 @@ export function PhotoList({ filterText, selectedId, onSelect }) {
           {...rowProps}
           leading={<PhotoImage photo={photo} isThumbnail />}
           title={photo.note || t("untitled")}
-          subtitle={photo.authorName ?? t("unknownAuthor")}
-          trailing={
-            <Text as="span" variant="label" tone="secondary">
-              {formatDateTime(photo.takenAt, now)}
-            </Text>
-          }
+          subtitle={`${photo.authorName ?? t("unknownAuthor")} · ${formatDateTime(photo.takenAt, now)}`}
           onClick={() => onSelect(photo.id)}
         />
       )}

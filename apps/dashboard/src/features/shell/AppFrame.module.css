@@ -14,6 +14,9 @@
   background: var(--color-readout);
   color: var(--color-on-readout);
 }
+[data-theme="dark"] .navigationBar {
+  box-shadow: inset 0 -1px var(--color-border);
+}
 .brand {
   display: flex;
   align-items: center;

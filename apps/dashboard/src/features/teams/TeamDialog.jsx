@@ -55,7 +55,10 @@ export function TeamDialog({ teamId, teamName, onClose }) {
   const actions = (
     <>
       {team && (
-        <Button variant="outline" onClick={() => setIsConfirming(true)}>
+        <Button
+          variant={isManager ? "danger" : "outline"}
+          onClick={() => setIsConfirming(true)}
+        >
           {t(`${exitAction}.open`)}
         </Button>
       )}
