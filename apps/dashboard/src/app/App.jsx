@@ -13,7 +13,8 @@ export function App({ apiUrl }) {
   return (
     <SessionProvider apiUrl={apiUrl}>
       <SnackbarProvider>
-        <RouterProvider router={router} />
+        {/* The selection is in the URL. A transition would keep the previous item's Edit button on screen while the map redraws. */}
+        <RouterProvider router={router} useTransitions={false} />
       </SnackbarProvider>
     </SessionProvider>
   );
