@@ -30,15 +30,15 @@ export function IconTile({
   );
 }
 
-/** An icon on a primary disc, for a person or vehicle. */
+/** An icon on a dark disc, for a person or vehicle. It has the colours of a live crew's marker. */
 export function Avatar({ icon, size }) {
   return (
     <IconTile
       icon={icon}
       size={size}
       round
-      fill="colorPrimary"
-      color="colorIconOnPrimary"
+      fill="colorReadout"
+      color="colorAccent"
     />
   );
 }
