@@ -78,7 +78,22 @@ test("an applied note that a newer offline one replaces can be put back", async 
   assert.deepEqual(await listValues(owner, "notes"), ["Older"]);
 });
 
-test("a note that arrives while the user's form is open is kept when the form is saved", async (t) => {
+test("the author of a note that an offline edit replaced has it under Not sent", async (t) => {
+  const { mapId, itemId, owner, editor } = await openCrew(t, server);
+  const olderItem = await owner.mapData.updateItem(mapId, itemId, {
+    notes: "Older",
+  });
+  await waitUntil(() => Date.now() > olderItem.updatedAt);
+  await editor.mapData.updateItem(mapId, itemId, { notes: "Newer" });
+
+  await syncPhones(owner, editor, owner);
+
+  assert.deepEqual(summarizeNotices(owner), [
+    ["overwritten", { notes: "Older" }],
+  ]);
+});
+
+test("a note that arrives while the user's form is open is kept on both phones when the form is saved", async (t) => {
   const { mapId, itemId, owner, editor } = await openCrew(t, server);
   const [original] = await editor.mapData.listItems(mapId);
   await owner.mapData.updateItem(mapId, itemId, { notes: "Theirs" });
@@ -90,9 +105,11 @@ test("a note that arrives while the user's form is open is kept when the form is
     { notes: "Mine" },
     { original },
   );
+  await syncPhones(editor, owner);
 
-  assert.deepEqual(summarizeNotices(editor), [
+  assert.deepEqual([editor, owner].flatMap(summarizeNotices), [
     ["replaced", { notes: "Theirs" }],
+    ["overwritten", { notes: "Theirs" }],
   ]);
 });
 

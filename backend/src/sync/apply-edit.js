@@ -1,4 +1,5 @@
 import { ENTITY_KINDS } from "./entity-kinds.js";
+import { listReplacedVersions } from "./replaced-versions.js";
 
 /** Whether `edit` was made without knowing the server's `current` copy. */
 export function isStaleEdit(edit, current) {
@@ -45,6 +46,13 @@ export function applyEdit(edit, current, { mapId, userId, now, sequence }) {
       edit.fieldUpdatedAt?.[field] ?? editTime,
       now,
     );
+  }
+
+  if (edit.op === "update") {
+    entity.fieldUpdatedById = { ...current.fieldUpdatedById };
+    for (const field of changedFields) entity.fieldUpdatedById[field] = userId;
+    if (edit.replacedFields?.length > 0)
+      entity.replacedVersions = listReplacedVersions(edit, current, userId);
   }
 
   return Object.assign(entity, edit.payload, {

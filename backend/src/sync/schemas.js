@@ -13,6 +13,17 @@ const MAX_PAGE_LENGTH = 2000;
 
 const fieldTimesSchema = z.record(z.string(), timestampSchema);
 
+const replacedVersionSchema = z
+  .object({
+    version: z.int().openapi({
+      description: "The entity's last version that had these values",
+    }),
+    authorId: idSchema,
+    replacedById: idSchema,
+    payload: z.record(z.string(), z.unknown()),
+  })
+  .openapi("ReplacedVersion");
+
 const entityMetadataShape = {
   id: idSchema,
   mapId: idSchema,
@@ -26,6 +37,8 @@ const entityMetadataShape = {
   createdAt: timestampSchema,
   updatedAt: timestampSchema,
   fieldUpdatedAt: fieldTimesSchema,
+  fieldUpdatedById: z.record(z.string(), idSchema).optional(),
+  replacedVersions: z.array(replacedVersionSchema).optional(),
 };
 
 const itemSchema = itemFieldsSchema
@@ -61,6 +74,10 @@ export const editSchema = z
     updatedAt: timestampSchema,
     fieldUpdatedAt: fieldTimesSchema.nullish().openapi({
       description: "Overrides updatedAt for the fields that it names",
+    }),
+    replacedFields: z.array(z.string()).optional().openapi({
+      description:
+        "The fields of an update that replace a concurrent change. The entity keeps their values in replacedVersions",
     }),
   })
   .openapi("Edit");

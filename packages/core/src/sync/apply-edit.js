@@ -9,6 +9,7 @@
  * @property {number} updatedAt Epoch milliseconds on the server's clock.
  * @property {Record<string, number>} [fieldUpdatedAt] Overrides `updatedAt` for single fields.
  * @property {object} [seenFields] The positions and notes that an update's author meant to replace. Not sent.
+ * @property {string[]} [replacedFields] The fields that replace another member's concurrent change.
  * @property {{ authorId: string, authorName: string }} [author] Of a create. The server ignores it.
  * @property {number} [queueIndex] The position in the map's queue.
  * @property {number} [attempts] Incremented before each request. Above 0 the edit is immutable.

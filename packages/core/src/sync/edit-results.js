@@ -1,14 +1,22 @@
 import { applyEdit } from "./apply-edit.js";
-import { omitDefaultFields, pickFields } from "./entity-fields.js";
+import {
+  joinFieldLists,
+  omitDefaultFields,
+  pickFields,
+} from "./entity-fields.js";
 import { receiveServerEntity, resolveRecord } from "./entity-record.js";
 import { mergeEdit } from "./merge-edit.js";
-import { buildReplacementNotice, pickSeenFields } from "./replaced-work.js";
+import {
+  buildReplacementNotice,
+  listReplacedFields,
+  pickSeenFields,
+} from "./replaced-work.js";
 
 /**
  * Something that the user must be told about one of their edits.
  *
  * @typedef {object} EditNotice
- * @property {string} reason A merge's reason, "replaced", or the server's rejection code.
+ * @property {string} reason A merge's reason, "replaced", "overwritten", or the server's rejection code.
  * @property {string | null} actorName Who made the conflicting change.
  * @property {boolean} [isActorsWork] The user's edit won, and the notice keeps the actor's version.
  * @property {object} fields The entity as the losing side last saw it.
@@ -67,9 +75,18 @@ function settleConflict(record, { entity: serverEntity }, createId) {
       notices.push(buildMergeNotice(record, edit, merge, mergedEntity));
     if (!merge.edit) continue;
 
-    notices.push(buildReplacementNotice(merge.edit, mergedEntity));
-    const seenFields = pickSeenFields(mergedEntity, merge.edit.payload);
-    edits.push({ ...merge.edit, seenFields, id: createId(), attempts: 0 });
+    const replacementNotice = buildReplacementNotice(merge.edit, mergedEntity);
+    notices.push(replacementNotice);
+    edits.push({
+      ...merge.edit,
+      id: createId(),
+      attempts: 0,
+      seenFields: pickSeenFields(mergedEntity, merge.edit.payload),
+      replacedFields: joinFieldLists(
+        edit.replacedFields,
+        listReplacedFields(replacementNotice),
+      ),
+    });
     mergedEntity = applyEdit(mergedEntity, merge.edit);
   }
   return {

@@ -100,3 +100,8 @@ export function diffEntityFields(entityType, current, changes) {
 export function pickFields(source, fields) {
   return Object.fromEntries(fields.map((field) => [field, source[field]]));
 }
+
+/** Returns the fields that are in either list, once each. */
+export function joinFieldLists(firstFields = [], secondFields = []) {
+  return [...new Set([...firstFields, ...secondFields])];
+}

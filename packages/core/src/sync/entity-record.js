@@ -1,5 +1,5 @@
 import { applyEdit, getFieldTime } from "./apply-edit.js";
-import { omitDefaultFields } from "./entity-fields.js";
+import { joinFieldLists, omitDefaultFields } from "./entity-fields.js";
 
 /**
  * What a client stores for one entity. Records are immutable.
@@ -35,6 +35,10 @@ function combineEdits(previousEdit, edit) {
     ...previousEdit,
     payload: { ...previousEdit.payload, ...edit.payload },
     seenFields: { ...edit.seenFields, ...previousEdit.seenFields },
+    replacedFields: joinFieldLists(
+      previousEdit.replacedFields,
+      edit.replacedFields,
+    ),
     updatedAt: edit.updatedAt,
     fieldUpdatedAt: Object.fromEntries(
       retainedFields.map((field) => [field, getFieldTime(previousEdit, field)]),

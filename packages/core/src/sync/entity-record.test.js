@@ -34,6 +34,7 @@ test("two unsent updates become one that keeps each field's time", () => {
     buildEdit({
       payload: { name: "A", notes: "B" },
       seenFields: {},
+      replacedFields: [],
       updatedAt: 200,
       fieldUpdatedAt: { name: 100 },
     }),

@@ -14,6 +14,7 @@ export {
 } from "./entity-record.js";
 export {
   findEntityViolation,
+  isValidPosition,
   listGeometryPaths,
   MAX_CHUNK_POINT_COUNT,
   MAX_MAP_NAME_LENGTH,
@@ -23,6 +24,11 @@ export {
 } from "./entity-validation.js";
 export { mergeEdit } from "./merge-edit.js";
 export { getPositionFreshness } from "./position-freshness.js";
-export { buildReplacementNotice, pickSeenFields } from "./replaced-work.js";
+export {
+  buildReplacementNotice,
+  listOverwriteNotices,
+  listReplacedFields,
+  pickSeenFields,
+} from "./replaced-work.js";
 export { buildTrackChunks, joinTrackChunks } from "./track-chunks.js";
 export { splitHistoryAtGaps } from "./position-history.js";

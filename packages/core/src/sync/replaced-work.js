@@ -47,3 +47,32 @@ export function buildReplacementNotice(
     },
   };
 }
+
+/** Returns an edit's `replacedFields`, given the result of `buildReplacementNotice` for it. */
+export function listReplacedFields(notice) {
+  return Object.keys(notice?.unsentEdit.payload ?? {});
+}
+
+/**
+ * Returns a notice for each position or note by `userId` that a concurrent edit has replaced since
+ * the phone got the base of `record`.
+ *
+ * @param {import("./entity-record.js").EntityRecord} record As it is before `serverEntity` is received.
+ * @returns {import("./edit-results.js").EditNotice[]}
+ */
+export function listOverwriteNotices(record, serverEntity, userId) {
+  const { replacedVersions = [], updatedById, updatedByName } = serverEntity;
+  if (!record.base) return [];
+
+  return replacedVersions
+    .filter(
+      ({ authorId, version }) =>
+        authorId === userId && version >= record.base.version,
+    )
+    .map(({ replacedById, payload }) => ({
+      reason: "overwritten",
+      actorName: replacedById === updatedById ? updatedByName : null,
+      fields: omitDefaultFields(record.entity, { ...serverEntity, ...payload }),
+      unsentEdit: { op: "update", payload },
+    }));
+}

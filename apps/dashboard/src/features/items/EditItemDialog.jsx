@@ -21,6 +21,7 @@ import {
 } from "../../ui/index.js";
 import { useItemEditor, useLiveMap } from "../map-data/index.js";
 import { RequestError } from "../session/index.js";
+import { ConflictBanner } from "./ConflictBanner.jsx";
 import { useStrings } from "./strings.js";
 
 function StatusSelect({ item, onChange }) {
@@ -45,12 +46,15 @@ function StatusSelect({ item, onChange }) {
 }
 
 /** Edits name, status and notes. `item` is the copy from when it opened, so only the user's own changes are sent. */
-export function EditItemDialog({ item, onClose }) {
+export function EditItemDialog({ item: openedItem, onClose }) {
   const t = useStrings();
   const { updateItem } = useItemEditor();
   const { refresh } = useLiveMap();
   const [changes, setChanges] = useState({});
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+  const [conflict, setConflict] = useState(null);
+  // Once the user has been shown a conflict, saving applies to the copy that they were shown.
+  const item = conflict?.serverItem ?? openedItem;
   const draft = { ...item, ...changes };
   const hasChanges =
     Object.keys(diffEntityFields("item", item, changes)).length > 0;
@@ -69,16 +73,24 @@ export function EditItemDialog({ item, onClose }) {
     else onClose();
   }
 
-  const {
-    data: loss,
-    error,
-    isPending,
-    mutate,
-  } = useMutation({
-    mutationFn: () => updateItem(item, changes),
-    onSuccess(newLoss) {
+  const isReplacingNotes =
+    item.notes !== openedItem.notes && !draft.notes.includes(item.notes);
+
+  const { error, isPending, mutate } = useMutation({
+    mutationFn: () =>
+      updateItem(item, changes, {
+        replacedFields: isReplacingNotes ? ["notes"] : [],
+      }),
+    onSuccess(newConflict) {
       refresh();
-      if (!newLoss) onClose();
+      if (!newConflict) {
+        onClose();
+        return;
+      }
+
+      // A field that was typed in and changed back must not undo the other member's change.
+      setChanges((current) => diffEntityFields("item", item, current));
+      setConflict(newConflict);
     },
   });
 
@@ -94,7 +106,7 @@ export function EditItemDialog({ item, onClose }) {
           }
           onCancel={requestClose}
         >
-          {t("edit.save")}
+          {t(isReplacingNotes ? "edit.replaceNote" : "edit.save")}
         </DialogActions>
       }
       onSubmit={mutate}
@@ -119,15 +131,15 @@ export function EditItemDialog({ item, onClose }) {
         onChange={(notes) => addChanges({ notes })}
       />
       <RequestError title={t("edit.failed")} error={error} />
-      {loss && (
-        <Banner
-          tone="warning"
-          title={t(`edit.${loss.reason}.title`, {
-            actorName: loss.actorName ?? t("unknownAuthor"),
-          })}
-        >
-          {t(`edit.${loss.reason}.message`)}
-        </Banner>
+      {conflict && (
+        <ConflictBanner
+          conflict={conflict}
+          onKeepBoth={
+            isReplacingNotes
+              ? () => addChanges({ notes: `${item.notes}\n\n${draft.notes}` })
+              : undefined
+          }
+        />
       )}
     </Dialog>
   );

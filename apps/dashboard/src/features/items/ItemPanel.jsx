@@ -2,7 +2,7 @@ import { getItemBounds, getItemCentre } from "@flankline/core/scene";
 import { describeItemSymbol } from "@flankline/core/symbols";
 import { formatDateTime } from "@flankline/core/units";
 import { Pencil, ScanSearch } from "lucide-react";
-import { Button, IconButton, Text } from "../../ui/index.js";
+import { Banner, Button, IconButton, Text } from "../../ui/index.js";
 import {
   ItemIcon,
   MapPanel,
@@ -13,8 +13,14 @@ import {
 import { useCanEdit, useMapPhotos, useServerNow } from "../map-data/index.js";
 import { PhotoCarousel } from "../photos/index.js";
 import { useFormatters } from "../preferences/index.js";
-import { getItemTitle, listItemMeasurements } from "./item-text.js";
+import { useUser } from "../session/index.js";
+import {
+  findReplacedNote,
+  getItemTitle,
+  listItemMeasurements,
+} from "./item-text.js";
 import styles from "./ItemPanel.module.css";
+import { QuotedValue } from "./QuotedValue.jsx";
 import { useStrings } from "./strings.js";
 
 /** An item's photos, notes, measurements and position. `children` are further actions. */
@@ -25,6 +31,7 @@ export function ItemPanel({ item, onEdit, onClose, children }) {
   const formatters = useFormatters();
   const now = useServerNow();
   const photos = useMapPhotos().filter((photo) => photo.itemId === item.id);
+  const replacedNote = findReplacedNote(item, useUser().id);
   useRevealBounds(getItemBounds(item));
 
   const title = getItemTitle(item);
@@ -52,6 +59,13 @@ export function ItemPanel({ item, onEdit, onClose, children }) {
       onClose={onClose}
     >
       {item.notes && <Text className={styles.notes}>{item.notes}</Text>}
+      {replacedNote && (
+        <Banner title={t("replacedNote.title")}>
+          <QuotedValue label={t("replacedNote.label")}>
+            {replacedNote}
+          </QuotedValue>
+        </Banner>
+      )}
       <ValueRows
         rows={rows}
         position={getItemCentre(item)}

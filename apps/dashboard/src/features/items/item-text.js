@@ -30,3 +30,15 @@ export function formatShortReference(item, gridSystem) {
     .map((part) => part.text)
     .join(" ");
 }
+
+/** The note by `userId` that a concurrent edit replaced, until they write the item's note again. */
+export function findReplacedNote(
+  { replacedVersions, fieldUpdatedById },
+  userId,
+) {
+  if (fieldUpdatedById?.notes === userId) return undefined;
+
+  return replacedVersions?.findLast(
+    ({ authorId, payload }) => authorId === userId && payload.notes,
+  )?.payload.notes;
+}

@@ -15,6 +15,10 @@ export const useStrings = defineStrings("items", {
     radiusM: "Radius",
   },
   zoomTo: "Zoom to this item",
+  replacedNote: {
+    title: "A newer note replaced yours",
+    label: "Your note",
+  },
   empty: {
     title: "Nothing on this map yet",
     message: "What crews draw in the phone app appears here as it syncs.",
@@ -36,9 +40,15 @@ export const useStrings = defineStrings("items", {
       title: "{{actorName}} deleted this item",
       message: "Your change was not applied. Copy any text that you need.",
     },
-    superseded: {
-      title: "{{actorName}} changed this item just now",
-      message: "Their change was kept. Save again to replace it with yours.",
+    replaceNote: "Replace their note",
+    conflict: {
+      title: "{{actorName}} changed this item while you were editing",
+      message: "Nothing is saved yet. Check their change, then save again.",
+      name: "Their name for it",
+      status: "Their status",
+      notes: "Their note",
+      cleared: "Cleared",
+      keepBoth: "Keep both notes",
     },
   },
 });

@@ -3,7 +3,6 @@ import {
   buildTrackChunks,
   computeBackoffMs,
   diffEntityFields,
-  mergeEdit,
   omitDefaultFields,
   selectEditBatch,
 } from "@flankline/core/sync";
@@ -13,6 +12,14 @@ const BATCH_LIMITS = {
   maxEditCount: PROTOCOL_LIMITS.editsPerBatch,
   maxBytes: PROTOCOL_LIMITS.editsBodyBytes,
 };
+
+/** Returns the fields of `item` that `payload` and `serverItem` change to different values. */
+function listConflictingFields(item, payload, serverItem) {
+  const serverChanges = diffEntityFields("item", item, serverItem);
+  return Object.keys(diffEntityFields("item", serverItem, payload)).filter(
+    (field) => field in serverChanges,
+  );
+}
 
 /**
  * Sends edits straight to the server. The dashboard has no queue: a failure goes back to the form.
@@ -97,37 +104,31 @@ export function createItemEditor({ apiClient, mapId, getServerTime }) {
     return summary;
   }
 
+  /**
+   * Saves `changes` to `item`, the copy that the user started from. If someone has since deleted
+   * it, or changed any of the same fields, nothing is saved.
+   *
+   * @param {{ replacedFields?: string[] }} [options] The fields that the user chose to save over another member's change.
+   * @returns {Promise<{ serverItem: object, fields: string[] } | null>} The conflict, or null once saved.
+   * @throws {ApiError} If the request fails or the edit is rejected.
+   */
+  async function updateItem(item, changes, { replacedFields } = {}) {
+    const payload = diffEntityFields("item", item, changes);
+    if (Object.keys(payload).length === 0) return null;
+
+    const edit = { ...buildEdit("update", item, payload), replacedFields };
+    const { results } = await apiClient.pushEdits(mapId, [edit]);
+    const [{ status, entity: serverItem, code, message }] = results;
+    if (status === "applied") return null;
+    if (status === "rejected") throw new ApiError({ code, message });
+
+    const fields = listConflictingFields(item, payload, serverItem);
+    if (serverItem.deleted || fields.length > 0) return { serverItem, fields };
+    return updateItem(serverItem, payload, { replacedFields });
+  }
+
   return {
-    /**
-     * Saves `changes` to the copy of an item that the user started from, merging any newer edit.
-     *
-     * @returns {Promise<{ reason: "deleted" | "superseded", actorName: string | null } | null>} Why a change was lost.
-     * @throws {ApiError} If the request fails or the edit is rejected.
-     */
-    async updateItem(item, changes) {
-      const payload = diffEntityFields("item", item, changes);
-      let edit =
-        Object.keys(payload).length > 0
-          ? buildEdit("update", item, payload)
-          : null;
-      let loss = null;
-
-      while (edit) {
-        const { results } = await apiClient.pushEdits(mapId, [edit]);
-        const [{ status, entity: serverEntity, code, message }] = results;
-        if (status === "applied") break;
-        if (status === "rejected") throw new ApiError({ code, message });
-
-        const merge = mergeEdit({ edit, serverEntity });
-        if (merge.reason)
-          loss = {
-            reason: merge.reason,
-            actorName: serverEntity.updatedByName,
-          };
-        edit = merge.edit && { ...merge.edit, id: crypto.randomUUID() };
-      }
-      return loss;
-    },
+    updateItem,
 
     /**
      * Adds items, under their own `id` if they have one. It never rejects, so that a partial import can be undone.

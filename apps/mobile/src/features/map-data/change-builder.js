@@ -3,6 +3,7 @@ import {
   buildReplacementNotice,
   diffEntityFields,
   findEntityViolation,
+  listReplacedFields,
   omitDefaultFields,
   pickSeenFields,
   queueEdit,
@@ -103,7 +104,7 @@ export function createChangeBuilder({
     if (entityType === "photo" && itemId) reservePhoto(itemId);
   }
 
-  /** Keeps what another member changed while the user's form, opened on `original`, was open. */
+  /** Keeps what another member changed while the user's form, opened on `original`, was open. Returns the edit's `replacedFields`. */
   function keepReplacedWork(record, payload, original) {
     const seenFields = pickSeenFields(original, payload);
     const notice = buildReplacementNotice(
@@ -111,6 +112,7 @@ export function createChangeBuilder({
       resolveRecord(record),
     );
     if (notice) notices.push(...noticeLog.buildNotices(map, record, [notice]));
+    return listReplacedFields(notice);
   }
 
   function updateEntity(entityType, id, changes, { original } = {}) {
@@ -123,11 +125,18 @@ export function createChangeBuilder({
 
     assertValidEntity(entityType, { ...entity, ...payload });
     if (entityType === "photo") reserveCapacity(entityType, payload);
-    if (original && map.accountId !== null)
-      keepReplacedWork(getRecord(entityType, id), payload, original);
 
+    const replacedFields =
+      original && map.accountId !== null
+        ? keepReplacedWork(getRecord(entityType, id), payload, original)
+        : [];
     const seenFields = pickSeenFields(entity, payload);
-    addEdit(entityType, id, { op: "update", payload, seenFields });
+    addEdit(entityType, id, {
+      op: "update",
+      payload,
+      seenFields,
+      replacedFields,
+    });
   }
 
   function deleteEntity(entityType, id) {

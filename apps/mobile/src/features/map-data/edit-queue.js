@@ -1,4 +1,5 @@
 import {
+  listOverwriteNotices,
   receiveServerEntity,
   resolveRecord,
   selectEditBatch,
@@ -25,6 +26,17 @@ function advanceCursor(cursor, batch, { results, sequence, serverTime }) {
 
 /** The sync engine's transactions. Maps are named by key, which is specific to one account. */
 export function createEditQueue({ storage, noticeLog, idGenerator }) {
+  /** Returns the notices of the user's work that other edits replaced in `serverEntities`. */
+  function buildOverwriteNotices(map, replica, serverEntities) {
+    return serverEntities
+      .filter((entity) => entity?.replacedVersions)
+      .flatMap((entity) => {
+        const record = replica.getRecord(entity.entity, entity.id);
+        const notices = listOverwriteNotices(record, entity, map.accountId);
+        return noticeLog.buildNotices(map, record, notices);
+      });
+  }
+
   /** Resolves with the next batch, after saving that its edits may have reached the server. */
   async function takeBatch(mapKey, batchLimits) {
     let batch;
@@ -64,12 +76,16 @@ export function createEditQueue({ storage, noticeLog, idGenerator }) {
             idGenerator.createId,
           ),
         );
+      const serverEntities = response.results.map(({ entity }) => entity);
 
       return {
         records: settlements.map(({ record }) => record),
-        notices: settlements.flatMap(({ record, notices }) =>
-          noticeLog.buildNotices(map, record, notices),
-        ),
+        notices: [
+          ...buildOverwriteNotices(map, replica, serverEntities),
+          ...settlements.flatMap(({ record, notices }) =>
+            noticeLog.buildNotices(map, record, notices),
+          ),
+        ],
         mapFields: { cursor: advanceCursor(map.cursor, batch, response) },
       };
     });
@@ -87,6 +103,7 @@ export function createEditQueue({ storage, noticeLog, idGenerator }) {
           entity,
         ),
       );
+      const notices = buildOverwriteNotices(map, replica, changes);
       const mapFields = {
         ...buildServerFields(map, serverMap),
         cursor,
@@ -95,7 +112,7 @@ export function createEditQueue({ storage, noticeLog, idGenerator }) {
       };
       return records.length === 0 && isEqual(map, { ...map, ...mapFields })
         ? null
-        : { records, mapFields };
+        : { records, notices, mapFields };
     });
   }
 

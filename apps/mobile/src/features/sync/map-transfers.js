@@ -12,6 +12,7 @@ function serializeEdit({
   payload,
   updatedAt,
   fieldUpdatedAt,
+  replacedFields,
 }) {
   return {
     id,
@@ -22,6 +23,7 @@ function serializeEdit({
     payload,
     updatedAt,
     fieldUpdatedAt,
+    replacedFields,
   };
 }
 

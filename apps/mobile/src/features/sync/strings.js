@@ -131,6 +131,15 @@ export const useStrings = defineStrings("sync", {
       message_other: "Yours are newer, so they are the ones on the map.",
       summary: "{{actor}}’s version · replaced",
     },
+    overwritten: {
+      title_one: "{{actor}} replaced your change to “{{name}}”",
+      title_other: "{{count, number}} of your changes were replaced",
+      message_one:
+        "You both changed it. Theirs is newer, so it is the one on the map.",
+      message_other:
+        "Others changed the same items. Theirs are newer, so they are the ones on the map.",
+      summary: "Replaced by {{actor}}",
+    },
     deletion_kept: {
       title_one: "{{actor}} had changed “{{name}}”",
       title_other: "Others had changed {{count, number}} items",
@@ -160,6 +169,11 @@ export const useStrings = defineStrings("sync", {
       title: "You no longer have “{{map}}”",
       message: "Some of your work had not been sent.",
       summary: "No access to the map",
+    },
+    account_deleted: {
+      title: "Your account was deleted",
+      message: "You are signed out, and “{{map}}” is no longer on this phone.",
+      summary: "The account was deleted",
     },
     item_limit: {
       title: "“{{map}}” is full",
