@@ -33,7 +33,7 @@ after(async () => (await fileDatabase)?.drop());
 
 async function deleteAllRows(pool) {
   const { rows } = await pool.query(
-    "select tablename from pg_tables where schemaname = 'public'",
+    "select tablename from pg_tables where schemaname = 'public' and tablename <> 'database_identity'",
   );
   const deletions = rows.map(
     ({ tablename }, index) => `d${index} as (delete from "${tablename}")`,

@@ -1,9 +1,17 @@
 import { ApiError } from "../http/api-error.js";
-import { findSessionById, findSessionByToken } from "./sessions.js";
+import {
+  findSessionById,
+  findSessionByToken,
+  isDeletedAccountToken,
+} from "./sessions.js";
 import { verifyTicket } from "./tickets.js";
 
+function readBearerToken(c) {
+  return c.req.header("Authorization")?.match(/^Bearer (\S+)$/i)?.[1];
+}
+
 async function findRequestSession(c, dependencies, getResource) {
-  const token = c.req.header("Authorization")?.match(/^Bearer (\S+)$/i)?.[1];
+  const token = readBearerToken(c);
   if (token) return findSessionByToken(dependencies, token);
 
   const ticket = getResource && c.req.query("ticket");
@@ -20,6 +28,13 @@ async function attachSession(c, dependencies, getResource) {
   const session = await findRequestSession(c, dependencies, getResource);
   c.set("sessionId", session?.id);
   c.set("user", session?.user);
+}
+
+async function buildSessionError(c, { database }) {
+  const token = readBearerToken(c);
+  return token && (await isDeletedAccountToken(database, token))
+    ? new ApiError(401, "account_deleted", "The session's account was deleted")
+    : new ApiError(401, "unauthenticated", "A valid session is required");
 }
 
 /**
@@ -39,8 +54,7 @@ export function identifyUser(dependencies, getResource) {
 export function requireSession(dependencies, getResource) {
   return async (c, next) => {
     await attachSession(c, dependencies, getResource);
-    if (!c.get("user"))
-      throw new ApiError(401, "unauthenticated", "A valid session is required");
+    if (!c.get("user")) throw await buildSessionError(c, dependencies);
     await next();
   };
 }

@@ -3,7 +3,7 @@ import { eq, sql } from "drizzle-orm";
 import { defineBatchedLookup } from "../database/batched-lookup.js";
 import { definePreparedQuery } from "../database/database.js";
 import { users } from "../users/tables.js";
-import { sessions } from "./tables.js";
+import { deletedAccountSessions, sessions } from "./tables.js";
 
 const DAY_MS = 86_400_000;
 // A volunteer may not open the app between fire seasons, and may have no signal when they do.
@@ -75,4 +75,24 @@ export async function findSessionById({ database, clock }, sessionId) {
 /** Revokes a session, and with it the tickets that it was given. */
 export async function deleteSession(database, sessionId) {
   await database.delete(sessions).where(eq(sessions.id, sessionId));
+}
+
+/** Records the sessions of an account that `transaction` is about to delete. */
+export async function recordDeletedAccountSessions(transaction, userId) {
+  const { tokenHash, expiresAt } = sessions;
+  await transaction
+    .insert(deletedAccountSessions)
+    .select(
+      transaction
+        .select({ tokenHash, expiresAt })
+        .from(sessions)
+        .where(eq(sessions.userId, userId)),
+    )
+    .onConflictDoNothing();
+}
+
+/** Tests whether the session of `token` ended because its account was deleted. */
+export async function isDeletedAccountToken(database, token) {
+  const isMatch = eq(deletedAccountSessions.tokenHash, hashToken(token));
+  return (await database.$count(deletedAccountSessions, isMatch)) > 0;
 }

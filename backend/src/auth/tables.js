@@ -21,3 +21,9 @@ export const sessions = pgTable(
   },
   (table) => [index().on(table.userId)],
 );
+
+/** The sessions of deleted accounts, with no link to the person, so that each phone can be told of the deletion. */
+export const deletedAccountSessions = pgTable("deleted_account_sessions", {
+  tokenHash: text().primaryKey(),
+  expiresAt: epochTimestamp().notNull(),
+});

@@ -4,12 +4,18 @@ import pg from "pg";
 const CONNECTION_TIMEOUT_MS = 10_000;
 const CASING = "snake_case";
 
-/** Opens a connection pool. Close it with `database.$client.end()`. */
-export function createDatabase({ config, logger }) {
+/**
+ * Opens a connection pool. Close it with `database.$client.end()`.
+ *
+ * @param {object} options
+ * @param {(connection: object) => Promise<void>} options.onConnect Runs on each new connection before any other query.
+ */
+export function createDatabase({ config, logger, onConnect }) {
   const pool = new pg.Pool({
     connectionString: config.DATABASE_URL,
     max: config.DATABASE_POOL_SIZE,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    onConnect: (client) => onConnect(drizzle({ client, casing: CASING })),
   });
 
   // The pool reports idle connections and a client reports itself while it is checked out.

@@ -1,5 +1,9 @@
 import { lt } from "drizzle-orm";
-import { sessions, signInCodes } from "../auth/tables.js";
+import {
+  deletedAccountSessions,
+  sessions,
+  signInCodes,
+} from "../auth/tables.js";
 import { rateLimits } from "../rate-limits/tables.js";
 
 const CLEANUP_INTERVAL_MS = 3_600_000;
@@ -7,6 +11,9 @@ const CLEANUP_INTERVAL_MS = 3_600_000;
 /** Deletes expired sessions, sign-in codes and rate limit counters. */
 export async function deleteExpiredRows(database, now) {
   await database.delete(sessions).where(lt(sessions.expiresAt, now));
+  await database
+    .delete(deletedAccountSessions)
+    .where(lt(deletedAccountSessions.expiresAt, now));
   await database.delete(signInCodes).where(lt(signInCodes.expiresAt, now));
   await database.delete(rateLimits).where(lt(rateLimits.expire, now));
 }

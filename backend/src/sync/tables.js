@@ -54,3 +54,9 @@ export const appliedEdits = pgTable(
   },
   (table) => [primaryKey({ columns: [table.mapId, table.id] })],
 );
+
+/** One row, with the identity that the database had when a server last connected. See database-restore.js. */
+export const databaseIdentity = pgTable("database_identity", {
+  id: integer().primaryKey(),
+  identity: text().notNull(),
+});

@@ -1,4 +1,5 @@
 import { and, desc, eq, ne } from "drizzle-orm";
+import { recordDeletedAccountSessions } from "../auth/sessions.js";
 import { runTransaction } from "../database/database.js";
 import { deleteMapRows, updateMap } from "../maps/queries.js";
 import { maps } from "../maps/tables.js";
@@ -108,6 +109,7 @@ export async function deleteAccount(dependencies, userId) {
       .where(
         and(eq(entities.kind, "trackChunk"), eq(entities.authorId, userId)),
       );
+    await recordDeletedAccountSessions(transaction, userId);
     await transaction.delete(users).where(eq(users.id, userId));
     return deletedPhotoKeys;
   });
