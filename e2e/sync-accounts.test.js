@@ -5,6 +5,7 @@ import * as coreSync from "@flankline/core/sync";
 import { startDevServer } from "@flankline/dev/server/index.js";
 import { PLAN_LIMITS } from "../apps/mobile/src/features/session/index.js";
 import { openCrew, openTestPhone, syncPhones } from "./sync/crew-fixture.js";
+import { waitUntil } from "./sync/headless-phone.js";
 import { OLD_TRACK, POINT_FIELDS } from "./sync/shared-map-fixture.js";
 
 const server = await startDevServer({ seed: false });
@@ -187,4 +188,39 @@ test("deleting an account leaves its id nowhere in the phone's database", async 
     tables.map(({ name }) => database.all(`SELECT * FROM ${name}`)),
   );
   assert.doesNotMatch(JSON.stringify(rows), new RegExp(editorUser.id));
+});
+
+/** Deletes the account on another device, and resolves once `phone` has acted on that. */
+async function deleteAccountElsewhere(phone) {
+  const { store } = phone.session;
+  const { apiClient } = await server.signIn(store.getState().user.email);
+  await apiClient.deleteMe();
+
+  await syncPhones(phone);
+  await waitUntil(
+    () => !store.getState().user && !store.getState().deletedAccountId,
+  );
+}
+
+test("an account deleted on another device leaves only the private maps", async (t) => {
+  const { editor } = await openCrew(t, server);
+
+  await deleteAccountElsewhere(editor);
+
+  assert.deepEqual(
+    editor.mapData.storage.store.getState().maps.map(({ name }) => name),
+    ["My map"],
+  );
+});
+
+test("an account deleted on another device leaves its unsent work under Not sent", async (t) => {
+  const { mapId, itemId, editor } = await openCrew(t, server);
+  await editor.mapData.updateItem(mapId, itemId, { notes: "Gate is locked" });
+
+  await deleteAccountElsewhere(editor);
+
+  assert.deepEqual(
+    editor.listNotices().map(({ unsentEdit }) => unsentEdit.payload),
+    [{ notes: "Gate is locked" }],
+  );
 });

@@ -12,7 +12,7 @@ import { createTransport } from "./transport.js";
  * @param {string} options.baseUrl
  * @param {import("axios").AxiosAdapter} [options.adapter]
  * @param {() => string | null | Promise<string | null>} [options.getToken]
- * @param {(token: string) => void} [options.onUnauthenticated] Called with a token that the server refused.
+ * @param {(token: string, code: string) => void} [options.onUnauthenticated] Called with a token that the server refused, and the error code.
  */
 export function createApiClient(options) {
   const transport = createTransport(options);

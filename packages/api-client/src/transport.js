@@ -32,7 +32,8 @@ export function createTransport({
       if (!isAxiosError(error)) throw error;
 
       const apiError = convertAxiosError(error);
-      if (token && apiError.status === 401) onUnauthenticated?.(token);
+      if (token && apiError.status === 401)
+        onUnauthenticated?.(token, apiError.code);
       throw apiError;
     }
   }

@@ -1,4 +1,5 @@
 const SIGNED_OUT_KEY = "signedOut";
+const DELETED_ACCOUNT_KEY = "deletedAccount";
 
 /**
  * Stores one Draft per account, because a Draft can hold an item of a shared map. One that was
@@ -10,14 +11,29 @@ export function createDraftStorage({ draftStore, fieldsStore, session }) {
   const getAccountKey = () =>
     session.store.getState().user?.id ?? SIGNED_OUT_KEY;
   const getActiveKey = () =>
-    draftStore.getState()[getAccountKey()] ? getAccountKey() : SIGNED_OUT_KEY;
+    [getAccountKey(), DELETED_ACCOUNT_KEY].find(
+      (key) => draftStore.getState()[key],
+    ) ?? SIGNED_OUT_KEY;
 
   // A Draft is deleted before its fields and written after them, so a kill never mismatches the two.
   function deleteDraft(key) {
     draftStore.setState({ [key]: undefined });
     fieldsStore.setState({ [key]: undefined });
   }
-  session.subscribeToAccountDeletion(deleteDraft);
+
+  /** With `keepsUnsentWork`, a deleted account's Draft stays for whoever holds the phone. */
+  function releaseDraft(accountId, { keepsUnsentWork }) {
+    const draft = draftStore.getState()[accountId];
+    if (draft && keepsUnsentWork) {
+      deleteDraft(DELETED_ACCOUNT_KEY);
+      fieldsStore.setState({
+        [DELETED_ACCOUNT_KEY]: fieldsStore.getState()[accountId],
+      });
+      draftStore.setState({ [DELETED_ACCOUNT_KEY]: draft });
+    }
+    deleteDraft(accountId);
+  }
+  session.subscribeToAccountDeletion(releaseDraft);
 
   return {
     getDraft: () => draftStore.getState()[getActiveKey()] ?? null,

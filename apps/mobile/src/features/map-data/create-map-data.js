@@ -33,14 +33,17 @@ export function createMapData({
     idGenerator,
   });
 
-  async function deleteAccountData(accountId) {
-    const { maps, notices } = storage.store.getState();
-    for (const map of maps.filter((other) => other.accountId === accountId)) {
-      await storage.changeMap(map.key, () => ({ isMapDeleted: true }));
-    }
-    await noticeLog.discardNotices(
-      notices.filter((notice) => notice.accountId === accountId),
-    );
+  /** With `keepsUnsentWork`, the account's notices pass to the phone, as its private maps belong to it. */
+  async function deleteAccountData(accountId, { keepsUnsentWork }) {
+    const filterByAccount = (rows) =>
+      rows.filter((row) => row.accountId === accountId);
+
+    for (const { key } of filterByAccount(storage.store.getState().maps))
+      await serverMaps.removeSharedMap(key, "account_deleted");
+
+    const notices = filterByAccount(storage.store.getState().notices);
+    if (keepsUnsentWork) await noticeLog.detachNotices(notices);
+    else await noticeLog.discardNotices(notices);
   }
 
   /** Location sharing must not resume by itself when an account signs in again. */

@@ -76,7 +76,7 @@ export function useMapPhotos(mapId) {
   return useReplica(mapId, useShallow(selectPhotos));
 }
 
-/** Returns the account's sync notices, oldest first. */
+/** Returns the sync notices of the account and of deleted accounts, oldest first. */
 export function useNotices() {
   const accountId = useSession().user?.id;
   const notices = useStore(
@@ -84,7 +84,8 @@ export function useNotices() {
     (state) => state.notices,
   );
   return useMemo(
-    () => notices.filter((notice) => notice.accountId === accountId),
+    () =>
+      notices.filter((notice) => [accountId, null].includes(notice.accountId)),
     [notices, accountId],
   );
 }

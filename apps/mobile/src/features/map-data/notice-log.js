@@ -1,9 +1,9 @@
 /**
  * What sync has to tell the user. A notice with an `unsentEdit` is also a row under "Not sent",
- * and stays there after it is dismissed.
+ * and stays there after it is dismissed. Its `accountId` is null once that account is deleted.
  *
  * @typedef {import("@flankline/core/sync").EditNotice & {
- *   id: string, accountId: string, mapId: string, mapName: string, entity: string | null,
+ *   id: string, accountId: string | null, mapId: string, mapName: string, entity: string | null,
  *   entityId: string | null, createdAt: number, isDismissed: boolean }} Notice
  */
 
@@ -52,5 +52,17 @@ export function createNoticeLog({ storage, session, idGenerator }) {
     });
   }
 
-  return { buildMapNotice, buildNotices, dismissNotices, discardNotices };
+  function detachNotices(notices) {
+    return storage.changeNotices({
+      notices: notices.map((notice) => ({ ...notice, accountId: null })),
+    });
+  }
+
+  return {
+    buildMapNotice,
+    buildNotices,
+    dismissNotices,
+    discardNotices,
+    detachNotices,
+  };
 }

@@ -92,10 +92,8 @@ export function createServerMaps({ storage, noticeLog, idGenerator }) {
   }
 
   /** Removes a shared map from the phone, keeping its pending edits under "Not sent". */
-  async function removeSharedMap(mapKey) {
-    const reason = departingMapKeys.has(mapKey)
-      ? "map_left"
-      : "map_unavailable";
+  async function removeSharedMap(mapKey, lossReason = "map_unavailable") {
+    const reason = departingMapKeys.has(mapKey) ? "map_left" : lossReason;
 
     function buildRemoval(map, replica) {
       const notices = replica
@@ -107,7 +105,7 @@ export function createServerMaps({ storage, noticeLog, idGenerator }) {
             listUnsentWork(record, map.accountId, reason),
           ),
         );
-      if (notices.length === 0 && reason === "map_unavailable")
+      if (notices.length === 0 && reason !== "map_left")
         notices.push(noticeLog.buildMapNotice(map, reason));
       return { isMapDeleted: true, notices };
     }

@@ -13,6 +13,7 @@ export const useStrings = defineStrings("mapData", {
     not_found: "It has been deleted from this map.",
     sign_in_required: "Sign in to use shared maps.",
     unauthenticated: "Your session has ended. Sign in again to continue.",
+    account_deleted: "This account has been deleted.",
     invalid_map_name: "Enter a name of up to 120 characters.",
     name_too_long: "The name is too long. Use 200 characters or fewer.",
     notes_too_long: "The notes are too long. Use 10,000 characters or fewer.",

@@ -14,6 +14,8 @@ export const INITIAL_SESSION_STATE = {
   clockOffsetMs: 0,
   // Set until a deleted account's data has left the phone.
   deletedAccountId: null,
+  // False only if the user confirmed the deletion on this phone.
+  keepsUnsentWork: false,
 };
 
 /**
@@ -31,12 +33,18 @@ export function createSession({
 }) {
   const deletionListeners = new Set();
   let token = null;
+  let isDeletingAccount = false;
 
   const deleteCredentials = () =>
     secureStore.deleteItem(CREDENTIALS_KEY).catch(errorReporter.reportError);
 
-  function expireToken(refusedToken) {
+  function handleRefusedToken(refusedToken, code) {
     if (token === null || refusedToken !== token) return;
+    if (code === "account_deleted") {
+      // Another request can be refused before this phone's own deletion is answered.
+      removeAccount({ keepsUnsentWork: !isDeletingAccount });
+      return;
+    }
     token = null;
     store.setState({ status: "expired" });
     deleteCredentials();
@@ -47,7 +55,7 @@ export function createSession({
       baseUrl: config.apiUrl,
       adapter: httpAdapter,
       getToken,
-      onUnauthenticated: expireToken,
+      onUnauthenticated: handleRefusedToken,
     });
   const apiClient = buildApiClient(() => token);
   const { verifyPurchase, ...purchases } = createPurchases({
@@ -121,12 +129,12 @@ export function createSession({
 
   /** Runs the deletion listeners in subscription order, if an account's data is still to be deleted. */
   async function deleteAccountData() {
-    const { deletedAccountId } = store.getState();
+    const { deletedAccountId, keepsUnsentWork } = store.getState();
     if (deletedAccountId === null) return;
 
     try {
       for (const listener of deletionListeners)
-        await listener(deletedAccountId);
+        await listener(deletedAccountId, { keepsUnsentWork });
       store.setState({ deletedAccountId: null });
     } catch (error) {
       // The next launch tries again.
@@ -134,11 +142,22 @@ export function createSession({
     }
   }
 
-  async function deleteAccount() {
+  async function removeAccount({ keepsUnsentWork }) {
     const { user } = store.getState();
-    await apiClient.deleteMe();
-    await clearSession({ deletedAccountId: user.id });
+    if (user === null) return;
+
+    await clearSession({ deletedAccountId: user.id, keepsUnsentWork });
     await deleteAccountData();
+  }
+
+  async function deleteAccount() {
+    isDeletingAccount = true;
+    try {
+      await apiClient.deleteMe();
+      await removeAccount({ keepsUnsentWork: false });
+    } finally {
+      isDeletingAccount = false;
+    }
   }
 
   function subscribeToAccountDeletion(listener) {

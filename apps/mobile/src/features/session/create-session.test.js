@@ -52,5 +52,7 @@ test("an interrupted account deletion is finished at the next launch", async () 
 
   await resumeAccountDeletion(newServices);
 
-  expect(deleteData.mock.calls).toEqual([["user-1"]]);
+  expect(deleteData.mock.calls).toEqual([
+    ["user-1", { keepsUnsentWork: false }],
+  ]);
 });

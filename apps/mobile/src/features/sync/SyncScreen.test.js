@@ -59,6 +59,25 @@ test("another account's notices are not shown", async () => {
   expect(screen.getByText("Nothing waiting")).toBeOnTheScreen();
 });
 
+test("a deleted account's unsent work is shown signed out", async () => {
+  const services = await createSignedInServices("user-1");
+  const session = getSession(services);
+  await getMapData(services).storage.changeNotices({
+    notices: [buildRefusedItemNotice("Dam")],
+  });
+  session.store.setState({
+    status: "signedOut",
+    user: null,
+    deletedAccountId: "user-1",
+    keepsUnsentWork: true,
+  });
+  await session.deleteAccountData();
+
+  renderWithServices(<SyncScreen />, services);
+
+  expect(screen.getByText("Dam")).toBeOnTheScreen();
+});
+
 test("dismissing a notice keeps its content under Not sent", async () => {
   await renderRefusedItems(["Dam"]);
 

@@ -86,7 +86,9 @@ export function UnsentSheet({ notices, onClose }) {
   const count = notices.length;
   const entityName = describeEntity(notices[0]);
   // Another member's version replaces the user's newer one only when it is chosen by itself.
+  // A deleted account's edits are never sent as another's.
   const sendableNotices = notices
+    .filter(({ accountId }) => accountId !== null)
     .filter(({ isActorsWork }) => count === 1 || !isActorsWork)
     .filter(({ mapId }) => maps.some((map) => map.id === mapId && map.canEdit));
   const sending = useAction(async () => {
