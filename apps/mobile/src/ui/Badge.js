@@ -14,7 +14,12 @@ export function Badge({ label, icon, tone = "neutral", style }) {
     <View style={[styles.container, style]}>
       <View style={[styles.badge, { backgroundColor: theme[fill] }]}>
         {icon && <Icon icon={icon} size={15} color={content} />}
-        <Text variant="caption" color={content} style={styles.label}>
+        <Text
+          variant="caption"
+          color={content}
+          maxFontSizeMultiplier={1.3}
+          style={styles.label}
+        >
           {label}
         </Text>
       </View>

@@ -12,6 +12,7 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { FullWindowOverlay } from "react-native-screens";
 import { Sheet } from "./Sheet.js";
+import { FontScaleLimit } from "./Text.js";
 import { createThemedStyles } from "./theme.js";
 
 // On iOS a Modal is a view controller, and a picker or share sheet presented while it closes is
@@ -53,7 +54,10 @@ export function BottomSheet(props) {
             onAccessibilityEscape={props.onClose}
             style={[styles.sheetArea, { marginTop: insets.top + spacing.sm }]}
           >
-            <Sheet {...props} />
+            {/* A sheet scrolls, so the limit of the control that opened it does not apply. */}
+            <FontScaleLimit maxScale={Infinity}>
+              <Sheet {...props} />
+            </FontScaleLimit>
           </View>
         </KeyboardAvoidingView>
       </GestureHandlerRootView>

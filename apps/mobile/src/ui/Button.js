@@ -1,5 +1,5 @@
 import { radii, spacing } from "@flankline/core/design";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { Icon } from "./Icon.js";
 import { Spinner } from "./Progress.js";
 import { Text } from "./Text.js";
@@ -20,6 +20,9 @@ const VARIANT_TOKENS = {
   disabled: { fill: "colorSurfaceMuted", label: "colorBorderStrong" },
 };
 
+// With larger text, the buttons of a row need their icons' width for their labels.
+const MAX_ROW_ICON_FONT_SCALE = 1.1;
+
 /** A labelled button: `primary`, `secondary`, `outline`, `text`, `accent` or `danger`. `grow` fills a `ButtonRow`. */
 export function Button({
   label,
@@ -35,6 +38,8 @@ export function Button({
   const theme = useTheme();
   const tokens = VARIANT_TOKENS[disabled ? "disabled" : variant];
   const iconColor = tokens.icon ?? tokens.label;
+  const { fontScale } = useWindowDimensions();
+  const hasRoomForIcon = !grow || fontScale <= MAX_ROW_ICON_FONT_SCALE;
 
   return (
     <Touchable
@@ -55,7 +60,9 @@ export function Button({
       {...props}
     >
       {busy && <Spinner color={iconColor} />}
-      {icon && !busy && <Icon icon={icon} size={22} color={iconColor} />}
+      {icon && hasRoomForIcon && !busy && (
+        <Icon icon={icon} size={22} color={iconColor} />
+      )}
       <Text
         variant={small ? "control" : "headline"}
         color={disabled ? "colorTextSecondary" : tokens.label}

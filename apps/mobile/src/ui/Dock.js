@@ -1,7 +1,7 @@
 import { radii, spacing } from "@flankline/core/design";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { Text } from "./Text.js";
+import { FontScaleLimit, Text } from "./Text.js";
 import { CONTENT_COLUMN, createThemedStyles } from "./theme.js";
 
 /** Controls at the bottom of the screen, under a dark `readout` strip. */
@@ -11,15 +11,17 @@ export function Dock({ readout, children }) {
 
   return (
     <View style={styles.dock}>
-      {readout}
-      <View
-        style={[
-          styles.controls,
-          { paddingBottom: Math.max(insets.bottom, spacing.md) },
-        ]}
-      >
-        {children}
-      </View>
+      <FontScaleLimit>
+        {readout}
+        <View
+          style={[
+            styles.controls,
+            { paddingBottom: Math.max(insets.bottom, spacing.md) },
+          ]}
+        >
+          {children}
+        </View>
+      </FontScaleLimit>
     </View>
   );
 }

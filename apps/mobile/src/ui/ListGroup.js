@@ -67,7 +67,6 @@ export function Section({ title, detail, children }) {
             variant="label"
             color="colorTextSecondary"
             numberOfLines={2}
-            align="right"
             style={styles.detail}
           >
             {detail}
@@ -88,8 +87,9 @@ const useStyles = createThemedStyles((theme) => ({
   section: { gap: spacing.sm },
   heading: {
     flexDirection: "row",
+    flexWrap: "wrap",
     justifyContent: "space-between",
-    gap: spacing.md,
+    columnGap: spacing.md,
   },
   detail: { flexShrink: 1 },
 }));

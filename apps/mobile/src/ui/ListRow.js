@@ -9,6 +9,10 @@ import { Subtitle } from "./StatusLine.js";
 import { Text } from "./Text.js";
 import { createThemedStyles } from "./theme.js";
 import { Touchable } from "./Touchable.js";
+import { useIsLargeText } from "./use-is-large-text.js";
+
+// At this size a ten-figure grid reference stays on one line.
+const MAX_VALUE_FONT_SCALE = 1.7;
 
 /**
  * A row of a list. The whole row is the target when it has `onPress`.
@@ -17,7 +21,7 @@ import { Touchable } from "./Touchable.js";
  * @param {string} props.title
  * @param {import("react").ReactNode} [props.subtitle] Text, or an element such as `StatusLine`.
  * @param {import("react").ComponentType} [props.icon] A bare icon; `leading` takes any element.
- * @param {string} [props.value] Secondary text at the right.
+ * @param {string} [props.value] Secondary text at the right, or under the title at large text sizes.
  * @param {import("react").ReactNode} [props.trailing] A mark or badge, inside the target.
  * @param {import("react").ReactNode} [props.action] A button with its own target, beside the row's.
  */
@@ -38,6 +42,7 @@ export function ListRow({
   const inset = useContext(RowInsetContext);
   const Container = props.onPress ? Touchable : View;
   const titleColor = props.disabled ? "colorTextSecondary" : color;
+  const isStacked = useIsLargeText();
 
   return (
     <View
@@ -56,9 +61,10 @@ export function ListRow({
           <Text variant="headline" color={titleColor} numberOfLines={3}>
             {title}
           </Text>
+          {isStacked && <Subtitle>{value}</Subtitle>}
           <Subtitle>{subtitle}</Subtitle>
         </View>
-        {Boolean(value) && (
+        {Boolean(value) && !isStacked && (
           <Text color="colorTextSecondary" align="right" style={styles.value}>
             {value}
           </Text>
@@ -119,18 +125,30 @@ export function ValueRow({ label, value, icon, ...props }) {
   const styles = useStyles();
   const inset = useContext(RowInsetContext);
   const Container = props.onPress ? Touchable : View;
+  const isStacked = useIsLargeText();
 
   return (
     <Container
       style={[styles.valueRow, { paddingHorizontal: inset }]}
       {...props}
     >
-      <Text variant="label" color="colorTextSecondary" style={styles.value}>
-        {label}
-      </Text>
-      <Text weight={500} tabular align="right" style={styles.text}>
-        {value}
-      </Text>
+      <View style={[styles.text, !isStacked && styles.labelAndValue]}>
+        <Text
+          variant="label"
+          color="colorTextSecondary"
+          style={!isStacked && styles.value}
+        >
+          {label}
+        </Text>
+        <Text
+          weight={500}
+          tabular
+          maxFontSizeMultiplier={MAX_VALUE_FONT_SCALE}
+          style={!isStacked && styles.rightValue}
+        >
+          {value}
+        </Text>
+      </View>
       {icon && <Icon icon={icon} size={20} color="colorTextSecondary" />}
     </Container>
   );
@@ -155,6 +173,8 @@ const useStyles = createThemedStyles((theme) => ({
     paddingVertical: spacing.xs,
     flexDirection: "row",
     alignItems: "center",
-    gap: 10,
+    gap: spacing.sm,
   },
+  labelAndValue: { flexDirection: "row", alignItems: "center", gap: 6 },
+  rightValue: { flex: 1, textAlign: "right" },
 }));

@@ -20,7 +20,7 @@ export function OptionTile({ label, selected, style, children, ...props }) {
       {...props}
     >
       {children}
-      <Text variant="caption" align="center" numberOfLines={3}>
+      <Text variant="caption" align="center" maxFontSizeMultiplier={1.7}>
         {label}
       </Text>
       {selected && <Radio selected style={styles.tick} />}

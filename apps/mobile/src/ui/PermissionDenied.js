@@ -1,6 +1,6 @@
 import { spacing } from "@flankline/core/design";
 import Settings from "lucide-react-native/icons/settings";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useServices } from "../runtime/index.js";
 import { Button } from "./Button.js";
 import { IconTile } from "./IconTile.js";
@@ -9,11 +9,27 @@ import { ListGroup } from "./ListGroup.js";
 import { useStrings } from "./strings.js";
 import { Text } from "./Text.js";
 
+// In a shorter window, the illustration would push the steps out of view.
+const MIN_ILLUSTRATED_HEIGHT_PT = 780;
+
 /** Says what is blocked and lists the `steps` that allow it. In a step, `*words*` are emphasised. */
 export function PermissionDenied({ icon, title, message, steps }) {
+  const { height, fontScale } = useWindowDimensions();
+  const isIllustrated = height / fontScale >= MIN_ILLUSTRATED_HEIGHT_PT;
+
   return (
     <>
-      <Illustration icon={icon} warning />
+      {isIllustrated ? (
+        <Illustration icon={icon} warning />
+      ) : (
+        <IconTile
+          icon={icon}
+          size={76}
+          round
+          fill="colorWarningSurface"
+          color="colorWarning"
+        />
+      )}
       <View style={styles.text}>
         <Text role="heading" variant="titleLarge">
           {title}
@@ -46,7 +62,9 @@ function NumberedStep({ number, text }) {
   return (
     <View style={styles.step}>
       <IconTile size={32} round>
-        <Text weight={600}>{number}</Text>
+        <Text weight={600} maxFontSizeMultiplier={1.3}>
+          {number}
+        </Text>
       </IconTile>
       <Text style={styles.stepText}>
         {text.split("*").map((part, index) => (
@@ -63,6 +81,7 @@ const styles = StyleSheet.create({
   text: { gap: spacing.sm },
   step: {
     minHeight: 56,
+    paddingVertical: spacing.sm,
     flexDirection: "row",
     alignItems: "center",
     gap: spacing.md,

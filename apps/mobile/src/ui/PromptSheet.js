@@ -16,6 +16,7 @@ export function PromptSheet({
   optional,
   validate,
   submitLabel,
+  submitIcon = Check,
   describeError,
   onSubmit,
   onClose,
@@ -51,7 +52,7 @@ export function PromptSheet({
       onClose={onClose}
       footer={
         <Button
-          icon={Check}
+          icon={submitIcon}
           label={submitLabel ?? t("save")}
           busy={formState.isSubmitting}
           onPress={submitText}

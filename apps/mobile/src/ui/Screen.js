@@ -4,11 +4,13 @@ import ArrowLeft from "lucide-react-native/icons/arrow-left";
 import X from "lucide-react-native/icons/x";
 import { KeyboardAvoidingView, ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { Footer } from "./Footer.js";
 import { IconButton } from "./IconButton.js";
 import { SnackbarHost } from "./Snackbar.js";
 import { useStrings } from "./strings.js";
 import { Text } from "./Text.js";
 import { CONTENT_COLUMN, createThemedStyles } from "./theme.js";
+import { useScrollOverflow } from "./use-scroll-overflow.js";
 
 /** Returns a function that leaves the screen, also when a link opened it with no history. */
 export function useGoBack() {
@@ -61,6 +63,7 @@ export function Screen({
 }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const { isOverflowing, scrollProps } = useScrollOverflow();
   const safeAreaPadding = {
     paddingTop: insets.top,
     paddingBottom: Math.max(insets.bottom, spacing.md),
@@ -78,6 +81,7 @@ export function Screen({
             <ScrollView
               keyboardShouldPersistTaps="handled"
               contentContainerStyle={styles.content}
+              {...scrollProps}
             >
               {children}
             </ScrollView>
@@ -86,7 +90,7 @@ export function Screen({
           )}
           <SnackbarHost />
         </View>
-        {footer && <View style={styles.footer}>{footer}</View>}
+        {footer && <Footer divided={isOverflowing}>{footer}</Footer>}
       </View>
     </KeyboardAvoidingView>
   );
@@ -112,11 +116,5 @@ const useStyles = createThemedStyles((theme) => ({
     paddingTop: spacing.xs,
     paddingBottom: spacing.lg,
     gap: spacing.lg,
-  },
-  footer: {
-    paddingHorizontal: spacing.lg,
-    paddingTop: spacing.sm,
-    paddingBottom: spacing.xs,
-    gap: spacing.sm,
   },
 }));

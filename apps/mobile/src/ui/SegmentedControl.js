@@ -29,7 +29,7 @@ export function SegmentedControl({ label, options, value, onChange, style }) {
               {option.icon && (
                 <Icon icon={option.icon} size={18} color={color} />
               )}
-              <Text variant="control" color={color}>
+              <Text variant="control" color={color} maxFontSizeMultiplier={1.4}>
                 {option.label}
               </Text>
             </View>

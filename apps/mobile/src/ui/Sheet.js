@@ -9,12 +9,14 @@ import Animated, {
 } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useEffect } from "react";
+import { Footer } from "./Footer.js";
 import { IconButton } from "./IconButton.js";
 import { RowInsetContext } from "./ListGroup.js";
 import { Subtitle } from "./StatusLine.js";
 import { useStrings } from "./strings.js";
-import { Text } from "./Text.js";
+import { FontScaleLimit, Text } from "./Text.js";
 import { CONTENT_COLUMN, createThemedStyles } from "./theme.js";
+import { useScrollOverflow } from "./use-scroll-overflow.js";
 
 const ENTRY_OFFSET_PT = 48;
 const CLOSE_DRAG_DISTANCE_PT = 80;
@@ -59,6 +61,7 @@ export function Sheet({
   const styles = useStyles();
   const t = useStrings();
   const insets = useSafeAreaInsets();
+  const { isOverflowing, scrollProps } = useScrollOverflow();
   const { animatedStyle, dragGesture } = useSheetMotion(onClose);
 
   return (
@@ -79,7 +82,9 @@ export function Sheet({
               <Text role="heading" variant="title" numberOfLines={3}>
                 {title}
               </Text>
-              <Subtitle>{subtitle}</Subtitle>
+              <FontScaleLimit maxScale={1.4}>
+                <Subtitle>{subtitle}</Subtitle>
+              </FontScaleLimit>
             </View>
             <IconButton
               icon={X}
@@ -96,6 +101,7 @@ export function Sheet({
           <ScrollView
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.content}
+            {...scrollProps}
           >
             {children}
           </ScrollView>
@@ -103,7 +109,7 @@ export function Sheet({
           children
         )}
       </RowInsetContext>
-      {footer && <View style={styles.footer}>{footer}</View>}
+      {footer && <Footer divided={isOverflowing}>{footer}</Footer>}
     </Animated.View>
   );
 }
@@ -137,11 +143,5 @@ const useStyles = createThemedStyles((theme) => ({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.xs,
     gap: spacing.md,
-  },
-  footer: {
-    paddingHorizontal: spacing.lg,
-    paddingTop: spacing.sm,
-    paddingBottom: spacing.xs,
-    gap: spacing.sm,
   },
 }));

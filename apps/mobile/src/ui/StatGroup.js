@@ -1,15 +1,15 @@
 import { spacing } from "@flankline/core/design";
 import { splitQuantity } from "@flankline/core/units";
 import { View } from "react-native";
-import { Text } from "./Text.js";
+import { FontScaleLimit, Text } from "./Text.js";
 import { createThemedStyles } from "./theme.js";
 
-/** Figures side by side. Each stat is `{ label, value }`; what follows the first space of `value` is its unit. */
-export function StatGroup({ stats }) {
+/** Figures side by side, or in a column if `vertical`. Each stat is `{ label, value }`; what follows the first space of `value` is its unit. */
+export function StatGroup({ stats, vertical }) {
   const styles = useStyles();
 
   return (
-    <View style={styles.group}>
+    <View style={vertical ? styles.column : styles.group}>
       {stats.map((stat, index) => {
         const { value, unit } = splitQuantity(stat.value);
 
@@ -17,17 +17,19 @@ export function StatGroup({ stats }) {
           <View
             key={stat.label}
             accessible
-            style={[styles.stat, index > 0 && styles.divided]}
+            style={!vertical && [styles.stat, index > 0 && styles.divided]}
           >
-            <Text variant="label" color="colorTextSecondary">
-              {stat.label}
-            </Text>
-            <Text variant="title" tabular>
-              {value}
-              {unit !== "" && (
-                <Text variant="label" weight={500}>{` ${unit}`}</Text>
-              )}
-            </Text>
+            <FontScaleLimit>
+              <Text variant="label" color="colorTextSecondary">
+                {stat.label}
+              </Text>
+              <Text variant="title" tabular>
+                {value}
+                {unit !== "" && (
+                  <Text variant="label" weight={500}>{` ${unit}`}</Text>
+                )}
+              </Text>
+            </FontScaleLimit>
           </View>
         );
       })}
@@ -37,6 +39,7 @@ export function StatGroup({ stats }) {
 
 const useStyles = createThemedStyles((theme) => ({
   group: { flexDirection: "row", flexWrap: "wrap", rowGap: spacing.sm },
+  column: { minWidth: 104, justifyContent: "center", gap: spacing.sm },
   stat: {
     flexGrow: 1,
     minWidth: "28%",

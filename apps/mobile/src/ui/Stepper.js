@@ -1,6 +1,7 @@
 import { radii, spacing } from "@flankline/core/design";
 import Minus from "lucide-react-native/icons/minus";
 import Plus from "lucide-react-native/icons/plus";
+import { useState } from "react";
 import { View } from "react-native";
 import { IconButton } from "./IconButton.js";
 import { useStrings } from "./strings.js";
@@ -8,9 +9,15 @@ import { TextInput } from "./TextField.js";
 import { createThemedStyles } from "./theme.js";
 
 /** A number typed as text (`value`, `onChangeText`) or stepped by `onStep(-1 | 1)`. */
-export function Stepper({ label, invalid, onStep, ...inputProps }) {
+export function Stepper({ label, invalid, onStep, onBlur, ...inputProps }) {
   const styles = useStyles();
   const t = useStrings();
+  const [isFocused, setIsFocused] = useState(false);
+
+  function handleBlur(blurEvent) {
+    setIsFocused(false);
+    onBlur?.(blurEvent);
+  }
 
   return (
     <View style={styles.stepper}>
@@ -27,7 +34,13 @@ export function Stepper({ label, invalid, onStep, ...inputProps }) {
         keyboardType="decimal-pad"
         selectTextOnFocus
         maxFontSizeMultiplier={1.3}
-        style={[styles.input, invalid && styles.invalid]}
+        onFocus={() => setIsFocused(true)}
+        onBlur={handleBlur}
+        style={[
+          styles.input,
+          isFocused && styles.focused,
+          invalid && styles.invalid,
+        ]}
         {...inputProps}
       />
       <IconButton
@@ -51,5 +64,6 @@ const useStyles = createThemedStyles((theme) => ({
     borderWidth: 1.5,
     borderColor: theme.colorBorderStrong,
   },
+  focused: { borderWidth: 2, borderColor: theme.colorPrimary },
   invalid: { borderWidth: 2, borderColor: theme.colorWarning },
 }));

@@ -63,6 +63,7 @@ export function TextField({
         {icon && <Icon icon={icon} size={22} />}
         <TextInput
           aria-label={label ?? inputProps.placeholder}
+          maxFontSizeMultiplier={filled ? 1.5 : 2}
           onFocus={() => setIsFocused(true)}
           onBlur={handleBlur}
           style={[styles.input, inputProps.multiline && styles.multiline]}

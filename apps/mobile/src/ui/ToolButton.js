@@ -5,18 +5,19 @@ import { Text } from "./Text.js";
 import { createThemedStyles } from "./theme.js";
 import { Touchable } from "./Touchable.js";
 
-/** An icon above a caption. `selected` fills it in hi-vis; `filled` gives it a muted fill. */
+/** An icon above a caption. `selected` marks the chosen tool, `running` fills it in hi-vis in both themes, and `filled` gives it a muted fill. */
 export function ToolButton({
   icon,
   label,
   selected,
+  running,
   filled,
   color = "colorText",
   style,
   ...props
 }) {
   const styles = useStyles();
-  const contentColor = selected ? "colorOnAccent" : color;
+  const contentColor = running ? "colorOnAccent" : color;
 
   return (
     <Touchable
@@ -25,6 +26,7 @@ export function ToolButton({
         styles.button,
         filled && styles.filled,
         selected && styles.selected,
+        running && styles.running,
         style,
       ]}
       {...props}
@@ -61,7 +63,12 @@ const useStyles = createThemedStyles((theme) => ({
     borderColor: "transparent",
   },
   filled: { backgroundColor: theme.colorSurfaceMuted },
+  // In the dark theme a hi-vis fill is the primary button's.
   selected: {
+    backgroundColor: theme.isDark ? theme.colorSelected : theme.colorAccent,
+    borderColor: theme.colorPrimary,
+  },
+  running: {
     backgroundColor: theme.colorAccent,
     borderColor: theme.colorPrimary,
   },

@@ -35,7 +35,7 @@ export { SnackbarHost, useSnackbar } from "./Snackbar.js";
 export { StatGroup } from "./StatGroup.js";
 export { StatusLine, Subtitle } from "./StatusLine.js";
 export { Stepper } from "./Stepper.js";
-export { Text } from "./Text.js";
+export { FontScaleLimit, Text } from "./Text.js";
 export { TextField, TextInput } from "./TextField.js";
 export {
   CONTENT_COLUMN,

@@ -11,6 +11,7 @@ import List from "lucide-react-native/icons/list";
 import LogIn from "lucide-react-native/icons/log-in";
 import MapIcon from "lucide-react-native/icons/map";
 import QrCode from "lucide-react-native/icons/qr-code";
+import Radio from "lucide-react-native/icons/radio";
 import RadioTower from "lucide-react-native/icons/radio-tower";
 import Route from "lucide-react-native/icons/route";
 import Settings from "lucide-react-native/icons/settings";
@@ -91,7 +92,7 @@ export function MenuSheet({ onClose }) {
               variant="control"
               numberOfLines={1}
               adjustsFontSizeToFit
-              maxFontSizeMultiplier={1.4}
+              maxFontSizeMultiplier={1.3}
             >
               {t(`menu.${textKey}`)}
             </Text>
@@ -152,7 +153,7 @@ function SharingRows({ onOpenRoute }) {
   return (
     <ListGroup>
       {isShared && map.state === "active" && (
-        <LocationSharingRow mapId={map.id} />
+        <LocationSharingRow mapId={map.id} icon={Radio} />
       )}
       <ListRow
         icon={QrCode}

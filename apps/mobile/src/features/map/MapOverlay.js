@@ -10,6 +10,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useInstanceState } from "../../runtime/index.js";
 import {
   CONTENT_COLUMN,
+  FontScaleLimit,
   Sheet,
   SnackbarHost,
   useBackHandler,
@@ -84,30 +85,32 @@ export function MapOverlay({
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.overlay}>
       {crosshair && <Crosshair />}
-      <View style={[styles.header, { paddingTop: insets.top + spacing.sm }]}>
-        {header}
-      </View>
-      <View onLayout={handleLayout} style={styles.mapArea}>
-        <View style={styles.topRow}>
-          <View style={styles.notices}>{notices}</View>
-          {hasRoomForControls && <NorthButton isAlwaysShown={!activePanel} />}
+      <FontScaleLimit>
+        <View style={[styles.header, { paddingTop: insets.top + spacing.sm }]}>
+          {header}
         </View>
-        <View style={styles.bottomColumn}>
-          {children}
-          {hasRoomForControls && (
-            <View
-              style={[
-                styles.bottomRow,
-                !footer && { marginBottom: insets.bottom },
-              ]}
-            >
-              <ScaleBar units={units} />
-              {locateButton}
-            </View>
-          )}
+        <View onLayout={handleLayout} style={styles.mapArea}>
+          <View style={styles.topRow}>
+            <View style={styles.notices}>{notices}</View>
+            {hasRoomForControls && <NorthButton isAlwaysShown={!activePanel} />}
+          </View>
+          <View style={styles.bottomColumn}>
+            {children}
+            {hasRoomForControls && (
+              <View
+                style={[
+                  styles.bottomRow,
+                  !footer && { marginBottom: insets.bottom },
+                ]}
+              >
+                <ScaleBar units={units} />
+                {locateButton}
+              </View>
+            )}
+          </View>
+          <SnackbarHost />
         </View>
-        <SnackbarHost />
-      </View>
+      </FontScaleLimit>
       <View style={styles.footer}>{footer}</View>
     </KeyboardAvoidingView>
   );

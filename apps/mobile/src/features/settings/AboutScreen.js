@@ -4,13 +4,13 @@ import { useServices } from "../../runtime/index.js";
 import {
   Banner,
   Button,
+  Icon,
   ListGroup,
   ListRow,
   Logo,
   Screen,
   Section,
   Subtitle,
-  ValueRow,
 } from "../../ui/index.js";
 import { CREDITS } from "./credits.js";
 import { useStrings } from "./strings.js";
@@ -50,11 +50,18 @@ export function AboutScreen() {
       <Section title={t("about.libraries")}>
         <ListGroup>
           {CREDITS.map(({ name, licence, url }) => (
-            <ValueRow
+            <ListRow
               key={name}
-              label={name}
-              value={licence}
-              icon={ExternalLink}
+              title={name}
+              role="link"
+              subtitle={licence}
+              trailing={
+                <Icon
+                  icon={ExternalLink}
+                  size={20}
+                  color="colorTextSecondary"
+                />
+              }
               onPress={() => linking.openUrl(url)}
             />
           ))}

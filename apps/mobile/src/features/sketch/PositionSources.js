@@ -7,9 +7,6 @@ import { createThemedStyles, Icon, Text, Touchable } from "../../ui/index.js";
 import { CoordinateSheet } from "./CoordinateSheet.js";
 import { useStrings } from "./strings.js";
 
-/** Any larger, and the buttons would wrap and cover the crosshair. */
-const MAX_FONT_SCALE = 1.3;
-
 /** The buttons over the map that place a vertex at the user's position or at a typed coordinate. */
 export function PositionSources({ onOwnPosition, onCoordinate }) {
   const t = useStrings();
@@ -44,9 +41,7 @@ function SourceButton({ icon, label, onPress }) {
   return (
     <Touchable style={styles.button} onPress={onPress}>
       <Icon icon={icon} size={22} />
-      <Text variant="control" maxFontSizeMultiplier={MAX_FONT_SCALE}>
-        {label}
-      </Text>
+      <Text variant="control">{label}</Text>
     </Touchable>
   );
 }

@@ -15,7 +15,7 @@ export function RecordToolButton() {
     <>
       {hasTrack ? (
         <ToolButton
-          selected
+          running
           icon={CircleStop}
           label={t("stop")}
           haptic="impact"
