@@ -5,6 +5,7 @@ export {
   getCombinedBounds,
   getItemBounds,
   getItemCentre,
+  isItemSelfCrossing,
 } from "./item-geometry.js";
 export {
   buildItemIcon,

@@ -7,6 +7,7 @@ import {
 import { measureBox } from "./boxes.js";
 import { findPathMidpoint } from "./line-patterns.js";
 import { getEntryPaths, indexItem } from "./scene-index.js";
+import { findSelfCrossing } from "./segments.js";
 
 /** Returns the middle of the widest run inside a polygon at half its height. A centroid can fall outside. */
 export function findInteriorPoint(rings) {
@@ -69,4 +70,11 @@ export function getCombinedBounds(items) {
       [east, north],
     ]);
   return getCoordinateBounds(corners);
+}
+
+/** Tests whether an item's outline crosses itself. Its area is then wrong, because its lobes cancel out. */
+export function isItemSelfCrossing({ type, geometry }) {
+  return (
+    type === "polygon" && findSelfCrossing(geometry.coordinates[0]) !== null
+  );
 }

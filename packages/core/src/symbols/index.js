@@ -1,6 +1,7 @@
 export { STAMPS } from "./catalogue/stamps.js";
 export { getItemColour, ITEM_COLOURS } from "./item-colours.js";
 export {
+  buildStatusChanges,
   describeItemSymbol,
   formatStatus,
   getItemBand,

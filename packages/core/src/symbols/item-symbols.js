@@ -54,6 +54,11 @@ export function getItemBand(item) {
   return listItemBands(item).find(({ status }) => status === item.status);
 }
 
+/** Returns the changes that give `item` one of `listStatusOptions`. An NWCG item keeps its Band. */
+export function buildStatusChanges(item, { symbolCode, status }) {
+  return { symbolCode, status: status ?? item.status };
+}
+
 /** Formats a status for display: "Not defendable". */
 export function formatStatus(status) {
   return status[0].toUpperCase() + status.slice(1).replaceAll("-", " ");

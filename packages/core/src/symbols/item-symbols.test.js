@@ -1,6 +1,11 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { describeItemSymbol, getItemStroke } from "./item-symbols.js";
+import {
+  buildStatusChanges,
+  describeItemSymbol,
+  getItemStroke,
+} from "./item-symbols.js";
+import { listStatusOptions } from "./symbol-catalogue.js";
 
 test("describeItemSymbol names the status", () => {
   assert.equal(
@@ -65,4 +70,18 @@ test("describeItemSymbol names an NWCG repair status", () => {
     }),
     "Culvert (repair needed)",
   );
+});
+
+test("completing a planned NWCG line keeps its band", () => {
+  const item = {
+    type: "line",
+    symbolCode: "nwcg-planned-dozer-line",
+    status: "primary",
+  };
+  const [, completedOption] = listStatusOptions(item.symbolCode);
+
+  assert.deepEqual(buildStatusChanges(item, completedOption), {
+    symbolCode: "nwcg-completed-dozer-line",
+    status: "primary",
+  });
 });

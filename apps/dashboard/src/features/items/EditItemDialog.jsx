@@ -1,4 +1,5 @@
 import {
+  buildStatusChanges,
   describeItemSymbol,
   formatStatus,
   getItemStatus,
@@ -40,7 +41,7 @@ function StatusSelect({ item, onChange }) {
         ({ symbolCode, status }) =>
           symbolCode === item.symbolCode && status === getItemStatus(item),
       )}
-      onChange={({ symbolCode, status }) => onChange({ symbolCode, status })}
+      onChange={(option) => onChange(buildStatusChanges(item, option))}
     />
   );
 }

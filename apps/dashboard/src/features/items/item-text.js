@@ -1,6 +1,6 @@
 import { formatCoordinateParts } from "@flankline/core/coordinates";
 import { measureGeometry } from "@flankline/core/measurement";
-import { getItemCentre } from "@flankline/core/scene";
+import { getItemCentre, isItemSelfCrossing } from "@flankline/core/scene";
 import { describeItemSymbol } from "@flankline/core/symbols";
 
 const MEASUREMENT_KEYS = ["lengthM", "areaM2", "perimeterM", "radiusM"];
@@ -13,6 +13,7 @@ export function getItemTitle(item) {
 /** The measurements that apply to an item, the main one first, as `{ key, value }`. */
 export function listItemMeasurements(item, { formatDistance, formatArea }) {
   const measurements = measureGeometry(item);
+  if (isItemSelfCrossing(item)) delete measurements.areaM2;
 
   return MEASUREMENT_KEYS.filter((key) => key in measurements).map((key) => ({
     key,

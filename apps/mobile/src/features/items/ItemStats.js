@@ -4,7 +4,7 @@ import {
 } from "@flankline/core/measurement";
 import {
   findNearestItemPosition,
-  findSelfCrossing,
+  isItemSelfCrossing,
 } from "@flankline/core/scene";
 import { getItemSymbol } from "@flankline/core/symbols";
 import { formatBearing } from "@flankline/core/units";
@@ -25,12 +25,7 @@ export function ItemStats({ item }) {
     () => measureGeometry(item),
     [item],
   );
-  const isCrossed = useMemo(
-    () =>
-      item.type === "polygon" &&
-      findSelfCrossing(item.geometry.coordinates[0]) !== null,
-    [item],
-  );
+  const isCrossed = useMemo(() => isItemSelfCrossing(item), [item]);
 
   const nearest = useMemo(
     () => fix && findNearestItemPosition(item, fix),
