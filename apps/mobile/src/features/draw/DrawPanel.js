@@ -44,6 +44,9 @@ function DraftStarter({ itemId, position, name }) {
 
   const startUnlessUnfinished = useEffectEvent(() => {
     if (!drawing.hasUnsavedWork()) startRequestedDraft();
+    // `DraftConflict` has no crosshair for the dashed leg to run to.
+    else if (hasConflict)
+      drawing.changeSketch((sketch) => ({ ...sketch, isAiming: false }));
   });
   useLayoutEffect(() => startUnlessUnfinished(), []);
 

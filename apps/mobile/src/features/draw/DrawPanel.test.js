@@ -5,6 +5,7 @@ import { createTestServices } from "../../../test/services.js";
 import { getMapData, startMapData } from "../map-data/index.js";
 import { getPositionTracker } from "../position/index.js";
 import { startSession } from "../session/index.js";
+import { getDrawing } from "./drawing-instance.js";
 import { DrawPanel } from "./DrawPanel.js";
 
 const NOW_MS = 1_800_000_000_000;
@@ -150,4 +151,22 @@ test("a drawing that an archived map refuses leads to the other maps", async () 
   await pressControl("Switch map");
 
   expect(await screen.findByText("Maps")).toBeOnTheScreen();
+});
+
+test("an unfinished drawing has no leg to the crosshair while it blocks a new one", async () => {
+  const services = await createTestServices();
+  await startSession(services);
+  await startMapData(services);
+  const drawing = getDrawing(services);
+  drawing.startNewItem({});
+  drawing.changeSketch((sketch) => ({
+    ...sketch,
+    type: "line",
+    vertices: [[134, -27]],
+    isAiming: true,
+  }));
+
+  renderWithServices(<DrawPanel position={{ lat: -28, lon: 135 }} />, services);
+
+  expect(drawing.getDraft().sketch.isAiming).toBe(false);
 });

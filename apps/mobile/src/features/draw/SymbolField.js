@@ -23,7 +23,11 @@ import {
 } from "../scene/index.js";
 import { useRecentSymbols } from "./drawing-instance.js";
 import { useStrings } from "./strings.js";
-import { buildSymbolFields, suggestSymbols } from "./symbol-suggestions.js";
+import {
+  buildSymbolFields,
+  countSymbolColumns,
+  suggestSymbols,
+} from "./symbol-suggestions.js";
 
 const BEARING_STEP_DEG = 5;
 
@@ -41,6 +45,8 @@ export function SymbolField({ item, isNewItem, onChange }) {
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const { type, colour } = item;
   const selectedCode = selectedSymbol?.code;
+  const symbols = suggestSymbols({ set, type, recentSymbols, selectedCode });
+  const maxColumnCount = countSymbolColumns(symbols);
 
   function selectSymbol({ code }, chosenSet) {
     if (code !== selectedCode) onChange(buildSymbolFields(type, code));
@@ -54,28 +60,29 @@ export function SymbolField({ item, isNewItem, onChange }) {
     <Section title={t("form.symbol")} detail={selectedSymbol?.name}>
       <SymbolSetControl value={set} onChange={setSet} />
       <TileGrid label={t("form.symbol")}>
-        {suggestSymbols({ set, type, recentSymbols, selectedCode }).map(
-          (symbol) => (
-            <SymbolTile
-              key={symbol.code}
-              item={
-                symbol === selectedSymbol
-                  ? item
-                  : { type, symbolCode: symbol.code }
-              }
-              label={symbol.name}
-              selected={symbol === selectedSymbol}
-              onPress={() => selectSymbol(symbol, set)}
-            />
-          ),
-        )}
+        {symbols.map((symbol) => (
+          <SymbolTile
+            key={symbol.code}
+            maxColumnCount={maxColumnCount}
+            item={
+              symbol === selectedSymbol
+                ? item
+                : { type, symbolCode: symbol.code }
+            }
+            label={symbol.name}
+            selected={symbol === selectedSymbol}
+            onPress={() => selectSymbol(symbol, set)}
+          />
+        ))}
         <SymbolTile
+          maxColumnCount={maxColumnCount}
           item={{ type, colour }}
           label={t("form.plain")}
           selected={!selectedSymbol}
           onPress={() => onChange(buildSymbolFields(type, null))}
         />
         <GridTile
+          maxColumnCount={maxColumnCount}
           role="button"
           aria-checked={undefined}
           label={t("form.seeAll")}

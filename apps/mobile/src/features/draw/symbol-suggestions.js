@@ -8,6 +8,9 @@ import {
 
 const MAX_RECENT_COUNT = 60;
 const SUGGESTION_COUNT = 6;
+// What a tile holds when four share a phone's width.
+const MAX_NARROW_NAME_LENGTH = 20;
+const MAX_NARROW_WORD_LENGTH = 10;
 
 /** What a crew most often marks, offered until their own recent symbols replace it. */
 const COMMON_POINT_CODES = [
@@ -63,6 +66,16 @@ export function suggestSymbols({ set, type, recentSymbols, selectedCode }) {
   return (
     isSelectionHidden ? [selectedCode, ...codes.slice(0, -1)] : codes
   ).map(getSymbol);
+}
+
+/** Returns how many tiles of `symbols` fit in a row, with no name split inside a word. */
+export function countSymbolColumns(symbols) {
+  const hasLongName = symbols.some(
+    ({ name }) =>
+      name.length > MAX_NARROW_NAME_LENGTH ||
+      name.split(" ").some((word) => word.length > MAX_NARROW_WORD_LENGTH),
+  );
+  return hasLongName ? 3 : 4;
 }
 
 /** Returns the fields that choosing `symbolCode`, or null for a plain item, sets. */

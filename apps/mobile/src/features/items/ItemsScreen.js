@@ -1,5 +1,9 @@
+import Droplet from "lucide-react-native/icons/droplet";
+import Flame from "lucide-react-native/icons/flame";
 import MapPin from "lucide-react-native/icons/map-pin";
 import PencilLine from "lucide-react-native/icons/pencil-line";
+import Spline from "lucide-react-native/icons/spline";
+import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import { Button, EmptyState, Screen, SkeletonRows } from "../../ui/index.js";
 import {
   useCurrentMap,
@@ -41,8 +45,9 @@ export function ItemsScreen() {
       >
         <EmptyState
           icon={MapPin}
+          satelliteIcons={[Flame, Spline, Droplet, TriangleAlert]}
           title={t("list.emptyTitle")}
-          message={t("list.emptyMessage", { mapName: map.name })}
+          message={t("list.emptyMessage")}
         />
       </Screen>
     );

@@ -39,7 +39,7 @@ export const useStrings = defineStrings("items", {
     title: "Items",
     filter: "Name, symbol or notes",
     sortBy: "Sort by",
-    orders: { distance: "Nearest", recent: "Newest", name: "Name" },
+    orders: { distance: "Nearest", recent: "Newest", name: "A to Z" },
     count_one: "1 item",
     count_other: "{{count}} items",
     filteredCount: "{{matchCount}} of {{itemCount}}",
@@ -48,7 +48,8 @@ export const useStrings = defineStrings("items", {
     noMatch: "No item matches",
     noMatchHint: "Try a shorter word.",
     emptyTitle: "No items yet",
-    emptyMessage: "Points, lines and areas on {{mapName}} are listed here.",
+    emptyMessage:
+      "Fire edges, control lines, water points and hazards on this map are listed here, nearest first.",
     draw: "Draw an item",
   },
 });

@@ -54,9 +54,12 @@ export function GridTile({ maxColumnCount = 4, ...props }) {
 }
 
 /** A `GridTile` that shows how `item` is drawn. */
-export function SymbolTile({ item, ...props }) {
+export function SymbolTile({ item, label, ...props }) {
+  // This is the only word of a symbol name that is wider than a tile.
+  const shortLabel = label.replace("Communications", "Comms");
+
   return (
-    <GridTile {...props}>
+    <GridTile label={shortLabel} {...props}>
       <SymbolIcon item={item} size={ICON_SIZE_PT} width={SAMPLE_WIDTH_PT} />
     </GridTile>
   );
@@ -70,7 +73,6 @@ const styles = StyleSheet.create({
     justifyContent: "flex-start",
     gap: 2,
     paddingTop: 6,
-    paddingBottom: 2,
     paddingHorizontal: 0,
   },
 });
