@@ -1,3 +1,5 @@
+import pLimit from "p-limit";
+
 /**
  * @typedef {object} Queries
  * @property {(sql: string, params?: unknown[]) => Promise<object[]>} all
@@ -15,8 +17,8 @@
  * @returns {Queries & { transaction: <T>(callback: (transaction: Queries) => Promise<T>) => Promise<T> }}
  */
 export function createDatabase(openConnection) {
+  const runExclusively = pLimit(1);
   let connection;
-  let queueTail = Promise.resolve();
 
   const queries = {
     all: (sql, params = []) => connection.getAllAsync(sql, params),
@@ -26,13 +28,10 @@ export function createDatabase(openConnection) {
   };
 
   function enqueueOperation(operation) {
-    const result = queueTail.then(async () => {
+    return runExclusively(async () => {
       connection ??= await openConnection();
       return operation();
     });
-    // The caller receives the rejection; the queue continues.
-    queueTail = result.catch(() => {});
-    return result;
   }
 
   async function runTransaction(callback) {

@@ -1,3 +1,4 @@
+import pLimit from "p-limit";
 import { getPhotoPath } from "../storage/create-photo-files.js";
 
 /** Fetches other members' photos, one at a time so that edits keep their share of a weak signal. */
@@ -9,11 +10,11 @@ export function createPhotoDownloads({
 }) {
   // Photos whose file the server does not have, which must not hold up a map's other photos.
   const unavailableIds = new Set();
-  let lastDownload = Promise.resolve();
+  const runExclusively = pLimit(1);
 
   /** Resolves once the photo's files are on this phone. */
   function downloadPhoto({ id, mapId }, { signal } = {}) {
-    const download = lastDownload.then(async () => {
+    return runExclusively(async () => {
       if (signal?.aborted)
         throw Object.assign(new Error(`download of photo ${id} was aborted`), {
           name: "AbortError",
@@ -24,8 +25,6 @@ export function createPhotoDownloads({
           await apiClient.downloadPhoto(mapId, id),
         );
     });
-    lastDownload = Promise.allSettled([download]);
-    return download;
   }
 
   async function listMissingPhotos(mapId) {

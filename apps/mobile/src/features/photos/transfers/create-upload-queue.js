@@ -1,4 +1,5 @@
 import { computeBackoffMs } from "@flankline/core/sync";
+import pLimit from "p-limit";
 import { createStore } from "zustand/vanilla";
 import { getPhotoPath } from "../storage/create-photo-files.js";
 import { listPendingUploads } from "./list-pending-uploads.js";
@@ -26,11 +27,11 @@ export function createUploadQueue({
   }));
   // A map reports `isUploaded` only after its next pull.
   const sentKeys = new Set();
+  const runExclusively = pLimit(1);
   let failureCount = 0;
   let retryTimer = null;
   let isStarted = false;
   let isRefreshQueued = false;
-  let refreshing = Promise.resolve();
 
   async function sendPhoto({ id: photoId, mapId }) {
     const uri = fileSystem.getUri(getPhotoPath({ photoId }, "display"));
@@ -96,9 +97,7 @@ export function createUploadQueue({
   function queueRefresh() {
     if (isRefreshQueued) return;
     isRefreshQueued = true;
-    refreshing = refreshing
-      .then(refreshPhotos)
-      .catch(errorReporter.reportError);
+    runExclusively(refreshPhotos).catch(errorReporter.reportError);
   }
 
   function retryUploads() {
