@@ -6,6 +6,7 @@ import { Text } from "./Text.js";
 import { useTheme } from "./theme.js";
 import { TONE_TOKENS } from "./tones.js";
 import { Touchable } from "./Touchable.js";
+import { useIsLargeText } from "./use-is-large-text.js";
 
 /** A notice that stays until its cause is gone. `action` is `{ label, onPress }`; `floating` suits the map. */
 export function Banner({
@@ -20,6 +21,22 @@ export function Banner({
 }) {
   const theme = useTheme();
   const { fill, content } = TONE_TOKENS[tone];
+  const isLargeText = useIsLargeText();
+
+  const button = action && (
+    <Touchable
+      onPress={action.onPress}
+      style={[
+        styles.action,
+        isLargeText ? styles.below : styles.beside,
+        { borderColor: theme[content] },
+      ]}
+    >
+      <Text variant="control" color={content} align="center">
+        {action.label}
+      </Text>
+    </Touchable>
+  );
 
   return (
     <View
@@ -39,22 +56,9 @@ export function Banner({
         </Text>
         {Boolean(message) && <Text variant="label">{message}</Text>}
         {children}
+        {isLargeText && button}
       </View>
-      {action && (
-        <Touchable
-          onPress={action.onPress}
-          style={[styles.action, { borderColor: theme[content] }]}
-        >
-          <Text
-            maxFontSizeMultiplier={1.3}
-            variant="control"
-            color={content}
-            align="center"
-          >
-            {action.label}
-          </Text>
-        </Touchable>
-      )}
+      {!isLargeText && button}
     </View>
   );
 }
@@ -68,10 +72,10 @@ const styles = StyleSheet.create({
     gap: spacing.md,
   },
   text: { flex: 1, gap: 2 },
+  beside: { alignSelf: "center", maxWidth: "32%" },
+  below: { alignSelf: "flex-start", marginTop: spacing.sm },
   action: {
-    alignSelf: "center",
     minHeight: 48,
-    maxWidth: "32%",
     paddingHorizontal: spacing.md,
     justifyContent: "center",
     borderRadius: radii.md,

@@ -36,7 +36,7 @@ export function AppBar({ title, closeIcon, onBack, actions, color }) {
         role={title ? "heading" : undefined}
         variant="title"
         color={color}
-        numberOfLines={1}
+        numberOfLines={2}
         style={styles.fill}
       >
         {title}

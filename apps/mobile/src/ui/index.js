@@ -48,4 +48,5 @@ export { Touchable } from "./Touchable.js";
 export { FONT_ASSETS, getFontStyle } from "./typography.js";
 export { useAction } from "./use-action.js";
 export { useBackHandler } from "./use-back-handler.js";
+export { useIsLargeText } from "./use-is-large-text.js";
 export { ZoomableImage } from "./ZoomableImage.js";

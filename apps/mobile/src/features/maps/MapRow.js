@@ -1,6 +1,10 @@
 import { radii, spacing } from "@flankline/core/design";
 import { View } from "react-native";
-import { createThemedStyles, Touchable } from "../../ui/index.js";
+import {
+  createThemedStyles,
+  Touchable,
+  useIsLargeText,
+} from "../../ui/index.js";
 import { DownloadButton, OptionsButton } from "./MapButtons.js";
 import { MapSummary, needsOfflinePack } from "./MapSummary.js";
 import { MapThumbnail } from "./MapThumbnail.js";
@@ -17,19 +21,25 @@ export function MapRow({
   onShowOptions,
 }) {
   const styles = useStyles();
+  // The menu also offers the download.
+  const isTextOnly = useIsLargeText();
 
   return (
     <View style={[styles.row, isFirst && styles.first, isLast && styles.last]}>
       <Touchable onPress={onOpen} style={styles.target}>
-        <MapThumbnail
-          map={map}
-          widthPt={THUMBNAIL_SIZE_PT}
-          heightPt={THUMBNAIL_SIZE_PT}
-          style={styles.thumbnail}
-        />
+        {!isTextOnly && (
+          <MapThumbnail
+            map={map}
+            widthPt={THUMBNAIL_SIZE_PT}
+            heightPt={THUMBNAIL_SIZE_PT}
+            style={styles.thumbnail}
+          />
+        )}
         <MapSummary map={map} packStatus={packStatus} />
       </Touchable>
-      {needsOfflinePack(map, packStatus) && <DownloadButton map={map} />}
+      {!isTextOnly && needsOfflinePack(map, packStatus) && (
+        <DownloadButton map={map} />
+      )}
       <OptionsButton map={map} onPress={onShowOptions} />
     </View>
   );

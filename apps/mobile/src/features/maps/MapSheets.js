@@ -45,6 +45,7 @@ export function ArchiveMapSheet({ map, onClose }) {
       confirmVariant="outline"
       confirmIcon={Archive}
       confirmLabel={t("archive.confirm")}
+      cancelLabel={t("archive.keep")}
       describeError={describeMapDataError}
       onConfirm={archiveMap}
       onClose={onClose}

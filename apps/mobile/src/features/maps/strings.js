@@ -73,6 +73,7 @@ export const useStrings = defineStrings("maps", {
     message:
       "It becomes read-only until an Owner restores it, and everyone’s location sharing on it stops.",
     confirm: "Archive map",
+    keep: "Keep it active",
   },
   delete: {
     title: "Delete “{{name}}”?",

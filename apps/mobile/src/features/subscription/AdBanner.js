@@ -73,7 +73,7 @@ const useStyles = createThemedStyles((theme) => ({
   banner: {
     minHeight: 50,
     paddingHorizontal: spacing.md,
-    paddingVertical: spacing.xs,
+    paddingVertical: spacing.sm,
     flexDirection: "row",
     alignItems: "center",
     gap: spacing.md,
