@@ -67,7 +67,7 @@ defineScreens("photos", async ({ openPhone }) => {
   await phone.capture("camera");
 
   await phone.setDevice({ isCameraBusy: true });
-  await phone.waitForText("The camera did not start");
+  await phone.waitForText("Camera did not start");
   await phone.capture("camera-busy");
 
   await phone.press("Open photos");

@@ -1,16 +1,22 @@
 import { spacing } from "@flankline/core/design";
 import Wind from "lucide-react-native/icons/wind";
-import { useRef } from "react";
+import { useRef, useState } from "react";
 import {
   ScrollView,
   StyleSheet,
   useWindowDimensions,
   View,
 } from "react-native";
-import { Banner, Screen, SegmentedControl, Text } from "../../ui/index.js";
+import {
+  Banner,
+  FontScaleLimit,
+  Screen,
+  SegmentedControl,
+  Text,
+} from "../../ui/index.js";
 import { CalculatorInputs } from "./CalculatorInputs.js";
 import { RecentCalculations } from "./RecentCalculations.js";
-import { ResultCard } from "./ResultCard.js";
+import { ResultBar, ResultCard } from "./ResultCard.js";
 import { ResultDetails } from "./ResultDetails.js";
 import { useStrings } from "./strings.js";
 import { useCalculatorForm } from "./use-calculator-form.js";
@@ -20,6 +26,7 @@ const MODELS = ["mk5", "grass"];
 
 // On a shorter screen, a fixed result and the keyboard would leave no room for the inputs.
 const MIN_FIXED_RESULT_HEIGHT_PT = 780;
+const FIGURES_HIDDEN_OFFSET_PT = 120;
 
 /** McArthur Mk5 forest and CSIRO grass fire behaviour, live as the inputs change. */
 export function CalculatorScreen() {
@@ -29,6 +36,13 @@ export function CalculatorScreen() {
   const form = useCalculatorForm();
   const { values, setValues, calculation } = form;
   const isResultFixed = height / fontScale >= MIN_FIXED_RESULT_HEIGHT_PT;
+  const [isScrolledPastFigures, setIsScrolledPastFigures] = useState(false);
+  const hasResultBar =
+    !isResultFixed && isScrolledPastFigures && Boolean(calculation.outputs);
+
+  function handleScroll({ nativeEvent: { contentOffset } }) {
+    setIsScrolledPastFigures(contentOffset.y > FIGURES_HIDDEN_OFFSET_PT);
+  }
 
   function restoreInputs(inputs) {
     setValues(inputs);
@@ -37,16 +51,18 @@ export function CalculatorScreen() {
 
   const result = (
     <View style={[styles.result, isResultFixed && styles.fixedResult]}>
-      <SegmentedControl
-        label={t("model.label")}
-        options={MODELS.map((model) => ({
-          value: model,
-          label: t(`model.${model}`),
-        }))}
-        value={values.model}
-        onChange={(model) => setValues({ model })}
-      />
-      <ResultCard calculation={calculation} />
+      <FontScaleLimit>
+        <SegmentedControl
+          label={t("model.label")}
+          options={MODELS.map((model) => ({
+            value: model,
+            label: t(`model.${model}`),
+          }))}
+          value={values.model}
+          onChange={(model) => setValues({ model })}
+        />
+        <ResultCard calculation={calculation} />
+      </FontScaleLimit>
     </View>
   );
 
@@ -55,6 +71,8 @@ export function CalculatorScreen() {
       {isResultFixed && result}
       <ScrollView
         ref={scrollRef}
+        onScroll={handleScroll}
+        scrollEventThrottle={16}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       >
@@ -73,6 +91,11 @@ export function CalculatorScreen() {
         />
         <RecentCalculations onChooseInputs={restoreInputs} />
       </ScrollView>
+      {hasResultBar && (
+        <FontScaleLimit maxScale={1}>
+          <ResultBar outputs={calculation.outputs} />
+        </FontScaleLimit>
+      )}
     </Screen>
   );
 }

@@ -36,7 +36,7 @@ export function ResultCard({
         <Text variant="titleLarge" color="colorOnReadout">
           {t("noResult")}
         </Text>
-        <Text color="colorOnReadoutSecondary">
+        <Text color="colorOnReadoutSecondary" align="center">
           {t("fixInput", {
             input: t(`inputs.${invalidNames[0]}.label`).toLowerCase(),
           })}
@@ -52,11 +52,10 @@ export function ResultCard({
     rateOfSpreadKmh,
     extrapolatedNames,
   } = outputs;
-  const ratingName = t(`ratings.${rating}`);
 
   return (
     <View aria-live="polite" style={styles.card}>
-      <View style={styles.row}>
+      <View style={styles.figures}>
         <Figure
           label={t(`indexLabel.${model}`)}
           value={formatDangerIndex(dangerIndex)}
@@ -69,17 +68,7 @@ export function ResultCard({
         />
       </View>
       <View style={styles.row}>
-        <View
-          accessible
-          role="img"
-          aria-label={t("ratingLabel", { rating: ratingName })}
-          style={[styles.badge, { backgroundColor: ratingColors[rating] }]}
-        >
-          <Icon icon={Flame} size={18} color="colorOnAccent" />
-          <Text weight={600} color="colorOnAccent" style={styles.badgeText}>
-            {ratingName}
-          </Text>
-        </View>
+        <RatingBadge rating={rating} />
         <View style={styles.ratingNotes}>
           {extrapolatedNames.length > 0 ? (
             <StatusLine
@@ -102,6 +91,62 @@ export function ResultCard({
   );
 }
 
+/** The result in one row, which floats over the inputs once `ResultCard` has scrolled away. */
+export function ResultBar({
+  outputs: { dangerIndex, rating, rateOfSpreadKmh },
+}) {
+  const styles = useStyles();
+  const t = useStrings();
+
+  return (
+    <View testID="result-bar" style={[styles.card, styles.row, styles.bar]}>
+      <Text variant="title" color="colorOnReadout" tabular>
+        {formatDangerIndex(dangerIndex)}
+      </Text>
+      <RatingBadge rating={rating} />
+      <Text
+        variant="title"
+        color="colorOnReadout"
+        tabular
+        style={styles.rightFigure}
+      >
+        {formatRateOfSpread(rateOfSpreadKmh)}
+        <Unit text={t("speedUnit")} />
+      </Text>
+    </View>
+  );
+}
+
+function RatingBadge({ rating }) {
+  const styles = useStyles();
+  const t = useStrings();
+  const ratingName = t(`ratings.${rating}`);
+
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={t("ratingLabel", { rating: ratingName })}
+      style={[styles.badge, { backgroundColor: ratingColors[rating] }]}
+    >
+      <Icon icon={Flame} size={18} color="colorOnAccent" />
+      <Text variant="title" color="colorOnAccent" style={styles.badgeText}>
+        {ratingName}
+      </Text>
+    </View>
+  );
+}
+
+function Unit({ text }) {
+  return (
+    <Text
+      variant="label"
+      weight={500}
+      color="colorOnReadout"
+    >{` ${text}`}</Text>
+  );
+}
+
 function RatingNote({ text }) {
   return (
     <Text variant="caption" weight={400} color="colorOnReadoutSecondary">
@@ -118,7 +163,7 @@ function Figure({ label, value, unit, align }) {
   );
 
   return (
-    <View accessible style={align === "right" && styles.rightFigure}>
+    <View accessible style={styles.figure}>
       <Text variant="label" color="colorOnReadoutSecondary" align={align}>
         {label}
       </Text>
@@ -127,17 +172,11 @@ function Figure({ label, value, unit, align }) {
         color="colorOnReadout"
         tabular
         align={align}
-        maxFontSizeMultiplier={1.3}
+        maxFontSizeMultiplier={1}
         style={{ fontSize }}
       >
         {value}
-        {unit && (
-          <Text
-            variant="label"
-            weight={500}
-            color="colorOnReadout"
-          >{` ${unit}`}</Text>
-        )}
+        {unit && <Unit text={unit} />}
       </Text>
     </View>
   );
@@ -155,6 +194,17 @@ const useStyles = createThemedStyles((theme) => ({
     borderColor: theme.isDark ? theme.colorFloatingBorder : theme.colorReadout,
     backgroundColor: theme.colorReadout,
   },
+  bar: {
+    position: "absolute",
+    top: 0,
+    left: spacing.xs,
+    right: spacing.xs,
+    minHeight: 0,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+    gap: spacing.sm,
+    borderRadius: radii.lg,
+  },
   blocked: { justifyContent: "center", alignItems: "center" },
   row: {
     flexDirection: "row",
@@ -162,6 +212,13 @@ const useStyles = createThemedStyles((theme) => ({
     alignItems: "center",
     justifyContent: "space-between",
   },
+  figures: {
+    flexDirection: "row",
+    alignItems: "flex-end",
+    justifyContent: "space-between",
+    gap: spacing.sm,
+  },
+  figure: { flexShrink: 1 },
   rightFigure: { marginLeft: "auto" },
   ratingNotes: {
     marginLeft: "auto",

@@ -9,7 +9,7 @@ import { useStrings } from "./strings.js";
 import { useEasedAngle, useRotationStyle } from "./use-eased-angle.js";
 
 const MAX_SIZE_PT = 330;
-const MIN_SIZE_PT = 180;
+const MIN_SIZE_PT = 164;
 const INDEX_HEIGHT_PT = 18;
 const ARC_RADIUS = 151;
 
@@ -132,7 +132,11 @@ function TargetPointer({ sizePt, turnDeg, hasHeading }) {
 }
 
 const styles = StyleSheet.create({
-  area: { flexGrow: 1, minHeight: MIN_SIZE_PT + INDEX_HEIGHT_PT },
+  area: {
+    flexGrow: 1,
+    minWidth: MIN_SIZE_PT,
+    minHeight: MIN_SIZE_PT + INDEX_HEIGHT_PT,
+  },
   centred: { alignItems: "center", justifyContent: "center" },
   index: { height: INDEX_HEIGHT_PT },
 });

@@ -1,5 +1,7 @@
+import { spacing } from "@flankline/core/design";
 import { splitQuantity } from "@flankline/core/units";
 import Check from "lucide-react-native/icons/check";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { Icon, StatGroup, Text } from "../../ui/index.js";
 import {
   useHeading,
@@ -11,6 +13,9 @@ import { CompassHeadline } from "./CompassHeadline.js";
 import { CompassNotice } from "./CompassNotice.js";
 import { computeGuidance } from "./guidance.js";
 import { useStrings } from "./strings.js";
+
+// In a shorter window, a notice leaves no room for the figures under the dial.
+const MIN_STACKED_HEIGHT_PT = 740;
 
 /** Returns the `{ angleDeg, text }` of the heading and the bearing, from the north chosen in Settings. */
 function useDialAngles({ heading, bearingDeg, lastFix }) {
@@ -56,6 +61,10 @@ export function CompassInstrument({ target, position }) {
     lastFix,
   });
 
+  const { height, fontScale } = useWindowDimensions();
+  const isSideBySide =
+    Boolean(notice) && height / fontScale < MIN_STACKED_HEIGHT_PT;
+
   function describeDeclination() {
     if (!lastFix) return t("unknown");
     const declinationDeg = getDeclinationDeg(lastFix);
@@ -80,22 +89,27 @@ export function CompassInstrument({ target, position }) {
         <CompassHeadline distanceM={distanceM} turnDeg={turnDeg} />
       )}
       {notice && <CompassNotice notice={notice} position={position} />}
-      <CompassDial
-        headingDeg={dialHeading.angleDeg}
-        bearingDeg={dialBearing.angleDeg}
-      >
-        {notice === "arrived" && (
-          <Icon icon={Check} size={64} color="colorAccent" strokeWidth={3} />
-        )}
-        {notice !== "arrived" && turnDeg === null && (
-          <DialReading {...(bearingDeg === null ? headingStat : bearingStat)} />
-        )}
-      </CompassDial>
-      <StatGroup
-        stats={[target && bearingStat, headingStat, declinationStat].filter(
-          Boolean,
-        )}
-      />
+      <View style={[styles.dialAndStats, isSideBySide && styles.row]}>
+        <CompassDial
+          headingDeg={dialHeading.angleDeg}
+          bearingDeg={dialBearing.angleDeg}
+        >
+          {notice === "arrived" && (
+            <Icon icon={Check} size={64} color="colorAccent" strokeWidth={3} />
+          )}
+          {notice !== "arrived" && turnDeg === null && (
+            <DialReading
+              {...(bearingDeg === null ? headingStat : bearingStat)}
+            />
+          )}
+        </CompassDial>
+        <StatGroup
+          vertical={isSideBySide}
+          stats={[target && bearingStat, headingStat, declinationStat].filter(
+            Boolean,
+          )}
+        />
+      </View>
     </>
   );
 }
@@ -128,3 +142,8 @@ function DialReading({ label, value }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  dialAndStats: { flexGrow: 1, gap: spacing.sm },
+  row: { flexDirection: "row" },
+});

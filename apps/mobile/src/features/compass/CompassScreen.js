@@ -14,6 +14,7 @@ import {
   CONTENT_COLUMN,
   createThemedStyles,
   Dock,
+  FontScaleLimit,
   OpenSettingsButton,
   Screen,
   useGoBack,
@@ -116,8 +117,10 @@ export function CompassScreen() {
       <View style={styles.column}>
         <AppBar title={t("title")} />
         <ScrollView contentContainerStyle={styles.content}>
-          <TargetCard target={target} />
-          <CompassInstrument target={target} position={position} />
+          <FontScaleLimit>
+            <TargetCard target={target} />
+            <CompassInstrument target={target} position={position} />
+          </FontScaleLimit>
         </ScrollView>
       </View>
       <Dock readout={<PositionReadout />}>

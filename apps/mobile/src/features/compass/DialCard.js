@@ -77,6 +77,7 @@ export const DialCard = memo(function DialCard({ sizePt, easedHeadingDeg }) {
 function DialLabel({ angleDeg, sizePt, easedHeadingDeg }) {
   const uprightStyle = useRotationStyle(easedHeadingDeg);
   const letter = CARDINAL_LETTERS[angleDeg];
+  const letterVariant = sizePt < MIN_NUMBERED_SIZE_PT ? "headline" : "title";
   const [left, top] = getDialPoint(
     angleDeg,
     (LABEL_RADIUS / DIAL_RADIUS) * (sizePt / 2),
@@ -85,7 +86,7 @@ function DialLabel({ angleDeg, sizePt, easedHeadingDeg }) {
   return (
     <Animated.View style={[styles.label, { left, top }, uprightStyle]}>
       <Text
-        variant={letter ? "title" : "caption"}
+        variant={letter ? letterVariant : "caption"}
         color={letter ? "colorOnReadout" : "colorOnReadoutSecondary"}
         maxFontSizeMultiplier={1}
       >

@@ -34,12 +34,12 @@ export const useStrings = defineStrings("photos", {
     attachingTo: "For {{name}}",
     keptWithoutPosition: "No GPS fix. The photo is kept for you to place.",
     unavailable: {
-      title: "The camera did not start",
+      title: "Camera did not start",
       message: "It may be in use.",
       retry: "Try again",
     },
     denied: {
-      title: "Flankline can’t use your camera",
+      title: "Camera access is off",
       message:
         "You can still import photos from your library. To take them here:",
       steps: ["Open *Settings*", "Allow *Camera* for Flankline"],

@@ -1,6 +1,10 @@
 import LocateFixed from "lucide-react-native/icons/locate-fixed";
 import LocateOff from "lucide-react-native/icons/locate-off";
-import { useInstance, useInstanceState } from "../../runtime/index.js";
+import {
+  useInstance,
+  useInstanceState,
+  useServices,
+} from "../../runtime/index.js";
 import {
   Button,
   EmptyState,
@@ -18,15 +22,18 @@ const useAccess = () =>
 export function LocationDenied({ message }) {
   const t = useStrings();
   const access = useAccess();
-  const firstStep =
-    access === "disabled" ? t("access.device") : t("access.settings");
+  const { platform } = useServices();
+  const [settingsStep, ...laterSteps] = t(`access.steps.${platform}`, {
+    returnObjects: true,
+  });
+  const firstStep = access === "disabled" ? t("access.device") : settingsStep;
 
   return (
     <PermissionDenied
       icon={LocateOff}
       title={t(access === "approximate" ? "approximate" : "denied")}
       message={message}
-      steps={[firstStep, t("access.whileUsing"), t("access.precise")]}
+      steps={[firstStep, ...laterSteps]}
     />
   );
 }
@@ -34,6 +41,7 @@ export function LocationDenied({ message }) {
 /** The state of the location permission, and the way to change it. */
 export function LocationAccessScreen() {
   const t = useStrings();
+  const { platform } = useServices();
   const tracker = useInstance(getPositionTracker);
   const access = useAccess();
   const hasBackgroundAccess = useInstanceState(
@@ -65,6 +73,7 @@ export function LocationAccessScreen() {
             hasBackgroundAccess
               ? "access.alwaysMessage"
               : "access.whileOpenMessage",
+            { option: t(`access.alwaysOption.${platform}`) },
           )}
         />
       ) : (

@@ -23,13 +23,23 @@ export const useStrings = defineStrings("position", {
       "Flankline needs your precise position to show you on the map. Maps, drawing and search still work.",
     allow: "Allow location",
     device: "Turn on *Location* in your phone’s settings",
-    settings: "Open *Settings*, then *Location*",
-    whileUsing: "Choose *While Using the App*",
-    precise: "Turn on *Precise Location*",
+    steps: {
+      ios: [
+        "Open *Settings*, then *Location*",
+        "Choose *While Using the App*",
+        "Turn on *Precise Location*",
+      ],
+      android: [
+        "Open *Settings*, *Permissions*, then *Location*",
+        "Choose *Allow only while using the app*",
+        "Turn on *Use precise location*",
+      ],
+    },
+    alwaysOption: { ios: "Always", android: "Allow all the time" },
     grantedTitle: "Location is on",
     alwaysMessage:
       "Tracks and position sharing keep working while the phone is locked.",
     whileOpenMessage:
-      "Tracks and position sharing work only while Flankline is open. Choose Always in Settings to keep them going with the phone locked.",
+      "Tracks and position sharing work only while Flankline is open. Choose “{{option}}” in Settings to keep them going with the phone locked.",
   },
 });

@@ -18,8 +18,11 @@ import { useStrings } from "./strings.js";
 
 const SCANNER_SETTINGS = { barcodeTypes: ["qr"] };
 const FRAME_SIZE_PT = 248;
-const FRAME_CORNERS_PATH =
-  "M4 56V20Q4 4 20 4H56M192 4H228Q244 4 244 20V56M244 192V228Q244 244 228 244H192M56 244H20Q4 244 4 228V192";
+const FRAME_CORNER_PROPS = {
+  d: "M6 56V22Q6 6 22 6H56M192 6H226Q242 6 242 22V56M242 192V226Q242 242 226 242H192M56 242H22Q6 242 6 226V192",
+  fill: "none",
+  strokeLinecap: "round",
+};
 
 /** The camera with its aiming frame and torch. `onScan` is called repeatedly while a code is in view. */
 export function Viewfinder({ footer, onScan, onCameraError }) {
@@ -69,12 +72,16 @@ export function Viewfinder({ footer, onScan, onCameraError }) {
         </View>
         <View aria-hidden>
           <Svg width={FRAME_SIZE_PT} height={FRAME_SIZE_PT}>
+            {/* The dark outline keeps the frame visible on white paper. */}
             <Path
-              d={FRAME_CORNERS_PATH}
-              fill="none"
+              {...FRAME_CORNER_PROPS}
+              stroke={theme.colorReadout}
+              strokeWidth={10}
+            />
+            <Path
+              {...FRAME_CORNER_PROPS}
               stroke={theme.colorAccent}
               strokeWidth={6}
-              strokeLinecap="round"
             />
           </Svg>
         </View>

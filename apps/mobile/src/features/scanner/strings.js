@@ -26,13 +26,13 @@ export const useStrings = defineStrings("scanner", {
   },
   copied: "Copied",
   denied: {
-    title: "Flankline can’t use your camera",
+    title: "Camera access is off",
     message:
       "Scanning needs the camera. You can still type an invite code or search for a position.",
     steps: ["Open *Settings*", "Allow *Camera* for Flankline"],
   },
   failed: {
-    title: "The camera did not start",
+    title: "Camera did not start",
     message: "Another app may be using it. Close that app, then try again.",
     retry: "Try again",
   },
