@@ -2,7 +2,6 @@ import { formatAge, formatDateTime } from "@flankline/core/units";
 import Clock from "lucide-react-native/icons/clock";
 import Ellipsis from "lucide-react-native/icons/ellipsis";
 import { useEffect, useState } from "react";
-import { useWindowDimensions } from "react-native";
 import { useNow, useServices } from "../../runtime/index.js";
 import {
   Badge,
@@ -10,14 +9,12 @@ import {
   ListGroup,
   ListRow,
   Section,
+  useIsLargeText,
 } from "../../ui/index.js";
 import { useCurrentMap, useMapData, useMaps } from "../map-data/index.js";
 import { describeChange } from "./edit-descriptions.js";
 import { EntityRow, MAX_ROW_COUNT } from "./EntityRow.js";
 import { useStrings } from "./strings.js";
-
-// With larger text, a row's name needs the badge's width.
-const MAX_BADGE_FONT_SCALE = 1.3;
 
 async function listFirstEdits(replication, maps) {
   const edits = [];
@@ -57,7 +54,7 @@ export function QueueSection({ pendingCount, retryAt, uploadRows }) {
   const nowMs = useNow(1_000);
   const currentMapId = useCurrentMap().id;
   const edits = useFirstEdits();
-  const showsBadge = useWindowDimensions().fontScale <= MAX_BADGE_FONT_SCALE;
+  const showsBadge = !useIsLargeText();
   const nextTry = retryAt
     ? t("queue.nextTry", { delay: formatAge(Math.max(1_000, retryAt - nowMs)) })
     : null;

@@ -52,6 +52,7 @@ export function SyncScreen({ uploadRows, uploadCount = 0, onRetry }) {
   const newNotices = notices.filter((notice) => !notice.isDismissed);
   const unsentNotices = notices.filter((notice) => notice.unsentEdit);
   const hasQueue = pendingCount + uploadCount > 0;
+  const canRetry = hasQueue || failure !== null;
   const { icon, tone } = CONDITION_STYLES[condition];
   const time = formatDateTime(failure?.since ?? lastSyncedAt, clock.now());
 
@@ -64,7 +65,8 @@ export function SyncScreen({ uploadRows, uploadCount = 0, onRetry }) {
   ) : (
     <Button
       icon={RefreshCw}
-      label={t("tryNow")}
+      variant={canRetry ? "primary" : "secondary"}
+      label={t(canRetry ? "tryNow" : "checkForChanges")}
       busy={retry.isRunning}
       onPress={retry.runAction}
     />
@@ -96,8 +98,8 @@ export function SyncScreen({ uploadRows, uploadCount = 0, onRetry }) {
           uploadRows={uploadCount > 0 && uploadRows}
         />
       )}
-      {newNotices.length > 0 && <NoticeSection notices={newNotices} />}
       {unsentNotices.length > 0 && <UnsentSection notices={unsentNotices} />}
+      {newNotices.length > 0 && <NoticeSection notices={newNotices} />}
       {!hasQueue && notices.length === 0 && (
         <EmptyState
           icon={CloudCheck}

@@ -4,6 +4,7 @@ export const useStrings = defineStrings("sync", {
   title: "Sync",
   maps: "Maps",
   tryNow: "Try now",
+  checkForChanges: "Check for changes",
   signIn: "Sign in",
   status: {
     private: "On this phone only",
@@ -200,7 +201,7 @@ export const useStrings = defineStrings("sync", {
   unsent: {
     title: "Not sent",
     all: "All {{count, number}} edits",
-    allHint: "Send, copy or discard them together",
+    allHint: "Send, copy or discard",
     map: "Map",
     reason: "Why",
     position: "Position",
@@ -217,6 +218,6 @@ export const useStrings = defineStrings("sync", {
     discardTitle_one: "Discard this edit to “{{name}}”?",
     discardTitle_other: "Discard {{count, number}} edits?",
     discardMessage: "This phone has the only copy. It cannot be brought back.",
-    keep: "Keep it",
+    keep: "Keep the work",
   },
 });
