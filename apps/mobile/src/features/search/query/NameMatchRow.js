@@ -1,8 +1,19 @@
+import { findNearestItemPosition } from "@flankline/core/scene";
 import { IconTile, ListRow } from "../../../ui/index.js";
+import { useFormatters } from "../../preferences/index.js";
 import { SymbolIcon } from "../../scene/index.js";
+import { useStrings } from "../strings.js";
 
-/** A map item or PDF sheet whose name matches the search text. */
-export function NameMatchRow({ entry }) {
+/** A map item or PDF sheet whose name matches the search text. An item's offset from `origin` tells it from others of that name. */
+export function NameMatchRow({ entry, origin }) {
+  const t = useStrings();
+  const { formatOffset } = useFormatters();
+  const offset =
+    entry.item &&
+    t(`offset.${origin.source}`, {
+      offset: formatOffset(origin, findNearestItemPosition(entry.item, origin)),
+    });
+
   return (
     <ListRow
       leading={
@@ -11,7 +22,7 @@ export function NameMatchRow({ entry }) {
         </IconTile>
       }
       title={entry.name}
-      subtitle={entry.description}
+      subtitle={[entry.description, offset].filter(Boolean).join(" · ")}
       chevron
       onPress={entry.onPress}
     />

@@ -26,7 +26,7 @@ export function QueryHelp({
         <Section title={t("names")}>
           <ListGroup plain>
             {nameMatches.map((entry) => (
-              <NameMatchRow key={entry.id} entry={entry} />
+              <NameMatchRow key={entry.id} entry={entry} origin={origin} />
             ))}
           </ListGroup>
         </Section>

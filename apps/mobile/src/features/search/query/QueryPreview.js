@@ -81,7 +81,7 @@ export function QueryPreview({ search, onSubmit, onBack }) {
           {nameMatches.length > 0 && (
             <>
               <Divider />
-              <NameMatchRow entry={nameMatches[0]} />
+              <NameMatchRow entry={nameMatches[0]} origin={origin} />
             </>
           )}
         </Card>

@@ -9,7 +9,7 @@ import { useFormatters } from "../../preferences/index.js";
 import { usePins } from "../pins.js";
 import { useStrings } from "../strings.js";
 import { FormatList } from "./FormatList.js";
-import { PinActions } from "./PositionActions.js";
+import { PinActions, ShareButton } from "./PositionActions.js";
 
 /**
  * A temporary pin and its sheet: distance, bearing, every format and what can be done with it.
@@ -34,15 +34,16 @@ export function PinSheet({ position, gridSystem, origin, children }) {
     <MapSheet
       title={position.name ?? position.text}
       subtitle={<PinOffset position={position} origin={origin} />}
-      footer={
-        <PinActions
-          position={position}
-          shareHeading={position.name ?? squareHeading}
-        />
-      }
+      footer={<PinActions position={position} />}
     >
       {children}
       <FormatList position={position} gridSystem={gridSystem} />
+      <ShareButton
+        small
+        variant="outline"
+        position={position}
+        heading={position.name ?? squareHeading}
+      />
     </MapSheet>
   );
 }
