@@ -25,8 +25,7 @@ export const useStrings = defineStrings("tracks", {
   today: "today {{time}}",
   foreground: {
     title: "Recording only while the app is open",
-    message:
-      "To record while locked, open Settings and allow location all the time.",
+    message: "Allow location all the time in Settings.",
   },
   noAccess: {
     title: "Location is off, so nothing is being recorded",
@@ -80,6 +79,7 @@ export const useStrings = defineStrings("tracks", {
     keep: "Keep track",
   },
   detail: {
+    duration: "Duration",
     started: "Started",
     finished: "Finished",
     parts: "Parts",
@@ -91,7 +91,7 @@ export const useStrings = defineStrings("tracks", {
       "Its line or its map was removed. The recording is still here.",
     saveAgain: "Save to a map",
     delete: "Delete track",
-    deleteTitle: "Delete {{name}}?",
+    deleteTitle: "Delete “{{name}}”?",
     deleteMessage:
       "The recording is removed from this list. Its line stays on the map.",
     deleteLastCopy:

@@ -90,7 +90,10 @@ function TrackDetail({ track }) {
         <View style={styles.figures}>
           <StatGroup
             stats={[
-              { label: t("time"), value: formatDuration(track.durationMs) },
+              {
+                label: t("detail.duration"),
+                value: formatDuration(track.durationMs),
+              },
               { label: t("distance"), value: formatDistance(lengthM) },
               { label: t("points"), value: formatInteger(pointCount) },
             ]}

@@ -56,7 +56,7 @@ export function RecordingCard({ track, line, onStop }) {
         )}
         <RecordingBanners />
         <ButtonRow>
-          <Button variant="secondary" haptic="impact" {...pauseButton} />
+          <Button grow variant="secondary" haptic="impact" {...pauseButton} />
           <Button
             grow
             icon={CircleStop}
