@@ -88,7 +88,7 @@ export const useStrings = defineStrings("pdfMaps", {
     title: "Check before adding",
     pages: "Pages",
     page: "Page {{number}}",
-    pageWithoutMap: "Page {{number}} · no map",
+    pageWithoutMap: "Page {{number}} · no\u00A0map",
     selectAll: "Select all {{count}} maps",
     selectNone: "Clear selection",
     selectPage: "Select at least one page",

@@ -94,7 +94,7 @@ function MarginsButton({ pdfMap: { id, hasMargins } }) {
   return (
     <Button
       grow
-      variant={hasMargins ? "secondary" : "accent"}
+      variant="secondary"
       role="switch"
       aria-checked={hasMargins}
       haptic="selection"
@@ -146,5 +146,8 @@ const useStyles = createThemedStyles((theme) => ({
     borderWidth: 2,
     borderColor: "transparent",
   },
-  cropped: { borderColor: theme.colorPrimary },
+  cropped: {
+    borderColor: theme.colorPrimary,
+    backgroundColor: theme.colorSelected,
+  },
 }));

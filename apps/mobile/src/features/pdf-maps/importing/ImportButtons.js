@@ -1,4 +1,5 @@
 import { spacing } from "@flankline/core/design";
+import Download from "lucide-react-native/icons/download";
 import FileUp from "lucide-react-native/icons/file-up";
 import Link from "lucide-react-native/icons/link";
 import { useState } from "react";
@@ -65,6 +66,7 @@ export function ImportButtons({ label, variant, onChoose }) {
           inputMode="url"
           autoCapitalize="none"
           autoCorrect={false}
+          submitIcon={Download}
           submitLabel={t("import.download")}
           describeError={() => t("import.linkInvalid")}
           onSubmit={submitLink}

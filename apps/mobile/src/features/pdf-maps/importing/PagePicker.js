@@ -1,8 +1,13 @@
 import { spacing } from "@flankline/core/design";
 import { formatByteSize } from "@flankline/core/units";
 import { useState } from "react";
-import { FlatList, StyleSheet, useWindowDimensions, View } from "react-native";
-import { Button, OptionTile, Section } from "../../../ui/index.js";
+import { FlatList, useWindowDimensions, View } from "react-native";
+import {
+  Button,
+  createThemedStyles,
+  OptionTile,
+  Section,
+} from "../../../ui/index.js";
 import { PageStage } from "../PageStage.js";
 import { PageThumbnail } from "../PageThumbnail.js";
 import { joinDetails } from "../sheet-text.js";
@@ -27,6 +32,7 @@ export function PagePicker({
   onChange,
 }) {
   const t = useStrings();
+  const styles = useStyles();
   const windowWidthPt = useWindowDimensions().width;
   const isScrolling = pages.length > FULL_ROW_PAGE_COUNT;
   const [initialScrollIndex] = useState(
@@ -103,6 +109,7 @@ export function PagePicker({
 
 function PageTile({ page, path, widthPt, isSelected, onPress }) {
   const t = useStrings();
+  const styles = useStyles();
   const hasMap = Boolean(page.mainViewport);
 
   return (
@@ -113,7 +120,11 @@ function PageTile({ page, path, widthPt, isSelected, onPress }) {
       })}
       selected={isSelected}
       disabled={!hasMap}
-      style={{ width: widthPt }}
+      style={[
+        styles.tile,
+        !isSelected && styles.unselected,
+        { width: widthPt },
+      ]}
       onPress={onPress}
     >
       <View style={[styles.thumbnail, !hasMap && styles.unavailable]}>
@@ -128,16 +139,20 @@ function PageTile({ page, path, widthPt, isSelected, onPress }) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles((theme) => ({
   list: { marginHorizontal: -spacing.lg, marginTop: -spacing.sm },
   tiles: {
     paddingHorizontal: spacing.lg,
     paddingTop: spacing.sm,
     gap: spacing.sm,
   },
+  tile: { justifyContent: "flex-start", paddingHorizontal: 0 },
+  unselected: {
+    backgroundColor: theme.isDark ? theme.colorSurface : theme.colorBackground,
+  },
   thumbnail: {
     height: THUMBNAIL_HEIGHT_PT + spacing.md,
     justifyContent: "center",
   },
   unavailable: { opacity: 0.6 },
-});
+}));

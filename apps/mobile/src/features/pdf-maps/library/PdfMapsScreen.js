@@ -35,16 +35,13 @@ export function PdfMapsScreen() {
   const t = useStrings();
   const pdfMaps = usePdfMaps();
   const startPdfImport = useStartPdfImport();
-  const footer = (
-    <>
-      <AdBanner />
-      <ImportButtons label={t("import.title")} onChoose={startPdfImport} />
-    </>
+  const importButtons = (
+    <ImportButtons label={t("import.title")} onChoose={startPdfImport} />
   );
 
   if (pdfMaps.length === 0) {
     return (
-      <Screen surface title={t("library.title")} footer={footer}>
+      <Screen surface title={t("library.title")} footer={importButtons}>
         <EmptyState
           icon={FileText}
           title={t("library.emptyTitle")}
@@ -72,7 +69,12 @@ export function PdfMapsScreen() {
       scroll={false}
       title={t("library.title")}
       actions={storageUsed}
-      footer={footer}
+      footer={
+        <>
+          <AdBanner />
+          {importButtons}
+        </>
+      }
     >
       <SheetList pdfMaps={pdfMaps} />
     </Screen>
