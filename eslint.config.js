@@ -24,12 +24,20 @@ const GLOBALS_MISSING_ON_HERMES = [
   "crypto",
   "Buffer",
   "WebAssembly",
+  "Iterator",
+  "FinalizationRegistry",
+  "CompressionStream",
+  "DecompressionStream",
   "name",
   "location",
   "event",
 ];
 const PROPERTIES_MISSING_ON_HERMES = [
   { property: "toSorted" },
+  { property: "toBase64" },
+  { property: "throwIfAborted" },
+  { object: "AbortSignal", property: "abort" },
+  { object: "RegExp", property: "escape" },
   { object: "Object", property: "groupBy" },
   { object: "Map", property: "groupBy" },
   { object: "Array", property: "fromAsync" },
@@ -37,6 +45,12 @@ const PROPERTIES_MISSING_ON_HERMES = [
   { object: "Intl", property: "PluralRules" },
   { object: "Intl", property: "RelativeTimeFormat" },
   { object: "Intl", property: "ListFormat" },
+];
+const SYNTAX_THAT_FAILS_ON_HERMES = [
+  {
+    selector: String.raw`Program:has(Literal[raw=/\(\?<\w/], TemplateElement[value.raw=/\(\?<\w/]) MemberExpression[property.name="matchAll"]`,
+    message: "On Hermes, matchAll returns no named groups. Use exec.",
+  },
 ];
 
 function listDirectoryNames(path) {
@@ -123,6 +137,7 @@ export default defineConfig([
       "import/no-nodejs-modules": "error",
       "no-restricted-globals": ["error", ...GLOBALS_MISSING_ON_HERMES],
       "no-restricted-properties": ["error", ...PROPERTIES_MISSING_ON_HERMES],
+      "no-restricted-syntax": ["error", ...SYNTAX_THAT_FAILS_ON_HERMES],
     },
   },
   {

@@ -20,9 +20,23 @@ export function markTentative(reading, maxDistanceM) {
   return { ...reading, maxDistanceM };
 }
 
+/** As `text.matchAll(pattern)`, whose results have no `groups` on Hermes. */
+function listOccurrences(text, pattern) {
+  const occurrences = [];
+  pattern.lastIndex = 0;
+
+  let occurrence = pattern.exec(text);
+  while (occurrence) {
+    occurrences.push(occurrence);
+    if (occurrence[0] === "") pattern.lastIndex++;
+    occurrence = pattern.exec(text);
+  }
+  return occurrences;
+}
+
 /** Returns the `Match` for each occurrence of the global `pattern` that `readMatch` accepts. */
 export function collectMatches(query, pattern, readMatch) {
-  return Array.from(query.text.matchAll(pattern), (occurrence) =>
-    readMatch(occurrence),
-  ).filter(Boolean);
+  return listOccurrences(query.text, pattern)
+    .map((occurrence) => readMatch(occurrence))
+    .filter(Boolean);
 }
