@@ -7,7 +7,9 @@
  * @property {number | null} takenAt Epoch milliseconds.
  */
 
-const DATE_TIME_PATTERN = /^(\d{4})[:-](\d\d)[:-](\d\d)[ T](\d\d:\d\d:\d\d)/;
+// Hermes's `Date.parse` accepts a month or day that is out of range.
+const DATE_TIME_PATTERN =
+  /^(\d{4})[:-](0[1-9]|1[0-2])[:-](0[1-9]|[12]\d|3[01])[ T](\d\d:\d\d:\d\d)/;
 const UTC_OFFSET_PATTERN = /^[+-]\d\d:\d\d$/;
 
 /** Android signs a coordinate and iOS does not, so the sign always comes from the hemisphere letter. */

@@ -1,13 +1,14 @@
 // The server refuses a later time.
 const MAX_TIME_MS = Date.UTC(3000, 0, 1);
-const DATE_TIME = /^\d{4}-\d\d-\d\dT\d\d:\d\d/;
+// Hermes's `Date.parse` accepts a month or day that is out of range, and rejects a lowercase "z".
+const DATE_TIME = /^\d{4}-(?:0[1-9]|1[0-2])-(?:0[1-9]|[12]\d|3[01])T\d\d:\d\d/;
 const UTC_OFFSET = /(?:Z|[+-]\d\d:?\d\d)$/i;
 
 /** GPX and KML times without an offset are UTC, whereas `Date.parse` would take them as local. */
 function parseTimeMs(value) {
   if (typeof value !== "string") return NaN;
 
-  const text = value.trim().replace(" ", "T");
+  const text = value.trim().replace(" ", "T").replace("z", "Z");
   if (!DATE_TIME.test(text)) return NaN;
   return Date.parse(UTC_OFFSET.test(text) ? text : `${text}Z`);
 }
