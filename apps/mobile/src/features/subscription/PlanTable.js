@@ -9,6 +9,8 @@ import { useStrings } from "./strings.js";
 
 const PRO_FEATURES = ["pdfExport", "overlayExport", "conversion"];
 const ALLOWANCES = ["maps", "activeSharedMaps", "itemsPerMap", "photosPerItem"];
+// The plan columns have a fixed width.
+const MAX_CELL_FONT_SCALE = 1.3;
 
 /** Compares the two plans. */
 export function PlanTable() {
@@ -40,12 +42,20 @@ export function PlanTable() {
       <View style={styles.proColumn} />
       <View style={styles.heading}>
         <View style={styles.cell}>
-          <Text variant="control" color="colorTextSecondary">
+          <Text
+            variant="control"
+            color="colorTextSecondary"
+            maxFontSizeMultiplier={MAX_CELL_FONT_SCALE}
+          >
             {t("free")}
           </Text>
         </View>
         <View style={[styles.cell, styles.proHeading]}>
-          <Text variant="control" color="colorOnAccent">
+          <Text
+            variant="control"
+            color="colorOnAccent"
+            maxFontSizeMultiplier={MAX_CELL_FONT_SCALE}
+          >
             {t("pro")}
           </Text>
         </View>
@@ -81,7 +91,7 @@ function PlanCell({ value, color, weight }) {
           variant="control"
           color={color}
           weight={weight}
-          maxFontSizeMultiplier={1.3}
+          maxFontSizeMultiplier={MAX_CELL_FONT_SCALE}
         >
           {value}
         </Text>

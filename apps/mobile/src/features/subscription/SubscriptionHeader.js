@@ -15,16 +15,17 @@ import {
 } from "../../ui/index.js";
 import { useStrings } from "./strings.js";
 
-/** The brand, Restore, and the `reasonText` of the action that led here. */
-export function SubscriptionHeader({ reasonText, onRestore }) {
+/** Close and Restore, over terrain that continues behind `SubscriptionHeader`. */
+export function SubscriptionAppBar({ onRestore }) {
   const styles = useStyles();
   const t = useStrings();
   const insets = useSafeAreaInsets();
 
   return (
-    <TerrainBackdrop style={{ paddingTop: insets.top }}>
+    <>
       <StatusBar style="light" />
-      <View style={CONTENT_COLUMN}>
+      <TerrainBackdrop style={styles.backdrop} />
+      <View style={[CONTENT_COLUMN, { paddingTop: insets.top }]}>
         <AppBar
           closeIcon
           actions={
@@ -38,25 +39,38 @@ export function SubscriptionHeader({ reasonText, onRestore }) {
             )
           }
         />
-        <View style={styles.brand}>
-          <Logo inverted />
-          <View style={styles.fill}>
-            <Text role="heading" variant="titleLarge">
-              {t("title")}
-            </Text>
-            <Text color="colorTextSecondary">{t("tagline")}</Text>
-          </View>
-        </View>
-        {reasonText !== "" && (
-          <View style={styles.reason}>
-            <Icon icon={Lock} size={20} color="colorAccent" />
-            <Text weight={500} style={styles.fill}>
-              {reasonText}
-            </Text>
-          </View>
-        )}
       </View>
-    </TerrainBackdrop>
+    </>
+  );
+}
+
+/** The brand, and the `reasonText` of the action that led here. */
+export function SubscriptionHeader({ reasonText }) {
+  const styles = useStyles();
+  const t = useStrings();
+
+  return (
+    <View style={CONTENT_COLUMN}>
+      <View style={styles.brand}>
+        <Logo inverted />
+        <View style={styles.fill}>
+          <Text role="heading" variant="titleLarge">
+            {t("title")}
+          </Text>
+          <Text color="colorTextSecondary" maxFontSizeMultiplier={1.3}>
+            {t("tagline")}
+          </Text>
+        </View>
+      </View>
+      {reasonText !== "" && (
+        <View style={styles.reason}>
+          <Icon icon={Lock} size={20} color="colorAccent" />
+          <Text weight={500} style={styles.fill}>
+            {reasonText}
+          </Text>
+        </View>
+      )}
+    </View>
   );
 }
 
@@ -69,6 +83,7 @@ const ROW = {
 };
 
 const useStyles = createThemedStyles((theme) => ({
+  backdrop: { position: "absolute", width: "100%", height: 440 },
   brand: { ...ROW, marginTop: spacing.sm },
   reason: {
     ...ROW,

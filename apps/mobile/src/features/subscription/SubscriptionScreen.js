@@ -1,4 +1,4 @@
-import { spacing } from "@flankline/core/design";
+import { darkColors, spacing } from "@flankline/core/design";
 import { formatDate } from "@flankline/core/units";
 import { useQuery } from "@tanstack/react-query";
 import { useLocalSearchParams } from "expo-router";
@@ -13,6 +13,7 @@ import {
   ButtonRow,
   CONTENT_COLUMN,
   createThemedStyles,
+  FontScaleLimit,
   Spinner,
   Text,
   ThemeProvider,
@@ -22,7 +23,10 @@ import {
 import { getSession, usePlan, useSession } from "../session/index.js";
 import { PlanTable } from "./PlanTable.js";
 import { useStrings } from "./strings.js";
-import { SubscriptionHeader } from "./SubscriptionHeader.js";
+import {
+  SubscriptionAppBar,
+  SubscriptionHeader,
+} from "./SubscriptionHeader.js";
 
 /** The plans, with purchase and restore. The `reason` parameter names what led here. */
 export function SubscriptionScreen() {
@@ -42,42 +46,52 @@ export function SubscriptionScreen() {
 
   return (
     <View style={styles.screen}>
-      <ScrollView bounces={false}>
+      <View style={styles.body}>
         <ThemeProvider themeName="dark">
-          <SubscriptionHeader
-            reasonText={t(`reasons.${reason}`, { defaultValue: "" })}
+          <SubscriptionAppBar
             onRestore={
               storePlan && !isPro && (() => runAction(session.restorePurchases))
             }
           />
         </ThemeProvider>
-        <View style={styles.table}>
-          <PlanTable />
-        </View>
-      </ScrollView>
+        <ScrollView bounces={false} contentContainerStyle={styles.content}>
+          <ThemeProvider themeName="dark">
+            <SubscriptionHeader
+              reasonText={t(`reasons.${reason}`, { defaultValue: "" })}
+            />
+          </ThemeProvider>
+          <View style={styles.surface}>
+            <View style={styles.table}>
+              <PlanTable />
+            </View>
+          </View>
+        </ScrollView>
+      </View>
       <View
         style={[
           styles.footer,
           { paddingBottom: Math.max(insets.bottom, spacing.md) },
         ]}
       >
-        {error && error.code !== "purchase_cancelled" && (
-          <Banner
-            title={t("failed")}
-            message={t([`errors.${error.code}`, "errors.unknown"])}
-          />
-        )}
-        {isPro && <ActivePlan />}
-        {!isPro && storePlan && (
-          <Offer
-            storePlan={storePlan}
-            isBusy={isRunning}
-            onPurchase={() =>
-              runAction(() => session.purchasePlan(storePlan.id))
-            }
-          />
-        )}
-        {!isPro && !storePlan && <StoreStatus plansQuery={plansQuery} />}
+        <FontScaleLimit>
+          {error && error.code !== "purchase_cancelled" && (
+            <Banner
+              title={t("failed")}
+              message={t([`errors.${error.code}`, "errors.unknown"])}
+            />
+          )}
+          {isPro && <ActivePlan />}
+          {!isPro && storePlan && (
+            <Offer
+              storePlan={storePlan}
+              isBusy={isRunning}
+              onPurchase={() =>
+                runAction(() => session.purchasePlan(storePlan.id))
+              }
+            />
+          )}
+          {!isPro && !storePlan && <StoreStatus plansQuery={plansQuery} />}
+        </FontScaleLimit>
       </View>
     </View>
   );
@@ -169,6 +183,13 @@ function Offer({ storePlan, isBusy, onPurchase }) {
 
 const useStyles = createThemedStyles((theme) => ({
   screen: { flex: 1, backgroundColor: theme.colorSurface },
+  body: {
+    flex: 1,
+    overflow: "hidden",
+    backgroundColor: darkColors.colorSurface,
+  },
+  content: { flexGrow: 1 },
+  surface: { flexGrow: 1, backgroundColor: theme.colorSurface },
   table: {
     ...CONTENT_COLUMN,
     paddingHorizontal: spacing.lg,
