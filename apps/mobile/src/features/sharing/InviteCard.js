@@ -5,7 +5,7 @@ import Ban from "lucide-react-native/icons/ban";
 import RefreshCw from "lucide-react-native/icons/refresh-cw";
 import Share from "lucide-react-native/icons/share";
 import { useState } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import QRCode from "react-native-qrcode-svg";
 import { useServices } from "../../runtime/index.js";
 import {
@@ -22,12 +22,17 @@ import { useStrings } from "./strings.js";
 
 const QR_SIZE_PT = 116;
 const QR_MARGIN_PT = 10;
+const MAX_QR_SCALE = 1.5;
+// It grows with the text size, which moves the details below the QR code.
+const MIN_DETAILS_WIDTH_PT = 150;
 
 /** The invite as a QR code, a code and a link. An Owner can replace it or turn it off. */
 export function InviteCard({ map }) {
   const styles = useStyles();
   const t = useStrings();
   const { sharing, clock } = useServices();
+  const { fontScale } = useWindowDimensions();
+  const qrScale = Math.min(MAX_QR_SCALE, Math.max(1, fontScale));
   const { tryChange } = useServerAction();
   const { data: invite, isPending } = useServerQuery(
     ["invite", map.id],
@@ -78,22 +83,22 @@ export function InviteCard({ map }) {
       >
         <QRCode
           value={invite.url}
-          size={QR_SIZE_PT}
+          size={QR_SIZE_PT * qrScale}
           color={lightColors.colorText}
         />
       </View>
-      <View style={styles.details}>
+      <View
+        style={[
+          styles.details,
+          { flexBasis: MIN_DETAILS_WIDTH_PT * fontScale },
+        ]}
+      >
         <Text variant="label" color="colorOnReadoutSecondary">
           {t("invite.code", {
             date: formatDate(invite.expiresAt, clock.now()),
           })}
         </Text>
-        <Text
-          variant="titleLarge"
-          color="colorOnReadout"
-          selectable
-          style={styles.code}
-        >
+        <Text variant="title" color="colorOnReadout" selectable>
           {code}
         </Text>
         <Text variant="caption" weight={400} color="colorOnReadoutSecondary">
@@ -152,6 +157,7 @@ const useStyles = createThemedStyles((theme) => ({
     flexDirection: "row",
     flexWrap: "wrap",
     alignItems: "center",
+    justifyContent: "center",
     gap: spacing.md,
     borderRadius: radii.xl,
     borderWidth: 1,
@@ -168,8 +174,7 @@ const useStyles = createThemedStyles((theme) => ({
     borderRadius: radii.md,
     backgroundColor: lightColors.colorSurface,
   },
-  details: { flexGrow: 1, flexBasis: 150, gap: 2 },
-  code: { fontSize: 24 },
+  details: { flexGrow: 1, flexShrink: 1, gap: spacing.xs },
   buttons: {
     marginTop: spacing.sm,
     flexDirection: "row",

@@ -5,6 +5,7 @@ import Check from "lucide-react-native/icons/check";
 import CircleCheck from "lucide-react-native/icons/circle-check";
 import Eye from "lucide-react-native/icons/eye";
 import MapIcon from "lucide-react-native/icons/map";
+import QrCode from "lucide-react-native/icons/qr-code";
 import ScanLine from "lucide-react-native/icons/scan-line";
 import { useState } from "react";
 import { Keyboard, StyleSheet, View } from "react-native";
@@ -93,9 +94,6 @@ function JoinForm({ initialCode }) {
 
   return (
     <Screen surface closeIcon title={t("join.title")} footer={footer}>
-      {!isComplete && (
-        <Text color="colorTextSecondary">{t("join.message")}</Text>
-      )}
       <CodeInput
         label={t("join.label")}
         value={code}
@@ -109,6 +107,12 @@ function JoinForm({ initialCode }) {
       )}
       {isInvalid && (
         <Banner title={t("join.invalid")} message={t("join.invalidMessage")} />
+      )}
+      {(!isComplete || isInvalid) && (
+        <>
+          <Text color="colorTextSecondary">{t("join.message")}</Text>
+          <Illustration icon={QrCode} warning={isInvalid} />
+        </>
       )}
       {isComplete && !isInvalid && <QueryStatus query={query} />}
       {invite && <InviteSummary invite={invite} />}

@@ -1,5 +1,5 @@
 import { useQueryClient } from "@tanstack/react-query";
-import { useLocalSearchParams } from "expo-router";
+import { useLocalSearchParams, useRouter } from "expo-router";
 import Archive from "lucide-react-native/icons/archive";
 import MapIcon from "lucide-react-native/icons/map";
 import Smartphone from "lucide-react-native/icons/smartphone";
@@ -45,17 +45,34 @@ export function MapSettingsScreen() {
     >
       {map?.kind === "shared" && <SharedMapSettings map={map} />}
       {map?.kind === "private" && <PrivateMapSettings map={map} />}
-      {!map && (
-        <Screen surface title={t("settings.title")}>
-          <EmptyState
-            icon={MapIcon}
-            warning
-            title={t("settings.missingTitle")}
-            message={t("settings.missingMessage")}
-          />
-        </Screen>
-      )}
+      {!map && <MissingMap />}
     </SignInRequired>
+  );
+}
+
+function MissingMap() {
+  const t = useStrings();
+  const router = useRouter();
+
+  return (
+    <Screen
+      surface
+      title={t("settings.title")}
+      footer={
+        <Button
+          icon={MapIcon}
+          label={t("settings.openMaps")}
+          onPress={() => router.dismissTo("/maps")}
+        />
+      }
+    >
+      <EmptyState
+        icon={MapIcon}
+        warning
+        title={t("settings.missingTitle")}
+        message={t("settings.missingMessage")}
+      />
+    </Screen>
   );
 }
 

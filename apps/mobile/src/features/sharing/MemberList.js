@@ -46,12 +46,20 @@ export function MemberList({ map }) {
       (position) => position.userId === userId && position.freshness === "live",
     );
   const isOwnMember = ({ userId }) => userId === user.id;
+  // The server refuses a change that leaves the map without a direct Owner.
+  const hasOtherOwner = ({ userId }) =>
+    members.some(
+      (member) => member.userId !== userId && member.directRole === "owner",
+    );
   const renderMember = (member) => (
     <MemberRow
       key={member.userId}
       map={map}
       member={member}
       isLive={isMemberLive(member)}
+      canChangeRole={
+        isOwner && member.directRole !== null && hasOtherOwner(member)
+      }
     />
   );
 
@@ -83,14 +91,13 @@ export function MemberList({ map }) {
   );
 }
 
-function MemberRow({ map, member, isLive }) {
+function MemberRow({ map, member, isLive, canChangeRole }) {
   const t = useStrings();
   const { user } = useSession();
   const { applyChange, tryChange } = useServerAction();
   const [isRemoving, setIsRemoving] = useState(false);
   const { userId, role, directRole, vehicleType } = member;
   const name = getPersonName(member);
-  const canChangeRole = map.role === "owner" && directRole !== null;
   const description =
     role === directRole
       ? VEHICLE_NAMES[vehicleType]

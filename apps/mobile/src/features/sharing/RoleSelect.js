@@ -2,7 +2,12 @@ import { ROLE_DESCRIPTIONS, ROLE_NAMES } from "@flankline/core/people";
 import UserMinus from "lucide-react-native/icons/user-minus";
 import { useState } from "react";
 import { StyleSheet } from "react-native";
-import { Button, OptionSheet, SelectButton } from "../../ui/index.js";
+import {
+  Button,
+  FontScaleLimit,
+  OptionSheet,
+  SelectButton,
+} from "../../ui/index.js";
 import { useStrings } from "./strings.js";
 import { useTeamGrant } from "./use-team-grant.js";
 
@@ -23,12 +28,14 @@ export function RoleSelect({ name, role, onChange }) {
 
   return (
     <>
-      <SelectButton
-        label={t("members.roleOf", { name })}
-        text={ROLE_NAMES[role]}
-        style={styles.button}
-        onPress={() => setIsOpen(true)}
-      />
+      <FontScaleLimit>
+        <SelectButton
+          label={t("members.roleOf", { name })}
+          text={ROLE_NAMES[role]}
+          style={styles.button}
+          onPress={() => setIsOpen(true)}
+        />
+      </FontScaleLimit>
       {isOpen && (
         <OptionSheet
           title={name}

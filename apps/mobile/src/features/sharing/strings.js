@@ -8,8 +8,7 @@ export const useStrings = defineStrings("sharing", {
     title: "Join a map",
     signInReason:
       "Shared maps need an account, so that your crew can see who added what.",
-    message:
-      "Enter the invite code. It has 8 letters and numbers. Anyone on the map can show it to you.",
+    message: "Enter the invite code. Anyone on the map can show it to you.",
     label: "Invite code",
     scan: "Scan a QR code",
     found: "Invite found",
@@ -36,7 +35,7 @@ export const useStrings = defineStrings("sharing", {
     rotate: "Make a new code",
     change: "Change the invite",
     changeMessage:
-      "The present code, link and QR code stop working. People who have joined keep their access.",
+      "The old code and link stop working. People who joined keep their access.",
     expire: "Turn off the invite",
     expired: "The invite is off",
     expiredForOwner: "Nobody can join until you make a new code.",
@@ -84,6 +83,7 @@ export const useStrings = defineStrings("sharing", {
     you: "You on this map",
     missingTitle: "This map is not available",
     missingMessage: "It was deleted, or you no longer have access to it.",
+    openMaps: "Open Maps",
     archivedTitle: "This map is archived",
     archivedMessage: "It is read-only until an Owner restores it.",
     privateTitle: "Only on this phone",

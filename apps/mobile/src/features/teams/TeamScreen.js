@@ -1,4 +1,4 @@
-import { useLocalSearchParams } from "expo-router";
+import { useLocalSearchParams, useRouter } from "expo-router";
 import UserPlus from "lucide-react-native/icons/user-plus";
 import Users from "lucide-react-native/icons/users";
 import { useState } from "react";
@@ -32,6 +32,7 @@ export function TeamScreen() {
 
 function TeamDetail({ teamId }) {
   const t = useStrings();
+  const router = useRouter();
   const { user } = useSession();
   const { applyChange } = useServerAction();
   const query = useServerQuery(["team", teamId], (apiClient) =>
@@ -43,7 +44,17 @@ function TeamDetail({ teamId }) {
 
   if (MISSING_TEAM_CODES.includes(query.error?.code)) {
     return (
-      <Screen surface title={t("team")}>
+      <Screen
+        surface
+        title={t("team")}
+        footer={
+          <Button
+            icon={Users}
+            label={t("openTeams")}
+            onPress={() => router.dismissTo("/teams")}
+          />
+        }
+      >
         <EmptyState
           icon={Users}
           warning

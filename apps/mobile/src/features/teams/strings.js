@@ -10,6 +10,7 @@ export const useStrings = defineStrings("teams", {
     "Put your brigade in a team once, then give everyone access to a map in one step.",
   missingTitle: "This team is not available",
   missingMessage: "It was deleted, or you are no longer in it.",
+  openTeams: "Open Teams",
   create: "Create a team",
   createSubmit: "Create team",
   nameLabel: "Team name",
