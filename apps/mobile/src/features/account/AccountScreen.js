@@ -1,11 +1,9 @@
-import { getPersonName } from "@flankline/core/people";
 import { useRouter } from "expo-router";
 import LogOut from "lucide-react-native/icons/log-out";
 import Trash from "lucide-react-native/icons/trash-2";
 import { useState } from "react";
 import { useInstance } from "../../runtime/index.js";
 import {
-  Avatar,
   Banner,
   ConfirmSheet,
   ListGroup,
@@ -13,9 +11,9 @@ import {
   Screen,
   Section,
 } from "../../ui/index.js";
-import { VEHICLE_ICONS } from "../crews/index.js";
 import { describeMapDataError } from "../map-data/index.js";
 import { getSession, useSession } from "../session/index.js";
+import { AccountCard } from "./AccountCard.js";
 import { ProfileRows } from "./ProfileRows.js";
 import { SignInRequired } from "./SignInRequired.js";
 import { useStrings } from "./strings.js";
@@ -42,11 +40,7 @@ export function AccountScreen() {
 
   return (
     <Screen title={t("account.title")}>
-      <ListRow
-        leading={<Avatar icon={VEHICLE_ICONS[user.vehicleType]} size={56} />}
-        title={getPersonName(user)}
-        subtitle={user.email}
-      />
+      <AccountCard user={user} />
       {status === "expired" && (
         <Banner
           title={t("sessionEnded")}

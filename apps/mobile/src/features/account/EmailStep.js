@@ -109,6 +109,7 @@ export function CodeRequestError({ error }) {
 const useStyles = createThemedStyles((theme) => ({
   screen: { flex: 1, backgroundColor: theme.colorSurface },
   sheet: {
+    ...theme.elevationFloating,
     flexGrow: 0,
     backgroundColor: theme.colorSurface,
     borderTopLeftRadius: radii.xl,

@@ -70,7 +70,7 @@ export const useStrings = defineStrings("account", {
     delete: "Delete account",
     deleteTitle: "Delete your account?",
     deleteMessage:
-      "This cannot be undone. The profile of {{email}}, your positions, unsent edits and the shared maps that only you use are deleted. Maps and teams with other people pass to them. Cancel a subscription in your app store.",
+      "The account of {{email}} is deleted for good, with your positions, unsent edits and the shared maps that only you use.\n\nMaps and teams with other people pass to them.\n\nIt does not cancel a subscription. Do that in your app store.",
     deleteConfirm: "Delete my account",
     keep: "Keep it",
   },
