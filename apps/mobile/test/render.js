@@ -1,4 +1,5 @@
 import { QueryClientProvider } from "@tanstack/react-query";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 import { renderRouter } from "expo-router/testing-library";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { getQueryClient, ServicesContext } from "../src/runtime/index.js";
@@ -27,4 +28,10 @@ export function renderWithServices(
     { index: () => element, ...routes },
     { wrapper: Providers, initialUrl },
   );
+}
+
+/** Waits for the button with the accessible `name`, presses it, and waits for its handler. */
+export async function pressButton(name) {
+  const button = await screen.findByRole("button", { name });
+  await act(async () => fireEvent.press(button));
 }

@@ -1,14 +1,12 @@
 import { ApiError } from "@flankline/api-client";
 import { act, fireEvent, screen } from "@testing-library/react-native";
-import { renderWithServices } from "../../../test/render.js";
+import { pressButton, renderWithServices } from "../../../test/render.js";
 import { createTestServices } from "../../../test/services.js";
 import { getApiClient } from "../session/index.js";
 import { SignInScreen } from "./SignInScreen.js";
 
 const SMTP_ERROR = new ApiError({ code: "code_not_sent", status: 503 });
 
-const pressButton = (name) =>
-  act(async () => fireEvent.press(screen.getByRole("button", { name })));
 const enterCode = (text) =>
   act(async () =>
     fireEvent.changeText(screen.getByLabelText("Sign-in code"), text),

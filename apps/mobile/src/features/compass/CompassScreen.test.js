@@ -1,14 +1,11 @@
-import { fireEventAsync, screen } from "@testing-library/react-native";
-import { renderWithServices } from "../../../test/render.js";
+import { screen } from "@testing-library/react-native";
+import { pressButton, renderWithServices } from "../../../test/render.js";
 import { createTestServices } from "../../../test/services.js";
 import { NavigateButton } from "../directions/index.js";
 import { getMapData, startMapData } from "../map-data/index.js";
 import { startSession } from "../session/index.js";
 import { CompassScreen } from "./CompassScreen.js";
 import { NavigationIndicator } from "./NavigationIndicator.js";
-
-const pressButton = (name) =>
-  fireEventAsync.press(screen.getByRole("button", { name }));
 
 async function startNavigation(items = []) {
   const services = await createTestServices({

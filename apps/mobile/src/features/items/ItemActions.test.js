@@ -1,12 +1,8 @@
-import { fireEventAsync, screen } from "@testing-library/react-native";
-import { renderWithServices } from "../../../test/render.js";
+import { pressButton, renderWithServices } from "../../../test/render.js";
 import { createTestServices } from "../../../test/services.js";
 import { SnackbarHost } from "../../ui/index.js";
 import { getMapData, startMapData } from "../map-data/index.js";
 import { ItemActions } from "./ItemActions.js";
-
-const pressButton = (name) =>
-  fireEventAsync.press(screen.getByRole("button", { name }));
 
 async function renderActions() {
   const services = await createTestServices();

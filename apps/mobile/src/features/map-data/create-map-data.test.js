@@ -210,7 +210,7 @@ describe("photos", () => {
     ).rejects.toMatchObject({ code: "photo_limit" });
   });
 
-  test("a deleted item's photo is hidden, and its file is retained", async () => {
+  test("a deleted item's photo is hidden", async () => {
     const { mapData, mapId } = await installApp();
     const { id: itemId } = await mapData.createItem(mapId, POINT);
     await mapData.createPhoto(mapId, { ...PHOTO, id: "photo-1", itemId });
@@ -218,6 +218,15 @@ describe("photos", () => {
     await mapData.deleteItem(mapId, itemId);
 
     expect(await mapData.listPhotos(mapId)).toEqual([]);
+  });
+
+  test("the file of a deleted item's photo is retained", async () => {
+    const { mapData, mapId } = await installApp();
+    const { id: itemId } = await mapData.createItem(mapId, POINT);
+    await mapData.createPhoto(mapId, { ...PHOTO, id: "photo-1", itemId });
+
+    await mapData.deleteItem(mapId, itemId);
+
     expect(await mapData.listRetainedPhotoIds()).toEqual(new Set(["photo-1"]));
   });
 });

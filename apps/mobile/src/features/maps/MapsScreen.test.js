@@ -1,6 +1,6 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { Text } from "react-native";
-import { renderWithServices } from "../../../test/render.js";
+import { pressButton, renderWithServices } from "../../../test/render.js";
 import { createTestServices } from "../../../test/services.js";
 import { getMapData, startMapData } from "../map-data/index.js";
 import { MapsScreen } from "./MapsScreen.js";
@@ -22,9 +22,6 @@ async function renderMapsScreen(mapNames = []) {
   });
   return mapData;
 }
-
-const pressButton = async (name) =>
-  fireEvent.press(await screen.findByRole("button", { name }));
 
 async function submitNewMap(name) {
   await pressButton("New map");

@@ -1,5 +1,5 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
-import { renderWithServices } from "../../../test/render.js";
+import { screen } from "@testing-library/react-native";
+import { pressButton, renderWithServices } from "../../../test/render.js";
 import { createTestServices } from "../../../test/services.js";
 import { SubscriptionScreen } from "./SubscriptionScreen.js";
 
@@ -11,11 +11,6 @@ async function renderSubscription({
   const services = await createTestServices({ device: { billingResult } });
   Object.assign(services.billing, billingMethods);
   renderWithServices(<SubscriptionScreen />, services);
-}
-
-async function pressButton(name) {
-  const button = await screen.findByRole("button", { name });
-  await act(async () => fireEvent.press(button));
 }
 
 test("a purchase gives Pro", async () => {

@@ -1,5 +1,5 @@
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
-import { renderWithServices } from "../../../test/render.js";
+import { screen, waitFor } from "@testing-library/react-native";
+import { pressButton, renderWithServices } from "../../../test/render.js";
 import { createTestServices } from "../../../test/services.js";
 import { getMapData, startMapData } from "../map-data/index.js";
 import { getSession } from "../session/index.js";
@@ -43,9 +43,6 @@ async function renderRefusedItems(itemNames, userId = "user-1") {
   renderWithServices(<SyncScreen />, services);
   return mapData;
 }
-
-const pressButton = async (name) =>
-  fireEvent.press(await screen.findByRole("button", { name }));
 
 test("edits refused for one reason share one notice", async () => {
   await renderRefusedItems(["Dam", "Helipad"]);

@@ -1,6 +1,6 @@
-import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { act, screen, waitFor } from "@testing-library/react-native";
 import { router } from "expo-router";
-import { renderWithServices } from "../../../../test/render.js";
+import { pressButton, renderWithServices } from "../../../../test/render.js";
 import { createTestServices } from "../../../../test/services.js";
 import { getMapData, startMapData } from "../../map-data/index.js";
 import { startSession } from "../../session/index.js";
@@ -44,9 +44,6 @@ async function openFile(services, text) {
     router.push("/import?path=temporary/attachment&name=attachment"),
   );
 }
-
-const pressButton = async (name) =>
-  fireEvent.press(await screen.findByRole("button", { name }));
 
 afterEach(() => jest.useRealTimers());
 

@@ -1,14 +1,11 @@
 import { act, fireEvent } from "@testing-library/react-native";
 import { screen } from "expo-router/testing-library";
 import { addSampleSheet, inspectSamplePdf } from "../../../../test/pdf-maps.js";
-import { renderWithServices } from "../../../../test/render.js";
+import { pressButton, renderWithServices } from "../../../../test/render.js";
 import { createTestServices } from "../../../../test/services.js";
 import { getPanelStore } from "../../map/index.js";
 import { getPdfLibrary } from "../pdf-map-instances.js";
 import { PdfMapsScreen } from "./PdfMapsScreen.js";
-
-const pressButton = (name) =>
-  act(async () => fireEvent.press(screen.getByRole("button", { name })));
 
 let services;
 let pdfMapId;

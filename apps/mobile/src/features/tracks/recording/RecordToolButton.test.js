@@ -2,7 +2,7 @@ import { createSimulatedWalk } from "@flankline/dev/fakes/simulated-walk.js";
 import { act, fireEvent } from "@testing-library/react-native";
 import { router } from "expo-router";
 import { screen } from "expo-router/testing-library";
-import { renderWithServices } from "../../../../test/render.js";
+import { pressButton, renderWithServices } from "../../../../test/render.js";
 import { createTestServices } from "../../../../test/services.js";
 import { getMapData, startMapData } from "../../map-data/index.js";
 import { getPositionTracker } from "../../position/index.js";
@@ -11,9 +11,6 @@ import { RecordingBar } from "./RecordingBar.js";
 import { RecordToolButton } from "./RecordToolButton.js";
 
 const ROUTES = { "location-access": () => null, subscription: () => null };
-
-const pressButton = (name) =>
-  act(async () => fireEvent.press(screen.getByRole("button", { name })));
 
 async function pressRecord(device) {
   const services = await createTestServices({

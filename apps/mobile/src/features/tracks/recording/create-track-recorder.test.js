@@ -41,7 +41,7 @@ beforeEach(async () => {
 
 afterEach(() => stopMapData?.());
 
-async function generateWalkFixes(distanceM) {
+async function simulateWalk(distanceM) {
   const fixes = [
     ...walk.generateStationaryFixes({ durationS: 1 }),
     ...walk.generateWalkFixes({ distanceM, speedMps: 1 }),
@@ -62,10 +62,10 @@ const saveRecording = () =>
   });
 
 test("a relaunch continues the recording in the same segment", async () => {
-  await generateWalkFixes(100);
+  await simulateWalk(100);
 
   await launchRecorder();
-  await generateWalkFixes(100);
+  await simulateWalk(100);
   await recorder.pauseRecording();
 
   expect(getTrack().summary).toMatchObject({
@@ -75,10 +75,10 @@ test("a relaunch continues the recording in the same segment", async () => {
 });
 
 test("a relaunch draws the same line", async () => {
-  await generateWalkFixes(55);
+  await simulateWalk(55);
   await recorder.pauseRecording();
   await recorder.startRecording();
-  await generateWalkFixes(40);
+  await simulateWalk(40);
   const { line } = recorder.store.getState();
 
   await launchRecorder();
@@ -90,7 +90,7 @@ test("a relaunch leaves a paused track paused", async () => {
   await recorder.pauseRecording();
 
   await launchRecorder();
-  await generateWalkFixes(100);
+  await simulateWalk(100);
 
   expect(getTrack()).toMatchObject({
     state: "paused",
@@ -108,7 +108,7 @@ test("the time of a pause is not counted", async () => {
 });
 
 test("the time for which the phone was off is not counted", async () => {
-  await generateWalkFixes(100);
+  await simulateWalk(100);
   nowMs += 3_600_000;
 
   await launchRecorder();
@@ -140,16 +140,16 @@ test("points that could not be written are written with the next ones", async ()
   jest
     .spyOn(services.database, "transaction")
     .mockRejectedValueOnce(new Error("database or disk is full"));
-  await generateWalkFixes(49);
+  await simulateWalk(49);
   expect(recorder.store.getState().hasUnwrittenChanges).toBe(true);
 
-  await generateWalkFixes(49);
+  await simulateWalk(49);
 
   expect(await selectPoints(services.database, getTrack().id)).toHaveLength(20);
 });
 
 test("saving adds a line item with the chosen symbol", async () => {
-  await generateWalkFixes(100);
+  await simulateWalk(100);
 
   await saveRecording();
 
@@ -159,11 +159,11 @@ test("saving adds a line item with the chosen symbol", async () => {
 });
 
 test("the line item leaves out the distance travelled during a pause", async () => {
-  await generateWalkFixes(100);
+  await simulateWalk(100);
   await recorder.pauseRecording();
-  await generateWalkFixes(60);
+  await simulateWalk(60);
   await recorder.startRecording();
-  await generateWalkFixes(100);
+  await simulateWalk(100);
 
   await saveRecording();
 
@@ -176,7 +176,7 @@ test("the line item leaves out the distance travelled during a pause", async () 
 });
 
 test("saving gives the map every timed point", async () => {
-  await generateWalkFixes(100);
+  await simulateWalk(100);
 
   await saveRecording();
 
@@ -188,20 +188,28 @@ test("saving gives the map every timed point", async () => {
   expect(segments.map((segment) => segment.length)).toEqual([21]);
 });
 
-test("a saved track is listed, and is not recovered as a recording", async () => {
-  await generateWalkFixes(100);
+test("a saved track is not recovered as a recording", async () => {
+  await simulateWalk(100);
   await saveRecording();
 
   await launchRecorder();
 
   expect(getTrack()).toBeNull();
+});
+
+test("a saved track is listed", async () => {
+  await simulateWalk(100);
+  await saveRecording();
+
+  await launchRecorder();
+
   expect(await selectSavedTracks(services.database)).toMatchObject([
     { name: "East flank" },
   ]);
 });
 
 test("a track that its map refuses is kept", async () => {
-  await generateWalkFixes(100);
+  await simulateWalk(100);
   await getMapData(services).archiveMap(getMapId());
   const [archivedMap] = getMapData(services)
     .store.getState()
@@ -219,7 +227,7 @@ test("a track that its map refuses is kept", async () => {
 });
 
 test("a save that is repeated after an interruption adds one item", async () => {
-  await generateWalkFixes(100);
+  await simulateWalk(100);
   const mapData = getMapData(services);
   const { saveTrack } = mapData;
   jest
@@ -236,7 +244,7 @@ test("a save that is repeated after an interruption adds one item", async () => 
 });
 
 test("discarding deletes the points", async () => {
-  await generateWalkFixes(100);
+  await simulateWalk(100);
   const { id } = getTrack();
 
   await recorder.discardRecording();
