@@ -1,5 +1,6 @@
 import { spacing } from "@flankline/core/design";
 import {
+  buildStatusChanges,
   formatStatus,
   getItemBand,
   getItemStatus,
@@ -123,9 +124,8 @@ export function StatusField({ item, onChange }) {
             selected={
               symbolCode === item.symbolCode && status === getItemStatus(item)
             }
-            // Completing a planned NWCG line changes its code, and keeps its band.
             onPress={() =>
-              onChange({ symbolCode, status: status ?? item.status })
+              onChange(buildStatusChanges(item, { symbolCode, status }))
             }
           />
         ))}
