@@ -17,6 +17,7 @@ import { buildTextLabel } from "../scene/index.js";
 
 const SQUARE_INTERVAL_M = 100_000;
 const MIN_LABEL_SPACING_PT = 48;
+const LABEL_SIZE_PT = { width: 28, height: 16 };
 
 // Smaller squares have no room for their names, and their lines number several hundred.
 const MIN_SQUARE_SIZE_PT = 72;
@@ -95,6 +96,22 @@ function locateLabelRows(
     : { lat: topLat, lons: [leftLon, rightLon] };
 }
 
+/** An easting and a northing label can meet in a corner, where neither could be read. */
+function removeOverlappingLabels(labels, zoom) {
+  const worldSizePt = TILE_SIZE_PT * 2 ** zoom;
+  const points = labels.map(({ coordinate }) => projectToMercator(coordinate));
+  const isOverlapping = ([x, y], [otherX, otherY]) =>
+    Math.abs(x - otherX) * worldSizePt < LABEL_SIZE_PT.width &&
+    Math.abs(y - otherY) * worldSizePt < LABEL_SIZE_PT.height;
+
+  return labels.filter(
+    (label, index) =>
+      !points
+        .slice(0, index)
+        .some((point) => isOverlapping(point, points[index])),
+  );
+}
+
 function getLineWidthPt({ axis, isMajor }, intervalM) {
   if (axis === "zone") return 3;
   return isMajor && intervalM < SQUARE_INTERVAL_M ? 2 : 1;
@@ -119,7 +136,10 @@ export function buildGridScene({ view, gridSystem, tone }) {
     const labelledLines = lines.filter(
       ({ valueM }) => valueM % labelIntervalM === 0,
     );
-    return buildLineLabels(labelledLines, locateLabelRows(view, bounds[0]));
+    return removeOverlappingLabels(
+      buildLineLabels(labelledLines, locateLabelRows(view, bounds[0])),
+      view.zoom,
+    );
   }
 
   return {

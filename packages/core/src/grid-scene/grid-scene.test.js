@@ -32,3 +32,13 @@ test("easting labels run through the centre of a rotated map", () => {
 test("a view too wide to name its 100 km squares has no grid", () => {
   assert.deepEqual(buildScene({ zoom: 6 }), {});
 });
+
+test("of two labels that meet in a corner, only one is drawn", () => {
+  const { labels } = buildScene({ centre: { lat: -33.6528, lon: 150.352 } });
+
+  const cornerTexts = labels
+    .map(({ text }) => text)
+    .filter((text) => ["53", "75"].includes(text));
+
+  assert.deepEqual(cornerTexts, ["53"]);
+});
