@@ -103,7 +103,7 @@ const useStyles = createThemedStyles((theme) => ({
     gap: 10,
   },
   filled: {
-    minHeight: 48,
+    minHeight: 52,
     backgroundColor: theme.colorSurfaceMuted,
     borderColor: theme.colorSurfaceMuted,
   },

@@ -100,12 +100,13 @@ export function ResultBar({
 
   return (
     <View testID="result-bar" style={[styles.card, styles.row, styles.bar]}>
-      <Text variant="title" color="colorOnReadout" tabular>
+      <Text variant="headline" weight={600} color="colorOnReadout" tabular>
         {formatDangerIndex(dangerIndex)}
       </Text>
       <RatingBadge rating={rating} />
       <Text
-        variant="title"
+        variant="headline"
+        weight={600}
         color="colorOnReadout"
         tabular
         style={styles.rightFigure}
@@ -197,8 +198,8 @@ const useStyles = createThemedStyles((theme) => ({
   bar: {
     position: "absolute",
     top: 0,
-    left: spacing.xs,
-    right: spacing.xs,
+    left: spacing.sm,
+    right: spacing.sm,
     minHeight: 0,
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,

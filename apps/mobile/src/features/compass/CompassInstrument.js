@@ -145,5 +145,5 @@ function DialReading({ label, value }) {
 
 const styles = StyleSheet.create({
   dialAndStats: { flexGrow: 1, gap: spacing.sm },
-  row: { flexDirection: "row" },
+  row: { flexDirection: "row", gap: spacing.lg },
 });

@@ -35,7 +35,7 @@ export const useStrings = defineStrings("photos", {
     keptWithoutPosition: "No GPS fix. The photo is kept for you to place.",
     unavailable: {
       title: "Camera did not start",
-      message: "It may be in use.",
+      message: "Another app may be using it.",
       retry: "Try again",
     },
     denied: {
@@ -94,7 +94,8 @@ export const useStrings = defineStrings("photos", {
     },
     hidden: {
       title: "Positions are hidden",
-      message: "Choose the same photos in Files to read them.",
+      message:
+        "The photo picker removes them. Choose the same photos in Files.",
       action: "Open Files",
     },
     unreadable_one: "1 file could not be read as a photo",

@@ -53,13 +53,15 @@ export function GridTile({ maxColumnCount = 4, ...props }) {
   );
 }
 
+/** Shortens the one word that is wider than a tile, and allows a line break after a slash. */
+function fitLabelToTile(label) {
+  return label.replace("Communications", "Comms").replace("/", "/\u200B");
+}
+
 /** A `GridTile` that shows how `item` is drawn. */
 export function SymbolTile({ item, label, ...props }) {
-  // This is the only word of a symbol name that is wider than a tile.
-  const shortLabel = label.replace("Communications", "Comms");
-
   return (
-    <GridTile label={shortLabel} {...props}>
+    <GridTile label={fitLabelToTile(label)} aria-label={label} {...props}>
       <SymbolIcon item={item} size={ICON_SIZE_PT} width={SAMPLE_WIDTH_PT} />
     </GridTile>
   );

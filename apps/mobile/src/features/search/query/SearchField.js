@@ -6,6 +6,7 @@ import { useServices } from "../../../runtime/index.js";
 import {
   Button,
   createThemedStyles,
+  FontScaleLimit,
   IconButton,
   TextInput,
   useSnackbar,
@@ -16,6 +17,7 @@ export const SEARCH_FIELD_HEIGHT_PT = 56;
 
 // A longer query is set smaller, so that a whole coordinate stays in view.
 const MAX_LARGE_TEXT_LENGTH = 18;
+const MAX_FONT_SCALE = 1.2;
 
 /** The search box, with Back and Paste or Clear. Other props go to its TextInput. */
 export function SearchField({
@@ -54,7 +56,7 @@ export function SearchField({
           length > 0 && length <= MAX_LARGE_TEXT_LENGTH ? "coordinate" : "body"
         }
         weight={length > 0 ? 500 : 400}
-        maxFontSizeMultiplier={1.5}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         // Android has no keyboard that opens on digits and still offers letters and dictation.
         keyboardType={
           platform === "ios" ? "numbers-and-punctuation" : "default"
@@ -77,13 +79,15 @@ export function SearchField({
           onPress={() => onReplaceText("")}
         />
       ) : (
-        <Button
-          small
-          variant="secondary"
-          label={t("paste")}
-          style={styles.paste}
-          onPress={pasteText}
-        />
+        <FontScaleLimit maxScale={MAX_FONT_SCALE}>
+          <Button
+            small
+            variant="secondary"
+            label={t("paste")}
+            style={styles.paste}
+            onPress={pasteText}
+          />
+        </FontScaleLimit>
       )}
     </View>
   );
