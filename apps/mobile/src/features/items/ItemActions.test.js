@@ -1,3 +1,5 @@
+// Other imports load on first use, but this library must register its hooks before any test starts.
+import "@testing-library/react-native";
 import { pressButton, renderWithServices } from "../../../test/render.js";
 import { createTestServices } from "../../../test/services.js";
 import { SnackbarHost } from "../../ui/index.js";
