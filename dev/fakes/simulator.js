@@ -33,3 +33,25 @@ export function subscribeToField(simulator, fieldName, listener) {
       listener(state[fieldName]);
   });
 }
+
+/**
+ * Mirrors `simulator` with the one at the other end of `channel`. It sends only changed fields and
+ * never echoes a message, so a position from one end cannot revert a control set at the other.
+ */
+export function linkSimulator(simulator, channel) {
+  let isApplyingMessage = false;
+
+  for (const fieldName of Object.keys(simulator.getState())) {
+    subscribeToField(simulator, fieldName, (value) => {
+      if (!isApplyingMessage) channel.postMessage({ [fieldName]: value });
+    });
+  }
+  channel.onmessage = ({ data: changedFields }) => {
+    isApplyingMessage = true;
+    try {
+      simulator.setState(changedFields);
+    } finally {
+      isApplyingMessage = false;
+    }
+  };
+}
