@@ -75,6 +75,7 @@ export function UrlTile({
   const isOnline = useIsOnline();
   const {
     maximumNativeZ = maximumZ,
+    tileSize = 256,
     opacity,
     tileCachePath,
     offlineMode,
@@ -86,6 +87,9 @@ export function UrlTile({
     new URL(template, window.location.href).origin === window.location.origin;
   if (!isOnline && !isLocal) return null;
 
+  // Android enlarges `maximumNativeZ` only until one of its pixels fills a tile.
+  const lastZoom = Math.min(maximumZ, maximumNativeZ + Math.log2(tileSize));
+
   return (
     <RasterLayer
       source={{
@@ -95,15 +99,15 @@ export function UrlTile({
         minzoom: minimumZ,
         maxzoom: maximumNativeZ,
       }}
-      zoomRange={{ maxzoom: Math.min(24, maximumZ - 0.5) }}
+      zoomRange={{ maxzoom: Math.min(24, lastZoom - 0.5) }}
       zIndex={zIndex}
       opacity={opacity}
     />
   );
 }
 
-/** Stands in for Overlay. As on a phone, Android has no `opacity` and iOS has no `zIndex`. */
-export function Overlay({ image, bounds, opacity, zIndex }) {
+/** Stands in for Overlay. As on a phone, it has no `zIndex`, and on Android no `opacity`. */
+export function Overlay({ image, bounds, opacity }) {
   const { platform } = useContext(MapContext);
   const [[firstLat, firstLon], [secondLat, secondLon]] = bounds;
   const [south, north] = [
@@ -120,7 +124,7 @@ export function Overlay({ image, bounds, opacity, zIndex }) {
     [east, south],
     [west, south],
   ];
-  const platformProps = platform === "android" ? { zIndex } : { opacity };
+  const platformProps = platform === "android" ? {} : { opacity };
 
   return (
     <RasterLayer

@@ -20,6 +20,9 @@ const ZOOM_MARGIN = 0.1;
 /** Tiles beyond each edge of the screen, so that they load before a pan reaches them. */
 const BUFFER_TILE_COUNT = 1;
 
+/** Android enlarges a 256 px tile by 8 zooms, and a 512 px tile by 9. Beyond that its source rectangle is empty. */
+const NATIVE_OVERZOOM_LEVELS = 8;
+
 const isEnlarged = ({ maxZoom }, view) => view.zoom > maxZoom - ZOOM_MARGIN;
 const isBasemap = ({ zIndex }) => zIndex < 0;
 
@@ -115,4 +118,26 @@ export function listEnlargedTiles(layer, opaqueAreas, view) {
       !areas.some((area) => isHiddenBy(area, tileBounds))
     );
   });
+}
+
+/** Tests whether Android's tile layer may draw nothing of a layer at `zoom`. */
+export function exceedsNativeOverzoom({ maxZoom }, { zoom }) {
+  return zoom > maxZoom + NATIVE_OVERZOOM_LEVELS;
+}
+
+/**
+ * Returns the "z/x/y" addresses to draw as overlays on Android. A tile is then hundreds of screens
+ * wide, so its neighbours are not loaded ahead.
+ *
+ * @param {Layer} layer
+ * @param {Layer[]} opaqueAreas
+ * @param {View} view
+ */
+export function listOverzoomedTiles(layer, opaqueAreas, view) {
+  const overlayAreas = opaqueAreas.filter((area) =>
+    exceedsNativeOverzoom(area, view),
+  );
+  return listEnlargedTiles(layer, overlayAreas, view).filter((address) =>
+    intersectsBounds(getTileBounds(address), view.bounds),
+  );
 }

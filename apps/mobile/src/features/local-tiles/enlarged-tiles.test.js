@@ -1,4 +1,8 @@
-import { getTileLayerZIndex, listEnlargedTiles } from "./enlarged-tiles.js";
+import {
+  getTileLayerZIndex,
+  listEnlargedTiles,
+  listOverzoomedTiles,
+} from "./enlarged-tiles.js";
 
 const VIEW = { zoom: 16, bounds: [150.345, -33.665, 150.353, -33.655] };
 const ADDRESS_UNDER_VIEW = "14/15034/9820";
@@ -49,4 +53,10 @@ test("a more detailed sheet goes below the overlays of the sheet above it", () =
   expect(
     getTileLayerZIndex({ ...SHEET, maxZoom: 17 }, [UPPER_SHEET], VIEW),
   ).toBe(-2);
+});
+
+test("on Android a small-scale sheet keeps its overlay under a sheet that is still a tile layer", () => {
+  expect(
+    listOverzoomedTiles({ ...SHEET, maxZoom: 6 }, [UPPER_SHEET], VIEW),
+  ).toEqual(["6/58/38"]);
 });

@@ -61,8 +61,31 @@ describe("Android", () => {
     });
   });
 
-  test("no overlay is drawn beyond the last zoom", async () => {
+  test("no overlay is drawn while the tile layer can enlarge", async () => {
     await renderSheet({ platform: "android", zoom: 19 });
+
+    expect(listProps("Overlay")).toEqual([]);
+  });
+
+  test("ten zooms past the last, the tile under the view is an overlay", async () => {
+    await renderSheet({
+      platform: "android",
+      zoom: 19,
+      changes: { maxZoom: 9 },
+    });
+
+    expect(listProps("Overlay").map(({ image }) => image.uri)).toEqual([
+      "file:///phone/documents/pdf-maps/sheets/s1/overview/margin/9/469/306",
+      "file:///phone/documents/pdf-maps/sheets/s1/overview/interior/9/469/306",
+    ]);
+  });
+
+  test("a translucent sheet does not become an opaque overlay", async () => {
+    await renderSheet({
+      platform: "android",
+      zoom: 19,
+      changes: { maxZoom: 9, opacity: 0.6 },
+    });
 
     expect(listProps("Overlay")).toEqual([]);
   });
