@@ -96,10 +96,10 @@ export const useStrings = defineStrings("search", {
       centre: "Near map centre",
     },
     ownSquare: {
-      user: "The square you are in",
-      centre: "The square at the map’s centre",
+      user: "In your 100 km square",
+      centre: "In the map centre’s 100 km square",
     },
-    neighbour: "Neighbouring square",
+    neighbour: "In the next 100 km square",
     otherZone: "In the next zone",
     correction: "Sign or order corrected",
     asTyped: "As typed",
