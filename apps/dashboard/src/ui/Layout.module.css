@@ -58,5 +58,9 @@
   overflow-y: auto;
 }
 .sidebarFooter {
-  padding: var(--spacing-xs) 20px var(--spacing-lg);
+  padding: var(--spacing-md) 20px var(--spacing-lg);
+  border-top: 1px solid var(--color-border);
+}
+.sidebarFooter:empty {
+  display: none;
 }

@@ -5,7 +5,6 @@ import {
   Checkbox,
   FieldLabel,
   ListRow,
-  Row,
   Select,
   Stack,
 } from "../../ui/index.js";
@@ -108,7 +107,7 @@ function LayerFields({ layer, choices: { nameField, symbol }, onChange }) {
   );
 
   return (
-    <Row isEven>
+    <Stack gap="md">
       <Select
         label={t("nameFrom")}
         options={[
@@ -124,6 +123,6 @@ function LayerFields({ layer, choices: { nameField, symbol }, onChange }) {
         value={chosenOption?.value ?? null}
         onChange={(value) => onChange({ symbol: value })}
       />
-    </Row>
+    </Stack>
   );
 }

@@ -20,6 +20,8 @@
   position: sticky;
   top: 0;
   z-index: 1;
+  /* Without a GPU, Chromium blanks part of the map for a fully opaque sticky layer. */
+  border-radius: var(--radius-lg) var(--radius-lg) 0 0;
   background: var(--color-surface);
   gap: var(--spacing-md);
   padding: var(--spacing-md) var(--spacing-xs) var(--spacing-xs)
