@@ -48,6 +48,7 @@ for (const theme of ["light", "dark"]) {
 
     await dashboard.press("Close");
     await page.getByText("Wind change by").click();
+    await dashboard.waitForText(/^Forecast$/);
     await dashboard.capture("layers-forecast");
     await dashboard.press("Close");
 

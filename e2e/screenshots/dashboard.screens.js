@@ -34,6 +34,18 @@ async function captureMaps({ page, press, waitForText, capture }) {
   await press("Cancel");
 }
 
+async function captureAccount({ press, capture }) {
+  await press("Ridge 1");
+  await capture("account-menu");
+  await press("Edit profile", "menuitem");
+  await capture("account-profile");
+  await press("Close");
+  await press("Ridge 1");
+  await press("Settings", "menuitem");
+  await capture("account-settings");
+  await press("Close");
+}
+
 async function captureViewer({ page, press, waitForMap, capture }) {
   await press("Kestrel Ridge exercise", "link");
   await waitForMap();
@@ -46,10 +58,15 @@ async function captureViewer({ page, press, waitForMap, capture }) {
     press("Download tracks as GPX"),
   ]);
   await press("Go live");
+  await press("Last 2 hours");
+  await capture("map-period");
+  await press("Choose a day", "menuitem");
+  await capture("map-day");
+  await press("Cancel");
   await press(/^Going edge/);
   await press("Edit");
   await capture("map-edit");
-  await page.getByLabel("Notes").press("x");
+  await page.getByLabel("Notes").fill("Slowing at the creek. Flames 1 m.");
   await page.keyboard.press("Escape");
   await capture("map-edit-unsaved");
   await press("Discard changes");
@@ -90,6 +107,9 @@ async function capturePeople({ page, press, waitForText, capture }) {
   await press("People and teams", "link");
   await waitForText("Copy invite link");
   await capture("people");
+  await press("Add people");
+  await capture("people-add");
+  await press("Cancel");
   await press("Actions for Kestrel Brigade");
   await press("Open team", "menuitem");
   await waitForText("Manages this team");
@@ -138,6 +158,7 @@ for (const theme of THEMES) {
 
     await captureSignIn(dashboard, server);
     await captureMaps(dashboard);
+    await captureAccount(dashboard);
     await captureViewer(dashboard);
     await capturePeople(dashboard);
     await captureNarrowViewer(dashboard);
@@ -148,7 +169,6 @@ for (const theme of THEMES) {
     const server = await startDashboardServer(t);
     const { exerciseMapId } = server;
     const owner = await server.signIn("owner@example.org");
-    const invite = await owner.apiClient.getInvite(exerciseMapId);
     await owner.apiClient.archiveMap(exerciseMapId);
     const account = await server.signIn("free@example.org");
     const { page, waitForText, waitForMap, capture } = await openDashboard(t, {
@@ -170,7 +190,22 @@ for (const theme of THEMES) {
     await owner.apiClient.deleteMap(exerciseMapId);
     await waitForText("This map is not here");
     await capture("map-deleted");
+  });
+
+  test(`invite page: ${theme}`, async (t) => {
+    const server = await startDashboardServer(t);
+    const { apiClient } = await server.signIn("owner@example.org");
+    const invite = await apiClient.getInvite(server.exerciseMapId);
+    const { page, capture } = await openDashboard(t, {
+      server,
+      theme,
+      viewport: { width: 390, height: 844 },
+    });
+
     await page.goto(invite.url);
+    await capture("invite-page");
+    await apiClient.rotateInvite(server.exerciseMapId);
+    await page.reload();
     await capture("invite-page-invalid");
   });
 }

@@ -79,6 +79,11 @@ defineScreens("sync", async ({ t, openPhone }) => {
   await phone.press("Copy to a private map");
   await phone.capture("copy");
   await phone.press("Close");
+  await phone.press(/^All \d edits/);
+  await phone.capture("not-sent-all");
+  await phone.press("Discard");
+  await phone.capture("discard");
+  await phone.press("Close");
 
   await phone.setDevice({ isOnline: true });
   await phone.runInApp(async ({ services, getFeature }) => {
