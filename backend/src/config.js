@@ -49,9 +49,7 @@ const configSchema = z
     GOOGLE_SERVICE_ACCOUNT_FILE: z.string().optional(),
 
     HOUSE_AD_TITLE: z.string().default("Flankline Pro"),
-    HOUSE_AD_BODY: z
-      .string()
-      .default("Full-detail PDF maps, more maps and no ads."),
+    HOUSE_AD_BODY: z.string().default("More maps, PDF export and no ads"),
     HOUSE_AD_URL: httpUrl.optional(),
   })
   .check(

@@ -52,7 +52,7 @@ export function MapSummary({ map, packStatus, isCurrent }) {
 
   return (
     <View style={styles.summary}>
-      <Text variant="headline" numberOfLines={2}>
+      <Text variant="headline" numberOfLines={4}>
         {map.name}
       </Text>
       <Subtitle>{summaryParts.filter(Boolean).join(" · ")}</Subtitle>
