@@ -1,5 +1,6 @@
 // Starts the server, the dashboard, the browser preview and Expo for a phone.
 import { networkInterfaces } from "node:os";
+import { setTimeout as sleep } from "node:timers/promises";
 import { parseArgs } from "node:util";
 import { startDashboardServer } from "./dashboard/index.js";
 import { spawnExpo } from "./expo-cli.js";
@@ -12,6 +13,7 @@ import {
 const DEFAULT_DATABASE_URL =
   "postgres://postgres:postgres@localhost:5432/flankline_dev";
 const PORTS = { server: 3000, dashboard: 5173, preview: 8081, phone: 8082 };
+const POLL_INTERVAL_MS = 250;
 
 function getLanAddress() {
   const addresses = Object.values(networkInterfaces()).flat();
@@ -21,6 +23,13 @@ function getLanAddress() {
   if (!lanAddress)
     throw new Error("--lan needs a network interface with an IPv4 address");
   return lanAddress.address;
+}
+
+/** Resolves once Metro answers on `port`. */
+async function waitForBundler(port) {
+  const statusUrl = `http://localhost:${port}/status`;
+  while (!(await fetch(statusUrl).catch(() => null)))
+    await sleep(POLL_INTERVAL_MS);
 }
 
 function printAddresses(hostname, isLan) {
@@ -79,7 +88,10 @@ async function main() {
     ),
   ];
 
-  printAddresses(hostname, isLan);
+  // Not awaited, so that a signal or a bundler's exit still ends the process.
+  Promise.all([PORTS.preview, PORTS.phone].map(waitForBundler)).then(() =>
+    printAddresses(hostname, isLan),
+  );
 
   const exitCode = await new Promise((resolve) => {
     for (const signal of ["SIGINT", "SIGTERM", "SIGHUP"])
