@@ -92,6 +92,7 @@ export function formatCoordinateParts(
  * @param {string} [format] An id of `COORDINATE_FORMATS`, or "mgrs" for MGRS without spaces.
  * @param {object} [options]
  * @param {string} [options.gridSystem] For "grid" and "utm". WGS 84 replaces it outside its region.
+ * @param {number} [options.sheetZone] For "grid" and "utm". The UTM zone of a sheet that `position` is on.
  * @param {0 | 2 | 4 | 6 | 8 | 10} [options.figureCount] For "grid" and "mgrs". The default is 10.
  */
 export function formatCoordinate(position, format, options) {

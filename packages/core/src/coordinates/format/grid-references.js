@@ -6,6 +6,7 @@ import {
   projectToGrid,
   SQUARE_SIZE_M,
 } from "../grids/projection.js";
+import { isUtmEasting, offsetZone } from "../grids/utm-zones.js";
 import { createPart } from "./parts.js";
 
 const SQUARE_DIGIT_COUNT = 5;
@@ -26,6 +27,19 @@ function projectToWholeMetres(grid, position) {
     easting: Math.floor(easting + errorM),
     northing: Math.min(Math.floor(northing + errorM), MAX_NORTHING_M),
   };
+}
+
+/** A sheet prints its own zone's grid past the zone's edge, as far as that grid has letters. */
+function locateOnGrid(position, { gridSystem, sheetZone }) {
+  const grid = getGridAt(position, gridSystem);
+  const { lat } = position;
+
+  if ([-1, 1].some((offset) => offsetZone(grid.zone, offset) === sheetZone)) {
+    const sheetGrid = { ...grid, zone: sheetZone };
+    const point = projectToWholeMetres(sheetGrid, position);
+    if (isUtmEasting(point.easting)) return { grid: sheetGrid, point, lat };
+  }
+  return { grid, point: projectToWholeMetres(grid, position), lat };
 }
 
 /** Splits `digits` around the three radio figures, which start at `startIndex`. */
@@ -60,15 +74,9 @@ export function buildCellParts({ grid, point, lat, figureCount }) {
 /** Returns the parts of "56H KH 54351 73208", "SX 63880 78127" or "BW21 01812 01634". */
 export function buildGridReferenceParts(
   position,
-  { gridSystem, figureCount = 10 },
+  { figureCount = 10, ...options },
 ) {
-  const grid = getGridAt(position, gridSystem);
-  return buildCellParts({
-    grid,
-    point: projectToWholeMetres(grid, position),
-    lat: position.lat,
-    figureCount,
-  });
+  return buildCellParts({ ...locateOnGrid(position, options), figureCount });
 }
 
 /** Returns the parts of the full easting and northing of `point`. */
@@ -94,11 +102,6 @@ export function buildPointParts({ grid, point, lat }) {
 }
 
 /** Returns the parts of "56H 254351 6273208" or "NZTM 1565669 5171195". */
-export function buildEastingNorthingParts(position, { gridSystem }) {
-  const grid = getGridAt(position, gridSystem);
-  return buildPointParts({
-    grid,
-    point: projectToWholeMetres(grid, position),
-    lat: position.lat,
-  });
+export function buildEastingNorthingParts(position, options) {
+  return buildPointParts(locateOnGrid(position, options));
 }

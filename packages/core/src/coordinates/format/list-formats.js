@@ -10,7 +10,7 @@ const NATIONAL_REFERENCE_LABELS = { nztm: "Topo50", bng: "OS grid" };
  * @returns {{ label: string, text: string, value: string }[]} `text` stands alone, for copying;
  *   `value` leaves out a grid name that `label` already gives.
  */
-export function listCoordinateFormats(position, gridSystem) {
+export function listCoordinateFormats(position, gridSystem, sheetZone) {
   const grid = getGridAt(position, gridSystem);
   const nationalLabel = NATIONAL_REFERENCE_LABELS[grid.projection];
   const eastingNorthingLabel =
@@ -26,7 +26,7 @@ export function listCoordinateFormats(position, gridSystem) {
   return [
     nationalLabel && buildEntry(nationalLabel, "grid", { gridSystem }),
     buildEntry("MGRS", "grid"),
-    buildEntry(eastingNorthingLabel, "utm", { gridSystem }),
+    buildEntry(eastingNorthingLabel, "utm", { gridSystem, sheetZone }),
     buildEntry("Degrees", "dd"),
     buildEntry("Deg, min", "ddm"),
     buildEntry("DMS", "dms"),

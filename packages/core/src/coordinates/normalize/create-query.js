@@ -13,7 +13,7 @@ const GRID_LABELS = [
   "GRID CO-?ORD(?:INATE)?S?",
 ];
 const GRID_LABEL_AT_END = new RegExp(
-  `\\b(?:${GRID_LABELS.join("|")})(?: IS| OF| AT)?[ .,:=#(-]*$`,
+  `\\b(?:${GRID_LABELS.join("|")})(?: IS| OF| AT|,? FIGURES)?[ .,:=#(-]*$`,
 );
 const NAME_GAP = /^[ :=(-]*$/;
 const CONTEXT_LENGTH = 32;

@@ -35,6 +35,9 @@ const NUMBER_RUN = new RegExp(
   "g",
 );
 
+// "Fifty five hundred" can be 5500 or 50 500.
+const COMPOUND_HUNDREDS = /^[A-Z]+TY[ -][A-Z]+ HUNDRED/;
+
 // A square has two letters, so a lone phonetic word is a name, as in "Sector Echo".
 const PHONETIC_WORD = new RegExp(`\\b(?:${PHONETIC_WORDS})\\b`, "g");
 const PHONETIC_RUN = new RegExp(
@@ -68,7 +71,8 @@ const WORD_REPLACEMENTS = [
 
 /** Converts "five five three", "fifty six", "one fifty" or "one hundred and five" to digits. */
 function convertNumberRun(run) {
-  if (CONTEXTUAL_NUMBER_WORDS.includes(run)) return run;
+  if (CONTEXTUAL_NUMBER_WORDS.includes(run) || COMPOUND_HUNDREDS.test(run))
+    return run;
 
   const numbers = [];
   // A value below this limit completes the previous number, as "six" completes "fifty".

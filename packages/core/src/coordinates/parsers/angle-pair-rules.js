@@ -101,14 +101,20 @@ export function hasClearEnd(tokens, { first, second }) {
     return !completesFraction;
   }
 
-  const hasCommaFraction =
-    next.text === "," && getToken(tokens, second.endIndex + 1).isAttached;
+  // As in "36,71", "36. 71" and "36½".
+  const afterNext = getToken(tokens, second.endIndex + 1);
+  const hasFraction =
+    (next.text === "," && afterNext.isAttached) ||
+    (next.text === "." &&
+      afterNext.type === "number" &&
+      first.decimalCount > 0) ||
+    /[¼½¾]/.test(next.text);
   const isComplete = last.text === UNIT_MARKS.at(-1);
   return (
     isComplete ||
     !(
       next.type === "number" ||
-      hasCommaFraction ||
+      hasFraction ||
       isJoiner(tokens, second.endIndex)
     )
   );

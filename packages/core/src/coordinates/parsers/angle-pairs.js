@@ -25,6 +25,8 @@ const SEPARATORS = new Set([
   "AND",
 ]);
 const MAX_SEPARATOR_COUNT = 3;
+// Twice as many positions as a result lists.
+const MAX_CERTAIN_RUN_COUNT = 12;
 const ORDER_LABELS = new Map([
   ["LATLON", ["LAT", "LON"]],
   ["LONLAT", ["LON", "LAT"]],
@@ -130,25 +132,36 @@ function listCandidateRuns(query, tokens) {
   return runs;
 }
 
-/** Lists every way to read two adjacent angles as a position, in order of their start. */
-export function listPairs(query, tokens) {
-  const anglesByIndex = [];
-  for (const { startIndex, endIndex } of listCandidateRuns(query, tokens)) {
-    for (let index = startIndex; index < endIndex; index++) {
-      if (canStartAngle(tokens, index))
-        anglesByIndex[index] = readAngles(tokens, index);
-    }
+function listRunPairs(query, tokens, { startIndex, endIndex }) {
+  const anglesByIndex = new Map();
+  for (let index = startIndex; index < endIndex; index++) {
+    if (canStartAngle(tokens, index))
+      anglesByIndex.set(index, readAngles(tokens, index));
   }
 
   const pairs = [];
-
-  for (const first of anglesByIndex.flat()) {
+  for (const first of [...anglesByIndex.values()].flat()) {
     for (const secondIndex of listNextIndexes(tokens, first.endIndex)) {
-      for (const second of anglesByIndex[secondIndex] ?? []) {
+      for (const second of anglesByIndex.get(secondIndex) ?? []) {
         const pair = buildPair(query, tokens, first, second);
         if (pair) pairs.push(pair);
       }
     }
+  }
+  return pairs;
+}
+
+/** Lists every way to read two adjacent angles as a position, in order. A long list is cut short. */
+export function listPairs(query, tokens) {
+  const pairs = [];
+  let certainRunCount = 0;
+
+  for (const run of listCandidateRuns(query, tokens)) {
+    const runPairs = listRunPairs(query, tokens, run);
+    pairs.push(...runPairs);
+    if (runPairs.some(({ confidence }) => confidence === "certain"))
+      certainRunCount++;
+    if (certainRunCount === MAX_CERTAIN_RUN_COUNT) break;
   }
   return pairs;
 }

@@ -10,9 +10,12 @@ import {
 } from "./local-reference.js";
 import { findMgrsMatches } from "./mgrs.js";
 import { listNamedReadings } from "./named-readings.js";
+import { findOffset } from "./offsets.js";
 import { findPlusCodeMatches } from "./plus-code.js";
 import { findPolarMgrsMatches } from "./polar-mgrs.js";
+import { applySeparateSquares } from "./separate-squares.js";
 import { findTopo50Matches } from "./topo50.js";
+import { applyTrailingText } from "./trailing-text.js";
 
 // When two parsers match the same span, the earlier one wins.
 const PARSERS = [
@@ -25,6 +28,9 @@ const PARSERS = [
   findLatitudeLongitudeMatches,
   findEastingNorthingMatches,
 ];
+
+const CORRECTION =
+  /^\W*(?:CORRECTION|SORRY|I MEAN|SHOULD BE|MAKE THAT)\D{0,12}\d\d/;
 
 const getLength = ({ start, end }) => end - start;
 const isTentative = ({ readings }) =>
@@ -79,14 +85,41 @@ function findLinkValueReadings(value) {
     .flatMap(({ readings }) => readings.filter(isAbsolute));
 }
 
-/** Returns the `Reading`s of every position in `text`, each with the grid name that applies to it. */
-export function findReadings(text, options) {
+/** Tests for figures that correct `match` but are not a position: "GR 553 727 correction 728". */
+function hasPartialCorrection(query, match, allMatches) {
+  const correction = CORRECTION.exec(query.getTextAfter(match.end));
+  if (!correction) return false;
+
+  const correctionEnd = match.end + correction[0].length;
+  return !allMatches.some(
+    ({ start }) => start >= match.end && start < correctionEnd,
+  );
+}
+
+/** Returns the readings of `match`, as the text around it qualifies them. */
+function listContextReadings(query, options, match, allMatches) {
+  if (hasPartialCorrection(query, match, allMatches))
+    return [{ kind: "invalid", reason: "partial_correction" }];
+
+  const writtenReadings = applyTrailingText(
+    query,
+    match,
+    applySeparateSquares(query, options, match),
+  );
+  const readings = listNamedReadings(query, match, writtenReadings, allMatches);
+  const offset = findOffset(query, match.start);
+  return offset
+    ? [...readings.map((reading) => ({ ...reading, offset })), ...readings]
+    : readings;
+}
+
+/** Yields the `Reading`s of each position in `text`, so that a long list is qualified only as far as it is read. */
+export function* findReadings(text, options) {
   const links = extractLinks(normalizeCharacters(text), findLinkValueReadings);
   const query = createQuery(links.remainingText);
   const matches = findMatches(query, options);
 
-  const textReadings = matches.flatMap((match) =>
-    listNamedReadings(query, match, matches),
-  );
-  return [...textReadings, ...links.readings];
+  for (const match of matches)
+    yield* listContextReadings(query, options, match, matches);
+  yield* links.readings;
 }

@@ -1,5 +1,8 @@
 import { findBritishSquareOrigin } from "../grids/british-squares.js";
-import { isInGridRegion } from "../grids/grid-systems.js";
+import {
+  getApplicableGridSystem,
+  isInGridRegion,
+} from "../grids/grid-systems.js";
 import { MIN_MESSAGE_FIGURE_COUNT, readFigures } from "./figures.js";
 import { collectMatches, LOCAL_DISTANCE_M, markTentative } from "./readings.js";
 
@@ -9,13 +12,33 @@ const SQUARE_LETTERS =
 const ZONE_WITHOUT_BAND = /^ *(?:ZONE )?(\d{1,2}) $/;
 const MIN_WHOLE_FIGURE_COUNT = 4;
 
-function isBritishSquare(letters, query, { reference, gridSystem }) {
+/** Tests whether `letters` are a British square and not an MGRS one. */
+export function isBritishSquare(letters, query, { reference, gridSystem }) {
   if (query.names.length > 0)
     return query.names.some((name) => name.gridSystem === "bng");
   if (gridSystem === "bng") return true;
   return reference
     ? isInGridRegion("bng", reference)
     : findBritishSquareOrigin(letters) !== null;
+}
+
+/** Unless the British grid is in force, the position readout shows MGRS letters, so both are tried. */
+function addMgrsReading(reading, query, { reference, gridSystem }) {
+  const mayBeMgrs =
+    reading.kind === "british" &&
+    query.names.length === 0 &&
+    reference &&
+    gridSystem &&
+    getApplicableGridSystem(gridSystem, reference) !== "bng";
+  if (!mayBeMgrs) return [reading];
+
+  const mgrsReading = markTentative(
+    { ...reading, kind: "truncated-mgrs" },
+    LOCAL_DISTANCE_M,
+  );
+  return findBritishSquareOrigin(reading.letters)
+    ? [reading, mgrsReading]
+    : [mgrsReading];
 }
 
 function readSquare(query, options, occurrence) {
@@ -46,13 +69,18 @@ function readSquare(query, options, occurrence) {
     zone: zoneText && Number(zoneText),
   };
   if (isExplicit && figureCount >= MIN_WHOLE_FIGURE_COUNT)
-    return { start, end, readings: [reading] };
+    return { start, end, readings: addMgrsReading(reading, query, options) };
 
   // A British square is unique, so it needs no reference, but "NO 123456" is an incident number.
   const isWordAndNumber = groups.length === 1 && query.text[lettersEnd] === " ";
   const maxDistanceM =
     isBritish && !isWordAndNumber ? Infinity : LOCAL_DISTANCE_M;
-  return { start, end, readings: [markTentative(reading, maxDistanceM)] };
+  const tentativeReading = markTentative(reading, maxDistanceM);
+  return {
+    start,
+    end,
+    readings: addMgrsReading(tentativeReading, query, options),
+  };
 }
 
 /** Finds two letters and figures: a British reference, or MGRS without its zone. */

@@ -15,7 +15,11 @@ const LETTERED_AXES = [
 const ZONE_WITHOUT_SQUARE =
   /^ *(\d{1,2}) ?([C-X]) (\d{3,5} \d{3,5}|\d{8}|\d{10}) *$/g;
 
-const CONNECTOR = /^(?:,? (TO|AND|THEN|OR|VIA) | ?(?:[,;/&>-]|->) ?)(?=\d)/;
+const CONNECTOR =
+  /^(?:,? (TO|AND|THEN|OR|VIA) | ?(?:[,;/&>-]|->) ?| (?=\d{3} \d{3}\b))(?=\d)/;
+// "GR 553 727 correction 553 728" and "was GR 553727, now at 560730".
+const PHRASE_CONNECTOR =
+  /^\D{0,20}\b(?:CORRECTION|SORRY|MEAN|AGAIN|NOT|BE|THAT|IT'?S|IS|NOW|AT|TO|TOWARDS?|ALSO|LOCATION|POSITION)\W{1,3}(?=\d)/;
 const ANGLE_OR_TIME_SUFFIX = /^(?:\.\d| ?[°'"]|:\d| (?:HRS|HOURS)\b)/;
 const PHONE_NUMBER = /^\d{10}$/;
 const LEADING_SIGN = /(?:^|[^A-Z])[-+]$|^- $/;
@@ -26,6 +30,8 @@ const ANGLE_OR_ZONE =
   /^\d{1,2}(?:[.A-Z]| \d{6})|^\d{3}\.(?!\d{3}$)| \d+\.\d|^\d+(?:\D+\d+){3}/;
 
 const MIN_FIGURE_COUNT = 4;
+// After a phrase, four digits are likelier to be a time.
+const MIN_PHRASE_FIGURE_COUNT = 6;
 const MAX_DEGREE_LENGTH = 2;
 
 function buildMatch(start, end, groups, details) {
@@ -129,12 +135,24 @@ export function findLocalReferenceMatches(query, options) {
 
 const maskDigits = (groups) => groups.join(" ").replace(/\d/g, "0");
 
+function findConnector(text, previousGroups) {
+  const allowsPhrase =
+    previousGroups.join("").length >= MIN_PHRASE_FIGURE_COUNT;
+  return (
+    CONNECTOR.exec(text) || (allowsPhrase && PHRASE_CONNECTOR.exec(text)) || []
+  );
+}
+
 /** Finds the unlabelled references that continue a grid reference: "GR 553 727 to 560 730". */
 export function findContinuationMatches(query, previousMatch) {
   const previousGroups = previousMatch.readings[0].groups;
-  const [connectingText, connectingWord] =
-    CONNECTOR.exec(query.getTextAfter(previousMatch.end)) ?? [];
-  if (!previousGroups || !connectingText) return [];
+  if (!previousGroups) return [];
+
+  const [connectingText, connectingWord] = findConnector(
+    query.getTextAfter(previousMatch.end),
+    previousGroups,
+  );
+  if (!connectingText) return [];
 
   const start = previousMatch.end + connectingText.length;
   const { groups, figureCount, end, mayBeOtherFormat } = readFigures(

@@ -13,14 +13,14 @@ function isNameAdjacent(query, name, match) {
 }
 
 /**
- * Returns the readings of `match`, each with the `gridName` that applies to it. If the name may
+ * Returns the `readings` of `match`, each with the `gridName` that applies to it. If the name may
  * not be meant for the position, it is read both with and without it.
  */
-export function listNamedReadings(query, match, allMatches) {
+export function listNamedReadings(query, match, readings, allMatches) {
   const gridName = findNameForMatch(query.names, match, allMatches);
-  if (!gridName) return match.readings;
+  if (!gridName) return readings;
 
-  return match.readings.flatMap((reading) => {
+  return readings.flatMap((reading) => {
     const namedReading = { ...reading, gridName };
     // A message can name its map's datum, and give a latitude and longitude from GPS.
     const isDoubtful =

@@ -6,7 +6,8 @@ import { collectMatches } from "./readings.js";
 const SHEET_CODE = /\b([ABC]) ?([A-Z]) ?(\d\d)(?:[ ,]+(?:GRID REF|GRID|GR))?/g;
 const MIN_FIGURE_COUNT = 5;
 
-function isNewZealandQuery(query, { reference, gridSystem }) {
+/** Tests whether figures may be on a Topo50 sheet, by the named grid, the chosen one or the reference. */
+export function isNewZealandQuery(query, { reference, gridSystem }) {
   if (query.names.length > 0)
     return query.names.some((name) => name.gridSystem === "nztm");
   return (

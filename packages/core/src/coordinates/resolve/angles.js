@@ -44,7 +44,8 @@ function getMagnitudeDeg({ numbers }) {
   const [degrees, minutes = 0, seconds = 0] = numbers.map(Number);
   if (minutes >= 60)
     throw new QueryError("minutes_out_of_range", { text: numbers[1] });
-  if (seconds >= 60)
+  // In "33 39 042" the three digits are decimals of a minute.
+  if (seconds >= 60 || /^\d{3}$/.test(numbers[2]))
     throw new QueryError("seconds_out_of_range", { text: numbers[2] });
   return degrees + minutes / 60 + seconds / 3600;
 }

@@ -74,9 +74,13 @@ export function isInOwnZone(grid, position, precisionM, { sheetZone }) {
 }
 
 /** Tests whether a place at about `distanceM` could be selected after the `nearerCandidates`. */
-export function isWorthListing(distanceM, nearerCandidates) {
+export function isWorthListing(
+  distanceM,
+  nearerCandidates,
+  { needsAlternatives },
+) {
   return (
-    nearerCandidates.length < MIN_LISTED_COUNT ||
+    nearerCandidates.length < (needsAlternatives ? MIN_LISTED_COUNT : 1) ||
     distanceM <=
       nearerCandidates[0].distanceM * AMBIGUITY_RATIO * GRID_DISTANCE_MARGIN
   );

@@ -1,4 +1,7 @@
-import { measureDistanceM } from "../../measurement/index.js";
+import {
+  computeDestination,
+  measureDistanceM,
+} from "../../measurement/index.js";
 import { LOCAL_DISTANCE_M } from "../parsers/readings.js";
 import { resolveAngles, resolveLink } from "./angles.js";
 import {
@@ -50,6 +53,7 @@ function resolveReading(reading, options) {
   const { kind, gridName } = reading;
   if (kind === "invalid")
     throw new QueryError(reading.reason, { text: reading.faultText });
+  if (reading.hasUnclearEnd) throw new QueryError("unclear_figures");
 
   if (kind in WGS84_RESOLVERS)
     return applyNamedDatum(WGS84_RESOLVERS[kind](reading, options), reading);
@@ -63,6 +67,21 @@ function resolveReading(reading, options) {
   }));
 }
 
+/** Returns the place at a reading's `offset` from `candidate`. It is a point, on no grid. */
+function applyOffset(candidate, offset) {
+  if (!offset) return candidate;
+
+  const { isAlternative, usesReference, usesChosenGrid } = candidate;
+  return {
+    ...computeDestination(candidate, offset.distanceM, offset.bearingDeg),
+    format: "offset",
+    text: `${offset.text} ${candidate.text}`,
+    isAlternative,
+    usesReference,
+    usesChosenGrid,
+  };
+}
+
 /** Returns `{ candidates }`, with an `error` if the reading is invalid. */
 function attemptReading(reading, options) {
   const { reference } = options;
@@ -72,7 +91,10 @@ function attemptReading(reading, options) {
       : candidate;
 
   try {
-    return { candidates: resolveReading(reading, options).map(addDistance) };
+    const candidates = resolveReading(reading, options).map((candidate) =>
+      addDistance(applyOffset(candidate, reading.offset)),
+    );
+    return { candidates };
   } catch (error) {
     if (!(error instanceof QueryError)) throw error;
 
@@ -99,7 +121,7 @@ function attemptTentativeReading(reading, options) {
     resolution.error &&
     reading.groups?.length === 2 &&
     hasCandidateWithin(
-      attemptReading({ ...reading, groups: [] }, options),
+      attemptReading({ ...reading, groups: [], hasUnclearEnd: false }, options),
       LOCAL_DISTANCE_M,
     );
   return isMistyped ? resolution : { candidates: [] };
@@ -132,7 +154,10 @@ export function resolveReadings(readings, options) {
       reading.maxDistanceM === undefined
         ? attemptReading
         : attemptTentativeReading;
-    const { candidates, error } = attempt(reading, options);
+    const { candidates, error } = attempt(reading, {
+      ...options,
+      needsAlternatives: resolvedPositions.length === 0,
+    });
 
     // One mistyped position fails the whole message: the valid one beside it may be the wrong place.
     if (error && !MINOR_REASONS.includes(error.reason))

@@ -66,7 +66,7 @@ function resolvePlacements(placements, { format, cell, zoneName }, options) {
 
   const candidates = [];
   for (const { grid, point, gridDistanceM } of sortedPlacements) {
-    if (!isWorthListing(gridDistanceM, candidates)) break;
+    if (!isWorthListing(gridDistanceM, candidates, options)) break;
 
     const position = unprojectFromGrid(grid, point);
     if (!isOnOwnGrid({ grid, point }, position, cell, options)) continue;
@@ -121,7 +121,15 @@ export function resolveLocalReference(reading, options) {
     throw new QueryError("outside_grid", { part: "nearby" });
 
   const { mayBePhoneNumber } = reading;
-  return candidates.map((candidate) => ({ ...candidate, mayBePhoneNumber }));
+  // A nearer match in the next zone must not hide the one that the open sheet prints.
+  const sheetCandidate = candidates.find(
+    ({ grid }) => grid.zone === options.sheetZone,
+  );
+  return candidates.map((candidate) => ({
+    ...candidate,
+    isAlternative: candidate.isAlternative && candidate !== sheetCandidate,
+    mayBePhoneNumber,
+  }));
 }
 
 /** Resolves MGRS without its zone to the nearest square with those letters. */

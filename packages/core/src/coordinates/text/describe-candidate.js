@@ -10,6 +10,7 @@ const FORMAT_NAMES = {
   link: "Map link",
   "link-viewport": "Centre of a linked map",
   "plus-code": "Plus code",
+  offset: "Distance from a position",
 };
 
 function getFormatName({ format, grid }) {

@@ -168,6 +168,16 @@ const DESCRIBERS = {
       `${text} is not supported`,
       "Ask for the position as latitude and longitude on WGS 84.",
     ),
+  unclear_figures: () =>
+    buildText(
+      "It isn’t clear where the figures end",
+      "Type the grid reference on its own.",
+    ),
+  partial_correction: () =>
+    buildText(
+      "Only part of the position is corrected",
+      "Type the whole position as it should be.",
+    ),
   input_too_long: () =>
     buildText(
       "This text is too long",
