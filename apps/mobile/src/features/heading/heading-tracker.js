@@ -5,6 +5,9 @@ import { createStore } from "zustand/vanilla";
 // A sensor that stops reporting must not leave its last heading on screen.
 const SAMPLE_TIMEOUT_MS = 3000;
 
+// Any later, the phone may have been turned or lowered.
+const FIRST_HEADING_TIMEOUT_MS = 1000;
+
 const NO_HEADINGS = {
   magneticHeadingDeg: null,
   headingDeg: null,
@@ -95,10 +98,27 @@ export function createHeadingTracker({
     }
   }
 
+  /** Resolves with the true heading of the lens, or null. It awaits the sensors' first sample. */
+  function waitForLensHeadingDeg() {
+    return new Promise((resolve) => {
+      const timer = setTimeout(stopWaiting, FIRST_HEADING_TIMEOUT_MS);
+      const unsubscribe = store.subscribe(stopWaiting);
+      if (store.getState().status !== "starting") stopWaiting();
+
+      function stopWaiting() {
+        const { status, lensHeadingDeg } = store.getState();
+        clearTimeout(timer);
+        unsubscribe();
+        resolve(status === "ok" ? lensHeadingDeg : null);
+      }
+    });
+  }
+
   appState.subscribe(updateSensors);
 
   return {
     store,
+    waitForLensHeadingDeg,
     /** Keeps the sensors on until the returned function is called. */
     acquireSensors() {
       referenceCount++;

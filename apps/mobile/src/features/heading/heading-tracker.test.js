@@ -9,15 +9,24 @@ import { createHeadingTracker } from "./heading-tracker.js";
 const getLocalField = () =>
   computeEarthField(DEFAULT_SIMULATOR_STATE.position, Date.now());
 
-async function startTracker({ device, getEarthField = getLocalField } = {}) {
+async function startTracker({
+  device,
+  getEarthField = getLocalField,
+  elapsedMs = 400,
+} = {}) {
   const simulator = createSimulator({ headingDeg: 125, ...device });
   const tracker = createHeadingTracker({
     ...createFakeServices({ simulator, clock: Date }),
     getEarthField,
   });
   const releaseSensors = tracker.acquireSensors();
-  await jest.advanceTimersByTimeAsync(400);
-  return { simulator, releaseSensors, getState: tracker.store.getState };
+  await jest.advanceTimersByTimeAsync(elapsedMs);
+  return {
+    tracker,
+    simulator,
+    releaseSensors,
+    getState: tracker.store.getState,
+  };
 }
 
 beforeEach(() => jest.useFakeTimers({ now: Date.UTC(2026, 9, 17) }));
@@ -64,4 +73,31 @@ test("the sensors stop when their last user releases them", async () => {
   releaseSensors();
 
   expect(jest.getTimerCount()).toBe(0);
+});
+
+test("a photo taken before the first sample gets that sample's heading", async () => {
+  const { tracker } = await startTracker({ elapsedMs: 0 });
+
+  const headingPromise = tracker.waitForLensHeadingDeg();
+  await jest.advanceTimersByTimeAsync(200);
+
+  expect(await headingPromise).toBe(125);
+});
+
+test("a photo does not wait over a second for a silent sensor", async () => {
+  const { tracker, simulator } = await startTracker({ elapsedMs: 0 });
+  simulator.setState({ compass: "missing" });
+
+  const headingPromise = tracker.waitForLensHeadingDeg();
+  await jest.advanceTimersByTimeAsync(1000);
+
+  expect(await headingPromise).toBeNull();
+});
+
+test("a photo gets no heading from a disturbed compass", async () => {
+  const { tracker } = await startTracker({
+    device: { compass: "interference" },
+  });
+
+  expect(await tracker.waitForLensHeadingDeg()).toBeNull();
 });

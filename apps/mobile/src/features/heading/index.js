@@ -1,4 +1,5 @@
 export {
+  getHeadingTracker,
   useHeading,
   useLensHeading,
   useMagneticHeadingDeg,

@@ -10,7 +10,8 @@ import { getEarthFieldLookup } from "./earth-field-cache.js";
 import { chooseHeading } from "./heading-source.js";
 import { createHeadingTracker } from "./heading-tracker.js";
 
-const getHeadingTracker = defineInstance((services) =>
+/** The one heading tracker, which takes its declination from the latest fix. */
+export const getHeadingTracker = defineInstance((services) =>
   createHeadingTracker({
     ...services,
     getEarthField() {

@@ -43,13 +43,11 @@ export function CaptureView({ target }) {
   const { capturePhoto, isCapturing } = useCapture(target);
   const [isReady, setIsReady] = useState(false);
   const cameraRef = useRef(null);
-  const headingRef = useRef(null);
 
   function handleShutterPress() {
     Keyboard.dismiss();
     capturePhoto({
       cameraView: cameraRef.current,
-      headingDeg: headingRef.current,
       note: note.trim(),
       onStored: () => cameraStore.setState({ note: "" }),
     });
@@ -75,7 +73,7 @@ export function CaptureView({ target }) {
         flash={isFlashOn ? "on" : "off"}
         onReadyChange={setIsReady}
       >
-        <HeadingPill ref={headingRef} />
+        <HeadingPill />
         {target.itemId && (
           <Badge
             tone="readout"

@@ -1,6 +1,5 @@
 import { radii, spacing } from "@flankline/core/design";
 import Compass from "lucide-react-native/icons/compass";
-import { useImperativeHandle } from "react";
 import { View } from "react-native";
 import { createThemedStyles, Icon, Text } from "../../../ui/index.js";
 import { useLensHeading, useNorthReference } from "../../heading/index.js";
@@ -8,17 +7,13 @@ import { usePosition } from "../../position/index.js";
 import { DirectionArrow } from "../DirectionArrow.js";
 import { useStrings } from "../strings.js";
 
-/**
- * The direction that the lens faces. `ref.current` is that true heading, or null when it cannot be
- * trusted. It is passed by ref so that the sensor does not re-render the camera.
- */
-export function HeadingPill({ ref }) {
+/** The direction that the lens faces, or why a photo will have none. */
+export function HeadingPill() {
   const styles = useStyles();
   const t = useStrings();
   const { status, headingDeg } = useLensHeading();
   const { lastFix } = usePosition();
   const { describeBearing, labelBearing } = useNorthReference();
-  useImperativeHandle(ref, () => headingDeg);
 
   if (headingDeg === null) {
     return (

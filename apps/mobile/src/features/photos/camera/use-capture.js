@@ -1,6 +1,7 @@
 import { useRouter } from "expo-router";
 import { useServices } from "../../../runtime/index.js";
 import { useAction, useSnackbar } from "../../../ui/index.js";
+import { getHeadingTracker } from "../../heading/index.js";
 import { isLimitError } from "../../map-data/index.js";
 import { getPositionTracker } from "../../position/index.js";
 import { usePlan } from "../../session/index.js";
@@ -11,7 +12,7 @@ import { useStrings } from "../strings.js";
 const JPEG_QUALITY = 0.9;
 
 /**
- * Returns `capturePhoto({ cameraView, headingDeg, note, onStored })`, which adds a new photo to
+ * Returns `capturePhoto({ cameraView, note, onStored })`, which adds a new photo to
  * `target`. A photo with no fix, or one that the map refuses, is kept as a draft.
  */
 export function useCapture(target) {
@@ -21,15 +22,16 @@ export function useCapture(target) {
   const showSnackbar = useSnackbar();
   const { isPro } = usePlan();
 
-  async function takePhoto({ cameraView, headingDeg, note, onStored }) {
+  async function takePhoto({ cameraView, note, onStored }) {
     const photoDrafts = getPhotoDrafts(services);
     // Read before the capture, which can take seconds in a moving vehicle.
     const fix = getPositionTracker(services).getCurrentFix();
     const takenAt = services.clock.now();
 
-    const { uri } = await cameraView.takePictureAsync({
-      quality: JPEG_QUALITY,
-    });
+    const [headingDeg, { uri }] = await Promise.all([
+      getHeadingTracker(services).waitForLensHeadingDeg(),
+      cameraView.takePictureAsync({ quality: JPEG_QUALITY }),
+    ]);
     const photoId = await photoDrafts.saveCapture({
       uri,
       fix,
