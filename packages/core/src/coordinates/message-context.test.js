@@ -21,6 +21,8 @@ const CANDIDATE_CASES = [
   ["grid 553 727, I say again 553 727", [SQUARE]],
   ["was GR 553727, now at 560730", [SQUARE, "56H KH 560 730"]],
   ["GR 553 727 560 730", [SQUARE, "56H KH 560 730"]],
+  ["GR 553 727 sorry 20 min late", [SQUARE]],
+  ["GR 553 727 .5 ha", [SQUARE]],
   ["GR 5572 at 1430", ["56H KH 55 72"]],
   ["GR 553727 INC 104512", [SQUARE]],
   ["grid figures 553 727 over", [SQUARE]],
@@ -54,6 +56,7 @@ for (const [
 
 const REFUSAL_CASES = [
   ["grid 553 727 correction 728", "partial_correction"],
+  ["GR 553 727 correction last figure 8", "partial_correction"],
   ["-33.657 150.361 sorry 150.316", "partial_correction"],
   ["fire at 56H KH 5572 1430 hrs", "unclear_figures"],
   ["grid five five three seven two seven twenty hectares", "unclear_figures"],
@@ -63,6 +66,7 @@ const REFUSAL_CASES = [
   ["33 39 042 S 150 21 017 E", "seconds_out_of_range"],
   ["S33 39.42 E150 21. 70", "no_coordinate"],
   ["S 33 39 E 150 21½", "no_coordinate"],
+  ["XS 638 781", "outside_grid", DARTMOOR],
   ["M35 GR 805 421", "unsupported_datum", CHRISTCHURCH],
 ];
 

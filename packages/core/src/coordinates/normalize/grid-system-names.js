@@ -30,8 +30,8 @@ function listNames(text) {
       end: occurrence.index + nameText.length,
     };
   });
-  if (names.some(({ isGeneric, isPlaceName }) => !isGeneric && !isPlaceName))
-    return names.filter(({ isPlaceName }) => !isPlaceName);
+  if (names.some(({ isGeneric, mayBeWord }) => !isGeneric && !mayBeWord))
+    return names.filter(({ mayBeWord }) => !mayBeWord);
 
   const labelledName = findLabelledDatum(text);
   return labelledName

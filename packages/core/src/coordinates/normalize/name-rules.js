@@ -10,7 +10,7 @@ import { DEFAULT_GRID_SYSTEM } from "../grids/grid-systems.js";
  *   if its shift is unknown. The name of a grid has none: it says nothing about angles.
  * @property {boolean} [hasUtmMaps] Figures on this datum are UTM even without a zone.
  * @property {boolean} [isGeneric] A datum beside it decides: "UTM NAD27".
- * @property {boolean} [isPlaceName] It may only say where the position is.
+ * @property {boolean} [mayBeWord] It is also a city or an abbreviation.
  */
 
 /** Matches a datum's year after its name, as in "NAD27", "NAD'27" and "… Datum of 1927". */
@@ -42,7 +42,6 @@ const OTHER_DATUM_SOURCES = {
   4135: "OLD HAWAIIAN",
   4149: `${NOT_A_SQUARE}CH-?1903`,
   4272: `(?:NZGD|(?:NZ |NEW ZEALAND )?GEODETIC DATUM)${buildYearSource(49)}`,
-  4275: "NTF",
   4284: `PULKOVO${buildYearSource(42)}|SK-42(?![ -]?\\d\\d(?![.°]))`,
   4299: "IRELAND 1965",
   4301: "TOKYO DATUM",
@@ -71,8 +70,8 @@ export const NAME_RULES = [
   ...buildDatumRules(UTM_DATUM_SOURCES, { hasUtmMaps: true }),
   ...buildDatumRules(OTHER_DATUM_SOURCES),
   ...buildDatumRules(
-    { 4284: "PULKOVO", 4301: "TOKYO", 4314: "POTSDAM" },
-    { isPlaceName: true },
+    { 4275: "NTF", 4284: "PULKOVO", 4301: "TOKYO", 4314: "POTSDAM" },
+    { mayBeWord: true },
   ),
   { source: UNSUPPORTED_GRID_SOURCE, gridSystem: null },
   {

@@ -40,8 +40,8 @@ const NOTATION_REPLACEMENTS = [
   [/(\d),([NS]),([\d.]+),([EW])\b/g, "$1$2 $3$4"],
   // ISO 6709: +44.3127-121.6119/.
   [/^([+-]\d\d\.\d+)([+-]\d{3}\.\d+)(?:[+-][\d.]+)?\/$/, "$1, $2"],
-  // A stray space before a decimal point: 33 .657.
-  [/\b(?<!\.)(\d{1,3}) \.(?=\d)/g, "$1."],
+  // A stray space before a decimal point: 33 .657, but not .5 ha.
+  [/\b(?<!\.)(\d{1,3}) \.(?=\d)(?!\d+ ?(?:HA|HECT|AC|KM|MI|NM))/g, "$1."],
   // A fraction without its zero: -.42.
   [/(^|[ ,(-])\.(?=\d)/g, "$10."],
   // 56H/KH/553/727.

@@ -29,8 +29,9 @@ const PARSERS = [
   findEastingNorthingMatches,
 ];
 
+// After an everyday phrase, a small number is no correction: "sorry, 20 min late".
 const CORRECTION =
-  /^\W*(?:CORRECTION|SORRY|I MEAN|SHOULD BE|MAKE THAT)\D{0,12}\d\d/;
+  /^\W*(?:CORRECTION\D*\d|(?:SORRY|I MEAN|SHOULD BE|MAKE THAT)\W+(?:\d{3}|\d+\.\d\d))/;
 
 const getLength = ({ start, end }) => end - start;
 const isTentative = ({ readings }) =>

@@ -38,7 +38,7 @@ function addMgrsReading(reading, query, { reference, gridSystem }) {
   );
   return findBritishSquareOrigin(reading.letters)
     ? [reading, mgrsReading]
-    : [mgrsReading];
+    : [mgrsReading, { ...reading, isErrorMinor: true }];
 }
 
 function readSquare(query, options, occurrence) {

@@ -24,7 +24,7 @@ export function listNamedReadings(query, match, readings, allMatches) {
     const namedReading = { ...reading, gridName };
     // A message can name its map's datum, and give a latitude and longitude from GPS.
     const isDoubtful =
-      gridName.isPlaceName ||
+      gridName.mayBeWord ||
       (reading.kind === "angles" &&
         gridName.datumCode &&
         !isNameAdjacent(query, gridName, match));

@@ -160,7 +160,7 @@ export function resolveReadings(readings, options) {
     });
 
     // One mistyped position fails the whole message: the valid one beside it may be the wrong place.
-    if (error && !MINOR_REASONS.includes(error.reason))
+    if (error && !reading.isErrorMinor && !MINOR_REASONS.includes(error.reason))
       return buildInvalidResult(error);
     minorError ??= error;
     if (candidates.length === 0) continue;
