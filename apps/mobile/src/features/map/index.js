@@ -1,5 +1,5 @@
 export { getBasemapStore, useBasemap } from "./basemap-store.js";
-export { useMapTone, useMapToneOverride } from "./map-tone.js";
+export { useMapTone, useMapToneOverride, useSymbolTone } from "./map-tone.js";
 export {
   convertCoordinateToLatLng,
   convertLatLngToPosition,

@@ -22,6 +22,12 @@ export function useMapTone() {
   );
 }
 
+/** Returns the tone of map items. By day the standards keep their colours on any ground, with a white halo. */
+export function useSymbolTone() {
+  const mapTone = useMapTone();
+  return useTheme().isDark ? mapTone : "light";
+}
+
 /**
  * States the `tone` of tiles that cover Google's and do not follow the theme, or null for none.
  *

@@ -5,8 +5,7 @@ import {
 } from "@flankline/core/scene";
 import { useEffect, useMemo, useState } from "react";
 import { useServices } from "../../runtime/index.js";
-import { useTheme } from "../../ui/index.js";
-import { useMapView } from "../map/index.js";
+import { useMapView, useSymbolTone } from "../map/index.js";
 
 const EMPTY_INDEX = createSceneIndex([]);
 
@@ -38,8 +37,7 @@ export function useItemScene(
   { selectedItemId, showsNames, maxPrimitiveCount } = {},
 ) {
   const index = useSceneIndex(items);
-  // Satellite imagery is dark, but by day the standards keep their colours on it, with a white halo.
-  const tone = useTheme().name;
+  const tone = useSymbolTone();
   const { bounds, zoom, headingDeg } = useMapView();
 
   const scene = useMemo(
