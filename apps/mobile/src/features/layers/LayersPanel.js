@@ -13,6 +13,7 @@ import Flame from "lucide-react-native/icons/flame";
 import Layers2 from "lucide-react-native/icons/layers-2";
 import ListFilter from "lucide-react-native/icons/list-filter";
 import Satellite from "lucide-react-native/icons/satellite";
+import SearchX from "lucide-react-native/icons/search-x";
 import Shield from "lucide-react-native/icons/shield";
 import Wind from "lucide-react-native/icons/wind";
 import { useState } from "react";
@@ -20,6 +21,7 @@ import { StyleSheet, View } from "react-native";
 import { useDebounce } from "use-debounce";
 import { useInstance, useIsOnline } from "../../runtime/index.js";
 import {
+  Banner,
   Button,
   FilterChip,
   ListGroup,
@@ -27,7 +29,6 @@ import {
   Section,
   SegmentedControl,
   StatusLine,
-  Text,
   TextField,
 } from "../../ui/index.js";
 import {
@@ -142,11 +143,9 @@ export function LayersPanel({ extraRows = [] }) {
       </Section>
       {shownRows.length === 0 && (
         <>
-          <Text color="colorTextSecondary" align="center">
-            {t("noMatch")}
-          </Text>
+          <Banner tone="neutral" icon={SearchX} title={t("noMatch")} />
           <Button
-            variant="secondary"
+            variant="outline"
             label={t("showAll")}
             onPress={showAllLayers}
           />

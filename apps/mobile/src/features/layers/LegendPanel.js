@@ -49,6 +49,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     minWidth: "50%",
     maxWidth: "100%",
+    paddingRight: spacing.md,
     flexDirection: "row",
     alignItems: "center",
     gap: spacing.xs,

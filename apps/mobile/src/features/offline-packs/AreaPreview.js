@@ -13,7 +13,11 @@ const HEIGHT_PT = 188;
 const MAX_FRAME = { widthPt: 260, heightPt: HEIGHT_PT - 2 * spacing.lg };
 
 /** A still picture of `source`, with `bounds` outlined. */
-export function AreaPreview({ source, bounds: [west, south, east, north] }) {
+export function AreaPreview({
+  source,
+  bounds: [west, south, east, north],
+  style,
+}) {
   const styles = useStyles();
   const [left, top] = projectToMercator([west, north]);
   const [right, bottom] = projectToMercator([
@@ -30,7 +34,7 @@ export function AreaPreview({ source, bounds: [west, south, east, north] }) {
   ]);
 
   return (
-    <View style={styles.preview}>
+    <View style={[styles.preview, style]}>
       <TilePreview
         source={source}
         centre={{ lat, lon }}

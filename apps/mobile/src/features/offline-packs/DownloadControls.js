@@ -49,26 +49,23 @@ export function DetailOptions({ options, selectedId, onSelect }) {
   return (
     <Section title={t("download.detail")}>
       <ListGroup>
-        {options.map(
-          ({ id, sources, tileCount, estimatedBytes, isTooLarge }) => (
-            <RadioRow
-              key={id}
-              title={t(`download.details.${id}`)}
-              subtitle={
-                isTooLarge
-                  ? t("download.tooLarge")
-                  : t("download.detailSummary", {
-                      zoom: sources[0].maxZoom,
-                      tileCount: formatInteger(tileCount),
-                    })
-              }
-              value={!isTooLarge && formatByteSize(estimatedBytes)}
-              selected={id === selectedId}
-              disabled={isTooLarge}
-              onPress={() => onSelect(id)}
-            />
-          ),
-        )}
+        {options.map(({ id, scaleDenominator, estimatedBytes, isTooLarge }) => (
+          <RadioRow
+            key={id}
+            title={t(`download.details.${id}`)}
+            subtitle={
+              isTooLarge
+                ? t("download.tooLarge")
+                : t("download.detailSummary", {
+                    scale: formatInteger(scaleDenominator),
+                  })
+            }
+            value={!isTooLarge && formatByteSize(estimatedBytes)}
+            selected={id === selectedId}
+            disabled={isTooLarge}
+            onPress={() => onSelect(id)}
+          />
+        ))}
       </ListGroup>
     </Section>
   );

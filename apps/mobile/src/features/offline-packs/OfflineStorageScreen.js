@@ -38,13 +38,11 @@ export function OfflineStorageScreen() {
     <Screen
       title={t("storage.title")}
       footer={
-        packs.length === 0 && (
-          <Button
-            icon={Download}
-            label={t("storage.downloadCurrent")}
-            onPress={() => router.push("/offline-download")}
-          />
-        )
+        <Button
+          icon={Download}
+          label={t("storage.downloadCurrent")}
+          onPress={() => router.push("/offline-download")}
+        />
       }
     >
       {packs.length === 0 ? (

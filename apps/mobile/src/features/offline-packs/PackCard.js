@@ -1,3 +1,4 @@
+import { radii } from "@flankline/core/design";
 import { countTiles, describeAge } from "@flankline/core/layers";
 import { formatByteSize, formatInteger } from "@flankline/core/units";
 import { useRouter } from "expo-router";
@@ -10,7 +11,7 @@ import Play from "lucide-react-native/icons/play";
 import Trash2 from "lucide-react-native/icons/trash-2";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import { useState } from "react";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useInstance } from "../../runtime/index.js";
 import {
   Banner,
@@ -24,9 +25,10 @@ import {
   Subtitle,
   Text,
 } from "../../ui/index.js";
-import { useFeedContext } from "../feeds/index.js";
+import { useFeedContext, useIsServerOffline } from "../feeds/index.js";
 import { useMapCamera, usePanels } from "../map/index.js";
 import { useMap } from "../map-data/index.js";
+import { AreaPreview } from "./AreaPreview.js";
 import { PACK_STEPS } from "./create-pack-downloader.js";
 import { describePack, useAreaSize } from "./pack-hooks.js";
 import { getPackDownloader } from "./pack-instances.js";
@@ -48,9 +50,17 @@ export function PackCard({ pack }) {
   const map = useMap(pack.mapId);
   const areaSize = useAreaSize(pack.bounds);
   const isReady = pack.state === "ready";
+  const isOffline = useIsServerOffline();
 
   return (
     <Card padded>
+      {isReady && !isOffline && (
+        <AreaPreview
+          source={pack.sources[0]}
+          bounds={pack.bounds}
+          style={styles.preview}
+        />
+      )}
       <View>
         <Text variant="headline">{map?.name ?? t("removedMap")}</Text>
         <Subtitle>
@@ -171,3 +181,5 @@ function PackActions({ pack }) {
     </ButtonRow>
   );
 }
+
+const styles = StyleSheet.create({ preview: { borderRadius: radii.sm } });

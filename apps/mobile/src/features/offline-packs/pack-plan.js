@@ -1,5 +1,9 @@
 import { countTiles, getTileRange, padBounds } from "@flankline/core/layers";
-import { getBoundsCentre, measureDistanceM } from "@flankline/core/measurement";
+import {
+  getBoundsCentre,
+  getMetresPerPoint,
+  measureDistanceM,
+} from "@flankline/core/measurement";
 import { getCombinedBounds } from "@flankline/core/scene";
 
 /** Government tile servers tolerate only limited bulk downloads. */
@@ -10,6 +14,7 @@ export const RESERVED_BYTES = 100_000_000;
 
 const MAX_PACK_ZOOM = 17;
 const MAX_DEFAULT_BYTES = 250_000_000;
+const SCREEN_METRES_PER_POINT = 0.0254 / 160;
 const AREA_MARGIN_DEG = 0.02;
 const DETAIL_ZOOM_OFFSETS = { overview: -3, standard: -1, full: 0 };
 
@@ -48,7 +53,13 @@ export function getPackProgress(pack) {
   return Math.min(0.99, pack.nextTileIndex / countTiles(listPackRanges(pack)));
 }
 
-/** Returns `{ id, sources, tileCount, estimatedBytes, isTooLarge }` for each level of detail, lowest first. */
+/** Returns the map scale on a phone's screen at `zoom`, to one significant figure. */
+function estimateScaleDenominator(bounds, zoom) {
+  const metresPerPoint = getMetresPerPoint(getBoundsCentre(bounds).lat, zoom);
+  return Number((metresPerPoint / SCREEN_METRES_PER_POINT).toPrecision(1));
+}
+
+/** Returns `{ id, sources, scaleDenominator, estimatedBytes, isTooLarge }` for each level of detail, lowest first. */
 export function listPackOptions(bounds, catalogueSources, photoBytes = 0) {
   const fullZoom = Math.min(MAX_PACK_ZOOM, catalogueSources[0].maxZoom);
 
@@ -69,7 +80,7 @@ export function listPackOptions(bounds, catalogueSources, photoBytes = 0) {
     return {
       id,
       sources,
-      tileCount,
+      scaleDenominator: estimateScaleDenominator(bounds, sources[0].maxZoom),
       estimatedBytes,
       isTooLarge: tileCount > MAX_PACK_TILE_COUNT,
     };

@@ -59,7 +59,7 @@ export const useStrings = defineStrings("offlinePacks", {
       standard: "Standard",
       full: "Most detail",
     },
-    detailSummary: "To zoom {{zoom}} · {{tileCount}} tiles",
+    detailSummary: "Sharp to about 1:{{scale}}",
     tooLarge: "Too large for this area",
     contents:
       "Includes the map’s items and the latest incidents, hotspots and weather.",

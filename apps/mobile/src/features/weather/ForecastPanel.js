@@ -21,6 +21,7 @@ import {
   Banner,
   Button,
   createThemedStyles,
+  FontScaleLimit,
   ListGroup,
   SkeletonRows,
   StatusLine,
@@ -87,16 +88,18 @@ function HourlyForecast({ steps, context }) {
       ) : (
         <StatusLine icon={Wind} text={t("weather.noWindChange")} />
       )}
-      <ListGroup>
-        {steps.map((step) => (
-          <ForecastRow
-            key={step.time}
-            step={step}
-            context={context}
-            isWindChange={changes.some(({ after }) => after === step)}
-          />
-        ))}
-      </ListGroup>
+      <FontScaleLimit maxScale={1.5}>
+        <ListGroup>
+          {steps.map((step) => (
+            <ForecastRow
+              key={step.time}
+              step={step}
+              context={context}
+              isWindChange={changes.some(({ after }) => after === step)}
+            />
+          ))}
+        </ListGroup>
+      </FontScaleLimit>
     </>
   );
 }
