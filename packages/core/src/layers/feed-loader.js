@@ -90,12 +90,14 @@ export function createFeedLoader({
       reportReachability(task, true);
       return getRefreshDelayMs(body);
     } catch (error) {
-      updateFeed(task, { isSaved: true, hasFailed: true });
+      updateFeed(task, { isSaved: true });
       reportReachability(
         task,
         error.status > 0 && error.code !== "server_unavailable",
       );
       await showSavedData(task);
+      // Set last, so that a feed with saved data is never described as unavailable.
+      updateFeed(task, { hasFailed: true });
       return RETRY_DELAY_MS;
     }
   }

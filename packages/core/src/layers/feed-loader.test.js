@@ -72,6 +72,17 @@ test("a failed refresh keeps the data and marks it as saved", async (t) => {
   );
 });
 
+test("a feed has not failed while its saved data is being read", async (t) => {
+  const { loader, calls, readFeed } = createTestLoader(t, {
+    findSavedData: () => new Promise(() => {}),
+  });
+  loader.setRequests([KATOOMBA]);
+
+  calls[0].reject(new Error("offline"));
+
+  assert.equal((await readFeed()).hasFailed, false);
+});
+
 test("one area's data does not stand in for another's", async (t) => {
   const { loader, calls, readFeed } = createTestLoader(t);
   loader.setRequests([KATOOMBA]);
