@@ -12,8 +12,10 @@ import {
   Section,
 } from "../../ui/index.js";
 import { useCurrentMap, useMaps } from "../map-data/index.js";
-import { usePdfMaps } from "../pdf-maps/index.js";
+import { usePdfMaps, usePickPdfImport } from "../pdf-maps/index.js";
+import { usePhotoImport } from "../photos/index.js";
 import { LastImport } from "./importing/LastImport.js";
+import { usePickGisImport } from "./importing/pick-gis-file.js";
 import { useStrings } from "./strings.js";
 
 /** Lists everything that can be brought in or sent out. */
@@ -24,29 +26,32 @@ export function ImportExportScreen() {
     (map) => map.isDownloaded && map.id !== currentMap.id,
   );
   const pdfMaps = usePdfMaps().filter((pdfMap) => pdfMap.detail);
+  const pickGisImport = usePickGisImport();
+  const pickPdfImport = usePickPdfImport();
+  const { pickPhotos } = usePhotoImport();
 
   return (
     <Screen title={t("menu.title")}>
       <Section title={t("menu.import")}>
         <ListGroup>
-          <LinkRow
+          <ActionRow
             icon={FileUp}
             title={t("menu.mapData")}
             subtitle={t("supportedFormats")}
-            href="/import"
+            onPress={pickGisImport}
           />
-          <LinkRow
+          <ActionRow
             icon={FileText}
             title={t("menu.pdfMap")}
             subtitle={t("menu.pdfMapHint")}
-            href="/pdf-import"
+            onPress={pickPdfImport}
           />
           {currentMap.canEdit && (
-            <LinkRow
+            <ActionRow
               icon={Images}
               title={t("menu.photos")}
               subtitle={t("menu.photosHint")}
-              href="/photo-import"
+              onPress={pickPhotos}
             />
           )}
         </ListGroup>
@@ -91,14 +96,11 @@ function MapRow({ map }) {
   );
 }
 
-function LinkRow({ icon, href, ...rowProps }) {
+function LinkRow({ href, ...rowProps }) {
   const router = useRouter();
-  return (
-    <ListRow
-      chevron
-      leading={<IconTile icon={icon} />}
-      onPress={() => router.push(href)}
-      {...rowProps}
-    />
-  );
+  return <ActionRow onPress={() => router.push(href)} {...rowProps} />;
+}
+
+function ActionRow({ icon, ...rowProps }) {
+  return <ListRow chevron leading={<IconTile icon={icon} />} {...rowProps} />;
 }

@@ -5,6 +5,7 @@ export { PdfSheetPanel } from "./display/PdfSheetPanel.js";
 export { useOpenSheetCrs, usePdfMapLayerRows } from "./display/shown-sheets.js";
 export { PdfImportScreen } from "./importing/PdfImportScreen.js";
 export { useStartPdfImport } from "./importing/pending-import.js";
+export { usePickPdfImport } from "./importing/pick-pdf.js";
 export { PdfMapsScreen } from "./library/PdfMapsScreen.js";
 export { PdfPageScreen } from "./page-viewer/PdfPageScreen.js";
 export { startPdfMaps, usePdfMaps } from "./pdf-map-instances.js";

@@ -13,30 +13,31 @@ import { ImportFailure } from "./ImportFailure.js";
 import { ImportNotices } from "./ImportNotices.js";
 import { ImportProgress } from "./ImportProgress.js";
 import { ImportReview } from "./ImportReview.js";
+import { pickGisFile, usePickedGisFile } from "./pick-gis-file.js";
 import { readGisFile } from "./read-gis-file.js";
 
 /** Imports a GIS file from the picker, or the one at the `path` parameter that another app handed over. */
 export function ImportScreen() {
   const { path, name = "" } = useLocalSearchParams();
+  const pickedFile = usePickedGisFile();
   // A second file that is opened while this screen shows changes only the parameters.
   return (
     <ImportFlow
       key={path}
-      receivedFile={path ? { source: path, name } : null}
+      initialFile={path ? { source: path, name } : pickedFile}
     />
   );
 }
 
-function ImportFlow({ receivedFile }) {
+function ImportFlow({ initialFile }) {
   const t = useStrings();
   const services = useServices();
-  const [file, setFile] = useState(receivedFile);
+  const [file, setFile] = useState(initialFile);
   const reading = useJob();
 
   const picking = useAction(async () => {
-    // The systems know no MIME type for several GIS formats, so a filter would hide them.
-    const pickedFile = await services.documentPicker.pickDocument();
-    if (pickedFile) setFile({ source: pickedFile.uri, name: pickedFile.name });
+    const pickedFile = await pickGisFile(services.documentPicker);
+    if (pickedFile) setFile(pickedFile);
   });
 
   const startReading = useEffectEvent(() =>

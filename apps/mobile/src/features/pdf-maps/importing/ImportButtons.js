@@ -15,9 +15,7 @@ import {
 import { PdfMapError } from "../pdf-map-error.js";
 import { useStrings } from "../strings.js";
 import { parsePdfLink } from "./pdf-link.js";
-
-// Downloads often have no known type, and would be greyed out in Android's picker.
-const MIME_TYPES = ["application/pdf", "application/octet-stream"];
+import { pickPdf } from "./pick-pdf.js";
 
 /** Lets the user pick a file or enter a link, and passes it to `onChoose` as an import's origin. */
 export function ImportButtons({ label, variant, onChoose }) {
@@ -26,8 +24,8 @@ export function ImportButtons({ label, variant, onChoose }) {
   const [isLinkSheetOpen, setIsLinkSheetOpen] = useState(false);
 
   const picking = useAction(async () => {
-    const picked = await documentPicker.pickDocument({ mimeTypes: MIME_TYPES });
-    if (picked) onChoose({ source: picked.uri, fileName: picked.name });
+    const origin = await pickPdf(documentPicker);
+    if (origin) onChoose(origin);
   });
 
   function submitLink(link) {
