@@ -1,6 +1,7 @@
 import { spacing } from "@flankline/core/design";
 import { useRouter } from "expo-router";
 import FileUp from "lucide-react-native/icons/file-up";
+import MapIcon from "lucide-react-native/icons/map";
 import QrCode from "lucide-react-native/icons/qr-code";
 import X from "lucide-react-native/icons/x";
 import { StyleSheet, View } from "react-native";
@@ -17,8 +18,14 @@ import {
   Subtitle,
   Text,
 } from "../../ui/index.js";
-import { useMapPhotos, useMaps } from "../map-data/index.js";
-import { usePdfMaps } from "../pdf-maps/index.js";
+import {
+  useCurrentMap,
+  useMapData,
+  useMapPhotos,
+  useMaps,
+} from "../map-data/index.js";
+import { useErrorSnackbar } from "../maps/index.js";
+import { usePdfMaps, usePickPdfImport } from "../pdf-maps/index.js";
 import { useRecordingState } from "../tracks/index.js";
 import { useStrings } from "./strings.js";
 
@@ -26,20 +33,25 @@ const getFirstRunStore = definePersistedStore("firstRun", {
   isDismissed: false,
 });
 
-/** Suggests a start, until the user has any content or dismisses it. */
+/** Suggests a start on the first private map, until the user has any content or dismisses it. */
 export function FirstRunCard() {
   const t = useStrings();
-  const router = useRouter();
+  const pickPdfImport = usePickPdfImport();
   const store = useInstance(getFirstRunStore);
   const { isDismissed } = useInstanceState(getFirstRunStore);
   const maps = useMaps();
+  const currentMap = useCurrentMap();
   const recordingState = useRecordingState();
   const photos = useMapPhotos();
   const pdfMaps = usePdfMaps();
 
+  const sharedMaps = maps.filter(
+    ({ kind, state }) => kind === "shared" && state === "active",
+  );
   const hasContent =
-    maps.length > 1 ||
-    maps[0].itemCount > 0 ||
+    currentMap.kind === "shared" ||
+    maps.filter(({ kind }) => kind === "private").length > 1 ||
+    currentMap.itemCount > 0 ||
     photos.length > 0 ||
     pdfMaps.length > 0;
   if (isDismissed || hasContent || recordingState) return null;
@@ -49,7 +61,14 @@ export function FirstRunCard() {
       <View style={styles.heading}>
         <View style={styles.text}>
           <Text variant="headline">{t("firstRun.title")}</Text>
-          <Subtitle>{t("firstRun.message")}</Subtitle>
+          <Subtitle>
+            {sharedMaps.length > 0
+              ? t("firstRun.shared", {
+                  count: sharedMaps.length,
+                  name: sharedMaps[0].name,
+                })
+              : t("firstRun.message")}
+          </Subtitle>
         </View>
         <IconButton
           icon={X}
@@ -64,16 +83,44 @@ export function FirstRunCard() {
           variant="secondary"
           icon={FileUp}
           label={t("firstRun.importPdf")}
-          onPress={() => router.push("/pdf-import")}
+          onPress={pickPdfImport}
         />
-        <Button
-          grow
-          icon={QrCode}
-          label={t("firstRun.join")}
-          onPress={() => router.push("/join")}
-        />
+        <SharedMapButton sharedMaps={sharedMaps} />
       </ButtonRow>
     </Card>
+  );
+}
+
+/** Joins a shared map, opens the account's only one, or lists several. */
+function SharedMapButton({ sharedMaps }) {
+  const t = useStrings();
+  const router = useRouter();
+  const mapData = useMapData();
+  const showError = useErrorSnackbar();
+
+  if (sharedMaps.length === 0) {
+    return (
+      <Button
+        grow
+        icon={QrCode}
+        label={t("firstRun.join")}
+        onPress={() => router.push("/join")}
+      />
+    );
+  }
+
+  function openSharedMap() {
+    if (sharedMaps.length > 1) router.push("/maps");
+    else mapData.switchMap(sharedMaps[0].id).catch(showError);
+  }
+
+  return (
+    <Button
+      grow
+      icon={MapIcon}
+      label={t("firstRun.open", { count: sharedMaps.length })}
+      onPress={openSharedMap}
+    />
   );
 }
 

@@ -5,6 +5,7 @@ import ArrowDownUp from "lucide-react-native/icons/arrow-down-up";
 import BadgeCheck from "lucide-react-native/icons/badge-check";
 import Calculator from "lucide-react-native/icons/calculator";
 import Compass from "lucide-react-native/icons/compass";
+import Download from "lucide-react-native/icons/download";
 import FileText from "lucide-react-native/icons/file-text";
 import Images from "lucide-react-native/icons/images";
 import List from "lucide-react-native/icons/list";
@@ -100,6 +101,12 @@ export function MenuSheet({ onClose }) {
         ))}
       </View>
       <ListGroup plain style={styles.rows}>
+        <ListRow
+          icon={Download}
+          title={t("menu.downloadOffline")}
+          chevron
+          onPress={() => openRoute("/offline-download")}
+        />
         <ListRow
           icon={ArrowDownUp}
           title={t("menu.importExport")}

@@ -32,6 +32,7 @@ export const useStrings = defineStrings("home", {
     calculator: "Calculator",
     compass: "Compass",
     teams: "Teams",
+    downloadOffline: "Download for offline use",
     importExport: "Import and export",
     subscription: "Subscription",
     settings: "Settings",
@@ -42,6 +43,10 @@ export const useStrings = defineStrings("home", {
     message: "Draw on it, or bring in your team’s map.",
     importPdf: "Import PDF",
     join: "Join a map",
+    shared_one: "You have a shared map: {{name}}.",
+    shared_other: "You have {{count}} shared maps.",
+    open_one: "Open it",
+    open_other: "Choose one",
     dismiss: "Dismiss",
   },
   error: {
