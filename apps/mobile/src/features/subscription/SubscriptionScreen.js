@@ -4,6 +4,7 @@ import { useQuery } from "@tanstack/react-query";
 import { useLocalSearchParams } from "expo-router";
 import BadgeCheck from "lucide-react-native/icons/badge-check";
 import Info from "lucide-react-native/icons/info";
+import { useState } from "react";
 import { ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useInstance, useServices } from "../../runtime/index.js";
@@ -37,6 +38,11 @@ export function SubscriptionScreen() {
   const { billing } = useServices();
   const session = useInstance(getSession);
   const { isPro } = usePlan();
+  const [wasPro] = useState(isPro);
+  const hasUpgraded = isPro && !wasPro;
+  const reasonText = hasUpgraded
+    ? ""
+    : t(`reasons.${reason}`, { defaultValue: "" });
   const plansQuery = useQuery({
     queryKey: ["storePlans"],
     queryFn: () => billing.getPlans(),
@@ -56,9 +62,7 @@ export function SubscriptionScreen() {
         </ThemeProvider>
         <ScrollView bounces={false} contentContainerStyle={styles.content}>
           <ThemeProvider themeName="dark">
-            <SubscriptionHeader
-              reasonText={t(`reasons.${reason}`, { defaultValue: "" })}
-            />
+            <SubscriptionHeader reasonText={reasonText} />
           </ThemeProvider>
           <View style={styles.surface}>
             <View style={styles.table}>

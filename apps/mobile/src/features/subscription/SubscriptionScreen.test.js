@@ -10,7 +10,9 @@ async function renderSubscription({
   jest.useRealTimers();
   const services = await createTestServices({ device: { billingResult } });
   Object.assign(services.billing, billingMethods);
-  renderWithServices(<SubscriptionScreen />, services);
+  renderWithServices(<SubscriptionScreen />, services, {
+    initialUrl: "/?reason=pdf_export",
+  });
 }
 
 test("a purchase gives Pro", async () => {
@@ -19,6 +21,15 @@ test("a purchase gives Pro", async () => {
   await pressButton("Subscribe for $49.99 a year");
 
   expect(screen.getByText("You have Pro")).toBeOnTheScreen();
+});
+
+test("a purchase removes the notice of the locked feature", async () => {
+  await renderSubscription();
+  const notice = screen.getByText("PDF export is part of Pro");
+
+  await pressButton(/Subscribe/);
+
+  expect(notice).not.toBeOnTheScreen();
 });
 
 test("a failed purchase is reported", async () => {
