@@ -2,14 +2,21 @@ import { PDFDocument } from "@cantoo/pdf-lib";
 import initSqlJs from "sql.js/dist/sql-wasm-inline.js";
 
 const LINKED_IMAGE = /<img[^>]* src="(?!data:)/;
+const MAX_ANDROID_HTML_BYTES = 15_500_000;
 
 /** A page cannot print to a file, so the PDF is a notice with the HTML attached. */
-function createFakePrinter(fileSystem) {
+function createFakePrinter({ fileSystem, platform }) {
   const printedHtml = [];
 
   async function printToFile(html, { widthPt, heightPt }) {
     if (LINKED_IMAGE.test(html))
       throw new Error("html must embed its images as data URLs");
+
+    const htmlBytes = Uint8Array.from(new TextEncoder().encode(html));
+    if (platform === "android" && htmlBytes.length > MAX_ANDROID_HTML_BYTES)
+      throw new RangeError(
+        `html must be at most ${MAX_ANDROID_HTML_BYTES} bytes, got ${htmlBytes.length}`,
+      );
     printedHtml.push(html);
 
     const pdf = await PDFDocument.create();
@@ -18,11 +25,7 @@ function createFakePrinter(fileSystem) {
     pdf
       .addPage([widthPt, heightPt])
       .drawText(notice, { x: 40, y: heightPt - 60, size: 12 });
-    await pdf.attach(
-      Uint8Array.from(new TextEncoder().encode(html)),
-      "report.html",
-      { mimeType: "text/html" },
-    );
+    await pdf.attach(htmlBytes, "report.html", { mimeType: "text/html" });
     return fileSystem.addExternalFile("print.pdf", await pdf.save());
   }
 
@@ -49,9 +52,9 @@ function createFakeDatabaseFiles(fileSystem) {
 }
 
 /** Stands in for `src/device/printer.js` and `src/device/database-files.js`. */
-export function createFakeExportServices({ fileSystem }) {
+export function createFakeExportServices({ fileSystem, platform }) {
   return {
-    printer: createFakePrinter(fileSystem),
+    printer: createFakePrinter({ fileSystem, platform }),
     databaseFiles: createFakeDatabaseFiles(fileSystem),
   };
 }

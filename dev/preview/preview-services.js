@@ -55,7 +55,10 @@ export async function createPreviewServices() {
 
   return {
     ...fakeServices,
-    ...createFakeExportServices({ fileSystem }),
+    ...createFakeExportServices({
+      fileSystem,
+      platform: fakeServices.platform,
+    }),
     ...networkServices,
     ...createBrowserPhotoServices({ simulator, fileSystem, describeSample }),
     assets,

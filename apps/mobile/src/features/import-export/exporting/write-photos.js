@@ -10,9 +10,12 @@ import { readPhotoImage } from "../../photos/index.js";
 const A4_PAGE = { widthPt: 595, heightPt: 842 };
 const LETTER_PAGE = { widthPt: 612, heightPt: 792 };
 const FONT_WEIGHTS = [400, 500, 600];
-// The report is one string, so the images of a long one are made smaller to keep it near 25 MB.
+// The report is one string, with its images in base64. Android cannot print one above 15.5 MB.
+const MAX_TOTAL_IMAGE_BYTES = { android: 9_500_000, ios: 19_000_000 };
 const MAX_IMAGE_EDGE_PX = 1000;
-const MAX_FULL_SIZE_PHOTO_COUNT = 120;
+const MIN_IMAGE_EDGE_PX = 100;
+// A JPEG's size falls more slowly than its pixel count.
+const EDGE_REDUCTION_FACTOR = 0.93;
 const HTML_PROGRESS_FRACTION = 0.9;
 // An export must leave room for the database, or the user's next edit could not be saved.
 const RESERVED_BYTES = 50_000_000;
@@ -54,6 +57,20 @@ async function formatFontFace({ assets, fileSystem }, weight) {
   return `@font-face { font-family: Rubik; font-weight: ${weight}; font-display: swap; src: url(data:font/ttf;base64,${base64}); }`;
 }
 
+/** Returns a JPEG of the image at `uri`, made smaller until it is within `maxSizeBytes`. */
+async function compressImage(imageManipulator, uri, maxSizeBytes) {
+  let edgePx = MAX_IMAGE_EDGE_PX;
+  let { bytes } = await imageManipulator.resizeImage(uri, edgePx);
+
+  while (bytes.length > maxSizeBytes && edgePx > MIN_IMAGE_EDGE_PX) {
+    const scale =
+      EDGE_REDUCTION_FACTOR * Math.sqrt(maxSizeBytes / bytes.length);
+    edgePx = Math.max(MIN_IMAGE_EDGE_PX, Math.floor(edgePx * scale));
+    ({ bytes } = await imageManipulator.resizeImage(uri, edgePx));
+  }
+  return bytes;
+}
+
 /** @type {import("./write-export.js").Writer} */
 export async function writePhotoReport(
   services,
@@ -61,11 +78,8 @@ export async function writePhotoReport(
   path,
   { signal, onProgress },
 ) {
-  const { fileSystem, imageManipulator, printer, clock } = services;
-  const edgePx = Math.round(
-    MAX_IMAGE_EDGE_PX *
-      Math.min(1, Math.sqrt(MAX_FULL_SIZE_PHOTO_COUNT / photos.length)),
-  );
+  const { fileSystem, imageManipulator, printer, clock, platform } = services;
+  const maxImageBytes = MAX_TOTAL_IMAGE_BYTES[platform] / photos.length;
 
   async function loadImageUrl(photo) {
     const image = await readPhotoImage(services, photo, "display");
@@ -74,9 +88,10 @@ export async function writePhotoReport(
     // Native image loaders cache by URI, so each photo needs a path of its own.
     const imagePath = `temporary/report-images/${photo.id}.jpg`;
     await fileSystem.writeBytes(imagePath, image.bytes);
-    const { bytes } = await imageManipulator.resizeImage(
+    const bytes = await compressImage(
+      imageManipulator,
       fileSystem.getUri(imagePath),
-      edgePx,
+      maxImageBytes,
     );
     await fileSystem.deletePath(imagePath);
     return `data:image/jpeg;base64,${toBase64(bytes)}`;
