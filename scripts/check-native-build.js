@@ -64,6 +64,7 @@ test("Android declares the permissions for the camera and background location", 
     "ACCESS_BACKGROUND_LOCATION",
     "FOREGROUND_SERVICE",
     "FOREGROUND_SERVICE_LOCATION",
+    "POST_NOTIFICATIONS",
     "RECEIVE_BOOT_COMPLETED",
     "CAMERA",
   ];

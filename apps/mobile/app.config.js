@@ -40,6 +40,8 @@ module.exports = {
       "android.permission.RECEIVE_BOOT_COMPLETED",
       // Without this, Android removes the GPS position from a picked photo.
       "android.permission.ACCESS_MEDIA_LOCATION",
+      // Without this, Android hides the notification that says a track is recording.
+      "android.permission.POST_NOTIFICATIONS",
     ],
     blockedPermissions: [
       "android.permission.SYSTEM_ALERT_WINDOW",
@@ -75,6 +77,7 @@ module.exports = {
         isIosBackgroundLocationEnabled: true,
         isAndroidBackgroundLocationEnabled: true,
         isAndroidForegroundServiceEnabled: true,
+        androidForegroundServiceIcon: getAssetPath("notification-icon.png"),
       },
     ],
     [

@@ -1,12 +1,28 @@
 import * as Location from "expo-location";
 import * as TaskManager from "expo-task-manager";
+import { PermissionsAndroid, Platform } from "react-native";
 import { convertLocationToFix } from "./location.js";
 
 const TASK_NAME = "flankline-background-location";
 const UPDATE_INTERVAL_MS = 1_000;
+const NOTIFICATION_PERMISSION_MIN_API_LEVEL = 33;
 
 function convertPermission({ granted, canAskAgain }) {
   return { isGranted: granted, canAskAgain };
+}
+
+/** Without this permission, Android runs the location service but hides its notification. */
+function requestNotificationPermission() {
+  if (
+    Platform.OS !== "android" ||
+    Platform.Version < NOTIFICATION_PERMISSION_MIN_API_LEVEL
+  )
+    return;
+
+  // Updates neither wait for the answer nor depend on it. The request rejects if there is no activity.
+  PermissionsAndroid.request(
+    PermissionsAndroid.PERMISSIONS.POST_NOTIFICATIONS,
+  ).catch(() => {});
 }
 
 /**
@@ -47,6 +63,7 @@ export function createBackgroundLocation() {
           killServiceOnDestroy: false,
         },
       });
+      requestNotificationPermission();
     },
 
     async stopUpdates() {

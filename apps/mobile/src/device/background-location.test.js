@@ -1,5 +1,6 @@
 import * as Location from "expo-location";
 import { defineTask } from "expo-task-manager";
+import { PermissionsAndroid, Platform } from "react-native";
 import {
   createBackgroundLocation,
   defineBackgroundLocationTask,
@@ -12,6 +13,14 @@ jest.mock("expo-location", () => ({
   stopLocationUpdatesAsync: jest.fn(),
   hasStartedLocationUpdatesAsync: async () => false,
 }));
+
+beforeEach(() => {
+  jest.spyOn(Platform, "Version", "get").mockReturnValue(34);
+  jest
+    .spyOn(PermissionsAndroid, "request")
+    .mockClear()
+    .mockResolvedValue("denied");
+});
 
 async function runTask(body) {
   const receiveFixes = jest.fn();
@@ -53,6 +62,17 @@ test("updates neither pause by themselves nor end when the app is swiped away", 
     pausesUpdatesAutomatically: false,
     foregroundService: { killServiceOnDestroy: false },
   });
+});
+
+test("only Android asks for permission to show its notification", async () => {
+  await createBackgroundLocation().startUpdates({});
+
+  expect(PermissionsAndroid.request.mock.calls).toEqual(
+    Platform.select({
+      ios: [],
+      android: [["android.permission.POST_NOTIFICATIONS"]],
+    }),
+  );
 });
 
 test("updates that never started are not stopped", async () => {
