@@ -7,9 +7,12 @@ const DISK_FULL_PATTERN =
   /ENOSPC|No space left|enough space|out of space|Code=640/i;
 const HTTP_STATUS_PATTERN = /response has status:? (\d{3})/;
 
+// Each read of `Paths.document` parses a URL in JavaScript, which is too slow to repeat for every tile.
+const DOCUMENT_URI = Paths.document.uri;
+
 /** `Paths.join` leaves brackets and other characters unescaped, which Android's `java.net.URI` rejects. */
 function getUri(path) {
-  return Paths.document.uri + path.split("/").map(encodeURIComponent).join("/");
+  return DOCUMENT_URI + path.split("/").map(encodeURIComponent).join("/");
 }
 
 const openFile = (source) =>
