@@ -22,7 +22,8 @@ function readWebLink(text) {
   return {
     kind: "link",
     url: href,
-    host: hostname,
+    // Expo's URL does not convert to Punycode, so a look-alike letter would pass unnoticed.
+    host: hostname.replace(/\P{ASCII}/gu, encodeURIComponent),
     isSecure: protocol === "https:",
     isPdf: /\.pdf$/i.test(pathname) || /\.pdf(?:&|$)/i.test(search),
   };

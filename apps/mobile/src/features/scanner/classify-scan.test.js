@@ -43,3 +43,12 @@ test("a link to a PDF stays a link even when it carries coordinates", () => {
     classifyText("https://example.org/Ops.PDF?lat=-33.6&lon=150.3"),
   ).toMatchObject({ kind: "link", isPdf: true });
 });
+
+test("a look-alike letter in a link's host is shown escaped", () => {
+  const { host } = classifyScan("https://ex\u0430mple.org/", {
+    lat: 0,
+    lon: 0,
+  });
+
+  expect(host).toBe("ex%D0%B0mple.org");
+});
