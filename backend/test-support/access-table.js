@@ -112,6 +112,8 @@ export const ROUTE_ACCESS = {
     active: allowOwner(200),
     buildBody: () => ({ email: "new@example.org" }),
   },
+  // The team has no role on the map here, so its owner is authorised but finds no candidate.
+  "PUT /teams/:teamId/members/:userId": { active: allowOwner(404) },
   "DELETE /teams/:teamId/members/:userId": { active: allowOwner(204) },
   "DELETE /teams/:teamId": { active: allowOwner(204), isDestructive: true },
 

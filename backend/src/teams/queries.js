@@ -1,7 +1,7 @@
-import { and, eq, getTableColumns, sql } from "drizzle-orm";
+import { and, eq, getTableColumns, inArray, isNull, sql } from "drizzle-orm";
 import { runTransaction } from "../database/database.js";
 import { maps } from "../maps/tables.js";
-import { teamGrants } from "../members/tables.js";
+import { effectiveRoles, teamGrants } from "../members/tables.js";
 import { personColumns, selectPersonName } from "../users/queries.js";
 import { users } from "../users/tables.js";
 import { teamMembers, teams } from "./tables.js";
@@ -36,7 +36,23 @@ export function listTeamMaps(database, teamId) {
     .orderBy(maps.name);
 }
 
-/** Adds its members and maps to a row of `teams`. */
+/** Everyone with a role on one of a team's active maps, by name. */
+export function listTeamMapPeople(database, teamId) {
+  const userIds = database
+    .select({ userId: effectiveRoles.userId })
+    .from(effectiveRoles)
+    .innerJoin(maps, eq(maps.id, effectiveRoles.mapId))
+    .innerJoin(teamGrants, eq(teamGrants.mapId, maps.id))
+    .where(and(eq(teamGrants.teamId, teamId), isNull(maps.archivedAt)));
+
+  return database
+    .select(personColumns)
+    .from(users)
+    .where(inArray(users.id, userIds))
+    .orderBy(selectPersonName(), users.id);
+}
+
+/** Adds its members, its maps and the people who can be added by id to a row of `teams`. */
 export async function loadTeamDetail(database, team) {
   const members = await database
     .select(personColumns)
@@ -44,11 +60,14 @@ export async function loadTeamDetail(database, team) {
     .innerJoin(users, eq(users.id, teamMembers.userId))
     .where(eq(teamMembers.teamId, team.id))
     .orderBy(selectPersonName(), users.id);
+  const memberIds = new Set(members.map(({ userId }) => userId));
+  const mapPeople = await listTeamMapPeople(database, team.id);
 
   return {
     ...team,
     memberCount: members.length,
     members,
+    candidates: mapPeople.filter(({ userId }) => !memberIds.has(userId)),
     maps: await listTeamMaps(database, team.id),
   };
 }

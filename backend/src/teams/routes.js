@@ -11,6 +11,7 @@ import {
   deleteTeamMember,
   insertTeam,
   insertTeamMember,
+  listTeamMapPeople,
   listUserTeams,
   loadTeamDetail,
   updateTeam,
@@ -33,6 +34,11 @@ export function registerTeamRoutes(app, dependencies) {
     path: "/teams/{teamId}",
     params: teamParamsSchema,
     errors: [403, 404],
+  };
+  const memberRoute = {
+    ...teamRoute,
+    path: "/teams/{teamId}/members/{userId}",
+    params: teamParamsSchema.extend({ userId: idSchema }),
   };
 
   app.openapi(
@@ -160,12 +166,45 @@ export function registerTeamRoutes(app, dependencies) {
 
   app.openapi(
     defineRoute({
-      ...teamRoute,
+      ...memberRoute,
+      method: "put",
+      operationId: "addTeamCandidate",
+      summary: "Add a person who is on one of the team's active maps",
+      response: teamDetailSchema,
+    }),
+    async (c) => {
+      const { teamId, userId } = c.req.valid("param");
+      await additionLimiter.consume(c.get("user").id);
+
+      const teamDetail = await changeTeam(
+        database,
+        getTeamRequest(c, "manage"),
+        async (transaction, team) => {
+          const mapPeople = await listTeamMapPeople(transaction, teamId);
+          if (!mapPeople.some((person) => person.userId === userId))
+            throw new ApiError(
+              404,
+              "member_not_found",
+              `User ${userId} is on no active map of team ${teamId}`,
+            );
+          await insertTeamMember(transaction, {
+            teamId,
+            userId,
+            createdAt: clock.now(),
+          });
+          return loadTeamDetail(transaction, team);
+        },
+      );
+      return c.json(teamDetail);
+    },
+  );
+
+  app.openapi(
+    defineRoute({
+      ...memberRoute,
       method: "delete",
-      path: "/teams/{teamId}/members/{userId}",
       operationId: "removeTeamMember",
       summary: "Remove a member, or leave the team",
-      params: teamParamsSchema.extend({ userId: idSchema }),
       errors: [403, 404, 409],
     }),
     async (c) => {

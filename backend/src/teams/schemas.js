@@ -18,6 +18,9 @@ export const teamSchema = teamSettingsSchema
 export const teamDetailSchema = teamSchema
   .extend({
     members: z.array(personSchema),
+    candidates: z.array(personSchema).openapi({
+      description: "The people on the team's active maps who are not in it",
+    }),
     maps: z.array(
       z.object({
         mapId: idSchema,

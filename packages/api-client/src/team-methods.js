@@ -15,6 +15,8 @@ export function createTeamMethods({ request }) {
     deleteTeam: (teamId) => sendRequest("delete", `/teams/${teamId}`),
     addTeamMember: (teamId, email) =>
       sendRequest("post", `/teams/${teamId}/members`, { email }),
+    addTeamCandidate: (teamId, userId) =>
+      sendRequest("put", `/teams/${teamId}/members/${userId}`),
     removeTeamMember: (teamId, userId) =>
       sendRequest("delete", `/teams/${teamId}/members/${userId}`),
   };

@@ -1,8 +1,8 @@
 import { getPersonName, VEHICLE_NAMES } from "@flankline/core/people";
 import { useMutation } from "@tanstack/react-query";
-import { UserMinus } from "lucide-react";
+import { UserMinus, UserPlus } from "lucide-react";
 import { useState } from "react";
-import { Card, IconButton, ListRow } from "../../ui/index.js";
+import { Card, IconButton, ListRow, Text } from "../../ui/index.js";
 import { CrewAvatar } from "../crews/index.js";
 import { RequestError, useApiClient } from "../session/index.js";
 import { InlineField } from "./InlineField.jsx";
@@ -76,6 +76,45 @@ export function TeamMembers({ team, isManager, onChange }) {
                   }
                 />
               )
+            }
+          />
+        ))}
+      </Card>
+      {isManager && team.candidates.length > 0 && (
+        <CandidateList
+          candidates={team.candidates}
+          onAdd={(userId) =>
+            changeTeam(() => apiClient.addTeamCandidate(team.id, userId))
+          }
+        />
+      )}
+    </>
+  );
+}
+
+/** A map shows nobody's email address, so its people are added by name. */
+function CandidateList({ candidates, onAdd }) {
+  const t = useStrings();
+
+  return (
+    <>
+      <Text as="h3" variant="caption" tone="secondary">
+        {t("candidates")}
+      </Text>
+      <Card as="ul">
+        {candidates.map((person) => (
+          <ListRow
+            key={person.userId}
+            as="li"
+            leading={<CrewAvatar vehicleType={person.vehicleType} />}
+            title={getPersonName(person)}
+            subtitle={VEHICLE_NAMES[person.vehicleType]}
+            trailing={
+              <IconButton
+                icon={UserPlus}
+                label={t("addCandidate", { name: getPersonName(person) })}
+                onClick={() => onAdd(person.userId)}
+              />
             }
           />
         ))}

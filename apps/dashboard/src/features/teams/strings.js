@@ -5,6 +5,8 @@ export const useStrings = defineStrings("teams", {
   rename: "Rename",
   email: "Add a member by email",
   add: "Add",
+  candidates: "Others on this team’s maps",
+  addCandidate: "Add {{name}} to the team",
   remove: "Remove {{name}} from the team",
   manager: "Manages this team",
   appliesEverywhere: "Changes apply to every map that this team can open.",

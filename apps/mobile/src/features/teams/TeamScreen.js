@@ -12,6 +12,7 @@ import {
 } from "../account/index.js";
 import { useSession } from "../session/index.js";
 import { useStrings } from "./strings.js";
+import { TeamCandidates } from "./TeamCandidates.js";
 import { TeamMaps } from "./TeamMaps.js";
 import { TeamMembers } from "./TeamMembers.js";
 import { TeamMenu } from "./TeamMenu.js";
@@ -82,6 +83,7 @@ function TeamDetail({ teamId }) {
       <QueryStatus query={query} />
       {team && <TeamMaps team={team} />}
       {team && <TeamMembers team={team} isManager={isManager} />}
+      {isManager && <TeamCandidates team={team} />}
       {isAdding && (
         <EmailPromptSheet
           title={t("members.add")}

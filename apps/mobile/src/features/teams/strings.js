@@ -37,6 +37,11 @@ export const useStrings = defineStrings("teams", {
     grantMessage: "The team joins as Editors. You can change that afterwards.",
     noneToGrant: "You own no other shared map. Share one from Maps first.",
   },
+  candidates: {
+    title: "Others on this team’s maps",
+    add: "Add {{name}}",
+    added: "{{name}} is now in this team",
+  },
   members: {
     title: "Members",
     manager: "{{vehicle}} · manages this team",
