@@ -5,7 +5,7 @@ import Plus from "lucide-react-native/icons/plus";
 import { useMemo, useState } from "react";
 import { useInstance } from "../../runtime/index.js";
 import { Button, EmptyState, Screen, SkeletonRows } from "../../ui/index.js";
-import { useMapView } from "../map/index.js";
+import { useMapView, usePanels } from "../map/index.js";
 import {
   useCurrentMap,
   useIsMapLoaded,
@@ -57,6 +57,12 @@ export function OfflineDownloadScreen() {
 function MapDownloads({ packs, onAdd }) {
   const t = useStrings();
   const router = useRouter();
+  const { closePanel } = usePanels();
+
+  function returnToMap() {
+    closePanel();
+    router.dismissTo("/");
+  }
 
   return (
     <Screen
@@ -65,7 +71,7 @@ function MapDownloads({ packs, onAdd }) {
         <Button
           icon={MapIcon}
           label={t("download.backToMap")}
-          onPress={() => router.dismissTo("/")}
+          onPress={returnToMap}
         />
       }
     >
