@@ -1,3 +1,4 @@
+import { randomUUID } from "node:crypto";
 import { defineScreens, startServer } from "../harness/index.js";
 
 defineScreens("crews", async ({ t, openPhone }) => {
@@ -39,4 +40,18 @@ defineScreens("crews", async ({ t, openPhone }) => {
   await account.apiClient.archiveMap(server.exerciseMapId);
   await phone.waitForText("This map is archived");
   await phone.capture("archived");
+
+  const newMapId = randomUUID();
+  await account.apiClient.createMap({
+    id: newMapId,
+    name: "Banksia Spur burn",
+  });
+  await phone.openSharedMap(newMapId);
+  await phone.setDevice({ hasBackgroundLocationAccess: false });
+  await phone.openRoute("/crews");
+  await phone.waitForText("No positions yet");
+  await phone.capture("empty");
+  await phone.press(/Share my location/, "switch");
+  await phone.waitForText("Share with the phone locked");
+  await phone.capture("foreground-only");
 });

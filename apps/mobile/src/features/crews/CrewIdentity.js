@@ -7,6 +7,7 @@ import RadioTower from "lucide-react-native/icons/radio-tower";
 import Truck from "lucide-react-native/icons/truck";
 import User from "lucide-react-native/icons/user";
 import { Avatar, IconTile, StatusLine } from "../../ui/index.js";
+import { useSyncSummary } from "../sync/index.js";
 import { useStrings } from "./strings.js";
 
 const MAX_LIVE_NOW_AGE_MS = 60_000;
@@ -35,12 +36,13 @@ export function CrewAvatar({ crew, size }) {
   );
 }
 
-/** "Live now", or the age of a crew's position. */
+/** "Live now", or the age of a crew's position. Nothing is live on a disconnected phone. */
 export function CrewStatus({ crew, detail }) {
   const t = useStrings();
+  const { isDisconnected } = useSyncSummary();
   const age = formatAge(crew.ageMs);
 
-  if (crew.freshness !== "live") {
+  if (isDisconnected || crew.freshness !== "live") {
     return (
       <StatusLine
         icon={Clock}

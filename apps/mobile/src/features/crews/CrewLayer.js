@@ -55,6 +55,7 @@ export function CrewLayer() {
               key={crew.userId}
               identifier={getMarkerId(crew)}
               variant={crew.freshness}
+              isSelected={crew === selectedCrew}
               lat={crew.lat}
               lon={crew.lon}
               label={

@@ -10,6 +10,7 @@ import { useTracksViewChanges } from "../scene/index.js";
 import { VEHICLE_ICONS } from "./CrewIdentity.js";
 
 const BORDER_WIDTH_PT = 1.5;
+const SELECTED_Z_INDEX = Z_INDEX.crew + 2;
 
 const VARIANTS = {
   stale: {
@@ -28,7 +29,7 @@ const VARIANTS = {
     fill: "colorAccent",
     icon: "colorOnAccent",
     text: "colorOnAccent",
-    zIndex: Z_INDEX.crew + 2,
+    zIndex: SELECTED_Z_INDEX + 1,
   },
 };
 
@@ -40,6 +41,7 @@ export const CrewMarker = memo(function CrewMarker({
   label,
   vehicleType,
   variant,
+  isSelected,
 }) {
   const { Marker } = useServices().mapComponents;
   const styles = useStyles();
@@ -57,7 +59,7 @@ export const CrewMarker = memo(function CrewMarker({
       accessibilityLabel={label}
       coordinate={convertPositionToLatLng({ lat, lon })}
       anchor={{ x: 0.5, y: 1 }}
-      zIndex={tokens.zIndex}
+      zIndex={isSelected ? SELECTED_Z_INDEX : tokens.zIndex}
       tracksViewChanges={tracksViewChanges}
     >
       <View collapsable={false} style={styles.marker}>

@@ -9,6 +9,7 @@ import { useEffect, useEffectEvent } from "react";
 import {
   Banner,
   Divider,
+  FontScaleLimit,
   IconButton,
   ListRow,
   SkeletonRows,
@@ -97,7 +98,7 @@ function PastTrack({ crew }) {
         message={t("panel.noTrackHint")}
       />
     );
-  if (!error) return <SkeletonRows count={1} />;
+  if (!error) return <SkeletonRows rowCount={1} />;
 
   const title = t(
     error.status === 0 ? "panel.unavailableOffline" : "panel.failed",
@@ -136,17 +137,20 @@ export function CrewTrackPanel({ userId }) {
       }
       leading={<CrewAvatar crew={crew} size={48} />}
     >
-      <LastPositionRow crew={crew} />
-      <Divider />
-      {omittedTracksText && (
-        <StatusLine
-          icon={ZoomIn}
-          color="colorWarning"
-          text={omittedTracksText}
-        />
-      )}
-      <PastTrack key={range} crew={crew} />
-      <TrackRangeControl />
+      {/* Larger text would split a grid reference, and leave no map for the track. */}
+      <FontScaleLimit maxScale={1.5}>
+        <LastPositionRow crew={crew} />
+        <Divider />
+        {omittedTracksText && (
+          <StatusLine
+            icon={ZoomIn}
+            color="colorWarning"
+            text={omittedTracksText}
+          />
+        )}
+        <PastTrack key={range} crew={crew} />
+        <TrackRangeControl />
+      </FontScaleLimit>
     </MapSheet>
   );
 }

@@ -1,8 +1,10 @@
+import { spacing } from "@flankline/core/design";
 import { VEHICLE_NAMES } from "@flankline/core/people";
 import { useRouter } from "expo-router";
 import CloudOff from "lucide-react-native/icons/cloud-off";
 import MapIcon from "lucide-react-native/icons/map";
 import Users from "lucide-react-native/icons/users";
+import { StyleSheet, View } from "react-native";
 import {
   Banner,
   Button,
@@ -23,6 +25,9 @@ import { LocationSharingRow } from "./LocationSharingRow.js";
 import { useStrings } from "./strings.js";
 import { useCrewPositions, useLiveCrewSummary } from "./use-crew-positions.js";
 
+// Larger text would wrap a grid reference between its easting and northing.
+const MAX_POSITION_FONT_SCALE = 1.7;
+
 function CrewRow({ crew, ownFix }) {
   const t = useStrings();
   const { openPanel } = usePanels();
@@ -34,15 +39,20 @@ function CrewRow({ crew, ownFix }) {
       title={crew.isOwn ? t("you", { name: crew.name }) : crew.name}
       subtitle={
         <>
-          <Text variant="label" tabular>
-            {formatPosition(crew)}
+          <View style={styles.position}>
+            <Text
+              variant="label"
+              tabular
+              maxFontSizeMultiplier={MAX_POSITION_FONT_SCALE}
+            >
+              {formatPosition(crew)}
+            </Text>
             {ownFix && !crew.isOwn && (
-              <Text
-                variant="label"
-                color="colorTextSecondary"
-              >{` · ${formatOffset(ownFix, crew)}`}</Text>
+              <Text variant="label" color="colorTextSecondary" tabular>
+                {formatOffset(ownFix, crew)}
+              </Text>
             )}
-          </Text>
+          </View>
           <CrewStatus crew={crew} detail={VEHICLE_NAMES[crew.vehicleType]} />
         </>
       }
@@ -81,7 +91,7 @@ function CrewList({ map }) {
           message={t("empty.message")}
         />
       ) : (
-        <Section title={t("positions")} detail={liveSummary}>
+        <Section title={t("positions")} detail={!isDisconnected && liveSummary}>
           <ListGroup>
             {crews.map((crew) => (
               <CrewRow key={crew.userId} crew={crew} ownFix={fix} />
@@ -102,6 +112,7 @@ export function CrewsScreen() {
 
   return (
     <Screen
+      surface
       title={t("title")}
       footer={
         <Button
@@ -119,3 +130,12 @@ export function CrewsScreen() {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  position: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    justifyContent: "space-between",
+    columnGap: spacing.sm,
+  },
+});

@@ -3,7 +3,14 @@ import { useInstance, useInstanceState } from "../../runtime/index.js";
 import { Divider, ListRow, SwitchRow, useAction } from "../../ui/index.js";
 import { describeMapDataError, useMap, useMapData } from "../map-data/index.js";
 import { getPositionTracker } from "../position/index.js";
+import { useSyncSummary } from "../sync/index.js";
 import { useStrings } from "./strings.js";
+
+function getStateKey({ isOn, isDisconnected, hasBackgroundAccess }) {
+  if (!isOn) return "sharing.off";
+  if (isDisconnected) return "sharing.disconnected";
+  return hasBackgroundAccess ? "sharing.on" : "sharing.foregroundOnly";
+}
 
 /** The switch that shares the user's position on an active shared map, asking for access if needed. */
 export function LocationSharingRow({ mapId, title }) {
@@ -11,6 +18,7 @@ export function LocationSharingRow({ mapId, title }) {
   const router = useRouter();
   const mapData = useMapData();
   const map = useMap(mapId);
+  const { isDisconnected } = useSyncSummary();
   const tracker = useInstance(getPositionTracker);
   const hasBackgroundAccess = useInstanceState(
     getPositionTracker,
@@ -29,10 +37,9 @@ export function LocationSharingRow({ mapId, title }) {
   if (map?.state !== "active") return null;
 
   const isOn = map.settings.isSharingLocation;
-  const onText = t(
-    hasBackgroundAccess ? "sharing.on" : "sharing.foregroundOnly",
+  const stateText = t(
+    getStateKey({ isOn, isDisconnected, hasBackgroundAccess }),
   );
-  const stateText = isOn ? onText : t("sharing.off");
 
   return (
     <>

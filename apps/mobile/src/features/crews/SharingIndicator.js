@@ -1,5 +1,5 @@
 import { radii, spacing } from "@flankline/core/design";
-import { formatAge } from "@flankline/core/units";
+import { formatDateTime } from "@flankline/core/units";
 import Radio from "lucide-react-native/icons/radio";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import { useState } from "react";
@@ -44,7 +44,7 @@ function ActiveIndicator({ maps }) {
   const state = getSharingState({ access, lastFixAt, isQueued, nowMs });
   const isSending = state === "sending";
   const lastSent = lastSentAt
-    ? t("sharing.lastSent", { age: formatAge(nowMs - lastSentAt) })
+    ? t("sharing.lastSent", { time: formatDateTime(lastSentAt, nowMs) })
     : t("sharing.notSent");
 
   return (
@@ -65,7 +65,9 @@ function ActiveIndicator({ maps }) {
           subtitle={lastSent}
           onClose={() => setIsSheetOpen(false)}
         >
-          <Text color="colorTextSecondary">{t("sharing.sheetMessage")}</Text>
+          <Text color="colorTextSecondary">
+            {t("sharing.sheetMessage", { count: maps.length })}
+          </Text>
           <ListGroup>
             {maps.map((map) => (
               <LocationSharingRow

@@ -30,19 +30,21 @@ export const useStrings = defineStrings("crews", {
     title: "Share my location",
     on: "On · sent every 15 seconds",
     foregroundOnly: "On · only while the app is open",
+    disconnected: "On · waiting to reconnect",
     off: "Off · your position is not sent",
     allowBackground: "Share with the phone locked",
     allowBackgroundHint: "Set location access to Always",
     sheetTitle: "Location sharing",
-    sheetMessage:
+    sheetMessage_one:
+      "Everyone on this map can see your position and your past track.",
+    sheetMessage_other:
       "Everyone on these maps can see your position and your past track.",
-    lastSent: "Last sent {{age}} ago",
+    lastSent: "Last sent at {{time}}",
     notSent: "Nothing sent yet",
     ended: {
       title: "Location sharing ended",
-      archived: "“{{map}}” was archived. Its crews cannot see where you are.",
-      removed:
-        "You are no longer on “{{map}}”. Its crews cannot see where you are.",
+      archived: "“{{map}}” was archived. Its crews cannot see you.",
+      removed: "You are no longer on “{{map}}”. Its crews cannot see you.",
       dismiss: "OK",
     },
     indicator: {
