@@ -4,6 +4,7 @@ import {
   formatDate,
   formatDateTime,
 } from "@flankline/core/units";
+import { clsx } from "clsx";
 import { memo } from "react";
 import { listAxisTicks } from "./history-range.js";
 import { useStrings } from "./strings.js";
@@ -71,9 +72,11 @@ export function TimelineChart({
   const t = useStrings();
   const { from, to, tracks } = history;
 
+  const hasDistinctNames = tracks.some(({ person }) => person.distinctName);
+
   return (
     <div
-      className={styles.chart}
+      className={clsx(styles.chart, hasDistinctNames && styles.wideNames)}
       style={{ "--progress": formatPercentage(time - from, history) }}
     >
       <div className={styles.slider}>

@@ -35,6 +35,9 @@
   margin-top: -6px;
   container-type: size;
 }
+.wideNames {
+  --name-width: 150px;
+}
 .slider {
   position: relative;
   margin-left: var(--name-width);

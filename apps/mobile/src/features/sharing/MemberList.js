@@ -1,4 +1,5 @@
 import {
+  addDistinctNames,
   getPersonName,
   ROLE_NAMES,
   VEHICLE_NAMES,
@@ -39,7 +40,8 @@ export function MemberList({ map }) {
   const { user } = useSession();
   const query = useMembersQuery(map.id);
   const positions = useCrewPositions(map.id);
-  const { members, teams } = query.data ?? {};
+  const teams = query.data?.teams;
+  const members = query.data && addDistinctNames(query.data.members);
   const isOwner = map.role === "owner";
   const isMemberLive = ({ userId }) =>
     positions.some(
