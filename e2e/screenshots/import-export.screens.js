@@ -55,6 +55,9 @@ async function visitFreeScreens(phone, mapId) {
 
   await phone.openSharedMap(mapId);
   await captureRoute(phone, "menu", "/import-export", "13 items");
+  await phone.press("Undo");
+  await phone.capture("import-undo");
+  await phone.press("Keep them");
   await captureRoute(phone, "export-free", "/export", "PDF report");
 }
 

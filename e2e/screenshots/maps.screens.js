@@ -60,6 +60,17 @@ defineScreens(
     await phone.capture("delete");
     await phone.press("Keep it");
 
+    await phone.press("Options for Banksia Spur burn");
+    await phone.press("Rename");
+    await phone.page
+      .getByLabel("Name")
+      .fill("Banksia Spur hazard reduction, block 4");
+    await phone.capture("rename");
+    await phone.press("Save");
+    await phone.press("Shared", "radio");
+    await phone.page.getByText("Not downloaded").scrollIntoViewIfNeeded();
+    await phone.capture("long-name");
+
     await phone.press("New map");
     await phone.page.getByLabel("Name").fill("Lyrebird Creek fire");
     await phone.press(/^Shared Syncs/, "radio");

@@ -8,7 +8,7 @@ import { ItemsOnTerrain } from "../maps/index.js";
 const MAX_DRAWN_ITEM_COUNT = 1000;
 
 /** A still picture of items, as wide as its parent. Of very many, it draws an even sample. */
-export function ItemsPreview({ items, height }) {
+export function ItemsPreview({ items, height, omitsBasemap }) {
   const styles = useStyles();
   const [width, setWidth] = useState(0);
 
@@ -24,7 +24,12 @@ export function ItemsPreview({ items, height }) {
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
     >
       {width > 0 && items.length > 0 && (
-        <ItemsOnTerrain items={drawnItems} widthPt={width} heightPt={height} />
+        <ItemsOnTerrain
+          items={drawnItems}
+          widthPt={width}
+          heightPt={height}
+          omitsBasemap={omitsBasemap}
+        />
       )}
       {items.length === 0 && (
         <TerrainBackdrop style={styles.empty}>

@@ -61,6 +61,8 @@ export const useStrings = defineStrings("importExport", {
     confirm_other: "Import {{count}} items",
     limitTitle: "Too many items",
     limitMessage:
+      "The map has room for {{roomCount}} of these {{count}}. Choose another map or a smaller file.",
+    limitMessage_layers:
       "The map has room for {{roomCount}} of these {{count}}. Choose another map or fewer layers.",
     seePro: "See Pro",
     failedTitle: "Nothing was added",

@@ -28,10 +28,16 @@ import { useMapData } from "../map-data/index.js";
 
 // Symbols have their full size at this height, and shrink with it.
 const FULL_SIZE_HEIGHT_PT = 270;
-const MIN_SYMBOL_SCALE = 0.4;
+const MIN_SYMBOL_SCALE = 0.25;
 const MAX_PRIMITIVE_COUNT = 200;
 // Tiles of the other tone fade into the ground, so that the theme's symbols stay legible.
 const FADED_TILE_OPACITY = 0.22;
+
+/** A label's text would be unreadable, or cut off at the edge. Labels stay when there is nothing else. */
+function omitLabels(items) {
+  const otherItems = items.filter(({ type }) => type !== "label");
+  return otherItems.length > 0 ? otherItems : items;
+}
 
 function drawItems(items, { widthPt, heightPt, tone }) {
   const symbolScale = Math.max(
@@ -61,12 +67,12 @@ function drawItems(items, { widthPt, heightPt, tone }) {
 }
 
 /** One or more `items`, fitted to a parent of the given size that clips its children. */
-export function ItemsOnTerrain({ items, widthPt, heightPt }) {
+export function ItemsOnTerrain({ items, widthPt, heightPt, omitsBasemap }) {
   const styles = useStyles();
   const tone = useTheme().name;
   const tileSources = useCatalogue()?.tileSources ?? [];
   const { bounds, tiles, svg } = useMemo(
-    () => drawItems(items, { widthPt, heightPt, tone }),
+    () => drawItems(omitLabels(items), { widthPt, heightPt, tone }),
     [items, widthPt, heightPt, tone],
   );
   const source = selectBasemapSource(tileSources, {
@@ -81,6 +87,7 @@ export function ItemsOnTerrain({ items, widthPt, heightPt }) {
   return (
     <>
       {source &&
+        !omitsBasemap &&
         tiles.map(({ leftPt, topPt, sizePt, ...tile }) => (
           <Image
             key={`${tile.z}/${tile.x}/${tile.y}`}

@@ -24,7 +24,7 @@ const PREVIEW_HEIGHT_FRACTIONS = { status: 0.34, pageSetup: 0.22 };
  *
  * @param {object} props
  * @param {Omit<import("./write-export.js").ExportRequest, "formatId">} props.content
- * @param {(height: number) => import("react").ReactNode} props.renderPreview
+ * @param {(props: { height: number, omitsBasemap?: boolean }) => import("react").ReactNode} props.renderPreview
  */
 export function ExportFlow({
   content,
@@ -67,9 +67,12 @@ export function ExportFlow({
 
   if (job.status === "running" || job.status === "done") {
     const Status = job.status === "running" ? ExportProgress : ExportResult;
-    const preview = renderPreview(
-      windowHeight * PREVIEW_HEIGHT_FRACTIONS.status,
-    );
+    const preview = renderPreview({
+      height: windowHeight * PREVIEW_HEIGHT_FRACTIONS.status,
+      omitsBasemap: job.result?.warnings.some(
+        ({ code }) => code === "no_basemap",
+      ),
+    });
     return (
       <Status
         title={content.title}
@@ -81,9 +84,9 @@ export function ExportFlow({
     );
   }
   if (isSettingUpPage) {
-    const preview = renderPreview(
-      windowHeight * PREVIEW_HEIGHT_FRACTIONS.pageSetup,
-    );
+    const preview = renderPreview({
+      height: windowHeight * PREVIEW_HEIGHT_FRACTIONS.pageSetup,
+    });
     return (
       <PageSetup
         items={content.items}

@@ -97,7 +97,9 @@ function MapExport({ mapId, itemId }) {
           <ItemsPreview items={items} height={THUMBNAIL_SIZE_PT} />
         </View>
       }
-      renderPreview={(height) => <ItemsPreview items={items} height={height} />}
+      renderPreview={(previewProps) => (
+        <ItemsPreview items={items} {...previewProps} />
+      )}
     />
   );
 }
@@ -118,7 +120,7 @@ function SheetExport({ pdfMapId }) {
         pdfMap.hasMargins ? "export.wholeSheet" : "export.croppedSheet",
       )}
       thumbnail={<Image source={source} style={styles.thumbnail} />}
-      renderPreview={(height) => (
+      renderPreview={({ height }) => (
         <Image
           source={source}
           resizeMode="contain"
@@ -134,6 +136,7 @@ function NothingToExport({ reason }) {
   const goBack = useGoBack();
   return (
     <Screen
+      surface
       closeIcon
       title={t("export.title")}
       footer={<Button label={t("export.back")} onPress={goBack} />}

@@ -10,6 +10,7 @@ import {
   Section,
   Text,
   Touchable,
+  useIsLargeText,
 } from "../../../ui/index.js";
 import { usePlan } from "../../session/index.js";
 import { useStrings } from "../strings.js";
@@ -37,6 +38,7 @@ export function FormatList({ formats, selectedFormat, onSelect }) {
 function FormatRow({ format, isSelected, onPress }) {
   const t = useStrings();
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const isLocked = !usePlan().isPro && format.isPro;
   const formatName = t(`format.${format.id}.name`);
   const purpose = t(`format.${format.id}.purpose`);
@@ -54,7 +56,7 @@ function FormatRow({ format, isSelected, onPress }) {
       style={[styles.row, isSelected && styles.selected]}
     >
       <Radio selected={isSelected} />
-      <View style={styles.texts}>
+      <View style={[styles.texts, !isLargeText && styles.inline]}>
         <Text variant="headline">{formatName}</Text>
         <Text variant="label" color="colorTextSecondary">
           {purpose}
@@ -75,8 +77,8 @@ const useStyles = createThemedStyles((theme) => ({
     gap: spacing.md,
   },
   selected: { backgroundColor: theme.colorSelected },
-  texts: {
-    flex: 1,
+  texts: { flex: 1 },
+  inline: {
     flexDirection: "row",
     flexWrap: "wrap",
     alignItems: "baseline",

@@ -1,6 +1,7 @@
 import {
   fitPrintView,
   formatScale,
+  getPageGeometry,
   PAGE_SIZES,
   PRINT_SCALES,
 } from "@flankline/core/print";
@@ -56,7 +57,7 @@ export function PageSetup({ items, gridSystem, preview, onConfirm, onBack }) {
     },
     ...PRINT_SCALES.map((value) => ({ value, label: formatScale(value) })),
   ];
-  const [width, height] = PAGE_SIZES[pageSize].map(Math.round);
+  const { widthMm, heightMm } = getPageGeometry({ pageSize, orientation });
   const format = t(isGeoreferenced ? "page.georeferenced" : "format.pdf.name");
 
   return (
@@ -83,7 +84,10 @@ export function PageSetup({ items, gridSystem, preview, onConfirm, onBack }) {
       {preview}
       <Section
         title={t("page.size")}
-        detail={t("page.dimensions", { width, height })}
+        detail={t("page.dimensions", {
+          width: Math.round(widthMm),
+          height: Math.round(heightMm),
+        })}
       >
         <Select
           label={t("page.size")}

@@ -21,14 +21,21 @@ import { ImportProgress } from "./ImportProgress.js";
 import { useImportChoices } from "./use-import-choices.js";
 import { useSaveImport } from "./use-save-import.js";
 
-const PREVIEW_HEIGHT_FRACTION = 0.25;
+// The preview takes what the details leave, so that the destination map stays in view.
+const DETAILS_HEIGHT_PT = 530;
+const MIN_PREVIEW_HEIGHT_PT = 110;
+const MAX_PREVIEW_HEIGHT_PT = 210;
 
 /** Shows what a file holds and what will be left out. Nothing is written until the user confirms. */
 export function ImportReview({ file, result }) {
   const t = useStrings();
   const choices = useImportChoices(result.items);
   const saving = useSaveImport();
-  const previewHeight = useWindowDimensions().height * PREVIEW_HEIGHT_FRACTION;
+  const { height, fontScale } = useWindowDimensions();
+  const previewHeight = Math.min(
+    MAX_PREVIEW_HEIGHT_PT,
+    Math.max(MIN_PREVIEW_HEIGHT_PT, height - DETAILS_HEIGHT_PT * fontScale),
+  );
 
   if (saving.status === "running" || saving.status === "done") {
     return (
@@ -86,7 +93,7 @@ export function ImportReview({ file, result }) {
 function ReviewFooter({ choices, error, onConfirm }) {
   const t = useStrings();
   const router = useRouter();
-  const { items, isOverLimit, canRaiseLimit, roomCount } = choices;
+  const { items, layers, isOverLimit, canRaiseLimit, roomCount } = choices;
   const count = items.length;
   const openSubscription = (reason) =>
     router.push({ pathname: "/subscription", params: { reason } });
@@ -101,7 +108,11 @@ function ReviewFooter({ choices, error, onConfirm }) {
       {isOverLimit && (
         <Banner
           title={t("import.limitTitle")}
-          message={t("import.limitMessage", { count, roomCount })}
+          message={t("import.limitMessage", {
+            count,
+            roomCount,
+            context: layers.length > 1 ? "layers" : undefined,
+          })}
         />
       )}
       {error && !isOverLimit && (

@@ -9,7 +9,8 @@ import { useJob } from "../use-job.js";
 import { saveImport } from "./save-import.js";
 import { useUndoImport } from "./use-undo-import.js";
 
-const MAX_FIT_ZOOM = 15;
+// The margins leave room for the names of the outermost items, and for the snackbar.
+const FIT_OPTIONS = { maxZoom: 15, marginPt: 44, bottomMarginPt: 88 };
 
 /** Saves an import, then shows its items on the map with an Undo. */
 export function useSaveImport() {
@@ -30,9 +31,7 @@ export function useSaveImport() {
 
     closePanel();
     router.dismissTo("/");
-    camera.fitBounds(getCombinedBounds(request.items), {
-      maxZoom: MAX_FIT_ZOOM,
-    });
+    camera.fitBounds(getCombinedBounds(request.items), FIT_OPTIONS);
     services.haptics.playHaptic("success");
     showSnackbar({
       message: t("import.done", { count: request.items.length }),
