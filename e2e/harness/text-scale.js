@@ -17,6 +17,8 @@ export function applyTextScale(scale) {
     for (const property of ["fontSize", "lineHeight"]) {
       dataset[property] ??= parseFloat(style[property]);
       style[property] = `${dataset[property] * factor}px`;
+      // React may give the element another size before the next capture.
+      if (scale === 1) delete dataset[property];
     }
   }
 
@@ -30,7 +32,7 @@ export function applyTextScale(scale) {
       findProp(element, "maxFontSizeMultiplier") ?? scale,
     );
     setScale(element, factor);
-    if (findProp(element, "adjustsFontSizeToFit"))
+    if (scale > 1 && findProp(element, "adjustsFontSizeToFit"))
       setScale(
         element,
         (factor * (element.clientWidth - 1)) / element.scrollWidth,

@@ -38,6 +38,11 @@ async function captureItems(phone) {
   await phone.openRoute("/items");
   await phone.waitForText("13 items");
   await phone.capture("item-list");
+  const filterField = phone.page.getByLabel("Name, symbol or notes");
+  await filterField.fill("bridge");
+  await phone.waitForText("No item matches");
+  await phone.capture("item-list-no-match");
+  await filterField.clear();
   await phone.press(/^Main fire/);
   await phone.waitForText("Perimeter");
   await phone.capture("item-area");
@@ -55,6 +60,8 @@ async function captureItems(phone) {
 
   await phone.openRoute("/items");
   await phone.press(/^West flank line/);
+  await phone.waitForText("Length");
+  await phone.capture("item-line");
   await phone.press("Edit");
   await phone.capture("edit-form");
   await phone.press("Edit shape");
@@ -102,6 +109,8 @@ async function captureDrawing(phone) {
   await phone.capture("save-point");
   await phone.press("See all");
   await phone.capture("save-picker");
+  await phone.page.getByLabel("Filter symbols").fill("submarine");
+  await phone.capture("save-picker-no-match");
   await phone.press("Close");
   await phone.press("NWCG", "radio");
   await phone.press("Drop Point", "radio");
@@ -115,9 +124,31 @@ async function captureDrawing(phone) {
   await phone.capture("save-direction");
   await phone.press("Save to My map");
   await phone.press("Delete");
-  await phone.waitForText("Deleted");
+  await phone.waitForText("Deleted Fire Direction");
   await phone.capture("item-deleted");
-  await phone.press("Undo");
+  await phone.page.getByRole("status").waitFor({ state: "detached" });
+}
+
+async function captureOtherTypes(phone) {
+  await phone.press("Draw");
+  await phone.press("Circle");
+  await tapAroundCrosshair(phone, CORNERS.slice(0, 2));
+  await phone.capture("draw-circle");
+  await phone.press("Save");
+  await phone.capture("save-circle");
+  await phone.press("Close");
+  await phone.press("Close");
+  await phone.press("Discard");
+
+  await phone.press("Draw");
+  await phone.press("Label");
+  await phone.press("Add point");
+  await phone.press("Save to My map");
+  await phone.waitForText("Type the text");
+  await phone.capture("save-label-error");
+  await phone.press("Close");
+  await phone.press("Close");
+  await phone.press("Discard");
 }
 
 async function captureTools(phone) {
@@ -128,6 +159,8 @@ async function captureTools(phone) {
   });
   await tapAroundCrosshair(phone, CORNERS);
   await phone.capture("measure-distance");
+  await phone.press("Area");
+  await phone.capture("measure-area");
   await phone.press("Radius");
   await phone.capture("measure-radius");
   await phone.press("Close");
@@ -138,6 +171,11 @@ async function captureTools(phone) {
     zoom: 13.8,
   });
   await phone.capture("rings");
+  await phone.press("Map centre", "radio");
+  await phone.capture("rings-map-centre");
+  await phone.press("An item", "radio");
+  await phone.capture("rings-item");
+  await phone.press("Close");
   await phone.press("Hide rings");
 }
 
@@ -167,6 +205,7 @@ defineScreens(
     await captureBasemaps(phone);
     await captureItems(phone);
     await captureDrawing(phone);
+    await captureOtherTypes(phone);
     await captureTools(phone);
     await captureReadOnly(phone);
   },

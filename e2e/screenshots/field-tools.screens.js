@@ -59,6 +59,7 @@ async function visitCalculator(phone) {
   await phone.page.getByText(/^FFDI/).scrollIntoViewIfNeeded();
   await phone.capture("calculator-recent");
   await phone.press("Grass · CSIRO", "radio");
+  await phone.capture("calculator-grass");
   await phone.page
     .getByRole("switch", { name: /Estimate fuel moisture/ })
     .click();
@@ -130,6 +131,7 @@ defineScreens("field-tools", async ({ t, openPhone }) => {
     device: { hasFix: false, headingDeg: 198 },
   });
   await phone.openSharedMap(server.exerciseMapId);
+  await phone.waitForText("Synced");
 
   await visitCompass(phone);
   await visitCalculator(phone);

@@ -14,6 +14,9 @@ defineScreens(
     await phone.press("Dismiss");
     await phone.waitForText("±4 m");
     await phone.capture("position");
+    await phone.setDevice({ accuracyM: 180 });
+    await phone.waitForText("±180 m");
+    await phone.capture("position-inaccurate");
 
     await phone.press("Menu");
     await phone.capture("menu");
@@ -22,6 +25,12 @@ defineScreens(
     await phone.page.getByText("Format").click();
     await phone.capture("settings-format");
     await phone.press("Close");
+    await phone.press(/^Default grid/);
+    await phone.capture("settings-grid-system");
+    await phone.press("Close");
+    await phone.press(/^Location access/);
+    await phone.capture("location-granted");
+    await phone.press("Back");
     await phone.press("About and licences");
     await phone.capture("about");
 
@@ -43,7 +52,7 @@ defineScreens(
       account: await server.signIn("owner@example.org"),
     });
     await phone.openSharedMap(server.exerciseMapId);
-    await phone.waitForText("crews live");
+    await phone.waitForText(/^Synced.*crews live/);
     await phone.map.moveTo({
       centre: { lat: -33.6458, lon: 150.3512 },
       zoom: 13.85,

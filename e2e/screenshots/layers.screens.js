@@ -66,6 +66,9 @@ async function visitOfflinePacks(phone) {
   await phone.press("Download the current map");
   await phone.waitForText("Most detail");
   await phone.capture("download");
+  await phone.press(/^Basemap/);
+  await phone.capture("download-basemap");
+  await phone.press("Close");
   await phone.page.getByText("Change area").click();
   await phone.waitForText("Choose the area");
   await phone.capture("download-area");
@@ -82,6 +85,9 @@ async function visitOfflinePacks(phone) {
   await phone.openRoute("/offline-storage");
   await phone.waitForText("Free on this phone");
   await phone.capture("storage");
+  await phone.press("Delete");
+  await phone.capture("storage-delete");
+  await phone.press("Keep it");
 
   await phone.setDevice({ isOnline: false });
   await phone.press("Show on map");
@@ -103,6 +109,7 @@ defineScreens("layers", async ({ t, openPhone }) => {
 
   await visitFeeds(phone);
   await phone.openSharedMap(server.exerciseMapId);
+  await phone.waitForText("Synced");
   await visitWeather(phone);
   await visitOfflinePacks(phone);
 });

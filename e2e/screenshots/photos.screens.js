@@ -53,6 +53,9 @@ defineScreens("photos", async ({ openPhone }) => {
   await phone.waitForText("Photo 1 of 3");
   await phone.page.getByRole("status").waitFor({ state: "detached" });
   await phone.capture("detail");
+  await phone.press("Note");
+  await phone.capture("note");
+  await phone.press("Close");
 
   await phone.press("Show full screen");
   await phone.page.getByLabel("Zoom in").waitFor();
@@ -75,6 +78,8 @@ defineScreens("photos", async ({ openPhone }) => {
   await phone.capture("gallery");
 
   await phone.runInApp(importProblemFiles);
+  await phone.waitForText("Put photos on the map");
+  await phone.capture("import-empty");
   await phone.press("Choose photos");
   await phone.waitForText(/^1 file could not be read/);
   await phone.capture("import-problems");
@@ -104,6 +109,7 @@ defineScreens("photos-shared", async ({ t, openPhone }) => {
 
   await phone.press("Close");
   await phone.waitForText("Add photo");
+  await phone.page.getByRole("status").waitFor({ state: "detached" });
   await phone.capture("item");
 
   await phone.page

@@ -74,6 +74,14 @@ defineScreens(
     await phone.capture("grid-zone-boundary");
     await phone.map.moveTo({ zoom: 7.5 });
     await phone.capture("grid-100km");
+
+    await phone.press(SEARCH_LABEL);
+    await field.fill("Hut -33.657, 150.361 and dam -33.64, 150.32");
+    await phone.waitForText("2 possible positions");
+    await phone.capture("ambiguous");
+    await phone.press("Choose");
+    await phone.capture("several");
+    await captureQuery("easting-northing", "255350 6272750", "Which zone?");
   },
   { includesTablet: true },
 );

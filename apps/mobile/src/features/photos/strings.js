@@ -56,9 +56,9 @@ export const useStrings = defineStrings("photos", {
     title_zero: "Import photos",
     title_one: "Place 1 photo",
     title_other: "Place {{count}} photos",
-    emptyTitle: "Put your photos on the map",
+    emptyTitle: "Put photos on the map",
     emptyMessage:
-      "Each one lands where it was taken. You check the positions before anything is added.",
+      "Each one lands where it was taken. You check the positions first.",
     choose: "Choose photos",
     reading_one: "Reading 1 photo",
     reading_other: "Reading {{count}} photos",
