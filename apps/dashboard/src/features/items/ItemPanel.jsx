@@ -59,6 +59,11 @@ export function ItemPanel({ item, onEdit, onClose, children }) {
       onClose={onClose}
     >
       {item.notes && <Text className={styles.notes}>{item.notes}</Text>}
+      <ValueRows
+        rows={rows}
+        position={getItemCentre(item)}
+        isCentre={!["point", "label"].includes(item.type)}
+      />
       {replacedNote && (
         <Banner title={t("replacedNote.title")}>
           <QuotedValue label={t("replacedNote.label")}>
@@ -66,11 +71,6 @@ export function ItemPanel({ item, onEdit, onClose, children }) {
           </QuotedValue>
         </Banner>
       )}
-      <ValueRows
-        rows={rows}
-        position={getItemCentre(item)}
-        isCentre={!["point", "label"].includes(item.type)}
-      />
       <div className={styles.actions}>
         {canEdit && (
           <Button variant="secondary" icon={Pencil} onClick={onEdit}>
