@@ -84,6 +84,18 @@ async function visitSecondTrack(phone) {
   await phone.press(/^Sawpit Hut access/);
   await phone.waitForText("Finished");
   await phone.capture("detail");
+  await phone.press("Delete track");
+  await phone.capture("delete");
+  await phone.press("Keep track");
+
+  await phone.press("Back");
+  await phone.press("Stop and save");
+  await phone.page
+    .getByLabel("Name", { exact: true })
+    .fill("Geebung Trail to the Kestrel Ridge Road turnaround");
+  await phone.press(/^Save to /);
+  await phone.waitForText("Start recording");
+  await phone.capture("list");
 }
 
 defineScreens("tracks", async ({ openPhone }) => {

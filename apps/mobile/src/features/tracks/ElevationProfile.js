@@ -3,7 +3,7 @@ import { buildElevationProfile } from "@flankline/core/tracks";
 import { memo, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { Circle, Polygon, Polyline, Svg } from "react-native-svg";
-import { Text, useTheme } from "../../ui/index.js";
+import { FontScaleLimit, Text, useTheme } from "../../ui/index.js";
 import { useFormatters } from "../preferences/index.js";
 import { useStrings } from "./strings.js";
 
@@ -38,12 +38,24 @@ export const ElevationProfile = memo(function ElevationProfile({ line }) {
         {widthPt > 0 && <ProfileChart profile={profile} widthPt={widthPt} />}
       </View>
       <View style={styles.labels}>
-        <Text variant="label" color="colorTextSecondary" tabular align="right">
-          {max !== min && max}
-        </Text>
-        <Text variant="label" color="colorTextSecondary" tabular align="right">
-          {min}
-        </Text>
+        <FontScaleLimit>
+          <Text
+            variant="label"
+            color="colorTextSecondary"
+            tabular
+            align="right"
+          >
+            {max !== min && max}
+          </Text>
+          <Text
+            variant="label"
+            color="colorTextSecondary"
+            tabular
+            align="right"
+          >
+            {min}
+          </Text>
+        </FontScaleLimit>
       </View>
     </View>
   );

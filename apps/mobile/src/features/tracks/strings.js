@@ -24,8 +24,8 @@ export const useStrings = defineStrings("tracks", {
   saved: "Saved tracks",
   today: "today {{time}}",
   foreground: {
-    title: "Recording only while the app is open",
-    message: "Allow location all the time in Settings.",
+    title: "Keep Flankline open to record",
+    message: "Or allow location all the time.",
   },
   noAccess: {
     title: "Location is off, so nothing is being recorded",

@@ -48,9 +48,7 @@ test("a banner shows while background location is refused", async () => {
 
   await pressButton("Record only while open");
 
-  expect(
-    screen.getByText("Recording only while the app is open"),
-  ).toBeOnTheScreen();
+  expect(screen.getByText("Keep Flankline open to record")).toBeOnTheScreen();
 });
 
 test("a banner shows when location is turned off during a recording", async () => {

@@ -81,6 +81,7 @@ const useStyles = createThemedStyles((theme) => ({
     flex: 1,
     minHeight: 48,
     paddingLeft: 14,
+    paddingVertical: spacing.xs,
     flexDirection: "row",
     alignItems: "center",
     gap: spacing.sm,
