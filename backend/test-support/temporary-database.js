@@ -26,15 +26,15 @@ async function runMaintenanceQuery(query) {
 export async function createTemporaryDatabase() {
   const databaseName = `flankline_test_${randomBytes(6).toString("hex")}`;
   const url = buildDatabaseUrl(databaseName);
-  const drop = () =>
+  const dropDatabase = () =>
     runMaintenanceQuery(`drop database if exists ${databaseName} with (force)`);
 
   await runMaintenanceQuery(`create database ${databaseName}`);
   try {
     await migrateDatabase(url);
   } catch (error) {
-    await drop();
+    await dropDatabase();
     throw error;
   }
-  return { url, drop };
+  return { url, drop: dropDatabase };
 }

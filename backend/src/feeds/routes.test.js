@@ -19,8 +19,8 @@ const JPEG = await sharp({
   .jpeg()
   .toBuffer();
 
-async function startServerWithProvider(t, providerId, respond) {
-  const upstream = await startUpstreamServer(t, respond);
+async function startServerWithProvider(t, providerId, handleRequest) {
+  const upstream = await startUpstreamServer(t, handleRequest);
   const providers = {
     [providerId]: { url: upstream.url, imageOrigins: [upstream.url] },
   };
@@ -151,12 +151,12 @@ test("GET /feeds/cameras lists cameras without their image addresses", async (t)
 });
 
 test("a camera's image is typed by its content", async (t) => {
-  const respond = (url) =>
+  const handleRequest = (url) =>
     url.pathname === "/image" ? JPEG : buildCameraList(`${url.origin}/image`);
   const { server } = await startServerWithProvider(
     t,
     "nsw-live-traffic",
-    respond,
+    handleRequest,
   );
 
   const response = await server.anonymous.get(
@@ -167,14 +167,14 @@ test("a camera's image is typed by its content", async (t) => {
 });
 
 test("a page served in place of a camera's image returns 502", async (t) => {
-  const respond = (url) =>
+  const handleRequest = (url) =>
     url.pathname === "/image"
       ? "<html>Use a browser</html>"
       : buildCameraList(`${url.origin}/image`);
   const { server } = await startServerWithProvider(
     t,
     "nsw-live-traffic",
-    respond,
+    handleRequest,
   );
 
   const response = await server.anonymous.get(

@@ -4,7 +4,7 @@ import {
 } from "@flankline/core/coordinates";
 
 // Beyond this, a mistyped letter or sign is likelier than the position.
-const DISTANT_M = 300_000;
+const DISTANCE_WARNING_THRESHOLD_M = 300_000;
 
 function getGridName(systemId) {
   const { name: systemName, datumName } = getGridSystem(systemId);
@@ -33,7 +33,7 @@ export function listReadingNotes(candidate, chosenSystemId) {
     ignoredDatumName && { key: "ignoredDatum", values: { ignoredDatumName } },
     candidate.format === "link-viewport" && { key: "viewport" },
     candidate.mayBePhoneNumber && { key: "phoneNumber" },
-    candidate.distanceM > DISTANT_M && { key: "distant" },
+    candidate.distanceM > DISTANCE_WARNING_THRESHOLD_M && { key: "distant" },
   ].filter(Boolean);
   const assumptions = [
     sourceDatumName && { key: "convertedDatum", values: { sourceDatumName } },

@@ -5,7 +5,7 @@ import {
 import { measureDistanceM } from "@flankline/core/measurement";
 
 // Beyond a day's work, a mistyped letter or sign is likelier than the position.
-const DISTANT_M = 300_000;
+const DISTANCE_WARNING_THRESHOLD_M = 300_000;
 
 /** @typedef {{ key: string, values?: object, isWarning?: boolean }} Note `key` is of the strings. */
 
@@ -84,7 +84,7 @@ export function listReadingNotes(candidate, { origin, activeGrid }) {
       isWarning: true,
     },
     candidate.mayBePhoneNumber && { key: "notes.phoneNumber", isWarning: true },
-    measureDistanceM(origin, candidate) > DISTANT_M && {
+    measureDistanceM(origin, candidate) > DISTANCE_WARNING_THRESHOLD_M && {
       key: "notes.distant",
       isWarning: true,
     },
