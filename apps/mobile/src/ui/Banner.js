@@ -75,6 +75,7 @@ const styles = StyleSheet.create({
   beside: { alignSelf: "center", maxWidth: "32%" },
   below: { alignSelf: "flex-start", marginTop: spacing.sm },
   action: {
+    minWidth: 48,
     minHeight: 48,
     paddingHorizontal: spacing.md,
     justifyContent: "center",

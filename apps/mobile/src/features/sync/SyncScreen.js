@@ -65,7 +65,7 @@ export function SyncScreen({ uploadRows, uploadCount = 0, onRetry }) {
   ) : (
     <Button
       icon={RefreshCw}
-      variant={canRetry ? "primary" : "secondary"}
+      variant={canRetry ? "primary" : "outline"}
       label={t(canRetry ? "tryNow" : "checkForChanges")}
       busy={retry.isRunning}
       onPress={retry.runAction}
