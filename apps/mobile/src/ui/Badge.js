@@ -33,6 +33,7 @@ const styles = StyleSheet.create({
     minHeight: 26,
     flexShrink: 1,
     paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.xs,
     borderRadius: radii.sm,
     flexDirection: "row",
     alignItems: "center",

@@ -92,7 +92,7 @@ export function CalculatorScreen() {
         <RecentCalculations onChooseInputs={restoreInputs} />
       </ScrollView>
       {hasResultBar && (
-        <FontScaleLimit maxScale={1}>
+        <FontScaleLimit>
           <ResultBar outputs={calculation.outputs} />
         </FontScaleLimit>
       )}

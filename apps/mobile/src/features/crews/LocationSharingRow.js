@@ -13,7 +13,7 @@ function getStateKey({ isOn, isDisconnected, hasBackgroundAccess }) {
 }
 
 /** The switch that shares the user's position on an active shared map, asking for access if needed. */
-export function LocationSharingRow({ mapId, title }) {
+export function LocationSharingRow({ mapId, title, icon }) {
   const t = useStrings();
   const router = useRouter();
   const mapData = useMapData();
@@ -44,6 +44,7 @@ export function LocationSharingRow({ mapId, title }) {
   return (
     <>
       <SwitchRow
+        icon={icon}
         title={title ?? t("sharing.title")}
         subtitle={error ? describeMapDataError(error) : stateText}
         value={isOn}

@@ -44,12 +44,18 @@ function useItemSubtitle(item) {
   const { clock } = useServices();
   const time = formatDateTime(item.updatedAt, clock.now());
   const timeKey = item.updatedAt > item.createdAt ? "edited" : "added";
-  const lines = [
-    [describeItemSymbol(item), SYMBOL_SET_NAMES[getItemSymbol(item)?.set]],
-    [item.authorName, t(timeKey, { time })],
-  ];
+  const symbolName = describeItemSymbol(item);
+  const details = [
+    SYMBOL_SET_NAMES[getItemSymbol(item)?.set],
+    item.authorName,
+    t(timeKey, { time }),
+  ]
+    .filter(Boolean)
+    .join(" · ");
 
-  return lines.map((parts) => parts.filter(Boolean).join(" · ")).join("\n");
+  return symbolName === getItemTitle(item)
+    ? details
+    : `${symbolName}\n${details}`;
 }
 
 function ItemDetail({ item, pressPosition, photoStrip }) {

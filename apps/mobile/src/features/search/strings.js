@@ -104,6 +104,7 @@ export const useStrings = defineStrings("search", {
     correction: "Sign or order corrected",
     asTyped: "As typed",
     show: "Show {{text}}",
+    showSelected: "Show this position",
   },
   result: {
     ownPosition: "Your position",

@@ -4,7 +4,7 @@ import CameraOff from "lucide-react-native/icons/camera-off";
 import { useEffect, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useServices } from "../../../runtime/index.js";
-import { Banner, SnackbarHost } from "../../../ui/index.js";
+import { Banner, FontScaleLimit, SnackbarHost } from "../../../ui/index.js";
 import { useStrings } from "../strings.js";
 
 /** The live image, with `children` over it. The camera runs only while its screen is on top. */
@@ -31,21 +31,23 @@ export function Viewfinder({ cameraRef, flash, onReadyChange, children }) {
           onMountError={() => setHasFailed(true)}
         />
       )}
-      <View style={styles.notices}>
-        {children}
-        {hasFailed && (
-          <Banner
-            icon={CameraOff}
-            title={t("camera.unavailable.title")}
-            message={t("camera.unavailable.message")}
-            action={{
-              label: t("camera.unavailable.retry"),
-              onPress: () => setHasFailed(false),
-            }}
-          />
-        )}
-      </View>
-      <SnackbarHost />
+      <FontScaleLimit>
+        <View style={styles.notices}>
+          {children}
+          {hasFailed && (
+            <Banner
+              icon={CameraOff}
+              title={t("camera.unavailable.title")}
+              message={t("camera.unavailable.message")}
+              action={{
+                label: t("camera.unavailable.retry"),
+                onPress: () => setHasFailed(false),
+              }}
+            />
+          )}
+        </View>
+        <SnackbarHost />
+      </FontScaleLimit>
     </View>
   );
 }

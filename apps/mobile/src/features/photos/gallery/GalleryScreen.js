@@ -12,6 +12,7 @@ import {
   Button,
   ButtonRow,
   EmptyState,
+  FontScaleLimit,
   Screen,
   Text,
 } from "../../../ui/index.js";
@@ -82,17 +83,19 @@ function GalleryCell({ photo, onPress }) {
 
   return (
     <View style={styles.cell}>
-      <PhotoThumbnail
-        photo={photo}
-        style={styles.thumbnail}
-        onPress={onPress}
-      />
-      <Text variant="control" numberOfLines={2}>
-        {photo.note || t("photo")}
-      </Text>
-      <Text variant="label" color="colorTextSecondary">
-        {caption}
-      </Text>
+      <FontScaleLimit>
+        <PhotoThumbnail
+          photo={photo}
+          style={styles.thumbnail}
+          onPress={onPress}
+        />
+        <Text variant="control" numberOfLines={2}>
+          {photo.note || t("photo")}
+        </Text>
+        <Text variant="label" color="colorTextSecondary">
+          {caption}
+        </Text>
+      </FontScaleLimit>
     </View>
   );
 }

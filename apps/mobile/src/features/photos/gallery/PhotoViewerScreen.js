@@ -2,7 +2,12 @@ import { formatDateTime } from "@flankline/core/units";
 import { Redirect, useLocalSearchParams } from "expo-router";
 import { StatusBar } from "expo-status-bar";
 import { useServices } from "../../../runtime/index.js";
-import { Screen, ThemeProvider, ZoomableImage } from "../../../ui/index.js";
+import {
+  Screen,
+  Text,
+  ThemeProvider,
+  ZoomableImage,
+} from "../../../ui/index.js";
 import { useMapPhotos } from "../../map-data/index.js";
 import { usePhotoFile, usePhotoLabel } from "../photo-hooks.js";
 import { getPhotoPath } from "../storage/create-photo-files.js";
@@ -38,6 +43,9 @@ function PhotoViewer({ photo, file }) {
         title={formatDateTime(photo.takenAt, clock.now())}
         closeIcon
         scroll={false}
+        footer={
+          Boolean(photo.note) && <Text numberOfLines={3}>{photo.note}</Text>
+        }
       >
         <ZoomableImage
           image={{ path: getPhotoPath(file, "display"), ...size }}

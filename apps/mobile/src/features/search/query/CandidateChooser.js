@@ -19,6 +19,9 @@ import { describeChoice, getChoiceKind } from "./choice-descriptions.js";
 import { GridSystemSection } from "./GridSystemSection.js";
 import { SEARCH_FIELD_HEIGHT_PT } from "./SearchField.js";
 
+// A longer position would wrap between its easting and its northing.
+const MAX_BUTTON_POSITION_LENGTH = 22;
+
 /** Lists the places that the text can mean, under a map of them. The nearest is preselected. */
 export function CandidateChooser({ search, onChooseCandidate, onClose }) {
   const t = useStrings();
@@ -67,7 +70,11 @@ export function CandidateChooser({ search, onChooseCandidate, onClose }) {
       footer={
         <Button
           icon={MapPin}
-          label={t("chooser.show", { text: selected.text })}
+          label={
+            selected.text.length > MAX_BUTTON_POSITION_LENGTH
+              ? t("chooser.showSelected")
+              : t("chooser.show", { text: selected.text })
+          }
           onPress={showSelected}
         />
       }

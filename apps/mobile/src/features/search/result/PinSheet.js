@@ -34,6 +34,7 @@ export function PinSheet({ position, gridSystem, origin, children }) {
     <MapSheet
       title={position.name ?? position.text}
       subtitle={<PinOffset position={position} origin={origin} />}
+      maxHeightFraction={0.68}
       footer={<PinActions position={position} />}
     >
       {children}
