@@ -9,6 +9,7 @@ export {
   getItemStroke,
   getItemStyle,
   getItemSymbol,
+  getItemTitle,
   getSymbolGeometry,
   listItemBands,
 } from "./item-symbols.js";

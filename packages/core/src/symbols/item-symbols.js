@@ -75,6 +75,11 @@ export function describeItemSymbol(item) {
     : symbol.name;
 }
 
+/** Returns an item's name, or its symbol's if it has none, as an imported item may. */
+export function getItemTitle(item) {
+  return item.name || describeItemSymbol(item);
+}
+
 /**
  * Returns the style of a line, polygon or circle item.
  *

@@ -1,5 +1,5 @@
 import { EXPORT_FORMATS } from "@flankline/core/format-catalog";
-import { describeItemSymbol } from "@flankline/core/symbols";
+import { getItemTitle } from "@flankline/core/symbols";
 import { Download } from "lucide-react";
 import { useState } from "react";
 import { useNavigate } from "react-router";
@@ -31,7 +31,7 @@ function useExportContent(item) {
   if (!item) return { ...context, title: map.name, items, photos };
   return {
     ...context,
-    title: item.name || describeItemSymbol(item),
+    title: getItemTitle(item),
     items: [item],
     photos: photos.filter(({ itemId }) => itemId === item.id),
   };

@@ -1,4 +1,4 @@
-import { describeItemSymbol } from "@flankline/core/symbols";
+import { describeItemSymbol, getItemTitle } from "@flankline/core/symbols";
 import { matchesFilter } from "@flankline/core/text-search";
 import { formatDateTime } from "@flankline/core/units";
 import { FileUp, MapPin } from "lucide-react";
@@ -14,11 +14,7 @@ import {
 import { ItemIcon } from "../map/index.js";
 import { useCanEdit, useMapItems, useServerNow } from "../map-data/index.js";
 import { useFormatters, usePreferences } from "../preferences/index.js";
-import {
-  formatShortReference,
-  getItemTitle,
-  listItemMeasurements,
-} from "./item-text.js";
+import { formatShortReference, listItemMeasurements } from "./item-text.js";
 import { useStrings } from "./strings.js";
 
 function ItemRow({ item, now, ...rowProps }) {

@@ -1,5 +1,5 @@
 import { getItemBounds, getItemCentre } from "@flankline/core/scene";
-import { describeItemSymbol } from "@flankline/core/symbols";
+import { describeItemSymbol, getItemTitle } from "@flankline/core/symbols";
 import { formatDateTime } from "@flankline/core/units";
 import { Pencil, ScanSearch } from "lucide-react";
 import { Banner, Button, IconButton, Text } from "../../ui/index.js";
@@ -14,11 +14,7 @@ import { useCanEdit, useMapPhotos, useServerNow } from "../map-data/index.js";
 import { PhotoCarousel } from "../photos/index.js";
 import { useFormatters } from "../preferences/index.js";
 import { useUser } from "../session/index.js";
-import {
-  findReplacedNote,
-  getItemTitle,
-  listItemMeasurements,
-} from "./item-text.js";
+import { findReplacedNote, listItemMeasurements } from "./item-text.js";
 import styles from "./ItemPanel.module.css";
 import { QuotedValue } from "./QuotedValue.jsx";
 import { useStrings } from "./strings.js";

@@ -1,14 +1,8 @@
 import { formatCoordinateParts } from "@flankline/core/coordinates";
 import { measureGeometry } from "@flankline/core/measurement";
 import { getItemCentre, isItemSelfCrossing } from "@flankline/core/scene";
-import { describeItemSymbol } from "@flankline/core/symbols";
 
 const MEASUREMENT_KEYS = ["lengthM", "areaM2", "perimeterM", "radiusM"];
-
-/** An item's name, or else its symbol's. */
-export function getItemTitle(item) {
-  return item.name || describeItemSymbol(item);
-}
 
 /** The measurements that apply to an item, the main one first, as `{ key, value }`. */
 export function listItemMeasurements(item, { formatDistance, formatArea }) {

@@ -1,5 +1,6 @@
 import { measureDistanceM } from "@flankline/core/measurement";
 import { getItemCentre } from "@flankline/core/scene";
+import { getItemTitle } from "@flankline/core/symbols";
 import { useRouter } from "expo-router";
 import Search from "lucide-react-native/icons/search";
 import { useMemo, useState } from "react";
@@ -12,7 +13,7 @@ import {
   Subtitle,
 } from "../../ui/index.js";
 import { CrewStatus, useCrewPositions } from "../crews/index.js";
-import { getItemTitle, sortItems } from "../items/index.js";
+import { sortItems } from "../items/index.js";
 import { useCurrentMap, useMapItems } from "../map-data/index.js";
 import { useMapCamera, usePanels } from "../map/index.js";
 import { getPositionTracker } from "../position/index.js";

@@ -1,7 +1,6 @@
-import { describeItemSymbol } from "@flankline/core/symbols";
+import { describeItemSymbol, getItemTitle } from "@flankline/core/symbols";
 import FileText from "lucide-react-native/icons/file-text";
 import { useMemo } from "react";
-import { getItemTitle } from "../items/index.js";
 import { useMapItems } from "../map-data/index.js";
 import { usePanels } from "../map/index.js";
 import { useOpenSheet, usePdfMaps } from "../pdf-maps/index.js";

@@ -1,3 +1,4 @@
+import { getItemTitle } from "@flankline/core/symbols";
 import { useRouter } from "expo-router";
 import Camera from "lucide-react-native/icons/camera";
 import PencilLine from "lucide-react-native/icons/pencil-line";
@@ -19,7 +20,6 @@ import {
 import { useMapData } from "../map-data/index.js";
 import { usePanels } from "../map/index.js";
 import { useErrorSnackbar } from "../maps/index.js";
-import { getItemTitle } from "./item-search.js";
 import { useStrings } from "./strings.js";
 
 function useDeleteItem(item) {

@@ -2,6 +2,7 @@ import { getItemCentre } from "@flankline/core/scene";
 import {
   describeItemSymbol,
   getItemSymbol,
+  getItemTitle,
   SYMBOL_SET_NAMES,
 } from "@flankline/core/symbols";
 import { formatDateTime } from "@flankline/core/units";
@@ -18,7 +19,6 @@ import {
 import { MapSheet, usePanels } from "../map/index.js";
 import { ReadOnlyBanner } from "../maps/index.js";
 import { useFormatters } from "../preferences/index.js";
-import { getItemTitle } from "./item-search.js";
 import { ItemActions } from "./ItemActions.js";
 import { ItemIcon } from "./ItemRow.js";
 import { ItemStats } from "./ItemStats.js";

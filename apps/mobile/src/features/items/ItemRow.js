@@ -1,9 +1,8 @@
 import { findNearestItemPosition } from "@flankline/core/scene";
-import { describeItemSymbol } from "@flankline/core/symbols";
+import { describeItemSymbol, getItemTitle } from "@flankline/core/symbols";
 import { IconTile, ListRow } from "../../ui/index.js";
 import { useFormatters } from "../preferences/index.js";
 import { SymbolIcon } from "../scene/index.js";
-import { getItemTitle } from "./item-search.js";
 
 /** An item's symbol on a muted square. */
 export function ItemIcon({ item, size = 44 }) {

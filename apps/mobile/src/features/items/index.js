@@ -1,4 +1,4 @@
-export { getItemTitle, sortItems } from "./item-search.js";
+export { sortItems } from "./item-search.js";
 export { ItemBrowser } from "./ItemBrowser.js";
 export { ItemChooserPanel } from "./ItemChooserPanel.js";
 export { ItemPanel } from "./ItemPanel.js";

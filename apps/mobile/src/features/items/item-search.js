@@ -1,6 +1,6 @@
 import { measureDistanceM } from "@flankline/core/measurement";
 import { findNearestItemPosition } from "@flankline/core/scene";
-import { describeItemSymbol } from "@flankline/core/symbols";
+import { describeItemSymbol, getItemTitle } from "@flankline/core/symbols";
 import { normalizeSearchText } from "@flankline/core/text-search";
 
 const nameCollator = new Intl.Collator("en", {
@@ -21,11 +21,6 @@ function getSearchText(item) {
     );
   }
   return searchTextsByItem.get(item);
-}
-
-/** Returns the name to show for an item, which an imported one may lack. */
-export function getItemTitle(item) {
-  return item.name || describeItemSymbol(item);
 }
 
 /** Lists the items whose name, symbol or notes have every word of `query`. */

@@ -1,4 +1,4 @@
-import { describeItemSymbol } from "@flankline/core/symbols";
+import { getItemTitle } from "@flankline/core/symbols";
 import { formatDateTime } from "@flankline/core/units";
 import { useMemo } from "react";
 import { useShallow } from "zustand/react/shallow";
@@ -41,5 +41,5 @@ export function usePhotoTarget(itemId) {
   const map = useCurrentMap();
   const item = useMapItem(itemId);
   if (!item) return { map, itemId: null, name: map.name };
-  return { map, itemId, name: item.name || describeItemSymbol(item) };
+  return { map, itemId, name: getItemTitle(item) };
 }

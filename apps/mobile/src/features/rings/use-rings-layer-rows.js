@@ -1,6 +1,6 @@
+import { getItemTitle } from "@flankline/core/symbols";
 import Radar from "lucide-react-native/icons/radar";
 import { Button } from "../../ui/index.js";
-import { getItemTitle } from "../items/index.js";
 import { usePanels } from "../map/index.js";
 import { useRings } from "./rings-store.js";
 import { useStrings } from "./strings.js";

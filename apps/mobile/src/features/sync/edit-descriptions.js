@@ -1,4 +1,4 @@
-import { describeItemSymbol } from "@flankline/core/symbols";
+import { getItemTitle } from "@flankline/core/symbols";
 import { useStrings } from "./strings.js";
 
 const t = useStrings.translate;
@@ -13,7 +13,7 @@ export const getNoticeContext = (notice) =>
 
 /** Returns the name under which a pending edit or a notice is listed. */
 export function describeEntity({ entity, fields }) {
-  if (entity === "item") return fields.name || describeItemSymbol(fields);
+  if (entity === "item") return getItemTitle(fields);
   return entity ? t(`entity.${entity}`) : "";
 }
 

@@ -1,6 +1,6 @@
 import { radii } from "@flankline/core/design";
 import { EXPORT_FORMATS } from "@flankline/core/format-catalog";
-import { describeItemSymbol } from "@flankline/core/symbols";
+import { getItemTitle } from "@flankline/core/symbols";
 import { useLocalSearchParams } from "expo-router";
 import Share from "lucide-react-native/icons/share";
 import { useMemo } from "react";
@@ -75,7 +75,7 @@ function MapExport({ mapId, itemId }) {
   const content = {
     mapId: map.id,
     situationTimeMs,
-    title: itemId ? items[0].name || describeItemSymbol(items[0]) : map.name,
+    title: itemId ? getItemTitle(items[0]) : map.name,
     items,
     photos,
     gridSystem: map.settings.gridSystem ?? preferences.gridSystem,
