@@ -7,6 +7,7 @@ import {
   scorePair,
 } from "./angle-pair-rules.js";
 import { ANGLE_MARKERS, canStartAngle, readAngles } from "./angle.js";
+import { MAX_CERTAIN_MATCH_COUNT } from "./readings.js";
 import { getToken } from "./tokens.js";
 
 const SEPARATORS = new Set([
@@ -25,8 +26,6 @@ const SEPARATORS = new Set([
   "AND",
 ]);
 const MAX_SEPARATOR_COUNT = 3;
-// Twice as many positions as a result lists.
-const MAX_CERTAIN_RUN_COUNT = 12;
 const ORDER_LABELS = new Map([
   ["LATLON", ["LAT", "LON"]],
   ["LONLAT", ["LON", "LAT"]],
@@ -161,7 +160,7 @@ export function listPairs(query, tokens) {
     pairs.push(...runPairs);
     if (runPairs.some(({ confidence }) => confidence === "certain"))
       certainRunCount++;
-    if (certainRunCount === MAX_CERTAIN_RUN_COUNT) break;
+    if (certainRunCount === MAX_CERTAIN_MATCH_COUNT) break;
   }
   return pairs;
 }

@@ -13,6 +13,7 @@ import { listNamedReadings } from "./named-readings.js";
 import { findOffset } from "./offsets.js";
 import { findPlusCodeMatches } from "./plus-code.js";
 import { findPolarMgrsMatches } from "./polar-mgrs.js";
+import { isTentative } from "./readings.js";
 import { applySeparateSquares } from "./separate-squares.js";
 import { findTopo50Matches } from "./topo50.js";
 import { applyTrailingText } from "./trailing-text.js";
@@ -34,8 +35,6 @@ const CORRECTION =
   /^\W*(?:CORRECTION\D*\d|(?:SORRY|I MEAN|SHOULD BE|MAKE THAT)\W+(?:\d{3}|\d+\.\d\d))/;
 
 const getLength = ({ start, end }) => end - start;
-const isTentative = ({ readings }) =>
-  readings.every(({ maxDistanceM }) => maxDistanceM !== undefined);
 
 /** Drops each match that overlaps a longer certain one. A tentative match displaces nothing. */
 function selectMatches(matches, textLength) {

@@ -12,6 +12,9 @@ export const REGIONAL_DISTANCE_M = 1_000_000;
 /** Reaches the centre of every 100 km square that adjoins the reference's own. */
 export const LOCAL_DISTANCE_M = 150_000;
 
+/** A parser stops here in a long list, at over twice the positions that a result lists. */
+export const MAX_CERTAIN_MATCH_COUNT = 16;
+
 /**
  * Marks a reading that may be an incident number, a frequency or a word. It counts only if it is
  * valid and within `maxDistanceM` of the reference.
@@ -34,9 +37,23 @@ function listOccurrences(text, pattern) {
   return occurrences;
 }
 
+/** Tests whether every reading of a `Match` is tentative. */
+export function isTentative({ readings }) {
+  return readings.every(({ maxDistanceM }) => maxDistanceM !== undefined);
+}
+
 /** Returns the `Match` for each occurrence of the global `pattern` that `readMatch` accepts. */
 export function collectMatches(query, pattern, readMatch) {
-  return listOccurrences(query.text, pattern)
-    .map((occurrence) => readMatch(occurrence))
-    .filter(Boolean);
+  const matches = [];
+  let certainCount = 0;
+
+  for (const occurrence of listOccurrences(query.text, pattern)) {
+    const match = readMatch(occurrence);
+    if (!match) continue;
+
+    matches.push(match);
+    if (!isTentative(match)) certainCount++;
+    if (certainCount === MAX_CERTAIN_MATCH_COUNT) break;
+  }
+  return matches;
 }

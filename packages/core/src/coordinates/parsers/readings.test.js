@@ -12,11 +12,14 @@ class HermesRegExp extends RegExp {
 test("occurrences keep their named groups where matchAll drops them", () => {
   const pattern = new HermesRegExp("E(?<easting>\\d+)", "g");
 
-  const eastings = collectMatches(
+  const matches = collectMatches(
     { text: "E12 E34" },
     pattern,
-    ({ groups }) => groups.easting,
+    ({ groups }) => ({ readings: [{ easting: groups.easting }] }),
   );
 
-  assert.deepEqual(eastings, ["12", "34"]);
+  assert.deepEqual(
+    matches.map(({ readings }) => readings[0].easting),
+    ["12", "34"],
+  );
 });
