@@ -40,7 +40,7 @@ defineScreens("photos", async ({ openPhone }) => {
 
   await importSamples(phone, SAMPLE_FILE_NAMES);
   await phone.page
-    .getByLabel("Note for all 3")
+    .getByLabel("Note for these 3 photos")
     .fill("Smoke column from the road");
   await phone.capture("import");
 

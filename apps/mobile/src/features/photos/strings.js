@@ -81,7 +81,7 @@ export const useStrings = defineStrings("photos", {
       confirm: "Delete photo",
     },
     note_one: "Note",
-    note_other: "Note for all {{count}}",
+    note_other: "Note for these {{count}} photos",
     add: "Add to {{name}}",
     addPlaced_one: "Add the 1 placed photo",
     addPlaced_other: "Add the {{count}} placed photos",
