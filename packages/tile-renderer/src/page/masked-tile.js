@@ -3,11 +3,9 @@ import { createCanvasContext, encodeCanvas } from "./canvas.js";
 
 const context = createCanvasContext(TILE_SIZE_PX, TILE_SIZE_PX);
 
-function fillRing(ring, compositeOperation) {
-  context.globalCompositeOperation = compositeOperation;
+function traceRing(ring) {
   context.beginPath();
   for (const [x, y] of ring) context.lineTo(x, y);
-  context.fill();
 }
 
 /**
@@ -18,10 +16,17 @@ function fillRing(ring, compositeOperation) {
  * @returns {string} Base64.
  */
 export function encodeMaskedTile(image, { ring, holes }) {
-  context.globalCompositeOperation = "copy";
+  context.clearRect(0, 0, TILE_SIZE_PX, TILE_SIZE_PX);
+  context.save();
+  traceRing(ring);
+  context.clip();
   context.drawImage(image, 0, 0);
 
-  fillRing(ring, "destination-in");
-  for (const hole of holes) fillRing(hole, "destination-out");
+  context.globalCompositeOperation = "destination-out";
+  for (const hole of holes) {
+    traceRing(hole);
+    context.fill();
+  }
+  context.restore();
   return encodeCanvas(context.canvas, "image/png");
 }

@@ -38,12 +38,14 @@ export function createTilePainter() {
     const { canvas } = patchContext;
     if (canvas.width < patch.widthPx) canvas.width = patch.widthPx;
     if (canvas.height < patch.heightPx) canvas.height = patch.heightPx;
-    fillWhite(patchContext);
     putImage(patchContext, patch);
   }
 
   function warpPatch(patch) {
     const context = getTileContext(patch.tiles[0]);
+    const { left, top, widthPx, heightPx } = patch;
+    const sourceRectangle = [0, 0, widthPx, heightPx];
+    const rasterRectangle = [left, top, widthPx, heightPx];
     loadPatch(patch);
 
     for (const { rectangle, rasterToTile } of patch.cells) {
@@ -52,7 +54,11 @@ export function createTilePainter() {
       context.rect(...rectangle);
       context.clip();
       context.setTransform(...rasterToTile);
-      context.drawImage(patchContext.canvas, patch.left, patch.top);
+      context.drawImage(
+        patchContext.canvas,
+        ...sourceRectangle,
+        ...rasterRectangle,
+      );
       context.restore();
     }
   }

@@ -36,16 +36,18 @@ function listObjects(container, countObjects, getObject) {
 }
 
 /**
- * Finds what makes a page costly to render: its images, and how deeply its transparency groups nest.
+ * Finds what makes a page costly to render: its images, its number of objects, and how deeply its transparency groups nest.
  *
- * @returns {{ images: PageImage[], groupDepth: number, isSingleImage: boolean }}
+ * @returns {{ images: PageImage[], objectCount: number, groupDepth: number, isSingleImage: boolean }}
  */
 export function readPageContent(pdfium, pageHandle) {
   const { library } = pdfium;
   const images = [];
+  let objectCount = 0;
   let groupDepth = 0;
 
   function visitObject(object, parentDepth) {
+    objectCount++;
     const type = library.FPDFPageObj_GetType(object);
     if (type === FPDF_PAGEOBJ_IMAGE) images.push(readImage(pdfium, object));
     if (type !== FPDF_PAGEOBJ_FORM) return;
@@ -71,5 +73,5 @@ export function readPageContent(pdfium, pageHandle) {
   const isSingleImage =
     objects.length === 1 &&
     library.FPDFPageObj_GetType(objects[0]) === FPDF_PAGEOBJ_IMAGE;
-  return { images, groupDepth, isSingleImage };
+  return { images, objectCount, groupDepth, isSingleImage };
 }

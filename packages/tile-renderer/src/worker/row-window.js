@@ -21,12 +21,14 @@ export function createRowWindow({ pdfDocument, stripRenderer }, raster, steps) {
   let rowCount = 0;
 
   function slideTo(newFirstRow) {
+    // The first strip is short: progress shows sooner, and PDFium is optimised before the long ones.
+    const maxRowCount = rowCount === 0 ? stepRowCount : capacityRows;
     const keptRowCount = Math.max(0, firstRow + rowCount - newFirstRow);
     buffer
       .getView()
       .copyWithin(0, (rowCount - keptRowCount) * widthPx, rowCount * widthPx);
     firstRow = newFirstRow;
-    rowCount = Math.min(capacityRows, steps.at(-1).stopRow - firstRow);
+    rowCount = Math.min(maxRowCount, steps.at(-1).stopRow - firstRow);
 
     stripRenderer.renderStrip(
       buffer.pointer + keptRowCount * widthPx * PIXEL_SIZE_BYTES,

@@ -8,6 +8,9 @@ const SMALL_STRIP_SIZE_PX = 1_000_000;
 const DEFAULT_STRIP_SIZE_PX = 6_000_000;
 const LARGE_STRIP_SIZE_PX = 12_000_000;
 
+/** PDFium strokes a whole path again for each strip that it crosses, so a page with more objects gets large strips. */
+const MAX_SPARSE_OBJECT_COUNT = 5000;
+
 /** Each level of transparency group takes a copy of the area being rendered, so a page with more is rendered in columns. */
 const MAX_FULL_WIDTH_GROUP_DEPTH = 1;
 const COLUMN_WIDTH_PX = 1600;
@@ -18,7 +21,8 @@ const COLUMN_WIDTH_PX = 1600;
  * @param {{ isResumed: boolean }} options A resumed job may follow an out-of-memory kill, so it uses less.
  */
 export function createStripRenderer(pdfPage, { isResumed }) {
-  const { images, groupDepth, isSingleImage } = pdfPage.readContent();
+  const { images, objectCount, groupDepth, isSingleImage } =
+    pdfPage.readContent();
   const largeImage = images.find(
     ({ widthPx, heightPx }) => widthPx * heightPx > MAX_CACHED_IMAGE_SIZE_PX,
   );
@@ -26,6 +30,8 @@ export function createStripRenderer(pdfPage, { isResumed }) {
   const [pageLeft, , pageRight] = pdfPage.box;
 
   function chooseStripSizePx(raster) {
+    if (objectCount > MAX_SPARSE_OBJECT_COUNT && groupDepth === 0)
+      return LARGE_STRIP_SIZE_PX;
     if (raster.widthPx > largeImage?.widthPx) return LARGE_STRIP_SIZE_PX;
     return isScan ? SMALL_STRIP_SIZE_PX : DEFAULT_STRIP_SIZE_PX;
   }
