@@ -1,5 +1,6 @@
 import { assertPdfSize, readGeoPdf } from "@flankline/core/geopdf";
-import { readWholeSource } from "./source-reader.js";
+import { omitImages } from "./omit-images.js";
+import { readChunks } from "./source-reader.js";
 
 /** The parser slices out every stream. As in Node's Buffer, a slice is a view, so the file is held once. */
 class SharedSliceArray extends Uint8Array {
@@ -15,7 +16,12 @@ class SharedSliceArray extends Uint8Array {
 export async function inspectPdf({ source }) {
   assertPdfSize(source.sizeBytes);
 
+  // The part that is never written takes no physical memory.
   const bytes = new SharedSliceArray(source.sizeBytes);
-  await readWholeSource(source, bytes);
-  return readGeoPdf(bytes, { password: source.password });
+  let length = 0;
+  for await (const part of omitImages(readChunks(source))) {
+    bytes.set(part, length);
+    length += part.length;
+  }
+  return readGeoPdf(bytes.subarray(0, length), { password: source.password });
 }

@@ -90,7 +90,7 @@ export async function openPdfDocument(source, { wasmModule, sendHeartbeat }) {
     return [left, bottom, right, top];
   }
 
-  function loadPage(pageIndex) {
+  async function loadPage(pageIndex) {
     const handle = library.FPDF_LoadPage(documentHandle, pageIndex);
     if (!handle)
       throw new RendererError(
@@ -98,6 +98,9 @@ export async function openPdfDocument(source, { wasmModule, sendHeartbeat }) {
         `FPDF_LoadPage failed for pageIndex ${pageIndex}`,
       );
     sendHeartbeat();
+
+    // Chromium keeps the response of every synchronous request until the Worker returns to its event loop.
+    await new Promise((resolve) => setTimeout(resolve));
 
     return {
       box: readPageBox(handle),
@@ -148,9 +151,5 @@ export async function openPdfDocument(source, { wasmModule, sendHeartbeat }) {
 
   library.PDFiumExt_Init();
   const documentHandle = loadDocument();
-  return {
-    allocateWords,
-    loadPage,
-    getHeapSizeBytes: () => runtime.HEAPU8.length,
-  };
+  return { allocateWords, loadPage };
 }

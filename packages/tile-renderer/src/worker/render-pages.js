@@ -20,7 +20,7 @@ export async function renderPages(
 
   const pdfDocument = await openPdfDocument(source, context);
   for (const pageIndex of pageIndexes) {
-    const page = pdfDocument.loadPage(pageIndex);
+    const page = await pdfDocument.loadPage(pageIndex);
     const widthPx = Math.ceil(longEdgePx * Math.min(1, page.aspectRatio));
     const heightPx = Math.ceil(longEdgePx / Math.max(1, page.aspectRatio));
 

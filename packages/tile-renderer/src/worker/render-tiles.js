@@ -56,7 +56,7 @@ export async function renderTiles(
 ) {
   const { minZoom, maxZoom } = planTiles({ page, viewport, detail });
   const pdfDocument = await openPdfDocument(source, context);
-  const pdfPage = pdfDocument.loadPage(page.index);
+  const pdfPage = await pdfDocument.loadPage(page.index);
   pdfPage.clearRotation();
 
   const stripRenderer = createStripRenderer(pdfPage, {

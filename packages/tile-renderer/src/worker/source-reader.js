@@ -41,21 +41,18 @@ function loadChunk(source, index) {
 }
 
 /**
- * Fills `target` with the whole file. Synchronous requests would leave extra copies of it for the collector.
+ * Yields the file's chunks in order. Synchronous requests would leave extra copies of them for the collector.
  *
  * @param {import("../protocol.js").PdfSource} source
  */
-export async function readWholeSource(source, target) {
+export async function* readChunks(source) {
   for (const [index, url] of source.chunkUrls.entries()) {
     const request = openRequest(url, { isAsync: true });
     await new Promise((resolve) => {
       request.onloadend = resolve;
       request.send();
     });
-    target.set(
-      readResponse(request, source, index),
-      index * PDF_CHUNK_SIZE_BYTES,
-    );
+    yield readResponse(request, source, index);
   }
 }
 
