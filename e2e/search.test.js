@@ -92,4 +92,10 @@ test("coordinate search with no network", async (t) => {
     await phone.waitForText(/Read on AMG66, the grid of Katoomba/);
     await phone.waitForText("56H KH 55455 72940");
   });
+
+  await t.test("the readout is on the open sheet's grid", async () => {
+    await phone.press("Close");
+
+    await phone.waitForText("AMG66 56H KH 54246 73017");
+  });
 });

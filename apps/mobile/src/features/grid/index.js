@@ -1,3 +1,4 @@
+export { ActiveGridProvider } from "./ActiveGridProvider.js";
 export { GridLayer } from "./GridLayer.js";
 export {
   GridSystemControl,

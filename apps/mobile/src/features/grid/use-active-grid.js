@@ -1,14 +1,19 @@
 import { findSheetGrid } from "@flankline/core/coordinates";
-import { useMemo, useState } from "react";
-import { useServices } from "../../runtime/index.js";
+import { useMemo } from "react";
+import {
+  useInstance,
+  useInstanceState,
+  useServices,
+} from "../../runtime/index.js";
 import { useCurrentMap, useMapData } from "../map-data/index.js";
 import { useMapCamera } from "../map/index.js";
 import { useOpenSheetCrs } from "../pdf-maps/index.js";
 import { usePreferences } from "../preferences/index.js";
 import { selectGridSystem } from "./active-grid.js";
+import { getUnsavedChoiceStore } from "./grid-store.js";
 
 /**
- * Returns `{ name, gridSystem, zone }` of the PDF sheet under the map's centre, or null if there is
+ * Returns `{ name, bounds, gridSystem, zone }` of the PDF sheet under the map's centre, or null if there is
  * none. `gridSystem` is undefined when the sheet is on no supported grid.
  */
 export function useOpenSheetGrid() {
@@ -19,6 +24,7 @@ export function useOpenSheetGrid() {
     () =>
       sheet && {
         name: sheet.name,
+        bounds: sheet.bounds,
         ...findSheetGrid(sheet.crs, camera.getView().centre),
       },
     [sheet, camera],
@@ -31,8 +37,8 @@ export function useActiveGrid(sheet) {
   const mapData = useMapData();
   const { id: mapId, settings: savedSettings } = useCurrentMap();
   const preferredSystem = usePreferences().gridSystem;
-  // A choice applies before it is saved, so that a slow or failed write cannot leave the old datum.
-  const [unsavedChoice, setUnsavedChoice] = useState(null);
+  const choiceStore = useInstance(getUnsavedChoiceStore);
+  const { unsavedChoice } = useInstanceState(getUnsavedChoiceStore);
   const mapSettings =
     unsavedChoice?.mapId === mapId ? unsavedChoice.settings : savedSettings;
 
@@ -41,11 +47,12 @@ export function useActiveGrid(sheet) {
       mapId,
       settings: { gridSystem, gridSheetName: sheet?.name ?? null },
     };
-    setUnsavedChoice(choice);
+    choiceStore.setState({ unsavedChoice: choice });
 
     try {
       await mapData.updateMapSettings(mapId, choice.settings);
-      setUnsavedChoice((latest) => (latest === choice ? null : latest));
+      if (choiceStore.getState().unsavedChoice === choice)
+        choiceStore.setState({ unsavedChoice: null });
     } catch (error) {
       errorReporter.reportError(error);
     }

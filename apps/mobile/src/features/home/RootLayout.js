@@ -11,6 +11,7 @@ import {
   useServices,
 } from "../../runtime/index.js";
 import { FONT_ASSETS, ThemeProvider, useTheme } from "../../ui/index.js";
+import { ActiveGridProvider } from "../grid/index.js";
 import { ConversionNotifier } from "../pdf-maps/index.js";
 import { usePreferences, useThemeName } from "../preferences/index.js";
 import { TileRendererHost } from "../tile-renderer/index.js";
@@ -53,7 +54,9 @@ function Providers({ children }) {
   return (
     <GestureHandlerRootView>
       <QueryClientProvider client={queryClient}>
-        <ThemeProvider themeName={themeName}>{children}</ThemeProvider>
+        <ThemeProvider themeName={themeName}>
+          <ActiveGridProvider>{children}</ActiveGridProvider>
+        </ThemeProvider>
       </QueryClientProvider>
     </GestureHandlerRootView>
   );

@@ -16,7 +16,11 @@ import {
   Touchable,
 } from "../../ui/index.js";
 import { usePanels } from "../map/index.js";
-import { useFormatters, usePreferences } from "../preferences/index.js";
+import {
+  useFormatters,
+  useGridOptions,
+  usePreferences,
+} from "../preferences/index.js";
 import { ACCURACY_WARNING_THRESHOLD_M } from "./position-tracker.js";
 import { useStrings } from "./strings.js";
 import { usePosition } from "./use-position.js";
@@ -65,10 +69,15 @@ function FixReadout({ fix, ageMs, isStale }) {
   const styles = useStyles();
   const t = useStrings();
   const { openPanel } = usePanels();
-  const { coordinateFormat, gridSystem } = usePreferences();
+  const { coordinateFormat } = usePreferences();
+  const getGridOptions = useGridOptions();
   const { formatElevation } = useFormatters();
 
-  const parts = formatCoordinateParts(fix, coordinateFormat, { gridSystem });
+  const parts = formatCoordinateParts(
+    fix,
+    coordinateFormat,
+    getGridOptions(fix),
+  );
   const isInaccurate = fix.acc > ACCURACY_WARNING_THRESHOLD_M;
   const quality = isStale
     ? {
@@ -97,6 +106,9 @@ function FixReadout({ fix, ageMs, isStale }) {
   );
 }
 
+/** A readout that is too long wraps after its prefix, not between its easting and northing. */
+const preventWrapping = (text) => text.replace(" ", "\u00A0");
+
 function CoordinateText({ parts, isStale }) {
   const styles = useStyles();
   // Angle formats are longer than a grid reference, and so is the row when it shows an age.
@@ -119,7 +131,7 @@ function CoordinateText({ parts, isStale }) {
           color={getColor(part)}
           style={part.isPrefix && styles.prefix}
         >
-          {part.text}
+          {index > 1 ? preventWrapping(part.text) : part.text}
         </Text>
       ))}
     </Text>

@@ -1,3 +1,4 @@
+export { ActiveGridContext, useGridOptions } from "./grid-options.js";
 export {
   getPreferencesStore,
   usePreferences,

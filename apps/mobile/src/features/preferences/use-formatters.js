@@ -10,11 +10,13 @@ import {
   getCompassPoint,
 } from "@flankline/core/units";
 import { useMemo } from "react";
+import { useGridOptions } from "./grid-options.js";
 import { usePreferences } from "./preferences-store.js";
 
-/** Returns formatters bound to the user's units and coordinate format. */
+/** Returns formatters bound to the user's units and coordinate format, and to the grid in force. */
 export function useFormatters() {
-  const { units, coordinateFormat, gridSystem } = usePreferences();
+  const { units, coordinateFormat } = usePreferences();
+  const getGridOptions = useGridOptions();
 
   return useMemo(
     () => ({
@@ -22,7 +24,7 @@ export function useFormatters() {
       formatArea: (areaM2) => formatArea(areaM2, units),
       formatElevation: (elevationM) => formatElevation(elevationM, units),
       formatPosition: (position) =>
-        formatCoordinate(position, coordinateFormat, { gridSystem }),
+        formatCoordinate(position, coordinateFormat, getGridOptions(position)),
       /** Distance and direction: "1.10 km SE". */
       formatOffset(from, to) {
         const distanceM = measureDistanceM(from, to);
@@ -31,6 +33,6 @@ export function useFormatters() {
         return `${distance} ${getCompassPoint(measureBearingDeg(from, to))}`;
       },
     }),
-    [units, coordinateFormat, gridSystem],
+    [units, coordinateFormat, getGridOptions],
   );
 }

@@ -1,4 +1,3 @@
-import { formatCoordinate } from "@flankline/core/coordinates";
 import { formatAge, formatDateTime } from "@flankline/core/units";
 import Clock from "lucide-react-native/icons/clock";
 import { useEffect, useMemo, useState } from "react";
@@ -7,7 +6,7 @@ import { StatusLine } from "../../ui/index.js";
 import { useGridSystem } from "../grid/index.js";
 import { MapSheet, useMapCamera } from "../map/index.js";
 import { usePosition } from "../position/index.js";
-import { useFormatters, usePreferences } from "../preferences/index.js";
+import { useFormatters } from "../preferences/index.js";
 import { FormatList } from "./result/FormatList.js";
 import { PinSheet } from "./result/PinSheet.js";
 import { OwnPositionActions } from "./result/PositionActions.js";
@@ -25,11 +24,7 @@ export function PositionPanel({ isOwnPosition, ...position }) {
 function FixedPositionSheet({ lat, lon, name: positionName }) {
   const camera = useMapCamera();
   const gridSystem = useGridSystem();
-  const text = formatCoordinate(
-    { lat, lon },
-    usePreferences().coordinateFormat,
-    { gridSystem },
-  );
+  const text = useFormatters().formatPosition({ lat, lon });
   const position = useMemo(
     () => ({ lat, lon, name: positionName, text }),
     [lat, lon, positionName, text],

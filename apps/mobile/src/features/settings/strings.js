@@ -6,7 +6,7 @@ export const useStrings = defineStrings("settings", {
   theme: { auto: "Auto", light: "Light", dark: "Dark" },
   positions: "Positions",
   format: "Format",
-  gridSystem: "Grid system",
+  gridSystem: "Default grid",
   bearings: "Bearings",
   bearingReference: {
     true: { label: "True north", description: "Matches the map" },

@@ -21,7 +21,7 @@ export function useShownSheets() {
   );
 }
 
-/** Returns `{ name, crs }` of the top sheet under the map's centre, or null. */
+/** Returns `{ name, crs, bounds }` of the top sheet under the map's centre, or null. */
 export function useOpenSheetCrs() {
   const { centre } = useMapView();
   const sheet = useShownSheets().findLast((pdfMap) =>
@@ -29,9 +29,10 @@ export function useOpenSheetCrs() {
   );
   const sheetName = sheet?.name;
   const crs = sheet?.viewport.crs;
+  const bounds = sheet?.viewport.bounds;
   return useMemo(
-    () => (crs ? { name: sheetName, crs } : null),
-    [sheetName, crs],
+    () => (crs ? { name: sheetName, crs, bounds } : null),
+    [sheetName, crs, bounds],
   );
 }
 

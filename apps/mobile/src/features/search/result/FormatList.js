@@ -10,11 +10,13 @@ import {
   useSnackbar,
   ValueRow,
 } from "../../../ui/index.js";
+import { useGridOptions } from "../../preferences/index.js";
 import { useStrings } from "../strings.js";
 
 /** `position` in every format. Tapping a row copies it. */
 export function FormatList({ position, gridSystem }) {
   const t = useStrings();
+  const { sheetZone } = useGridOptions()(position);
   const showSnackbar = useSnackbar();
   const { clipboard } = useServices();
   const { precisionM } = position;
@@ -34,7 +36,7 @@ export function FormatList({ position, gridSystem }) {
       detail={t("result.datum")}
     >
       <ListGroup>
-        {listCoordinateFormats(position, gridSystem).map(
+        {listCoordinateFormats(position, gridSystem, sheetZone).map(
           ({ label, text, value }) => (
             <ValueRow
               key={label}
