@@ -94,7 +94,7 @@ async function visitSecondTrack(phone) {
     .getByLabel("Name", { exact: true })
     .fill("Geebung Trail to the Kestrel Ridge Road turnaround");
   await phone.press(/^Save to /);
-  await phone.waitForText("Start recording");
+  await phone.waitForText(/^Geebung Trail to/);
   await phone.capture("list");
 }
 
