@@ -3,6 +3,7 @@ import { after, test } from "node:test";
 import {
   buildIsoViewport,
   buildPdf,
+  encryptPdf,
 } from "../packages/core/test-support/build-pdf.js";
 import { openRenderer } from "./tile-renderer/open-renderer.js";
 import {
@@ -189,6 +190,26 @@ test("a page image follows the page's rotation", async () => {
   );
 
   assert.deepEqual(sizes, [[150, 300]]);
+});
+
+test("an encrypted PDF is converted with its password", async () => {
+  const bytes = await buildPdf([
+    { content: RED_PAGE, VP: [buildIsoViewport()] },
+  ]);
+  const source = {
+    ...renderer.createSource(await encryptPdf(bytes, "crête 7")),
+    password: "crête 7",
+  };
+  const [page] = (await renderer.client.inspect({ source })).pages;
+
+  const pyramid = await collectTiles(renderer, {
+    source,
+    page,
+    viewport: page.mainViewport,
+    detail: "overview",
+  });
+
+  assert.deepEqual(await readColour(pyramid, [150.05, -33.95]), [1, 0, 0, 1]);
 });
 
 test("a PDF sent over the bridge can be inspected", async () => {

@@ -86,6 +86,16 @@ test("an aborted job rejects only after its write has ended", async (t) => {
   assert.deepEqual(events, ["written", "cancelled"]);
 });
 
+test("aborting a silent job waits for neither the page nor the timeout", async (t) => {
+  const controller = new AbortController();
+  const { client } = connectClient(t);
+  const job = client.renderTiles({}, { signal: controller.signal });
+
+  controller.abort();
+
+  await assert.rejects(job, { code: "cancelled" });
+});
+
 test("a silent job times out", async (t) => {
   const job = connectClient(t).client.inspect({});
 
