@@ -55,7 +55,10 @@ function encodeValues(texts) {
   let maxByteCount = 0;
 
   for (let index = 0, start = 0; index < texts.length; index++) {
-    const byteCount = bytes.indexOf(0, start + texts[index].length) - start;
+    // A text has at least as many bytes as UTF-16 code units.
+    let byteCount = texts[index].length;
+    while (bytes[start + byteCount] !== 0) byteCount++;
+
     byteCounts[index] = byteCount;
     if (byteCount > maxByteCount) maxByteCount = byteCount;
     start += byteCount + 1;

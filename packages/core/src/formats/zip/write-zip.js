@@ -1,4 +1,5 @@
-import { Zip, ZipPassThrough } from "fflate";
+import CRC32 from "crc-32";
+import { Zip } from "fflate";
 import { concatenateBytes } from "../concatenate-bytes.js";
 import { DEFLATE_METHOD } from "./zip-methods.js";
 
@@ -6,21 +7,15 @@ import { DEFLATE_METHOD } from "./zip-methods.js";
 const SLICE_BYTES = 65_535;
 
 /**
- * An entry of uncompressed DEFLATE blocks (RFC 1951, 3.2.4). Java's ZIP reader refuses a stored entry
- * that is streamed, and `ZipDeflate` at level 0 takes three times as long, because it copies each byte.
+ * Returns the header of an uncompressed DEFLATE block (RFC 1951, 3.2.4). Java's ZIP reader refuses a
+ * stored entry that is streamed, and fflate's `ZipDeflate` at level 0 takes three times as long.
  */
-class UncompressedEntry extends ZipPassThrough {
-  compression = DEFLATE_METHOD;
-
-  process(chunk, isFinal) {
-    const header = new DataView(new ArrayBuffer(5));
-    header.setUint8(0, isFinal ? 1 : 0);
-    header.setUint16(1, chunk.length, true);
-    header.setUint16(3, ~chunk.length, true);
-
-    this.ondata(null, new Uint8Array(header.buffer), false);
-    this.ondata(null, chunk, isFinal);
-  }
+function buildBlockHeader(byteCount, isFinal) {
+  const header = new DataView(new ArrayBuffer(5));
+  header.setUint8(0, isFinal ? 1 : 0);
+  header.setUint16(1, byteCount, true);
+  header.setUint16(3, ~byteCount, true);
+  return new Uint8Array(header.buffer);
 }
 
 /**
@@ -45,13 +40,23 @@ export function createZipWriter(onChunk) {
   async function addEntry({ path, content }, task) {
     const bytes =
       typeof content === "string" ? new TextEncoder().encode(content) : content;
-    const stream = new UncompressedEntry(path);
-    zip.add(stream);
+    const file = {
+      filename: path,
+      size: bytes.length,
+      crc: 0,
+      compression: DEFLATE_METHOD,
+    };
+    zip.add(file);
 
     for (let start = 0; start <= bytes.length; start += SLICE_BYTES) {
-      const end = start + SLICE_BYTES;
-      stream.push(bytes.subarray(start, end), end > bytes.length);
-      if (end < bytes.length) await task.reportProgress(end / bytes.length);
+      const slice = bytes.subarray(start, start + SLICE_BYTES);
+      const isFinal = slice.length < SLICE_BYTES;
+      file.crc = CRC32.buf(slice, file.crc);
+      file.ondata(null, buildBlockHeader(slice.length, isFinal), false);
+      file.ondata(null, slice, isFinal);
+
+      if (!isFinal)
+        await task.reportProgress((start + SLICE_BYTES) / bytes.length);
     }
   }
 
