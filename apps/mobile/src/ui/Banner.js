@@ -72,7 +72,7 @@ const styles = StyleSheet.create({
     gap: spacing.md,
   },
   text: { flex: 1, gap: 2 },
-  beside: { alignSelf: "center", maxWidth: "32%" },
+  beside: { alignSelf: "center", maxWidth: "36%" },
   below: { alignSelf: "flex-start", marginTop: spacing.sm },
   action: {
     minWidth: 48,

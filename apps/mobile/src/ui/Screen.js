@@ -53,10 +53,12 @@ export function AppBar({ title, closeIcon, onBack, actions, color }) {
  * @param {object} props
  * @param {boolean} [props.scroll] False when the content scrolls by itself; it is then not padded.
  * @param {boolean} [props.surface] A white ground in the light theme, for content that is not in cards.
+ * @param {boolean} [props.fullWidth] Uses a tablet's whole width, for a picture.
  */
 export function Screen({
   scroll = true,
   surface,
+  fullWidth,
   footer,
   children,
   ...appBarProps
@@ -74,7 +76,9 @@ export function Screen({
       behavior="padding"
       style={[styles.screen, surface && styles.surface]}
     >
-      <View style={[styles.fill, CONTENT_COLUMN, safeAreaPadding]}>
+      <View
+        style={[styles.fill, !fullWidth && CONTENT_COLUMN, safeAreaPadding]}
+      >
         <AppBar {...appBarProps} />
         <View style={styles.fill}>
           {scroll ? (

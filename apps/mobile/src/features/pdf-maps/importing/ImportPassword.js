@@ -54,7 +54,7 @@ export function ImportPassword({
         />
       }
     >
-      <Text role="heading" variant="title">
+      <Text role="heading" variant="headline">
         {t("password.title")}
       </Text>
       <TextField

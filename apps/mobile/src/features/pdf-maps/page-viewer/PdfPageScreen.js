@@ -69,6 +69,7 @@ function DocumentPages({ pdfMap }) {
   return (
     <Screen
       closeIcon
+      fullWidth={!failure}
       scroll={Boolean(failure)}
       title={pdfMap.name}
       footer={pager}

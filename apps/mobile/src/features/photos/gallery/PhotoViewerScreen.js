@@ -42,6 +42,7 @@ function PhotoViewer({ photo, file }) {
       <Screen
         title={formatDateTime(photo.takenAt, clock.now())}
         closeIcon
+        fullWidth
         scroll={false}
         footer={
           Boolean(photo.note) && <Text numberOfLines={3}>{photo.note}</Text>
