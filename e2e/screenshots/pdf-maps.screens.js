@@ -1,3 +1,5 @@
+import { readFileSync } from "node:fs";
+import { encryptPdf } from "../../packages/core/test-support/build-pdf.js";
 import { defineScreens } from "../harness/index.js";
 import {
   cropSheet,
@@ -79,12 +81,29 @@ async function visitOverviewFailure(phone) {
   await phone.press("Try again");
 }
 
+async function visitPassword(phone) {
+  const bytes = readFileSync(getSamplePath("currawong-gap-topo.pdf"));
+  const file = {
+    name: "Currawong Gap topo.pdf",
+    mimeType: "application/pdf",
+    buffer: Buffer.from(await encryptPdf(bytes, "Ridge 7")),
+  };
+  await pickPdf(phone, file, "Choose another file");
+  await phone.waitForText("This PDF needs a password");
+  await phone.capture("password");
+
+  const field = phone.page.getByLabel("Password", { exact: true });
+  await field.fill("ridge 7");
+  await phone.press("Unlock the map");
+  await phone.waitForText("That password didn’t open it");
+  await phone.press("Show password");
+  await phone.capture("password-wrong");
+
+  await field.fill("Ridge 7");
+  await phone.press("Unlock the map");
+}
+
 async function visitImport(phone) {
-  await pickPdf(
-    phone,
-    getSamplePath("currawong-gap-topo.pdf"),
-    "Choose another file",
-  );
   await phone.page
     .locator("img[src*='pages/0.jpg']")
     .waitFor({ state: "attached" });
@@ -169,6 +188,7 @@ defineScreens(
     await phone.capture("empty");
 
     await visitFailures(phone);
+    await visitPassword(phone);
     await visitImport(phone);
     await visitLibrary(phone);
     await visitConversion(phone);
