@@ -178,6 +178,11 @@ export const FORMAT_STRINGS = {
       message:
         "Positions in {{crsName}} could be hundreds of metres out. Save the file again in WGS 84.",
     },
+    datum_outside_area: {
+      title: "The datum does not fit this area",
+      message:
+        "The file is marked {{crsName}}, which is not used where its features are. Correct its datum and save it again.",
+    },
     no_items: {
       title: "There is nothing to import",
       message:
@@ -213,6 +218,12 @@ export const FORMAT_STRINGS = {
       title: "{{count}} items are too close to print apart",
       message:
         "They are shown as counts. Choose a larger page or a closer scale to see each symbol.",
+    },
+    unmeasured_areas: {
+      title_one: "1 burnt area is not in the total",
+      title_other: "{{count}} burnt areas are not in the total",
+      message:
+        "An outline that crosses itself cannot be measured. Edit its shape to include it.",
     },
     missing_glyphs: {
       title: "Some characters cannot be printed",

@@ -138,6 +138,11 @@ test("applies a crs member of the geometry", async () => {
   );
 });
 
+test("refuses a datum that is not used where the features are", () =>
+  assert.rejects(importFeature({ crsName: "EPSG:4267" }), {
+    code: "datum_outside_area",
+  }));
+
 test("refuses degrees under a projected crs", () =>
   assert.rejects(importFeature({ crsName: "EPSG:3857" }), {
     code: "projection_mismatch",

@@ -1,5 +1,6 @@
 import {
   applyRegionalShift,
+  classifyDatumCoverage,
   createCrsConverter,
   CrsError,
   resolveCrs,
@@ -27,13 +28,23 @@ function resolveSupportedCrs(definition) {
   }
 }
 
+function createConverterNear(crs, point) {
+  const lonLat = createCrsConverter(crs).toLonLat(point);
+  if (classifyDatumCoverage(crs, [...lonLat, ...lonLat]) !== "covered") {
+    throw new ImportError(
+      "datum_outside_area",
+      `[${lonLat}] is outside the area of datum ${crs.datumName}`,
+      { crsName: crs.datumName },
+    );
+  }
+  return createCrsConverter(applyRegionalShift(crs, lonLat));
+}
+
 /** The shift of NAD27 depends on the region, which the first point of the data gives. */
 function createRegionalConverter(crs) {
   let converter;
   return function toLonLat(point) {
-    converter ??= createCrsConverter(
-      applyRegionalShift(crs, createCrsConverter(crs).toLonLat(point)),
-    );
+    converter ??= createConverterNear(crs, point);
     return converter.toLonLat(point);
   };
 }
