@@ -1,4 +1,5 @@
 import { measureGeometry } from "../measurement/index.js";
+import { isItemSelfCrossing } from "../scene/index.js";
 import { getItemStatus, getItemSymbol } from "../symbols/index.js";
 
 // Each entry is a symbol code, with the status that it must have if it has any.
@@ -16,15 +17,20 @@ const ACTIVE_EDGES = new Set([
 const getSymbolKey = (item) =>
   [getItemSymbol(item)?.code, getItemStatus(item)].filter(Boolean).join("/");
 
-/** Adds up the current burnt areas and the active fire edges of every symbol set. */
+/**
+ * Adds up the current burnt areas and the active fire edges of every symbol set. An outline that
+ * crosses itself has no true area, because its lobes cancel out, so it is only counted.
+ */
 export async function summarizeFire(items, task) {
-  const summary = { burntAreaM2: 0, activeEdgeM: 0 };
+  const summary = { burntAreaM2: 0, activeEdgeM: 0, unmeasuredAreaCount: 0 };
   await task.forEach(items, (item) => {
     const symbolKey = getSymbolKey(item);
-    if (BURNT_AREAS.has(symbolKey))
-      summary.burntAreaM2 += measureGeometry(item).areaM2;
     if (ACTIVE_EDGES.has(symbolKey))
       summary.activeEdgeM += measureGeometry(item).lengthM;
+    if (!BURNT_AREAS.has(symbolKey)) return;
+
+    if (isItemSelfCrossing(item)) summary.unmeasuredAreaCount++;
+    else summary.burntAreaM2 += measureGeometry(item).areaM2;
   });
   return summary;
 }

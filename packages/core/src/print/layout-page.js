@@ -83,10 +83,14 @@ export async function layoutPage(printOptions, task = createTask()) {
   await task.createSubtask(0.6, 0.8).forEach(items, (item) => {
     if (isOnPage(item, frame)) pageItems.push(item);
   });
+  const fireSummary = await summarizeFire(
+    options.showsFireSummary ? items : [],
+    task.createSubtask(0.8, 1),
+  );
   const panel = drawPanel(frame, {
     options,
     pageItems,
-    fireSummary: await summarizeFire(items, task.createSubtask(0.8, 1)),
+    fireSummary,
     clusterLabel: itemLayer.clusterLabels[0],
     gridIntervalM: grid.intervalM,
     typesetter,
@@ -99,6 +103,7 @@ export async function layoutPage(printOptions, task = createTask()) {
       count: itemLayer.clusterLabels.flatMap(({ cluster }) => cluster.itemIds)
         .length,
     },
+    { code: "unmeasured_areas", count: fireSummary.unmeasuredAreaCount },
     { code: "missing_glyphs", count: typesetter.missingCharacters.size },
   ];
   return {

@@ -254,3 +254,23 @@ test("the fire summary adds the parts of an active edge and not the gap between 
     /Active edge 2.2\d? km/,
   );
 });
+
+test("warns about a burnt area that crosses itself", async () => {
+  const ring = [
+    [150.35, -33.65],
+    [150.37, -33.66],
+    [150.37, -33.64],
+    [150.35, -33.66],
+    [150.35, -33.65],
+  ];
+  const area = {
+    id: "area",
+    type: "polygon",
+    symbolCode: "agency-burnt-area",
+    geometry: { type: "Polygon", coordinates: [ring] },
+  };
+
+  const { warnings } = await layoutPage({ ...OPTIONS, items: [area] });
+
+  assert.deepEqual(warnings, [{ code: "unmeasured_areas", count: 1 }]);
+});

@@ -100,11 +100,12 @@ export function drawTime({ timeMs, timeZone }, { typesetter }) {
 
 /** @returns {Block} */
 export function drawFireSummary(
-  { burntAreaM2, activeEdgeM },
+  { burntAreaM2, activeEdgeM, unmeasuredAreaCount },
   { width, units, typesetter },
 ) {
+  const areaLabel = unmeasuredAreaCount > 0 ? "Burnt, at least" : "Burnt area";
   const figures = [
-    burntAreaM2 > 0 && ["Burnt area", formatArea(burntAreaM2, units)],
+    burntAreaM2 > 0 && [areaLabel, formatArea(burntAreaM2, units)],
     activeEdgeM > 0 && ["Active edge", formatDistance(activeEdgeM, units)],
   ].filter(Boolean);
   if (figures.length === 0) return { nodes: [], height: 0 };
