@@ -231,6 +231,20 @@ test("a point with a repair status has a disc under its symbol", () => {
   );
 });
 
+test("a selected point's repair status is between the selection disc and its symbol", () => {
+  const fields = { symbolCode: "nwcg-culvert", status: "deferred" };
+  const { markers } = drawItems([buildPoint("culvert", [0, 0], fields)], {
+    selectedItemId: "culvert",
+  });
+
+  assert.deepEqual(
+    markers
+      .toSorted((first, second) => first.zIndex - second.zIndex)
+      .map(({ markerId }) => markerId),
+    ["selection", "band--deferred", "nwcg-culvert"],
+  );
+});
+
 test("a perimeter with 200 unburnt islands is drawn with its largest", () => {
   const holeHalfSizes = [...Array(199).fill(3), 40];
 

@@ -8,7 +8,7 @@ import { buildTextLabel } from "./labels.js";
 import { findPathMidpoint } from "./line-patterns.js";
 
 const POINT_NAME_OFFSET_PT = 25;
-const SELECTED_NAME_OFFSET_PT = 34;
+const SELECTED_NAME_OFFSET_PT = 37;
 const LINE_NAME_OFFSET_PT = 16;
 const LABEL_ITEM_FONT_SIZE_PT = 15;
 /** A pattern already says what a shape is, so its name waits until there is room to spare. */

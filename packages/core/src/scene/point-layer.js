@@ -26,7 +26,13 @@ const CLUSTER_STYLES = {
 };
 
 // Stamps are at 0.
-const Z_INDEX = { band: 0, item: 2, selectionDisc: 4, selectedItem: 5 };
+const Z_INDEX = {
+  band: 0,
+  item: 2,
+  selectionDisc: 4,
+  selectedBand: 5,
+  selectedItem: 6,
+};
 
 function buildMarker(key, { x, y, entries }, markerId, zIndex) {
   const { sizePt } = getMarkerDrawing(markerId);
@@ -61,7 +67,7 @@ export function drawBandMarkers(group) {
   ];
 }
 
-/** Returns the marker of a Group of one item on a hi-vis disc, above all other markers. */
+/** Returns the marker and Band of a Group of one item on a hi-vis disc, above all other markers. */
 export function drawSelectedMarkers(group) {
   return [
     buildMarker(
@@ -70,6 +76,10 @@ export function drawSelectedMarkers(group) {
       SELECTION_MARKER_ID,
       Z_INDEX.selectionDisc,
     ),
+    ...drawBandMarkers(group).map((marker) => ({
+      ...marker,
+      zIndex: Z_INDEX.selectedBand,
+    })),
     { ...drawItemMarker(group), zIndex: Z_INDEX.selectedItem },
   ];
 }

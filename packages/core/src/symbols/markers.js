@@ -20,7 +20,7 @@ import { adaptColourToTone, HALO_COLOURS } from "./tones.js";
  * @property {import("./drawing/shapes.js").Shape[]} shapes
  */
 
-/** The hi-vis disc behind a selected point. */
+/** The hi-vis disc behind a selected point. It is wide enough to show around a Band. */
 export const SELECTION_MARKER_ID = "selection";
 
 const SYMBOL_SIZE_PT = 34;
@@ -125,14 +125,14 @@ function buildAllDrawings() {
   }
 
   const selectionDisc = outlinePath(
-    traceCircle(23),
+    traceCircle(26),
     lightColors.colorAccent,
     2,
     lightColors.colorOnAccent,
   );
   return drawings.set(
     SELECTION_MARKER_ID,
-    buildDrawing(50, 50, [selectionDisc]),
+    buildDrawing(56, 56, [selectionDisc]),
   );
 }
 
