@@ -3,6 +3,7 @@ export {
   DEFAULT_COORDINATE_FORMAT,
   formatCoordinate,
   formatCoordinateParts,
+  preventFigureWrapping,
 } from "./format/format-coordinate.js";
 export {
   DEFAULT_GRID_SYSTEM,
@@ -22,6 +23,8 @@ export {
 export { getCellCorners } from "./resolve/cells.js";
 export {
   describeCandidateFormat,
+  DISTANCE_WARNING_THRESHOLD_M,
   formatGridDistance,
+  getGridName,
 } from "./text/describe-candidate.js";
 export { describeQueryError } from "./text/describe-query-error.js";

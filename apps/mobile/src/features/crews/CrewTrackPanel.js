@@ -1,3 +1,4 @@
+import { preventFigureWrapping } from "@flankline/core/coordinates";
 import { getCoordinateBounds } from "@flankline/core/measurement";
 import { VEHICLE_NAMES } from "@flankline/core/people";
 import { useRouter } from "expo-router";
@@ -56,7 +57,7 @@ function LastPositionRow({ crew }) {
 
   return (
     <ListRow
-      title={formatPosition(crew)}
+      title={preventFigureWrapping(formatPosition(crew))}
       subtitle={subtitle}
       action={
         !crew.isOwn && (

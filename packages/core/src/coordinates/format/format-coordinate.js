@@ -98,3 +98,8 @@ export function formatCoordinateParts(
 export function formatCoordinate(position, format, options) {
   return joinParts(formatCoordinateParts(position, format, options));
 }
+
+/** Joins a formatted coordinate's easting and northing with a no-break space. For display, not for copying. */
+export function preventFigureWrapping(text) {
+  return text.replace(/\b(\d+) (\d+)$/, "$1\u00A0$2");
+}

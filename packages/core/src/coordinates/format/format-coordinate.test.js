@@ -4,6 +4,7 @@ import {
   formatCoordinate,
   formatCoordinateParts,
   parseCoordinateQuery,
+  preventFigureWrapping,
 } from "../index.js";
 
 const RIDGE = { lat: -33.6526516, lon: 150.3510619 };
@@ -81,5 +82,12 @@ test("a latitude that is not a number throws", () => {
   assert.throws(
     () => formatCoordinate({ lat: NaN, lon: 150 }, "grid"),
     /got NaN, 150/,
+  );
+});
+
+test("a displayed grid reference cannot wrap between easting and northing", () => {
+  assert.equal(
+    preventFigureWrapping("56H KH 54351 73208"),
+    "56H KH 54351\u00A073208",
   );
 });

@@ -1,4 +1,7 @@
-import { formatGridDistance } from "@flankline/core/coordinates";
+import {
+  formatGridDistance,
+  preventFigureWrapping,
+} from "@flankline/core/coordinates";
 import { measureBearingDeg } from "@flankline/core/measurement";
 import { useMemo } from "react";
 import { Subtitle } from "../../../ui/index.js";
@@ -32,7 +35,7 @@ export function PinSheet({ position, gridSystem, origin, children }) {
 
   return (
     <MapSheet
-      title={position.name ?? position.text}
+      title={position.name ?? preventFigureWrapping(position.text)}
       subtitle={<PinOffset position={position} origin={origin} />}
       maxHeightFraction={0.68}
       footer={<PinActions position={position} />}
