@@ -118,10 +118,10 @@ function isContradicted(operation, operations) {
     (other) =>
       other !== operation && formatBounds(other) === formatBounds(operation),
   );
-  const disagrees = (other) =>
+  const isDifferentShift = (other) =>
     measureDistanceM(shiftCentre(operation), shiftCentre(other)) >
     MAX_DISAGREEMENT_M + operation.accuracy + other.accuracy;
-  return others.length > 0 && others.every(disagrees);
+  return others.length > 0 && others.every(isDifferentShift);
 }
 
 /**

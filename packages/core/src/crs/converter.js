@@ -58,14 +58,15 @@ export function createCrsConverter(crs) {
     : "";
   const datumShift = proj4(geographicDefinition + shiftParameter, "WGS84");
 
-  const project = (lonLat) => transformPoint(projection.forward, lonLat);
+  const projectLonLat = (lonLat) => transformPoint(projection.forward, lonLat);
 
   return {
     /** Projects a `[lon, lat]` that is in the CRS's own datum. */
-    project,
+    projectLonLat,
 
     /** Converts WGS 84 `[lon, lat]` to `[x, y]`. */
-    fromLonLat: (lonLat) => project(transformPoint(datumShift.inverse, lonLat)),
+    fromLonLat: (lonLat) =>
+      projectLonLat(transformPoint(datumShift.inverse, lonLat)),
 
     /** Converts `[x, y]` to WGS 84 `[lon, lat]`. */
     toLonLat(point) {
@@ -82,8 +83,8 @@ export function createCrsConverter(crs) {
       if (!CYLINDRICAL_PROJECTION_IDS.includes(proj)) return null;
       return (
         4 *
-        (project([centralMeridian + 90, 0])[0] -
-          project([centralMeridian, 0])[0])
+        (projectLonLat([centralMeridian + 90, 0])[0] -
+          projectLonLat([centralMeridian, 0])[0])
       );
     },
   };

@@ -57,7 +57,7 @@ function projectGroundPoints(values, pagePoints, crs) {
   const converter = createCrsConverter(crs);
   const projectPoints = (degreesPerUnit) =>
     groupIntoPairs(values).map(([lat, lon]) =>
-      converter.project([lon * degreesPerUnit, lat * degreesPerUnit]),
+      converter.projectLonLat([lon * degreesPerUnit, lat * degreesPerUnit]),
     );
   const crsPoints = projectPoints(1);
   if (usesParisMeridian(crs.geodeticParameters)) {

@@ -31,7 +31,7 @@ function selectTiles(frame, { tileSizePx, maxZoom }) {
 
 /** Fits an affine transform through the midpoints of a Web Mercator tile's edges. */
 function computeTileTransform({ z, x, y }, frame) {
-  const project = (u, v) =>
+  const projectTilePoint = (u, v) =>
     frame.toPagePoint(
       unprojectFromMercator([(x + u) / 2 ** z, (y + v) / 2 ** z]),
     );
@@ -42,9 +42,15 @@ function computeTileTransform({ z, x, y }, frame) {
     return [dx * growth, dy * growth];
   }
 
-  const [a, b] = measureAxis(project(0, 0.5), project(1, 0.5));
-  const [c, d] = measureAxis(project(0.5, 0), project(0.5, 1));
-  const [centreX, centreY] = project(0.5, 0.5);
+  const [a, b] = measureAxis(
+    projectTilePoint(0, 0.5),
+    projectTilePoint(1, 0.5),
+  );
+  const [c, d] = measureAxis(
+    projectTilePoint(0.5, 0),
+    projectTilePoint(0.5, 1),
+  );
+  const [centreX, centreY] = projectTilePoint(0.5, 0.5);
   return [a, b, c, d, centreX - (a + c) / 2, centreY - (b + d) / 2];
 }
 

@@ -1,3 +1,4 @@
+import { LABEL_STYLE } from "../scene/index.js";
 import { getMarkerDrawing } from "../symbols/index.js";
 import {
   drawPolyline,
@@ -5,11 +6,6 @@ import {
   formatPolyline,
   placeGroup,
 } from "./drawing.js";
-
-const TEXT_HALO_WIDTH = 3;
-const PILL_BORDER_WIDTH = 1.5;
-/** From the middle of a line of text down to its baseline, in ems. */
-export const BASELINE_OFFSET_EM = 0.35;
 
 function drawMarker(
   { markerId, sizePt, rotationDeg },
@@ -41,14 +37,17 @@ function drawLabel(label, [x, anchorY], typesetter) {
   const style = { size: fontSizePt, weight: 500, colour };
   const position = {
     x,
-    y: y + fontSizePt * BASELINE_OFFSET_EM,
+    y: y + fontSizePt * LABEL_STYLE.baselineOffsetEm,
     align: "centre",
   };
   if (!backgroundColour)
     return [
       typesetter.drawText(
         text,
-        { ...style, halo: { colour: haloColour, width: TEXT_HALO_WIDTH } },
+        {
+          ...style,
+          halo: { colour: haloColour, width: LABEL_STYLE.haloWidthPt },
+        },
         position,
       ),
     ];
@@ -62,7 +61,7 @@ function drawLabel(label, [x, anchorY], typesetter) {
   const pill = drawRoundedBox(box, heightPt / 2, {
     fill: backgroundColour,
     stroke: haloColour,
-    strokeWidth: PILL_BORDER_WIDTH,
+    strokeWidth: LABEL_STYLE.pillBorderWidthPt,
   });
   return [pill, typesetter.drawText(text, style, position)];
 }
@@ -73,17 +72,17 @@ function drawLabel(label, [x, anchorY], typesetter) {
  *
  * @param {{ polygons: object[], polylines: object[], markers: object[], labels: object[] }} scene
  * @param {object} options
- * @param {(coordinate: number[]) => number[]} [options.project]
+ * @param {(coordinate: number[]) => number[]} [options.projectPoint]
  * @param {number} [options.northRotationDeg] The clockwise angle from the top of the page to true north.
  * @returns {(() => import("./drawing.js").DrawingNode[])[]}
  */
 export function listDrawingSteps(
   scene,
-  { typesetter, project = (point) => point, northRotationDeg = 0 },
+  { typesetter, projectPoint = (point) => point, northRotationDeg = 0 },
 ) {
   function drawFill({ rings, fillColour, fillOpacity }) {
     const d = rings
-      .map((ring) => `${formatPolyline(ring.map(project))}Z`)
+      .map((ring) => `${formatPolyline(ring.map(projectPoint))}Z`)
       .join("");
     return {
       kind: "path",
@@ -94,7 +93,7 @@ export function listDrawingSteps(
     };
   }
   function drawStroke({ coordinates, colour, opacity, widthPt, dashPt }) {
-    return drawPolyline(coordinates.map(project), {
+    return drawPolyline(coordinates.map(projectPoint), {
       stroke: colour,
       strokeWidth: widthPt,
       dash: dashPt,
@@ -106,10 +105,11 @@ export function listDrawingSteps(
     ...scene.polygons.map((polygon) => () => [drawFill(polygon)]),
     ...scene.polylines.map((polyline) => () => [drawStroke(polyline)]),
     ...scene.markers.map((marker) => () => [
-      drawMarker(marker, project(marker.coordinate), northRotationDeg),
+      drawMarker(marker, projectPoint(marker.coordinate), northRotationDeg),
     ]),
     ...scene.labels.map(
-      (label) => () => drawLabel(label, project(label.coordinate), typesetter),
+      (label) => () =>
+        drawLabel(label, projectPoint(label.coordinate), typesetter),
     ),
   ];
 }

@@ -81,7 +81,7 @@ export async function drawItemLayer(
 
   const steps = listDrawingSteps(scene, {
     typesetter,
-    project: (coordinate) =>
+    projectPoint: (coordinate) =>
       frame.toPagePoint(coordinate).map((value) => value / scale),
     northRotationDeg: measureNorthRotationDeg(frame),
   });

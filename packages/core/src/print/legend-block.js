@@ -1,13 +1,17 @@
-import { buildItemIcon, listLegendEntries } from "../scene/index.js";
+import {
+  buildItemIcon,
+  listLegendEntries,
+  LABEL_STYLE,
+} from "../scene/index.js";
 import { SYMBOL_SET_NAMES } from "../symbols/index.js";
-import { BASELINE_OFFSET_EM, listDrawingSteps } from "./draw-primitives.js";
+import { listDrawingSteps } from "./draw-primitives.js";
 import { placeGroup } from "./drawing.js";
 import { TRACK_STROKE } from "./item-layer.js";
 
 const HEADING_STYLE = { size: 13, weight: 600 };
 const HEADING_HEIGHT = 20;
-const LABEL_STYLE = { size: 11.8 };
-const SMALL_LABEL_STYLE = { size: 10.5 };
+const ENTRY_STYLE = { size: 11.8 };
+const SMALL_ENTRY_STYLE = { size: 10.5 };
 const ROW_HEIGHT = 26;
 const LABEL_X = 44;
 const MIN_COLUMN_WIDTH = 170;
@@ -85,16 +89,16 @@ function planColumns(entryCount, { width, height }) {
 function drawRow({ label, icon }, width, typesetter) {
   const maxWidth = width - LABEL_X;
   const style =
-    typesetter.measureText(label, LABEL_STYLE) <= maxWidth
-      ? LABEL_STYLE
-      : SMALL_LABEL_STYLE;
+    typesetter.measureText(label, ENTRY_STYLE) <= maxWidth
+      ? ENTRY_STYLE
+      : SMALL_ENTRY_STYLE;
   const lines = typesetter.wrapText(label, style, {
     maxWidth,
     maxLineCount: 2,
   });
   const firstLineY =
     (ICON_SIZE.heightPt * ICON_SCALE - (lines.length - 1) * style.size) / 2 +
-    style.size * BASELINE_OFFSET_EM;
+    style.size * LABEL_STYLE.baselineOffsetEm;
 
   const iconNodes = listDrawingSteps(icon, { typesetter }).flatMap(
     (drawNodes) => drawNodes(),

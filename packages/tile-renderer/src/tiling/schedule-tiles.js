@@ -1,6 +1,6 @@
 import { buildMesh } from "./mesh.js";
 
-const clamp = (value, min, max) => Math.min(max, Math.max(min, value));
+const clampValue = (value, min, max) => Math.min(max, Math.max(min, value));
 
 /** Returns the `[start, stop]` of the pixels under a mesh, plus one on each side for the bilinear filter. */
 function measurePixelRange(mesh, axis, lengthPx) {
@@ -8,10 +8,14 @@ function measurePixelRange(mesh, axis, lengthPx) {
     .flat()
     .map((point) => point[axis])
     .filter(Number.isFinite);
-  const start = clamp(Math.floor(Math.min(...values)) - 1, 0, lengthPx - 1);
+  const start = clampValue(
+    Math.floor(Math.min(...values)) - 1,
+    0,
+    lengthPx - 1,
+  );
   return [
     start,
-    clamp(Math.ceil(Math.max(...values)) + 1, start + 1, lengthPx),
+    clampValue(Math.ceil(Math.max(...values)) + 1, start + 1, lengthPx),
   ];
 }
 

@@ -1,15 +1,8 @@
 import {
-  DEFAULT_GRID_SYSTEM,
+  DISTANCE_WARNING_THRESHOLD_M,
+  getGridName,
   getGridSystem,
 } from "@flankline/core/coordinates";
-
-// Beyond this, a mistyped letter or sign is likelier than the position.
-const DISTANCE_WARNING_THRESHOLD_M = 300_000;
-
-function getGridName(systemId) {
-  const { name: systemName, datumName } = getGridSystem(systemId);
-  return systemId === DEFAULT_GRID_SYSTEM ? datumName : systemName;
-}
 
 /**
  * Lists the assumptions behind a pin that its text does not state, and any reason to doubt it.

@@ -1,5 +1,8 @@
 import { DEFAULT_GRID_SYSTEM, getGridSystem } from "../grids/grid-systems.js";
 
+/** Beyond a day's travel, a mistyped letter or sign is likelier than the position. */
+export const DISTANCE_WARNING_THRESHOLD_M = 300_000;
+
 const FORMAT_NAMES = {
   dd: "Decimal degrees",
   ddm: "Degrees and minutes",
@@ -32,4 +35,10 @@ export function describeCandidateFormat(candidate) {
 /** Formats the side of a grid square: "100 m" or "1 km". Grids are metric whatever the units. */
 export function formatGridDistance(distanceM) {
   return distanceM >= 1000 ? `${distanceM / 1000} km` : `${distanceM} m`;
+}
+
+/** Names a grid system in a note: "MGA2020", or the datum of the worldwide default. */
+export function getGridName(gridSystem) {
+  const { name, datumName } = getGridSystem(gridSystem);
+  return gridSystem === DEFAULT_GRID_SYSTEM ? datumName : name;
 }

@@ -1,11 +1,9 @@
 import {
-  DEFAULT_GRID_SYSTEM,
+  DISTANCE_WARNING_THRESHOLD_M,
+  getGridName,
   getGridSystem,
 } from "@flankline/core/coordinates";
 import { measureDistanceM } from "@flankline/core/measurement";
-
-// Beyond a day's work, a mistyped letter or sign is likelier than the position.
-const DISTANCE_WARNING_THRESHOLD_M = 300_000;
 
 /** @typedef {{ key: string, values?: object, isWarning?: boolean }} Note `key` is of the strings. */
 
@@ -15,11 +13,6 @@ function areDifferentDatums(firstSystem, secondSystem) {
     firstSystem !== secondSystem &&
     [firstSystem, secondSystem].some((id) => getGridSystem(id).isLegacy)
   );
-}
-
-function getGridName(gridSystem) {
-  const { name: systemName, datumName } = getGridSystem(gridSystem);
-  return gridSystem === DEFAULT_GRID_SYSTEM ? datumName : systemName;
 }
 
 function buildGridNote(
