@@ -1,6 +1,10 @@
 import { createSimulatedWalk } from "@flankline/dev/fakes/simulated-walk.js";
 import { defineScreens } from "../harness/index.js";
-import { deliverFixes, startTrack } from "../tracks/track-actions.js";
+import {
+  deliverFixes,
+  startTrack,
+  waitForTrackMaps,
+} from "../tracks/track-actions.js";
 
 const LEG_LENGTH_M = 40;
 
@@ -107,12 +111,7 @@ defineScreens("tracks", async ({ openPhone }) => {
   await phone.capture("empty");
 
   async function captureWithSmallMap(name) {
-    await phone.page.waitForFunction(() =>
-      [...document.querySelectorAll(".maplibregl-map")].every(
-        ({ maplibreMap }) =>
-          maplibreMap.getStyle()?.layers.length > 0 && maplibreMap.loaded(),
-      ),
-    );
+    await waitForTrackMaps(phone);
     await phone.capture(name);
   }
 

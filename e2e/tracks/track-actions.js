@@ -14,3 +14,13 @@ export async function startTrack(phone, buttonName = "Record") {
     .getByRole("button", { name: "Pause", exact: true })
     .waitFor();
 }
+
+/** Resolves when every map in the page has loaded, including a track's small map. */
+export function waitForTrackMaps(phone) {
+  return phone.page.waitForFunction(() =>
+    [...document.querySelectorAll(".maplibregl-map")].every(
+      ({ maplibreMap }) =>
+        maplibreMap.getStyle()?.layers.length > 0 && maplibreMap.loaded(),
+    ),
+  );
+}
