@@ -7,14 +7,18 @@ import { createThemedStyles } from "./theme.js";
 const TARGET_HEIGHT_PT = 56;
 const TRACK_HEIGHT_PT = 8;
 const THUMB_SIZE_PT = 32;
+const DEFAULT_STEP_COUNT = 20;
+const ACCESSIBILITY_ACTIONS = [{ name: "increment" }, { name: "decrement" }];
 
 /**
  * A slider that is large enough for gloves. The platform's slider, whose track has a fixed height,
- * lies unseen over the drawing and handles touch and screen readers. Show the value as text too.
+ * lies unseen over the drawing and handles touch. On iOS it passes neither a label nor a value's
+ * text to VoiceOver, so screen readers get the outer view, which speaks `valueText`. Show that too.
  */
 export function Slider({
   label,
   value,
+  valueText,
   minimumValue = 0,
   maximumValue = 1,
   onValueChange,
@@ -38,8 +42,26 @@ export function Slider({
     props.onSlidingComplete?.(newValue);
   }
 
+  function handleAccessibilityAction({ nativeEvent: { actionName } }) {
+    if (props.disabled) return;
+
+    const step =
+      props.step ?? (maximumValue - minimumValue) / DEFAULT_STEP_COUNT;
+    const newValue = actionName === "increment" ? value + step : value - step;
+    onValueChange?.(Math.min(maximumValue, Math.max(minimumValue, newValue)));
+  }
+
   return (
-    <View style={style}>
+    <View
+      accessible
+      accessibilityRole="adjustable"
+      aria-label={label}
+      aria-valuetext={valueText}
+      aria-disabled={props.disabled}
+      accessibilityActions={ACCESSIBILITY_ACTIONS}
+      onAccessibilityAction={handleAccessibilityAction}
+      style={style}
+    >
       <View style={styles.track}>
         <View
           style={[
@@ -50,18 +72,19 @@ export function Slider({
           <View style={styles.thumb} />
         </View>
       </View>
-      <NativeSlider
-        {...props}
-        accessibilityLabel={label}
-        tapToSeek
-        thumbSize={THUMB_SIZE_PT}
-        value={value}
-        minimumValue={minimumValue}
-        maximumValue={maximumValue}
-        onValueChange={handleValueChange}
-        onSlidingComplete={handleSlidingComplete}
-        style={styles.nativeSlider}
-      />
+      <View aria-hidden>
+        <NativeSlider
+          {...props}
+          tapToSeek
+          thumbSize={THUMB_SIZE_PT}
+          value={value}
+          minimumValue={minimumValue}
+          maximumValue={maximumValue}
+          onValueChange={handleValueChange}
+          onSlidingComplete={handleSlidingComplete}
+          style={styles.nativeSlider}
+        />
+      </View>
     </View>
   );
 }

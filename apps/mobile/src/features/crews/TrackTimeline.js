@@ -39,6 +39,7 @@ export function TrackTimeline({ points }) {
       <Slider
         label={t("panel.time")}
         value={fraction}
+        valueText={formatTime(point.t)}
         disabled={points.length === 1}
         onValueChange={setFraction}
       />

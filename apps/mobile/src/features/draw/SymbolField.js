@@ -164,17 +164,16 @@ export function DirectionField({ item, onChange }) {
   if (!symbol?.isRotatable) return null;
 
   const bearingDeg = item.rotationDeg ?? symbol.drawnBearingDeg;
+  const bearingText = t("form.bearing", { bearing: formatBearing(bearingDeg) });
   return (
-    <Section
-      title={t("form.direction")}
-      detail={t("form.bearing", { bearing: formatBearing(bearingDeg) })}
-    >
+    <Section title={t("form.direction")} detail={bearingText}>
       <Slider
         label={t("form.direction")}
         minimumValue={0}
         maximumValue={360 - BEARING_STEP_DEG}
         step={BEARING_STEP_DEG}
         value={bearingDeg}
+        valueText={bearingText}
         onValueChange={(rotationDeg) => onChange({ rotationDeg })}
       />
     </Section>

@@ -118,6 +118,7 @@ function OpacityRow({ percent, onChange }) {
       <Slider
         label={t("sheet.opacity")}
         value={percent}
+        valueText={t("percent", { percent })}
         minimumValue={MIN_OPACITY_PERCENT}
         maximumValue={100}
         step={OPACITY_STEP_PERCENT}
