@@ -3,7 +3,7 @@ import { SplashScreen } from "expo-router";
 import RefreshCw from "lucide-react-native/icons/refresh-cw";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import { useEffect } from "react";
-import { useColorScheme } from "react-native";
+import { ScrollView, useColorScheme } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
 import { useServices } from "../../runtime/index.js";
 import {
@@ -38,12 +38,14 @@ function ErrorContent({ onRetry }) {
 
   return (
     <SafeAreaView style={styles.screen}>
-      <EmptyState
-        icon={TriangleAlert}
-        warning
-        title={t("error.title")}
-        message={t("error.message")}
-      />
+      <ScrollView contentContainerStyle={styles.content}>
+        <EmptyState
+          icon={TriangleAlert}
+          warning
+          title={t("error.title")}
+          message={t("error.message")}
+        />
+      </ScrollView>
       <Button icon={RefreshCw} label={t("error.retry")} onPress={onRetry} />
     </SafeAreaView>
   );
@@ -53,6 +55,8 @@ const useStyles = createThemedStyles((theme) => ({
   screen: {
     flex: 1,
     padding: spacing.lg,
+    gap: spacing.sm,
     backgroundColor: theme.colorBackground,
   },
+  content: { flexGrow: 1 },
 }));

@@ -173,7 +173,7 @@ export const useStrings = defineStrings("pdfMaps", {
       title: "This map doesn’t name its datum",
       message:
         "WGS 84 is assumed, which can be about 200 m out. Check your position at a point you know.",
-      summary: "No datum: this map may be 200 m out",
+      summary: "No datum: may be 200 m out",
     },
     outlying: {
       title: "This map is outside its datum’s area",

@@ -59,15 +59,14 @@ function OwnPositionSheet() {
     );
   }
 
-  const accuracy = t("result.accuracy", {
-    distance: formatElevation(lastFix.acc),
-  });
+  const distance = formatElevation(lastFix.acc);
+  const accuracy = t("result.accuracy", { distance });
   const staleStatus = (
     <StatusLine
       icon={Clock}
       color="colorWarning"
       text={t("result.staleFix", { age: formatAge(ageMs) })}
-      detail={accuracy}
+      detail={t("result.shortAccuracy", { distance })}
     />
   );
   const shareHeading = t("result.ownShareHeading", {

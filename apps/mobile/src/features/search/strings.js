@@ -110,6 +110,7 @@ export const useStrings = defineStrings("search", {
     ownPosition: "Your position",
     ownShareHeading: "My position at {{time}} ({{accuracy}})",
     accuracy: "GPS accuracy ±{{distance}}",
+    shortAccuracy: "±{{distance}}",
     staleFix: "Last fix {{age}} ago",
     noFix: "Finding your position",
     locationOff: "Location is off",

@@ -1,6 +1,7 @@
 import {
   formatGridDistance,
   listCoordinateFormats,
+  preventFigureWrapping,
 } from "@flankline/core/coordinates";
 import Copy from "lucide-react-native/icons/copy";
 import { useServices } from "../../../runtime/index.js";
@@ -41,7 +42,7 @@ export function FormatList({ position, gridSystem }) {
             <ValueRow
               key={label}
               label={label}
-              value={value}
+              value={preventFigureWrapping(value)}
               icon={Copy}
               aria-label={t("result.copy", { label, text: value })}
               haptic="selection"
