@@ -18,11 +18,17 @@ defineScreens("crews", async ({ t, openPhone }) => {
   await phone.press("Back");
   await phone.waitForText("Sharing location");
   await phone.capture("markers");
+  const { centre, zoom } = await phone.runInApp(({ services, getFeature }) =>
+    getFeature("map").getMapCamera(services).getView(),
+  );
+  await phone.map.moveTo({ centre, zoom: 11.5 });
+  await phone.capture("markers-zoomed-out");
+  await phone.map.moveTo({ centre, zoom });
   await phone.press("Sharing location");
   await phone.capture("sharing");
   await phone.press("Close");
 
-  await phone.page.getByTestId("map").getByText("Ridge 2").click();
+  await phone.page.getByTestId("map").getByLabel("Ridge 2").click();
   await phone.page.getByRole("slider").click();
   await phone.capture("track");
 

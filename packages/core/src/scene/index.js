@@ -1,4 +1,5 @@
 export { buildScene, buildSceneInSteps } from "./build-scene.js";
+export { chooseNamedCrews } from "./crew-names.js";
 export { buildRingScene, listRingIntervals } from "./distance-rings.js";
 export { findItemsAt } from "./hit-test.js";
 export {

@@ -29,7 +29,8 @@ const CHARACTER_WIDTHS_EM = [
 ];
 const FALLBACK_CHARACTER_WIDTH_EM = 1.25;
 
-function estimateTextWidthPt(text, fontSizePt) {
+/** Estimates the width of one line of text, with no font loaded. */
+export function estimateTextWidthPt(text, fontSizePt) {
   let widthEm = 0;
   for (const character of text) {
     widthEm +=

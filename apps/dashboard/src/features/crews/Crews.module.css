@@ -34,6 +34,20 @@
   clip-path: polygon(0 0, 100% 0, 50% 100%);
   content: "";
 }
+.compact {
+  justify-content: center;
+  width: 24px;
+  height: 24px;
+  margin: 0;
+  padding: 0;
+}
+/* The selected crew's name must not hide another crew's position. */
+:global(.maplibregl-marker):has(> .compact) {
+  z-index: 1;
+}
+.compact::after {
+  content: none;
+}
 .marker:not(.stale) svg {
   color: var(--color-accent);
 }

@@ -10,6 +10,7 @@
   position: absolute;
   inset: 0;
   font: inherit;
+  isolation: isolate;
 }
 .sceneCanvas {
   position: absolute;

@@ -28,6 +28,7 @@ export function CrewLayers({ replay, selectedUserId }) {
       <CrewMarkers
         crews={crews}
         now={now}
+        selectedUserId={selectedUserId}
         onSelect={(userId) => select("crew", userId)}
       />
       {isReplay && (

@@ -1,9 +1,16 @@
+import { chooseNamedCrews } from "@flankline/core/scene";
 import { formatAge, formatClockTime } from "@flankline/core/units";
+import { useWindowDimensions } from "react-native";
 import { useInstanceState } from "../../runtime/index.js";
 import { useCurrentMap } from "../map-data/index.js";
-import { useActivePanel, useMapPress, usePanels } from "../map/index.js";
+import {
+  useActivePanel,
+  useMapPress,
+  useMapView,
+  usePanels,
+} from "../map/index.js";
 import { MapChildren } from "../scene/index.js";
-import { CrewMarker } from "./CrewMarker.js";
+import { CrewMarker, MAX_LABEL_FONT_SCALE } from "./CrewMarker.js";
 import { CrewTracks } from "./CrewTracks.js";
 import { useSavedCrews } from "./use-crew-positions.js";
 import { getTrackCursor } from "./use-crew-tracks.js";
@@ -23,6 +30,41 @@ function PastPositionMarker({ crew }) {
       label={formatClockTime(point.t)}
       vehicleType={crew.vehicleType}
     />
+  );
+}
+
+function addLabel(crew) {
+  const isLive = crew.freshness === "live";
+  const label = isLive ? crew.name : `${crew.name} · ${formatAge(crew.ageMs)}`;
+  return { ...crew, isLive, label };
+}
+
+function CrewMarkers({ crews, selectedUserId }) {
+  const { fontScale } = useWindowDimensions();
+  const visibleCrews = crews
+    .filter((crew) => !crew.isOwn && crew.freshness !== "expired")
+    .map(addLabel);
+  const namedUserIds = chooseNamedCrews(visibleCrews, useMapView(), {
+    selectedUserId,
+    fontScale: Math.min(fontScale, MAX_LABEL_FONT_SCALE),
+  });
+
+  return (
+    <MapChildren>
+      {visibleCrews.map((crew) => (
+        <CrewMarker
+          key={crew.userId}
+          identifier={getMarkerId(crew)}
+          variant={crew.freshness}
+          isSelected={crew.userId === selectedUserId}
+          isCompact={!namedUserIds.has(crew.userId)}
+          lat={crew.lat}
+          lon={crew.lon}
+          label={crew.label}
+          vehicleType={crew.vehicleType}
+        />
+      ))}
+    </MapChildren>
   );
 }
 
@@ -47,26 +89,7 @@ export function CrewLayer() {
     <>
       <CrewTracks userId={selectedUserId} />
       {selectedCrew && <PastPositionMarker crew={selectedCrew} />}
-      <MapChildren>
-        {crews
-          .filter((crew) => !crew.isOwn && crew.freshness !== "expired")
-          .map((crew) => (
-            <CrewMarker
-              key={crew.userId}
-              identifier={getMarkerId(crew)}
-              variant={crew.freshness}
-              isSelected={crew === selectedCrew}
-              lat={crew.lat}
-              lon={crew.lon}
-              label={
-                crew.freshness === "live"
-                  ? crew.name
-                  : `${crew.name} · ${formatAge(crew.ageMs)}`
-              }
-              vehicleType={crew.vehicleType}
-            />
-          ))}
-      </MapChildren>
+      <CrewMarkers crews={crews} selectedUserId={selectedUserId} />
     </>
   );
 }
