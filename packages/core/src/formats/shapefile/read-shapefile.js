@@ -23,15 +23,16 @@ async function readLayerFiles(archive, shpPath, task) {
     return bytes ? legacyHookDecode(bytes).trim() : "";
   }
 
+  const records = listShapeRecords(
+    await archive.readEntry(shpPath, task),
+    await readBytes(".shx"),
+  );
   const dbfBytes = await readBytes(".dbf");
   return {
     wkt: await readText(".prj"),
     fullTextCsv: await readText(FULL_TEXT_SUFFIX),
     table: dbfBytes && openDbf(dbfBytes, await readText(".cpg")),
-    records: listShapeRecords(
-      await archive.readEntry(shpPath, task),
-      await readBytes(".shx"),
-    ),
+    records,
   };
 }
 

@@ -3,7 +3,8 @@ import { Z_NO_FLUSH, zlibInflate, zlibInflateInit2, ZStream } from "pako";
 import { ImportError } from "../import/import-error.js";
 import { DEFLATE_METHOD, STORE_METHOD } from "./zip-methods.js";
 
-const SLICE_BYTES = 131_072;
+// With a multiple of 16, V8 repeatedly deoptimises `CRC32.buf` and it takes twice as long.
+const SLICE_BYTES = 125_000;
 // To zlib, negative window bits mean DEFLATE with no header.
 const RAW_WINDOW_BITS = -15;
 
