@@ -1,6 +1,6 @@
 import {
   buildCirclePolygon,
-  measureLengthM,
+  measureSegmentM,
   wrapLongitude,
 } from "../measurement/index.js";
 import {
@@ -14,14 +14,10 @@ const ITEM_TYPES = new Set(["point", "label", "line", "polygon", "circle"]);
 const HEX_COLOUR = /^#[\da-f]{6}$/i;
 const SYMBOL_CODE = /^[\w.:-]{1,64}$/;
 const STATUS = /^[\w -]{1,32}$/;
-// Eight decimal places resolve about 1 mm.
-const CIRCLE_VERTEX_SCALE = 1e8;
 const CIRCLE_TOLERANCE_M = 0.5;
 // The server refuses a larger circle.
 const MAX_RADIUS_M = 20_000_000;
 
-const roundDegrees = (value) =>
-  Math.round(value * CIRCLE_VERTEX_SCALE) / CIRCLE_VERTEX_SCALE;
 const matchText = (value, pattern) =>
   typeof value === "string" && pattern.test(value) ? value : null;
 
@@ -29,15 +25,11 @@ const matchText = (value, pattern) =>
 export function buildExportGeometry(item) {
   if (item.type !== "circle") return item.geometry;
 
-  const [ring] = buildCirclePolygon(
-    item.geometry.coordinates,
-    item.radiusM,
-  ).coordinates;
-  const roundedRing = ring.map((vertex) => [
-    roundDegrees(wrapLongitude(vertex[0])),
-    roundDegrees(vertex[1]),
-  ]);
-  return { type: "Polygon", coordinates: [roundedRing] };
+  const polygon = buildCirclePolygon(item.geometry.coordinates, item.radiusM);
+  polygon.coordinates[0].forEach((vertex) => {
+    vertex[0] = wrapLongitude(vertex[0]);
+  });
+  return polygon;
 }
 
 /** Returns the attributes that every format stores with an item. Null means that one does not apply. */
@@ -91,7 +83,7 @@ export function restoreItemStyle(attributes) {
 
 function isUneditedCircle([ring, ...holes], centre, radiusM) {
   const isOnCircle = (vertex) =>
-    Math.abs(measureLengthM([centre, vertex]) - radiusM) <= CIRCLE_TOLERANCE_M;
+    Math.abs(measureSegmentM(centre, vertex) - radiusM) <= CIRCLE_TOLERANCE_M;
   return holes.length === 0 && ring.every(isOnCircle);
 }
 

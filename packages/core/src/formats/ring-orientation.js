@@ -45,6 +45,6 @@ export function orientRings(rings, outerDirection) {
       (index === 0) === (outerDirection === "clockwise");
     return computeSignedArea(path) < 0 === shouldBeClockwise
       ? path
-      : [...path].reverse();
+      : path.slice().reverse();
   });
 }

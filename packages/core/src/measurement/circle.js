@@ -2,11 +2,19 @@
 const MEAN_EARTH_RADIUS_M = 6_371_008.8;
 const DEGREES_PER_RADIAN = 180 / Math.PI;
 const SEGMENT_COUNT = 64;
+// Eight decimal places resolve about 1 mm, and keep exported text short.
+const VERTEX_SCALE = 1e8;
 
-const VERTEX_DIRECTIONS = Array.from({ length: SEGMENT_COUNT }, (_, index) => {
-  const bearingRad = (-2 * Math.PI * index) / SEGMENT_COUNT;
-  return { east: Math.sin(bearingRad), north: Math.cos(bearingRad) };
-});
+// From north to south. The eastern half of a circle mirrors the western.
+const WESTERN_DIRECTIONS = Array.from(
+  { length: SEGMENT_COUNT / 2 + 1 },
+  (_, index) => {
+    const angleRad = (2 * Math.PI * index) / SEGMENT_COUNT;
+    return { west: Math.sin(angleRad), north: Math.cos(angleRad) };
+  },
+);
+
+const roundDegrees = (value) => Math.round(value * VERTEX_SCALE) / VERTEX_SCALE;
 
 /**
  * Returns the 64-segment GeoJSON Polygon of a circle around a `[lon, lat]` centre, anticlockwise from
@@ -18,17 +26,20 @@ export function buildCirclePolygon([lon, lat], radiusM) {
   const sinRadius = Math.sin(radiusM / MEAN_EARTH_RADIUS_M);
   const cosRadius = Math.cos(radiusM / MEAN_EARTH_RADIUS_M);
 
-  const ring = VERTEX_DIRECTIONS.map(({ east, north }) => {
+  const ring = new Array(SEGMENT_COUNT + 1);
+  WESTERN_DIRECTIONS.forEach(({ west, north }, index) => {
     const latRad = Math.asin(sinLat * cosRadius + cosLat * sinRadius * north);
-    const lonOffsetRad = Math.atan2(
-      sinRadius * east,
+    const offsetRad = Math.atan2(
+      sinRadius * west,
       cosLat * cosRadius - sinLat * sinRadius * north,
     );
-    return [
-      lon + lonOffsetRad * DEGREES_PER_RADIAN,
-      latRad * DEGREES_PER_RADIAN,
-    ];
+    const vertexLat = roundDegrees(latRad * DEGREES_PER_RADIAN);
+    const offsetDeg = offsetRad * DEGREES_PER_RADIAN;
+
+    ring[index] = [roundDegrees(lon - offsetDeg), vertexLat];
+    ring[SEGMENT_COUNT - index] = [roundDegrees(lon + offsetDeg), vertexLat];
   });
-  ring.push(ring[0]);
+  // Beyond a pole the two ends would differ by 360°.
+  ring[SEGMENT_COUNT] = ring[0];
   return { type: "Polygon", coordinates: [ring] };
 }

@@ -17,6 +17,11 @@ export function measureDistanceM(from, to) {
   return distance([from.lon, from.lat], [to.lon, to.lat], IN_METRES);
 }
 
+/** Returns the great-circle distance between two `[lon, lat]` coordinates. */
+export function measureSegmentM(start, end) {
+  return distance(start, end, IN_METRES);
+}
+
 /** Returns the initial true bearing between two `{ lat, lon }` positions. */
 export function measureBearingDeg(from, to) {
   return normalizeBearingDeg(bearing([from.lon, from.lat], [to.lon, to.lat]));
@@ -38,7 +43,7 @@ export function computeDestination(origin, distanceM, bearingDeg) {
 export function measureLengthM(coordinates) {
   let lengthM = 0;
   for (let index = 1; index < coordinates.length; index++) {
-    lengthM += distance(coordinates[index - 1], coordinates[index], IN_METRES);
+    lengthM += measureSegmentM(coordinates[index - 1], coordinates[index]);
   }
   return lengthM;
 }

@@ -14,6 +14,7 @@ export {
   measureDistanceM,
   measureGeometry,
   measureLengthM,
+  measureSegmentM,
   normalizeBearingDeg,
 } from "./geodesy.js";
 export {

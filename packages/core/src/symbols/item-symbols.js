@@ -51,6 +51,7 @@ export function listItemBands(item) {
 
 /** Returns the Band that an item's `status` names, or undefined. */
 export function getItemBand(item) {
+  if (!item.status) return undefined;
   return listItemBands(item).find(({ status }) => status === item.status);
 }
 

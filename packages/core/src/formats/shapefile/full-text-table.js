@@ -36,7 +36,9 @@ export function createFullTextRestorer(csv) {
   }
 
   return function restoreFullText(record, row) {
-    for (const { field, text = "" } of entriesByRow.get(row) ?? []) {
+    if (!entriesByRow.has(row)) return;
+
+    for (const { field, text = "" } of entriesByRow.get(row)) {
       const value = record[field];
       if (typeof value !== "string" || !value.endsWith(ELLIPSIS)) continue;
 

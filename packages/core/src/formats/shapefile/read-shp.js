@@ -95,6 +95,9 @@ function readPaths(record) {
   const partCount = record.getUint32(PART_COUNT_OFFSET, true);
   const pointCount = record.getUint32(POINT_COUNT_OFFSET, true);
   const pointsOffset = PARTS_OFFSET + partCount * 4;
+  if (partCount === 1 && pointCount > 0)
+    return [readPoints(record, pointsOffset, pointCount)];
+
   const getPartStart = (index) =>
     index < partCount
       ? record.getUint32(PARTS_OFFSET + index * 4, true)

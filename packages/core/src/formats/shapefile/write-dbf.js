@@ -67,7 +67,11 @@ function encodeValues(texts) {
 }
 
 function buildColumn({ name, key = name, decimalCount = 0 }, records) {
-  const texts = records.map((record) => formatValue(record[key], decimalCount));
+  // Trailing empty cells need no work, and many columns have nothing else.
+  const lastIndex = records.findLastIndex((record) => record[key] !== null);
+  const texts = records
+    .slice(0, lastIndex + 1)
+    .map((record) => formatValue(record[key], decimalCount));
   const truncatedValues = [];
   let values = encodeValues(texts);
 
