@@ -41,11 +41,22 @@ function selectTestArguments() {
   );
 }
 
+/** Vite would compress the bundle again for every page, which costs far more than sending it over loopback. */
+function disableCompression(server) {
+  server.middlewares.use((request, _response, next) => {
+    delete request.headers["accept-encoding"];
+    next();
+  });
+}
+
 console.log("Building the preview");
 await runExpo("dev/preview", ["export", "--platform", "web", "--no-minify"]);
 const staticServer = await startStaticServer({
   root: PREVIEW_DIRECTORY,
   configFile: false,
+  plugins: [
+    { name: "no-compression", configurePreviewServer: disableCompression },
+  ],
   preview: { host: "127.0.0.1", port: 0 },
 });
 
