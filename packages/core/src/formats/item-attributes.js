@@ -9,6 +9,7 @@ import {
   SYMBOL_SETS,
 } from "../symbols/index.js";
 import { isValidPosition } from "../sync/index.js";
+import { formatTimestamp } from "./format-timestamp.js";
 
 const ITEM_TYPES = new Set(["point", "label", "line", "polygon", "circle"]);
 const HEX_COLOUR = /^#[\da-f]{6}$/i;
@@ -52,7 +53,7 @@ export function buildItemAttributes(item) {
     FeatureCategory:
       item.symbolSet === "NWCG" ? (getItemSymbol(item)?.name ?? null) : null,
     author: item.authorName ?? null,
-    updatedAt: item.updatedAt ? new Date(item.updatedAt).toISOString() : null,
+    updatedAt: item.updatedAt ? formatTimestamp(item.updatedAt) : null,
   };
 }
 

@@ -27,7 +27,8 @@ export function buildCirclePolygon([lon, lat], radiusM) {
   const cosRadius = Math.cos(radiusM / MEAN_EARTH_RADIUS_M);
 
   const ring = new Array(SEGMENT_COUNT + 1);
-  WESTERN_DIRECTIONS.forEach(({ west, north }, index) => {
+  for (let index = 0; index < WESTERN_DIRECTIONS.length; index++) {
+    const { west, north } = WESTERN_DIRECTIONS[index];
     const latRad = Math.asin(sinLat * cosRadius + cosLat * sinRadius * north);
     const offsetRad = Math.atan2(
       sinRadius * west,
@@ -38,7 +39,7 @@ export function buildCirclePolygon([lon, lat], radiusM) {
 
     ring[index] = [roundDegrees(lon - offsetDeg), vertexLat];
     ring[SEGMENT_COUNT - index] = [roundDegrees(lon + offsetDeg), vertexLat];
-  });
+  }
   // Beyond a pole the two ends would differ by 360°.
   ring[SEGMENT_COUNT] = ring[0];
   return { type: "Polygon", coordinates: [ring] };

@@ -67,8 +67,3 @@ export function matchTrackPoints({ type, geometry, trackSegments }) {
     return points;
   });
 }
-
-/** Formats a track point's time as ISO 8601 in UTC. */
-export function formatPointTime(point) {
-  return new Date(point.t).toISOString();
-}

@@ -1,11 +1,12 @@
 import { getItemStroke } from "../../symbols/index.js";
+import { formatTimestamp } from "../format-timestamp.js";
 import {
   buildExportGeometry,
   buildItemAttributes,
 } from "../item-attributes.js";
 import { orientRings, unwrapPath } from "../ring-orientation.js";
 import { encodeDocument } from "./encode-document.js";
-import { formatPointTime, matchTrackPoints } from "./vertex-times.js";
+import { matchTrackPoints } from "./vertex-times.js";
 
 function buildGeometry(item) {
   const { type, coordinates } = buildExportGeometry(item);
@@ -41,7 +42,7 @@ function formatFeature(item, index) {
   addStyle(properties, item, geometry.type);
 
   const times = matchTrackPoints(item)?.map((points) =>
-    points.map((point) => point && formatPointTime(point)),
+    points.map((point) => point && formatTimestamp(point.t)),
   );
   if (times) {
     properties.coordinateProperties = {

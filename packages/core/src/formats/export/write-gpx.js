@@ -1,5 +1,6 @@
 import { getItemStroke } from "../../symbols/index.js";
 import { listGeometryPaths } from "../../sync/index.js";
+import { formatTimestamp } from "../format-timestamp.js";
 import {
   buildExportGeometry,
   buildItemAttributes,
@@ -7,7 +8,7 @@ import {
 import { escapeMarkup } from "../xml/escape-markup.js";
 import { encodeDocument } from "./encode-document.js";
 import { formatDecimal } from "./format-decimal.js";
-import { formatPointTime, matchTrackPoints } from "./vertex-times.js";
+import { matchTrackPoints } from "./vertex-times.js";
 
 const FOOTER = "</gpx>\n";
 
@@ -27,7 +28,7 @@ function formatTimedPoint(point) {
   const elevation = Number.isFinite(point.alt)
     ? `<ele>${formatDecimal(point.alt)}</ele>`
     : "";
-  return `<trkpt ${formatPosition(point.lon, point.lat)}>${elevation}<time>${formatPointTime(point)}</time></trkpt>`;
+  return `<trkpt ${formatPosition(point.lon, point.lat)}>${elevation}<time>${formatTimestamp(point.t)}</time></trkpt>`;
 }
 
 function formatSegment(path, trackPoints) {

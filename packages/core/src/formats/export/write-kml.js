@@ -1,3 +1,4 @@
+import { formatTimestamp } from "../format-timestamp.js";
 import {
   buildExportGeometry,
   buildItemAttributes,
@@ -7,7 +8,7 @@ import { escapeMarkup } from "../xml/escape-markup.js";
 import { encodeDocument } from "./encode-document.js";
 import { formatDecimal } from "./format-decimal.js";
 import { buildKmlStyles } from "./kml-styles.js";
-import { formatPointTime, matchTrackPoints } from "./vertex-times.js";
+import { matchTrackPoints } from "./vertex-times.js";
 
 const STYLES_FRACTION = 0.1;
 
@@ -29,7 +30,9 @@ function formatLine(path) {
 }
 
 function formatTrack(points) {
-  const times = points.map((point) => `<when>${formatPointTime(point)}</when>`);
+  const times = points.map(
+    (point) => `<when>${formatTimestamp(point.t)}</when>`,
+  );
   const positions = points.map(
     ({ lon, lat, alt }) =>
       `<gx:coord>${[lon, lat, alt ?? 0].map(formatDecimal).join(" ")}</gx:coord>`,

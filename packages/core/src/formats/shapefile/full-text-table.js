@@ -1,19 +1,29 @@
 import Papa from "papaparse";
+import { MAX_BYTES_PER_CODE_UNIT } from "../chunk-encoder.js";
 
 /** A .dbf text field holds at most this many bytes. */
-export const MAX_FIELD_BYTES = 254;
+const MAX_FIELD_BYTES = 254;
 /** Follows a layer's name, to name the file that holds the values that its .dbf file cannot. */
 export const FULL_TEXT_SUFFIX = "-full-text.csv";
 
 const ELLIPSIS = "…";
 const ELLIPSIS_BYTES = 3;
 
-/** Cuts text between characters, so that it fits a field together with a closing ellipsis. */
-export function truncateFieldText(text) {
-  const field = new Uint8Array(MAX_FIELD_BYTES - ELLIPSIS_BYTES);
-  return (
-    text.slice(0, new TextEncoder().encodeInto(text, field).read) + ELLIPSIS
-  );
+const encoder = new TextEncoder();
+const fieldBuffer = new Uint8Array(MAX_FIELD_BYTES);
+
+const countFittingCodeUnits = (text, byteCount) =>
+  encoder.encodeInto(text, fieldBuffer.subarray(0, byteCount)).read;
+
+/** Returns `text` if it fits a field. Longer text is cut between characters and ends in an ellipsis. */
+export function fitFieldText(text) {
+  const isWithinLimit =
+    text.length * MAX_BYTES_PER_CODE_UNIT <= MAX_FIELD_BYTES ||
+    countFittingCodeUnits(text, MAX_FIELD_BYTES) === text.length;
+  if (isWithinLimit) return text;
+
+  const length = countFittingCodeUnits(text, MAX_FIELD_BYTES - ELLIPSIS_BYTES);
+  return text.slice(0, length) + ELLIPSIS;
 }
 
 /**

@@ -1,6 +1,8 @@
-import { normalizeEncoding, TextDecoder } from "@exodus/bytes/encoding.js";
+import { TextDecoder } from "@exodus/bytes/encoding.js";
 import { ImportError } from "../import/import-error.js";
+import { resolveDbfEncoding } from "./dbf-encoding.js";
 import {
+  BATCH_RECORD_COUNT,
   FIELD_DESCRIPTOR_BYTES,
   HEADER_BYTES,
   HEADER_TERMINATOR,
@@ -11,50 +13,11 @@ import {
 
 const FIELD_NAME_BYTES = 11;
 const DELETED_RECORD_FLAG = 0x2a;
+// GDAL fills a null number with asterisks.
+const NULL_NUMBER_MARK = 0x2a;
 const LANGUAGE_DRIVER_OFFSET = 29;
 const FOUR_SPACES = 0x20202020;
 const DATE_DIGITS = /^[1-9]\d{7}$/;
-
-const LANGUAGE_DRIVER_ENCODINGS = {
-  0x03: "windows-1252",
-  0x13: "shift_jis",
-  0x4d: "gbk",
-  0x4e: "euc-kr",
-  0x4f: "big5",
-  0x57: "windows-1252",
-  0x58: "windows-1252",
-  0x59: "windows-1252",
-  0x65: "ibm866",
-  0xc8: "windows-1250",
-  0xc9: "windows-1251",
-  0xca: "windows-1254",
-  0xcb: "windows-1253",
-};
-const CODE_PAGE_ENCODINGS = {
-  866: "ibm866",
-  932: "shift_jis",
-  936: "gbk",
-  949: "euc-kr",
-  950: "big5",
-  65001: "utf-8",
-};
-
-/**
- * ArcGIS writes a .cpg file as "UTF-8", "1252", "ANSI 1252", "OEM 866" or "88591". A code page with
- * no decoder, such as 850, is read as UTF-8, which keeps its ASCII and marks every other character.
- */
-function resolveEncoding(codePage, languageDriverId) {
-  const code = codePage.replace(/^(?:ANSI|OEM|CP) ?/i, "");
-  const label = code
-    .replace(/^(125\d|874)$/, "windows-$1")
-    .replace(/^(?:ISO ?)?8859-?(\d+)$/i, "iso-8859-$1");
-  const encoding = normalizeEncoding(
-    CODE_PAGE_ENCODINGS[Number(code)] ?? label,
-  );
-
-  if (encoding && encoding !== "replacement") return encoding;
-  return LANGUAGE_DRIVER_ENCODINGS[languageDriverId] ?? "utf-8";
-}
 
 function readFields(bytes, headerBytes, decoder) {
   const fields = [];
@@ -70,10 +33,12 @@ function readFields(bytes, headerBytes, decoder) {
     const [name] = decoder
       .decode(bytes.subarray(offset, offset + FIELD_NAME_BYTES))
       .split("\0");
+    const type = String.fromCharCode(bytes[offset + 11]);
     const widthBytes = bytes[offset + 16];
     fields.push({
       name: name.trim(),
-      type: String.fromCharCode(bytes[offset + 11]),
+      isNumeric: type === "N" || type === "F",
+      isDate: type === "D",
       recordOffset,
       widthBytes,
     });
@@ -82,12 +47,12 @@ function readFields(bytes, headerBytes, decoder) {
   return fields;
 }
 
-function parseValue(text, type) {
-  if (type === "N" || type === "F") {
+function parseValue(text, { isNumeric, isDate }) {
+  if (isNumeric) {
     const number = Number(text);
     return Number.isFinite(number) ? number : null;
   }
-  if (type !== "D") return text;
+  if (!isDate) return text;
   return DATE_DIGITS.test(text)
     ? `${text.slice(0, 4)}-${text.slice(4, 6)}-${text.slice(6)}`
     : null;
@@ -101,12 +66,70 @@ function findValueEnd(view, start, fieldEnd) {
   return end;
 }
 
+/** Copies a record's values to `target` from `targetOffset`, each followed by 0, and returns where they end. */
+function copyValues({ bytes, view, fields }, offset, target, targetOffset) {
+  let length = targetOffset;
+
+  for (let index = 0; index < fields.length; index++) {
+    const { recordOffset, widthBytes, isNumeric } = fields[index];
+    let start = offset + recordOffset;
+    const isNull = isNumeric && bytes[start] === NULL_NUMBER_MARK;
+    const end = isNull ? start : findValueEnd(view, start, start + widthBytes);
+
+    while (start < end && bytes[start] !== 0) target[length++] = bytes[start++];
+    target[length++] = 0;
+  }
+  return length;
+}
+
+/** Decodes the values of the records from `start` to `end`, record by record. */
+function decodeValues(table, start, end) {
+  const { recordBytes, valueBuffer, decoder } = table;
+  let length = 0;
+  for (let offset = start; offset < end; offset += recordBytes)
+    length = copyValues(table, offset, valueBuffer, length);
+
+  return decoder.decode(valueBuffer.subarray(0, length)).split(VALUE_SEPARATOR);
+}
+
+function buildRecord({ fields, emptyRecord }, texts, firstIndex) {
+  const record = { ...emptyRecord };
+  for (let index = 0; index < fields.length; index++) {
+    const text = texts[firstIndex + index];
+    if (text) record[fields[index].name] = parseValue(text, fields[index]);
+  }
+  return record;
+}
+
+async function readRecords(table, task) {
+  const { bytes, headerBytes, recordBytes, recordCount, fields } = table;
+  const records = [];
+
+  while (records.length < recordCount) {
+    const count = Math.min(BATCH_RECORD_COUNT, recordCount - records.length);
+    const start = headerBytes + records.length * recordBytes;
+    const texts = decodeValues(table, start, start + count * recordBytes);
+
+    for (let index = 0; index < count; index++) {
+      const isDeleted =
+        bytes[start + index * recordBytes] === DELETED_RECORD_FLAG;
+      records.push(
+        isDeleted ? null : buildRecord(table, texts, index * fields.length),
+      );
+    }
+    if (task.isYieldDue())
+      await task.reportProgress(records.length / recordCount);
+  }
+  return records;
+}
+
 /**
  * Opens a dBASE table.
  *
  * @param {Uint8Array} bytes
  * @param {string} codePage The content of the .cpg file, or "".
- * @returns {{ recordCount: number, readRecord: (index: number) => object | null }} A deleted record is null.
+ * @returns {{ recordCount: number, readRecords: (task: object) => Promise<(object | null)[]> }} A deleted
+ *   record is null.
  */
 export function openDbf(bytes, codePage) {
   const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
@@ -123,48 +146,29 @@ export function openDbf(bytes, codePage) {
     throw truncationError;
 
   const decoder = new TextDecoder(
-    resolveEncoding(codePage, bytes[LANGUAGE_DRIVER_OFFSET]),
+    resolveDbfEncoding(codePage, bytes[LANGUAGE_DRIVER_OFFSET]),
+    { ignoreBOM: true },
   );
   const fields = readFields(bytes, headerBytes, decoder);
-  const emptyRecord = Object.fromEntries(
-    fields.map(({ name }) => [name, null]),
-  );
-  const valueBytes = new Uint8Array(recordBytes + fields.length);
-  if (
-    fields.some((field) => field.recordOffset + field.widthBytes > recordBytes)
-  )
+  const fieldBytes = fields.reduce((sum, field) => sum + field.widthBytes, 0);
+  if (RECORD_FLAG_BYTES + fieldBytes > recordBytes)
     throw new ImportError(
       "damaged",
       `.dbf fields exceed the record length of ${recordBytes} bytes`,
     );
 
-  /** Decodes a record's values in one call, which is several times faster than a call for each. */
-  function readTexts(offset) {
-    let length = 0;
-    for (let index = 0; index < fields.length; index++) {
-      let start = offset + fields[index].recordOffset;
-      const end = findValueEnd(view, start, start + fields[index].widthBytes);
-      while (start < end && bytes[start] !== 0)
-        valueBytes[length++] = bytes[start++];
-      valueBytes[length++] = 0;
-    }
-    return decoder
-      .decode(valueBytes.subarray(0, length))
-      .split(VALUE_SEPARATOR);
-  }
-
-  function readRecord(recordIndex) {
-    const offset = headerBytes + recordIndex * recordBytes;
-    if (bytes[offset] === DELETED_RECORD_FLAG) return null;
-
-    const texts = readTexts(offset);
-    const record = { ...emptyRecord };
-    for (let index = 0; index < fields.length; index++) {
-      const { name, type } = fields[index];
-      if (texts[index]) record[name] = parseValue(texts[index], type);
-    }
-    return record;
-  }
-
-  return { recordCount, readRecord };
+  const table = {
+    bytes,
+    view,
+    headerBytes,
+    recordBytes,
+    recordCount,
+    fields,
+    decoder,
+    emptyRecord: Object.fromEntries(fields.map(({ name }) => [name, null])),
+    valueBuffer: new Uint8Array(
+      BATCH_RECORD_COUNT * (fieldBytes + fields.length),
+    ),
+  };
+  return { recordCount, readRecords: (task) => readRecords(table, task) };
 }

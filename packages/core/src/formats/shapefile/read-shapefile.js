@@ -23,15 +23,19 @@ async function readLayerFiles(archive, shpPath, task) {
     return bytes ? legacyHookDecode(bytes).trim() : "";
   }
 
+  // Small files first: V8 then optimises the checksum having seen all of its code, and only once.
+  const wkt = await readText(".prj");
+  const codePage = await readText(".cpg");
+  const shxBytes = await readBytes(".shx");
   const records = listShapeRecords(
     await archive.readEntry(shpPath, task),
-    await readBytes(".shx"),
+    shxBytes,
   );
   const dbfBytes = await readBytes(".dbf");
   return {
-    wkt: await readText(".prj"),
+    wkt,
     fullTextCsv: await readText(FULL_TEXT_SUFFIX),
-    table: dbfBytes && openDbf(dbfBytes, await readText(".cpg")),
+    table: dbfBytes && openDbf(dbfBytes, codePage),
     records,
   };
 }
@@ -67,11 +71,12 @@ export async function readShapefile(archive, shpPath, { layerName, task }) {
     );
   }
 
+  const tableRecords = await table?.readRecords(task.createSubtask(0, 0.3));
   const restoreFullText = createFullTextRestorer(fullTextCsv);
   const features = [];
 
-  await task.createSubtask(0, 0.5).forEach(records, (record, index) => {
-    const attributes = table ? table.readRecord(index) : {};
+  await task.createSubtask(0.3, 0.5).forEach(records, (record, index) => {
+    const attributes = tableRecords ? tableRecords[index] : {};
     if (!attributes) return;
 
     restoreFullText(attributes, index + 1);

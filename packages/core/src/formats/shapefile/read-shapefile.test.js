@@ -106,6 +106,32 @@ test("decodes text in the code page of the .cpg file", async () => {
   assert.equal(items[0].name, "Café");
 });
 
+test("a .cpg file that names UTF-16 does not move values between records", async () => {
+  const files = await buildLayerFiles([{ name: "A" }, { name: "B" }]);
+
+  const { items } = await importArchive({ ...files, "points.cpg": "UTF-16" });
+
+  assert.deepEqual(
+    items.map((item) => item.name),
+    ["A", "B"],
+  );
+});
+
+test("leaves out a record that is marked as deleted", async () => {
+  const files = await buildLayerFiles(
+    Array.from({ length: 103 }, (_, index) => ({ name: `Hut ${index}` })),
+  );
+  const dbf = Buffer.from(files["points.dbf"]);
+  dbf.write("*", dbf.indexOf(" Hut 101"));
+
+  const { items } = await importArchive({ ...files, "points.dbf": dbf });
+
+  assert.deepEqual(
+    items.slice(99).map((item) => item.name),
+    ["Hut 99", "Hut 100", "Hut 102"],
+  );
+});
+
 test("explains that a single file of a Shapefile must be zipped", () =>
   assert.rejects(importText("x", "roads.DBF"), { code: "unzipped_shapefile" }));
 

@@ -1,36 +1,37 @@
 import { listGeometryPaths } from "../../sync/index.js";
+import { concatenateBytes } from "../concatenate-bytes.js";
 import { writeCsv } from "../export/write-csv.js";
 import {
   buildExportGeometry,
   buildItemAttributes,
 } from "../item-attributes.js";
 import { orientRings, unwrapPath } from "../ring-orientation.js";
-import { writeZip } from "../zip/write-zip.js";
+import { createZipWriter } from "../zip/write-zip.js";
 import { FULL_TEXT_SUFFIX } from "./full-text-table.js";
 import { SHAPE_TYPES } from "./shp-layout.js";
-import { writeDbf } from "./write-dbf.js";
-import { writeShp } from "./write-shp.js";
+import { createDbfWriter } from "./write-dbf.js";
+import { createShpWriter } from "./write-shp.js";
 
 const WGS84_WKT =
   'GEOGCS["GCS_WGS_1984",DATUM["D_WGS_1984",SPHEROID["WGS_1984",6378137.0,298.257223563]],PRIMEM["Greenwich",0.0],UNIT["Degree",0.0174532925199433]]';
-const LAYERS_FRACTION = 0.6;
+const LAYERS_FRACTION = 0.5;
 
 const LAYERS = [
   {
     name: "points",
-    itemTypes: ["point", "label"],
+    geometryTypes: ["Point"],
     shapeType: SHAPE_TYPES.point,
     preparePaths: (paths) => paths,
   },
   {
     name: "lines",
-    itemTypes: ["line"],
+    geometryTypes: ["LineString", "MultiLineString"],
     shapeType: SHAPE_TYPES.polyline,
     preparePaths: (paths) => paths.map((path) => unwrapPath(path)),
   },
   {
     name: "polygons",
-    itemTypes: ["polygon", "circle"],
+    geometryTypes: ["Polygon"],
     shapeType: SHAPE_TYPES.polygon,
     preparePaths: (rings) => orientRings(rings, "clockwise"),
   },
@@ -55,39 +56,62 @@ const FIELDS = [
   { name: "updatedAt" },
 ];
 
-async function writeLayer({ name, shapeType, preparePaths, items }, task) {
-  const shapes = [];
-  const records = [];
-  await task.createSubtask(0, 0.4).forEach(items, (item) => {
-    shapes.push(preparePaths(listGeometryPaths(buildExportGeometry(item))));
-    records.push(buildItemAttributes(item));
+function createLayer({ name, geometryTypes, shapeType, preparePaths }) {
+  return {
+    name,
+    geometryTypes,
+    preparePaths,
+    shpWriter: createShpWriter(shapeType),
+    dbfWriter: createDbfWriter(FIELDS),
+    itemCount: 0,
+  };
+}
+
+/** Adds each item to its layer, and returns the layers in use. An empty map has all of them. */
+async function buildLayers(items, task) {
+  const layers = LAYERS.map(createLayer);
+  const layersByGeometryType = new Map(
+    layers.flatMap((layer) => layer.geometryTypes.map((type) => [type, layer])),
+  );
+
+  await task.forEach(items, (item) => {
+    const geometry = buildExportGeometry(item);
+    const layer = layersByGeometryType.get(geometry.type);
+    layer.shpWriter.addShape(layer.preparePaths(listGeometryPaths(geometry)));
+    layer.dbfWriter.addRecord(buildItemAttributes(item));
+    layer.itemCount++;
   });
+  return layers.filter((layer) => layer.itemCount > 0 || items.length === 0);
+}
 
-  const { shp, shx } = await writeShp(
-    shapeType,
-    shapes,
-    task.createSubtask(0.4, 0.6),
-  );
-  const { dbf, truncatedValues } = await writeDbf(
-    FIELDS,
-    records,
-    task.createSubtask(0.6, 1),
-  );
+/** Adds a layer's files to the archive, and returns the number of values that were truncated. */
+async function writeLayer({ name, shpWriter, dbfWriter }, zipWriter, task) {
+  const addFile = (
+    suffix,
+    content,
+    startFraction,
+    endFraction = startFraction,
+  ) =>
+    zipWriter.addEntry(
+      { path: name + suffix, content },
+      task.createSubtask(startFraction, endFraction),
+    );
 
-  const entries = [
-    { path: `${name}.shp`, content: shp },
-    { path: `${name}.shx`, content: shx },
-    { path: `${name}.dbf`, content: dbf },
-    { path: `${name}.prj`, content: WGS84_WKT },
-    { path: `${name}.cpg`, content: "UTF-8" },
-  ];
+  // Small files first: V8 then optimises the checksum having seen all of its code, and only once.
+  await addFile(".prj", WGS84_WKT, 0);
+  await addFile(".cpg", "UTF-8", 0);
+
+  const { shp, shx } = shpWriter.close();
+  await addFile(".shp", shp, 0, 0.5);
+  await addFile(".shx", shx, 0.5);
+
+  const { dbf, truncatedValues } = await dbfWriter.close(
+    task.createSubtask(0.5, 0.6),
+  );
+  await addFile(".dbf", dbf, 0.6, 1);
   if (truncatedValues.length > 0)
-    entries.push({
-      path: name + FULL_TEXT_SUFFIX,
-      content: writeCsv(truncatedValues),
-    });
-
-  return { entries, truncatedCount: truncatedValues.length };
+    await addFile(FULL_TEXT_SUFFIX, writeCsv(truncatedValues), 1);
+  return truncatedValues.length;
 }
 
 /**
@@ -95,30 +119,27 @@ async function writeLayer({ name, shapeType, preparePaths, items }, task) {
  * field is kept in full in a CSV file beside its layer, and reported in `warnings`.
  */
 export async function writeShapefile({ items, task }) {
-  const allLayers = LAYERS.map((layer) => ({
-    ...layer,
-    items: items.filter((item) => layer.itemTypes.includes(item.type)),
-  }));
-  const layers =
-    items.length === 0
-      ? allLayers
-      : allLayers.filter((layer) => layer.items.length > 0);
-  const layerFraction = LAYERS_FRACTION / layers.length;
+  const layers = await buildLayers(
+    items,
+    task.createSubtask(0, LAYERS_FRACTION),
+  );
 
-  const entries = [];
+  const chunks = [];
+  // Compressing would make the export five times slower on a phone, mostly on doubles that hardly shrink.
+  const zipWriter = createZipWriter((chunk) => chunks.push(chunk));
+  const zipTask = task.createSubtask(LAYERS_FRACTION, 1);
   let count = 0;
   for (const [index, layer] of layers.entries()) {
-    const result = await writeLayer(
-      layer,
-      task.createSubtask(index * layerFraction, (index + 1) * layerFraction),
+    const layerTask = zipTask.createSubtask(
+      index / layers.length,
+      (index + 1) / layers.length,
     );
-    entries.push(...result.entries);
-    count += result.truncatedCount;
+    count += await writeLayer(layer, zipWriter, layerTask);
   }
+  zipWriter.close();
 
   return {
-    // Compressing would make the export five times slower on a phone, mostly on doubles that hardly shrink.
-    bytes: await writeZip(entries, task.createSubtask(LAYERS_FRACTION, 1)),
+    bytes: concatenateBytes(chunks),
     warnings: count > 0 ? [{ code: "long_text", count }] : [],
   };
 }

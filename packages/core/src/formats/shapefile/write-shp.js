@@ -1,3 +1,4 @@
+import { countBytes } from "../concatenate-bytes.js";
 import {
   FILE_CODE,
   FILE_HEADER_BYTES,
@@ -12,6 +13,7 @@ import {
 
 const SHAPE_TYPE_BYTES = 4;
 const FILE_BOX_OFFSET = 36;
+const CHUNK_BYTES = 250_000;
 
 const createEmptyBox = () => [Infinity, Infinity, -Infinity, -Infinity];
 const countPoints = (paths) =>
@@ -49,15 +51,9 @@ function measureContentBytes(shapeType, paths) {
   return PARTS_OFFSET + paths.length * 4 + countPoints(paths) * POINT_BYTES;
 }
 
-/** Writes a record's content and returns its bounding box. */
-function writeContent(view, offset, shapeType, paths) {
+/** Writes the content of a PolyLine or Polygon record after its type, and returns its bounding box. */
+function writeParts(view, offset, paths) {
   const box = createEmptyBox();
-  view.setInt32(offset, shapeType, true);
-  if (shapeType === SHAPE_TYPES.point) {
-    writePoints(view, offset + SHAPE_TYPE_BYTES, paths[0], box);
-    return box;
-  }
-
   const pointsOffset = offset + PARTS_OFFSET + paths.length * 4;
   let pointCount = 0;
   for (let index = 0; index < paths.length; index++) {
@@ -77,51 +73,89 @@ function writeContent(view, offset, shapeType, paths) {
   return box;
 }
 
-function writeFileHeader(view, shapeType, box) {
+/** Writes a record's content, and extends `layerBox` around it. */
+function writeContent(view, offset, shapeType, paths, layerBox) {
+  view.setInt32(offset, shapeType, true);
+  if (shapeType === SHAPE_TYPES.point)
+    writePoints(view, offset + SHAPE_TYPE_BYTES, paths[0], layerBox);
+  else extendBox(layerBox, writeParts(view, offset, paths));
+}
+
+function buildFileHeader(shapeType, box, fileBytes) {
+  const view = new DataView(new ArrayBuffer(FILE_HEADER_BYTES));
   view.setInt32(0, FILE_CODE);
-  view.setInt32(24, view.byteLength / 2);
+  view.setInt32(24, fileBytes / 2);
   view.setInt32(28, FILE_VERSION, true);
   view.setInt32(32, shapeType, true);
   if (Number.isFinite(box[0])) writeBox(view, FILE_BOX_OFFSET, box);
+  return new Uint8Array(view.buffer);
+}
+
+function buildIndex(contentSizes) {
+  const view = new DataView(
+    new ArrayBuffer(contentSizes.length * RECORD_HEADER_BYTES),
+  );
+  let offset = FILE_HEADER_BYTES;
+
+  contentSizes.forEach((contentBytes, index) => {
+    view.setInt32(index * RECORD_HEADER_BYTES, offset / 2);
+    view.setInt32(index * RECORD_HEADER_BYTES + 4, contentBytes / 2);
+    offset += RECORD_HEADER_BYTES + contentBytes;
+  });
+  return new Uint8Array(view.buffer);
 }
 
 /**
- * Writes a layer's geometry and its index. Lengths and offsets are big-endian counts of 16-bit words.
+ * Creates a writer of a layer's geometry and its index. Their lengths and offsets are big-endian
+ * counts of 16-bit words.
  *
  * @param {number} shapeType
- * @param {number[][][][]} shapes The paths of each record. A point is one path of one vertex.
- * @returns {Promise<{ shp: Uint8Array, shx: Uint8Array }>}
  */
-export async function writeShp(shapeType, shapes, task) {
-  const contentSizes = shapes.map((paths) =>
-    measureContentBytes(shapeType, paths),
-  );
-  const indexBytes = FILE_HEADER_BYTES + shapes.length * RECORD_HEADER_BYTES;
-  const shp = new DataView(
-    new ArrayBuffer(contentSizes.reduce((sum, size) => sum + size, indexBytes)),
-  );
-  const shx = new DataView(new ArrayBuffer(indexBytes));
+export function createShpWriter(shapeType) {
   const layerBox = createEmptyBox();
-  let offset = FILE_HEADER_BYTES;
+  const contentSizes = [];
+  const chunks = [];
+  let view = new DataView(new ArrayBuffer(0));
+  let offset = 0;
 
-  await task.forEach(shapes, (paths, index) => {
-    const indexOffset = FILE_HEADER_BYTES + index * RECORD_HEADER_BYTES;
-    shx.setInt32(indexOffset, offset / 2);
-    shx.setInt32(indexOffset + 4, contentSizes[index] / 2);
-    shp.setInt32(offset, index + 1);
-    shp.setInt32(offset + 4, contentSizes[index] / 2);
+  const flushChunk = () => chunks.push(new Uint8Array(view.buffer, 0, offset));
 
-    const box = writeContent(
-      shp,
+  /** @param {number[][][]} paths A point is one path of one vertex. */
+  function addShape(paths) {
+    const contentBytes = measureContentBytes(shapeType, paths);
+    const recordBytes = RECORD_HEADER_BYTES + contentBytes;
+    if (offset + recordBytes > view.byteLength) {
+      flushChunk();
+      view = new DataView(new ArrayBuffer(Math.max(recordBytes, CHUNK_BYTES)));
+      offset = 0;
+    }
+
+    contentSizes.push(contentBytes);
+    view.setInt32(offset, contentSizes.length);
+    view.setInt32(offset + 4, contentBytes / 2);
+    writeContent(
+      view,
       offset + RECORD_HEADER_BYTES,
       shapeType,
       paths,
+      layerBox,
     );
-    extendBox(layerBox, box);
-    offset += RECORD_HEADER_BYTES + contentSizes[index];
-  });
+    offset += recordBytes;
+  }
 
-  writeFileHeader(shp, shapeType, layerBox);
-  writeFileHeader(shx, shapeType, layerBox);
-  return { shp: new Uint8Array(shp.buffer), shx: new Uint8Array(shx.buffer) };
+  function prependHeader(bodyChunks) {
+    const fileBytes = FILE_HEADER_BYTES + countBytes(bodyChunks);
+    return [buildFileHeader(shapeType, layerBox, fileBytes), ...bodyChunks];
+  }
+
+  /** @returns {{ shp: Uint8Array[], shx: Uint8Array[] }} The chunks of each file. */
+  function close() {
+    flushChunk();
+    return {
+      shp: prependHeader(chunks),
+      shx: prependHeader([buildIndex(contentSizes)]),
+    };
+  }
+
+  return { addShape, close };
 }

@@ -3,9 +3,10 @@ import { test } from "node:test";
 import fc from "fast-check";
 import { strFromU8, strToU8, unzipSync, zipSync } from "fflate";
 import { createTask } from "../../tasks/index.js";
+import { concatenateBytes } from "../concatenate-bytes.js";
 import { listZipEntries } from "./list-zip-entries.js";
 import { readZipEntry } from "./read-zip-entry.js";
-import { writeZip } from "./write-zip.js";
+import { createZipWriter } from "./write-zip.js";
 
 const TEXT = "150.35,-33.65 150.36,-33.66";
 
@@ -20,6 +21,14 @@ function buildArchive(options) {
 
 const buildContent = (length) =>
   Uint8Array.from({ length }, (_, index) => (index * index) >> 7);
+
+async function writeArchive(content) {
+  const chunks = [];
+  const writer = createZipWriter((chunk) => chunks.push(chunk));
+  await writer.addEntry({ path: "a", content }, createTask());
+  writer.close();
+  return concatenateBytes(chunks);
+}
 
 test("reads what another library writes, at any size and level", () =>
   fc.assert(
@@ -37,11 +46,19 @@ for (const length of [0, 65_535, 65_536, 200_000]) {
   test(`another library reads an entry of ${length} bytes`, async () => {
     const content = buildContent(length);
 
-    const bytes = await writeZip([{ path: "a", content }], createTask());
+    const bytes = await writeArchive(content);
 
     assert.deepEqual(unzipSync(bytes).a, content);
   });
 }
+
+test("an entry written from chunks has the checksum of their concatenation", async () => {
+  const chunks = [100, 0, 70_000, 1].map(buildContent);
+
+  const result = await readFirstEntry(await writeArchive(chunks));
+
+  assert.deepEqual(result, concatenateBytes(chunks));
+});
 
 test("refuses an entry with one changed digit", async () => {
   const { bytes } = buildArchive({ level: 0 });
