@@ -1,6 +1,5 @@
 const MS_PER_SECOND = 1000;
 const MS_PER_MINUTE = 60_000;
-const MS_PER_HOUR = 3_600_000;
 const MS_PER_DAY = 86_400_000;
 const TIME_OF_DAY_LENGTH = "00:00:00.000Z".length;
 
@@ -10,8 +9,10 @@ const listFieldTexts = (length, digitCount, suffix) =>
     (_, value) => `${value}`.padStart(digitCount, "0") + suffix,
   );
 
-const HOUR_TEXTS = listFieldTexts(24, 2, ":");
 const MINUTE_TEXTS = listFieldTexts(60, 2, ":");
+const MINUTE_OF_DAY_TEXTS = listFieldTexts(24, 2, ":").flatMap((hourText) =>
+  MINUTE_TEXTS.map((minuteText) => hourText + minuteText),
+);
 const SECOND_TEXTS = listFieldTexts(60, 2, ".");
 const MILLISECOND_TEXTS = listFieldTexts(1000, 3, "Z");
 
@@ -26,19 +27,19 @@ function formatDate(dayIndex) {
 }
 
 /**
- * Returns the same text as `new Date(time).toISOString()` in a third of the time: the many times in
+ * Returns the same text as `new Date(time).toISOString()`, several times faster: the many times in
  * a file fall on few days, and each day's date is formatted once.
+ *
+ * @param {number | string} time
  */
 export function formatTimestamp(time) {
-  const timeMs = new Date(time).getTime();
+  const timeMs = Number.isInteger(time) ? time : new Date(time).getTime();
   const dayIndex = Math.floor(timeMs / MS_PER_DAY);
   const dayMs = timeMs - dayIndex * MS_PER_DAY;
 
   const clockText =
-    HOUR_TEXTS[Math.floor(dayMs / MS_PER_HOUR)] +
-    MINUTE_TEXTS[Math.floor(dayMs / MS_PER_MINUTE) % 60] +
+    MINUTE_OF_DAY_TEXTS[Math.floor(dayMs / MS_PER_MINUTE)] +
     SECOND_TEXTS[Math.floor(dayMs / MS_PER_SECOND) % 60];
-  return (
-    formatDate(dayIndex) + clockText + MILLISECOND_TEXTS[dayMs % MS_PER_SECOND]
-  );
+  const fractionText = MILLISECOND_TEXTS[dayMs % MS_PER_SECOND];
+  return formatDate(dayIndex) + clockText + fractionText;
 }

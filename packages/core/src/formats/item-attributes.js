@@ -22,14 +22,17 @@ const MAX_RADIUS_M = 20_000_000;
 const matchText = (value, pattern) =>
   typeof value === "string" && pattern.test(value) ? value : null;
 
+function wrapRing(ring) {
+  for (let index = 0; index < ring.length; index++)
+    ring[index][0] = wrapLongitude(ring[index][0]);
+}
+
 /** Returns the geometry that files hold for an item: a circle becomes a 64-segment polygon. */
 export function buildExportGeometry(item) {
   if (item.type !== "circle") return item.geometry;
 
   const polygon = buildCirclePolygon(item.geometry.coordinates, item.radiusM);
-  polygon.coordinates[0].forEach((vertex) => {
-    vertex[0] = wrapLongitude(vertex[0]);
-  });
+  wrapRing(polygon.coordinates[0]);
   return polygon;
 }
 

@@ -65,15 +65,24 @@ export function formatStatus(status) {
   return status[0].toUpperCase() + status.slice(1).replaceAll("-", " ");
 }
 
+const descriptionsBySymbol = new Map();
+
+/** Caches each description, because an export asks for the same few thousands of times. */
+function describeSymbolStatus(symbol, status) {
+  if (!descriptionsBySymbol.has(symbol)) descriptionsBySymbol.set(symbol, {});
+
+  const descriptions = descriptionsBySymbol.get(symbol);
+  descriptions[status] ??= `${symbol.name} (${status.replaceAll("-", " ")})`;
+  return descriptions[status];
+}
+
 /** Names an item's symbol and status: "Fire Edge (active)", or "Line" for a plain line. */
 export function describeItemSymbol(item) {
   const symbol = getItemSymbol(item);
   if (!symbol) return PLAIN_NAMES_BY_ITEM_TYPE[item.type];
 
   const status = getItemStatus(item) ?? getItemBand(item)?.status;
-  return status
-    ? `${symbol.name} (${status.replaceAll("-", " ")})`
-    : symbol.name;
+  return status ? describeSymbolStatus(symbol, status) : symbol.name;
 }
 
 /** Returns an item's name, or its symbol's if it has none, as an imported item may. */

@@ -2,7 +2,7 @@ import { RECORD_FLAG_BYTES, SPACE, VALUE_SEPARATOR } from "./dbf-layout.js";
 import { fitFieldText } from "./full-text-table.js";
 
 /**
- * @typedef {{ name: string, key: string, decimalCount: number, widthBytes: number }} Column
+ * @typedef {{ name: string, decimalCount: number, widthBytes: number }} Column
  *
  * @typedef {object} Batch Records that are encoded, but not yet padded to their columns' final widths.
  * @property {Uint8Array} bytes Each value that is not empty, followed by `VALUE_SEPARATOR`.
@@ -19,24 +19,32 @@ function formatValue(value, decimalCount) {
 
 /** Returns the text of each cell that is not empty, and the size of every cell in UTF-16 code units. */
 function formatCells(records, columns) {
-  const texts = [];
   const sizes = new Uint8Array(records.length * columns.length);
+  const texts = new Array(sizes.length);
   const truncatedValues = [];
+  let textCount = 0;
 
   for (let recordIndex = 0; recordIndex < records.length; recordIndex++) {
-    for (let columnIndex = 0; columnIndex < columns.length; columnIndex++) {
-      const { name, key, decimalCount } = columns[columnIndex];
-      const value = records[recordIndex][key];
-      if (value === null) continue;
+    const record = records[recordIndex];
+    let columnIndex = -1;
 
-      const text = formatValue(value, decimalCount);
+    // `for...in` reads a property faster than a lookup by its column's key.
+    for (const key in record) {
+      columnIndex++;
+      if (record[key] === null) continue;
+
+      const { name, decimalCount } = columns[columnIndex];
+      const text = formatValue(record[key], decimalCount);
       const cellText = fitFieldText(text);
       if (cellText !== text)
         truncatedValues.push({ recordIndex, field: name, text });
-      if (cellText !== "") texts.push(cellText);
+      if (cellText !== "") texts[textCount++] = cellText;
       sizes[recordIndex * columns.length + columnIndex] = cellText.length;
     }
   }
+
+  // One more element, which is unset, puts a separator after the last value.
+  texts.length = textCount + 1;
   return { texts, sizes, truncatedValues };
 }
 
@@ -57,15 +65,13 @@ function measureCells(bytes, sizes, columns) {
 /**
  * Encodes `records`, and widens `columns` to fit them.
  *
- * @param {object[]} records Null is an empty value.
+ * @param {object[]} records Each has one property for each column, in order.
  * @param {Column[]} columns
  * @param {(text: string) => Uint8Array} encodeChunk
  * @returns {Batch}
  */
 export function encodeBatch(records, columns, encodeChunk) {
   const { texts, sizes, truncatedValues } = formatCells(records, columns);
-  // The empty text puts a separator after the last value.
-  texts.push("");
   const bytes = encodeChunk(texts.join(VALUE_SEPARATOR));
 
   measureCells(bytes, sizes, columns);

@@ -51,13 +51,11 @@ function listTruncatedValues(batches) {
 /**
  * Creates a writer of a dBASE III table in UTF-8. Each column is as wide as its longest value.
  *
- * @param {{ name: string, key?: string, decimalCount?: number }[]} fields A field with `decimalCount`
- *   is numeric. `key` is the record's property, when it differs from `name`.
+ * @param {{ name: string, decimalCount?: number }[]} fields A field with `decimalCount` is numeric.
  */
 export function createDbfWriter(fields) {
-  const columns = fields.map(({ name, key = name, decimalCount = 0 }) => ({
+  const columns = fields.map(({ name, decimalCount = 0 }) => ({
     name,
-    key,
     decimalCount,
     widthBytes: decimalCount + 2,
   }));
@@ -70,7 +68,7 @@ export function createDbfWriter(fields) {
     batches.push(encodeBatch(pendingRecords.splice(0), columns, encodeChunk));
   }
 
-  /** @param {object} record Null is an empty value. */
+  /** @param {object} record One property for each field, in order. Null is an empty value. */
   function addRecord(record) {
     recordCount++;
     pendingRecords.push(record);

@@ -38,23 +38,17 @@ const LAYERS = [
 ];
 
 // A field name has at most ten characters.
-const FIELDS = [
-  { name: "name" },
-  { name: "notes" },
-  { name: "type" },
-  { name: "symbolName" },
-  { name: "symbolSet" },
-  { name: "symbolCode" },
-  { name: "status" },
-  { name: "colour" },
-  { name: "rotation", key: "rotationDeg", decimalCount: 2 },
-  { name: "radiusM", decimalCount: 3 },
-  { name: "centreLon", decimalCount: 10 },
-  { name: "centreLat", decimalCount: 10 },
-  { name: "FeatureCat", key: "FeatureCategory" },
-  { name: "author" },
-  { name: "updatedAt" },
-];
+const FIELD_OPTIONS = {
+  rotationDeg: { name: "rotation", decimalCount: 2 },
+  radiusM: { decimalCount: 3 },
+  centreLon: { decimalCount: 10 },
+  centreLat: { decimalCount: 10 },
+  FeatureCategory: { name: "FeatureCat" },
+};
+const FIELDS = Object.keys(buildItemAttributes({})).map((key) => ({
+  name: key,
+  ...FIELD_OPTIONS[key],
+}));
 
 function createLayer({ name, geometryTypes, shapeType, preparePaths }) {
   return {
@@ -102,12 +96,12 @@ async function writeLayer({ name, shpWriter, dbfWriter }, zipWriter, task) {
   await addFile(".cpg", "UTF-8", 0);
 
   const { shp, shx } = shpWriter.close();
-  await addFile(".shp", shp, 0, 0.5);
-  await addFile(".shx", shx, 0.5);
+  await addFile(".shx", shx, 0);
 
   const { dbf, truncatedValues } = await dbfWriter.close(
-    task.createSubtask(0.5, 0.6),
+    task.createSubtask(0, 0.1),
   );
+  await addFile(".shp", shp, 0.1, 0.6);
   await addFile(".dbf", dbf, 0.6, 1);
   if (truncatedValues.length > 0)
     await addFile(FULL_TEXT_SUFFIX, writeCsv(truncatedValues), 1);

@@ -16,8 +16,6 @@ const FILE_BOX_OFFSET = 36;
 const CHUNK_BYTES = 250_000;
 
 const createEmptyBox = () => [Infinity, Infinity, -Infinity, -Infinity];
-const countPoints = (paths) =>
-  paths.reduce((count, path) => count + path.length, 0);
 
 function extendBox(box, other) {
   box[0] = Math.min(box[0], other[0]);
@@ -48,7 +46,11 @@ function writePoints(view, offset, path, box) {
 
 function measureContentBytes(shapeType, paths) {
   if (shapeType === SHAPE_TYPES.point) return SHAPE_TYPE_BYTES + POINT_BYTES;
-  return PARTS_OFFSET + paths.length * 4 + countPoints(paths) * POINT_BYTES;
+
+  let byteCount = PARTS_OFFSET;
+  for (let index = 0; index < paths.length; index++)
+    byteCount += 4 + paths[index].length * POINT_BYTES;
+  return byteCount;
 }
 
 /** Writes the content of a PolyLine or Polygon record after its type, and returns its bounding box. */
