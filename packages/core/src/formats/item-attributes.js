@@ -1,6 +1,6 @@
 import {
   buildCirclePolygon,
-  measureSegmentM,
+  isRingOnCircle,
   wrapLongitude,
 } from "../measurement/index.js";
 import {
@@ -86,9 +86,8 @@ export function restoreItemStyle(attributes) {
 }
 
 function isUneditedCircle([ring, ...holes], centre, radiusM) {
-  const isOnCircle = (vertex) =>
-    Math.abs(measureSegmentM(centre, vertex) - radiusM) <= CIRCLE_TOLERANCE_M;
-  return holes.length === 0 && ring.every(isOnCircle);
+  const circle = { centre, radiusM, toleranceM: CIRCLE_TOLERANCE_M };
+  return holes.length === 0 && isRingOnCircle(ring, circle);
 }
 
 /**

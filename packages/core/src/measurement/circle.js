@@ -44,3 +44,31 @@ export function buildCirclePolygon([lon, lat], radiusM) {
   ring[SEGMENT_COUNT] = ring[0];
   return { type: "Polygon", coordinates: [ring] };
 }
+
+const computeHaversine = (angleRad) => Math.sin(angleRad / 2) ** 2;
+
+/**
+ * Tests whether every vertex of `ring` is within `toleranceM` of a circle. Comparing haversines is
+ * several times faster than measuring each distance with Turf.
+ */
+export function isRingOnCircle(
+  ring,
+  { centre: [lon, lat], radiusM, toleranceM },
+) {
+  const minHaversine = computeHaversine(
+    Math.max(0, radiusM - toleranceM) / MEAN_EARTH_RADIUS_M,
+  );
+  const maxHaversine = computeHaversine(
+    (radiusM + toleranceM) / MEAN_EARTH_RADIUS_M,
+  );
+  const cosLat = Math.cos(lat / DEGREES_PER_RADIAN);
+
+  return ring.every((vertex) => {
+    const haversine =
+      computeHaversine((vertex[1] - lat) / DEGREES_PER_RADIAN) +
+      computeHaversine((vertex[0] - lon) / DEGREES_PER_RADIAN) *
+        cosLat *
+        Math.cos(vertex[1] / DEGREES_PER_RADIAN);
+    return haversine >= minHaversine && haversine <= maxHaversine;
+  });
+}

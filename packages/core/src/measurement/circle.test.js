@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import fc from "fast-check";
-import { buildCirclePolygon } from "./circle.js";
+import { buildCirclePolygon, isRingOnCircle } from "./circle.js";
 import { computeDestination, measureDistanceM } from "./geodesy.js";
 
 const centreArbitrary = fc.record({
@@ -31,3 +31,34 @@ test("each vertex of a circle is within 1 mm of its great-circle destination", (
     { seed: 1, numRuns: 500 },
   );
 });
+
+for (const [offsetM, expected] of [
+  [-0.6, false],
+  [-0.4, true],
+  [0.4, true],
+  [0.6, false],
+]) {
+  test(`isRingOnCircle is ${expected} for a vertex ${offsetM} m from a circle, at a tolerance of 0.5 m`, () =>
+    fc.assert(
+      fc.property(
+        fc.tuple(
+          fc.integer({ min: -180, max: 180 }),
+          fc.integer({ min: -89, max: 89 }),
+        ),
+        fc.integer({ min: 1, max: 20_000_000 }),
+        (centre, radiusM) => {
+          const [ring] = buildCirclePolygon(centre, radiusM).coordinates;
+          ring[9] = buildCirclePolygon(
+            centre,
+            radiusM + offsetM,
+          ).coordinates[0][9];
+
+          assert.equal(
+            isRingOnCircle(ring, { centre, radiusM, toleranceM: 0.5 }),
+            expected,
+          );
+        },
+      ),
+      { seed: 2, numRuns: 200 },
+    ));
+}

@@ -18,7 +18,7 @@ export function measureDistanceM(from, to) {
 }
 
 /** Returns the great-circle distance between two `[lon, lat]` coordinates. */
-export function measureSegmentM(start, end) {
+function measureSegmentM(start, end) {
   return distance(start, end, IN_METRES);
 }
 

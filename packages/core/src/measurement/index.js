@@ -7,14 +7,13 @@ export {
   intersectsBounds,
   wrapLongitude,
 } from "./bounds.js";
-export { buildCirclePolygon } from "./circle.js";
+export { buildCirclePolygon, isRingOnCircle } from "./circle.js";
 export {
   computeDestination,
   measureBearingDeg,
   measureDistanceM,
   measureGeometry,
   measureLengthM,
-  measureSegmentM,
   normalizeBearingDeg,
 } from "./geodesy.js";
 export {

@@ -1,6 +1,6 @@
 import { MAX_UNZIPPED_SIZE_BYTES } from "../../format-catalog/index.js";
 import { listZipEntries } from "../zip/list-zip-entries.js";
-import { readZipEntry } from "../zip/read-zip-entry.js";
+import { readZipEntry, streamZipEntry } from "../zip/read-zip-entry.js";
 import { ImportError } from "./import-error.js";
 
 // macOS adds a "._" companion, with the same extension, for each file that it zips.
@@ -20,8 +20,7 @@ function readDirectory(bytes) {
 
 /**
  * Opens a ZIP archive, and refuses one over the size limit before anything is inflated.
- *
- * @returns {{ paths: string[], readEntry: (path: string, task: object) => Promise<Uint8Array> }}
+ * `readEntry` and `streamEntry` call `readZipEntry` and `streamZipEntry` for one of `paths`.
  */
 export function openArchive(bytes) {
   const entries = readDirectory(bytes);
@@ -39,5 +38,7 @@ export function openArchive(bytes) {
     // Inflating is quick beside parsing, so it yields without advancing the progress.
     readEntry: (path, task) =>
       readZipEntry(entriesByPath.get(path), task.createSubtask(0, 0)),
+    streamEntry: (path, consume, task) =>
+      streamZipEntry(entriesByPath.get(path), consume, task),
   };
 }

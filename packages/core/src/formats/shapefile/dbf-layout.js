@@ -8,5 +8,3 @@ export const SPACE = 0x20;
 
 /** Separates values that are encoded or decoded together. It is the byte 0 in every code page, and ends a value. */
 export const VALUE_SEPARATOR = "\0";
-/** Encoding or decoding this many records in one call is several times faster than a call for each value. */
-export const BATCH_RECORD_COUNT = 100;

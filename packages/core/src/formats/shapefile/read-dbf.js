@@ -1,51 +1,14 @@
-import { TextDecoder } from "@exodus/bytes/encoding.js";
 import { ImportError } from "../import/import-error.js";
-import { resolveDbfEncoding } from "./dbf-encoding.js";
-import {
-  BATCH_RECORD_COUNT,
-  FIELD_DESCRIPTOR_BYTES,
-  HEADER_BYTES,
-  HEADER_TERMINATOR,
-  RECORD_FLAG_BYTES,
-  SPACE,
-  VALUE_SEPARATOR,
-} from "./dbf-layout.js";
+import { SPACE, VALUE_SEPARATOR } from "./dbf-layout.js";
+import { readDbfHeader } from "./read-dbf-header.js";
 
-const FIELD_NAME_BYTES = 11;
+// Decoding many records in one call is several times faster than a call for each value.
+const BATCH_BYTES = 125_000;
 const DELETED_RECORD_FLAG = 0x2a;
 // GDAL fills a null number with asterisks.
 const NULL_NUMBER_MARK = 0x2a;
-const LANGUAGE_DRIVER_OFFSET = 29;
 const FOUR_SPACES = 0x20202020;
 const DATE_DIGITS = /^[1-9]\d{7}$/;
-
-function readFields(bytes, headerBytes, decoder) {
-  const fields = [];
-  let recordOffset = RECORD_FLAG_BYTES;
-
-  for (
-    let offset = HEADER_BYTES;
-    offset + FIELD_DESCRIPTOR_BYTES <= headerBytes;
-    offset += FIELD_DESCRIPTOR_BYTES
-  ) {
-    if (bytes[offset] === HEADER_TERMINATOR) break;
-
-    const [name] = decoder
-      .decode(bytes.subarray(offset, offset + FIELD_NAME_BYTES))
-      .split("\0");
-    const type = String.fromCharCode(bytes[offset + 11]);
-    const widthBytes = bytes[offset + 16];
-    fields.push({
-      name: name.trim(),
-      isNumeric: type === "N" || type === "F",
-      isDate: type === "D",
-      recordOffset,
-      widthBytes,
-    });
-    recordOffset += widthBytes;
-  }
-  return fields;
-}
 
 function parseValue(text, { isNumeric, isDate }) {
   if (isNumeric) {
@@ -82,17 +45,7 @@ function copyValues({ bytes, view, fields }, offset, target, targetOffset) {
   return length;
 }
 
-/** Decodes the values of the records from `start` to `end`, record by record. */
-function decodeValues(table, start, end) {
-  const { recordBytes, valueBuffer, decoder } = table;
-  let length = 0;
-  for (let offset = start; offset < end; offset += recordBytes)
-    length = copyValues(table, offset, valueBuffer, length);
-
-  return decoder.decode(valueBuffer.subarray(0, length)).split(VALUE_SEPARATOR);
-}
-
-function buildRecord({ fields, emptyRecord }, texts, firstIndex) {
+function buildRecord(fields, emptyRecord, texts, firstIndex) {
   const record = { ...emptyRecord };
   for (let index = 0; index < fields.length; index++) {
     const text = texts[firstIndex + index];
@@ -101,74 +54,60 @@ function buildRecord({ fields, emptyRecord }, texts, firstIndex) {
   return record;
 }
 
-async function readRecords(table, task) {
-  const { bytes, headerBytes, recordBytes, recordCount, fields } = table;
-  const records = [];
+/** Returns a function that reads up to `batchSize` records, always through the same buffers. */
+function createBatchReader(
+  readInto,
+  { recordBytes, fields, decoder },
+  batchSize,
+) {
+  const bytes = new Uint8Array(batchSize * recordBytes);
+  const source = { bytes, view: new DataView(bytes.buffer), fields };
+  const values = new Uint8Array(batchSize * (recordBytes + fields.length));
+  const emptyRecord = Object.fromEntries(
+    fields.map(({ name }) => [name, null]),
+  );
 
-  while (records.length < recordCount) {
-    const count = Math.min(BATCH_RECORD_COUNT, recordCount - records.length);
-    const start = headerBytes + records.length * recordBytes;
-    const texts = decodeValues(table, start, start + count * recordBytes);
+  return function readBatch(recordCount) {
+    readInto(bytes.subarray(0, recordCount * recordBytes));
+    let length = 0;
+    for (let index = 0; index < recordCount; index++)
+      length = copyValues(source, index * recordBytes, values, length);
+    const texts = decoder
+      .decode(values.subarray(0, length))
+      .split(VALUE_SEPARATOR);
 
-    for (let index = 0; index < count; index++) {
-      const isDeleted =
-        bytes[start + index * recordBytes] === DELETED_RECORD_FLAG;
-      records.push(
-        isDeleted ? null : buildRecord(table, texts, index * fields.length),
-      );
-    }
-    if (task.isYieldDue())
-      await task.reportProgress(records.length / recordCount);
-  }
-  return records;
+    return Array.from({ length: recordCount }, (_, index) =>
+      bytes[index * recordBytes] === DELETED_RECORD_FLAG
+        ? null
+        : buildRecord(fields, emptyRecord, texts, index * fields.length),
+    );
+  };
 }
 
 /**
- * Opens a dBASE table.
+ * Reads a dBASE table as a stream, because its padding makes it the largest file of most layers.
  *
- * @param {Uint8Array} bytes
- * @param {string} codePage The content of the .cpg file, or "".
- * @returns {{ recordCount: number, readRecords: (task: object) => Promise<(object | null)[]> }} A deleted
- *   record is null.
+ * @param {(target: Uint8Array) => Uint8Array} readInto Fills `target` with the file's next bytes.
+ * @param {{ codePage: string, shapeCount: number, task: import("../../tasks/create-task.js").Task }} options
+ * @returns {Promise<(object | null)[]>} A record for each shape. A deleted record is null.
  */
-export function openDbf(bytes, codePage) {
-  const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
-  const truncationError = new ImportError(
-    "damaged",
-    `.dbf file is truncated at ${bytes.length} bytes`,
-  );
-  if (bytes.length < HEADER_BYTES) throw truncationError;
-
-  const recordCount = view.getUint32(4, true);
-  const headerBytes = view.getUint16(8, true);
-  const recordBytes = view.getUint16(10, true);
-  if (headerBytes + recordCount * recordBytes > bytes.length)
-    throw truncationError;
-
-  const decoder = new TextDecoder(
-    resolveDbfEncoding(codePage, bytes[LANGUAGE_DRIVER_OFFSET]),
-    { ignoreBOM: true },
-  );
-  const fields = readFields(bytes, headerBytes, decoder);
-  const fieldBytes = fields.reduce((sum, field) => sum + field.widthBytes, 0);
-  if (RECORD_FLAG_BYTES + fieldBytes > recordBytes)
+export async function readDbf(readInto, { codePage, shapeCount, task }) {
+  const header = readDbfHeader(readInto, codePage);
+  if (header.recordCount !== shapeCount) {
     throw new ImportError(
       "damaged",
-      `.dbf fields exceed the record length of ${recordBytes} bytes`,
+      `.dbf has ${header.recordCount} records, but .shp has ${shapeCount}`,
     );
+  }
 
-  const table = {
-    bytes,
-    view,
-    headerBytes,
-    recordBytes,
-    recordCount,
-    fields,
-    decoder,
-    emptyRecord: Object.fromEntries(fields.map(({ name }) => [name, null])),
-    valueBuffer: new Uint8Array(
-      BATCH_RECORD_COUNT * (fieldBytes + fields.length),
-    ),
-  };
-  return { recordCount, readRecords: (task) => readRecords(table, task) };
+  const batchSize = Math.ceil(
+    BATCH_BYTES / (header.recordBytes + header.fields.length),
+  );
+  const readBatch = createBatchReader(readInto, header, batchSize);
+  const batches = [];
+  for (let index = 0; index < shapeCount; index += batchSize) {
+    batches.push(readBatch(Math.min(batchSize, shapeCount - index)));
+    await task.reportProgress(index / shapeCount);
+  }
+  return batches.flat();
 }

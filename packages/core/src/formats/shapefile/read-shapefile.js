@@ -6,21 +6,26 @@ import {
   WGS84_EPSG_CODE,
 } from "../import/reproject.js";
 import { createFullTextRestorer, FULL_TEXT_SUFFIX } from "./full-text-table.js";
-import { openDbf } from "./read-dbf.js";
+import { readDbf } from "./read-dbf.js";
 import { listShapeRecords, readShape } from "./read-shp.js";
 
 async function readLayerFiles(archive, shpPath, task) {
   const basePath = shpPath.slice(0, -".shp".length).toLowerCase();
+  const findPath = (suffix) =>
+    archive.paths.find((path) => path.toLowerCase() === basePath + suffix);
 
   async function readBytes(suffix) {
-    const path = archive.paths.find(
-      (candidate) => candidate.toLowerCase() === basePath + suffix,
-    );
+    const path = findPath(suffix);
     return path && archive.readEntry(path, task);
   }
   async function readText(suffix) {
     const bytes = await readBytes(suffix);
     return bytes ? legacyHookDecode(bytes).trim() : "";
+  }
+  async function readTable(options) {
+    const path = findPath(".dbf");
+    const consume = (readInto) => readDbf(readInto, { ...options, task });
+    return path && archive.streamEntry(path, consume, task);
   }
 
   // Small files first: V8 then optimises the checksum having seen all of its code, and only once.
@@ -31,11 +36,10 @@ async function readLayerFiles(archive, shpPath, task) {
     await archive.readEntry(shpPath, task),
     shxBytes,
   );
-  const dbfBytes = await readBytes(".dbf");
   return {
     wkt,
     fullTextCsv: await readText(FULL_TEXT_SUFFIX),
-    table: dbfBytes && openDbf(dbfBytes, codePage),
+    table: await readTable({ codePage, shapeCount: records.length }),
     records,
   };
 }
@@ -62,21 +66,13 @@ export async function readShapefile(archive, shpPath, { layerName, task }) {
   const { wkt, fullTextCsv, table, records } = await readLayerFiles(
     archive,
     shpPath,
-    task,
+    task.createSubtask(0, 0.3),
   );
-  if (table && table.recordCount !== records.length) {
-    throw new ImportError(
-      "damaged",
-      `.dbf has ${table.recordCount} records, but .shp has ${records.length}`,
-    );
-  }
-
-  const tableRecords = await table?.readRecords(task.createSubtask(0, 0.3));
   const restoreFullText = createFullTextRestorer(fullTextCsv);
   const features = [];
 
   await task.createSubtask(0.3, 0.5).forEach(records, (record, index) => {
-    const attributes = tableRecords ? tableRecords[index] : {};
+    const attributes = table ? table[index] : {};
     if (!attributes) return;
 
     restoreFullText(attributes, index + 1);

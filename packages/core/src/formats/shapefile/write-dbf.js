@@ -1,7 +1,6 @@
 import { createChunkEncoder } from "../chunk-encoder.js";
 import { encodeBatch, padBatch } from "./dbf-batch.js";
 import {
-  BATCH_RECORD_COUNT,
   FIELD_DESCRIPTOR_BYTES,
   HEADER_BYTES,
   HEADER_TERMINATOR,
@@ -10,6 +9,8 @@ import {
 
 const DBASE_III = 0x03;
 const END_OF_FILE = 0x1a;
+// Encoding many records in one call is several times faster than a call for each value.
+const BATCH_RECORD_COUNT = 100;
 
 function buildHeader(columns, { recordCount, recordBytes }) {
   const bytes = new Uint8Array(

@@ -5,13 +5,20 @@ import { strFromU8, strToU8, unzipSync, zipSync } from "fflate";
 import { createTask } from "../../tasks/index.js";
 import { concatenateBytes } from "../concatenate-bytes.js";
 import { listZipEntries } from "./list-zip-entries.js";
-import { readZipEntry } from "./read-zip-entry.js";
+import { readZipEntry, streamZipEntry } from "./read-zip-entry.js";
 import { createZipWriter } from "./write-zip.js";
 
 const TEXT = "150.35,-33.65 150.36,-33.66";
 
 const readFirstEntry = (bytes) =>
   readZipEntry(listZipEntries(bytes)[0], createTask());
+
+const streamFirstBytes = (bytes, byteCount) =>
+  streamZipEntry(
+    listZipEntries(bytes)[0],
+    async (readInto) => readInto(new Uint8Array(byteCount)),
+    createTask(),
+  );
 
 /** Returns an archive of `TEXT`, and a view of it from its directory record. */
 function buildArchive(options) {
@@ -65,6 +72,26 @@ test("refuses an entry with one changed digit", async () => {
   bytes.write("151", bytes.indexOf("150"));
 
   await assert.rejects(readFirstEntry(bytes), { code: "damaged" });
+});
+
+test("a stream refuses damage after the bytes that were read", async () => {
+  const { bytes } = buildArchive({ level: 0 });
+  bytes.write("67", bytes.indexOf("66"));
+
+  await assert.rejects(streamFirstBytes(bytes, 6), { code: "damaged" });
+});
+
+test("a stream may stop before the end of its entry", async () => {
+  const result = await streamFirstBytes(buildArchive().bytes, 6);
+
+  assert.equal(strFromU8(result), "150.35");
+});
+
+test("a stream refuses a read past the end of its entry", async () => {
+  await assert.rejects(
+    streamFirstBytes(buildArchive().bytes, 28),
+    /truncated at 27 bytes/,
+  );
 });
 
 test("refuses an entry that understates its size", async () => {
