@@ -11,8 +11,18 @@ import {
 const FIELD_NAME_BYTES = 11;
 const LANGUAGE_DRIVER_OFFSET = 29;
 
+/** Names that were cut to ten characters can repeat. A repeated name gets its field's number. */
+function reserveFieldName(name, fieldNumber, usedNames) {
+  let uniqueName = name;
+  while (usedNames.has(uniqueName)) uniqueName += `_${fieldNumber}`;
+
+  usedNames.add(uniqueName);
+  return uniqueName;
+}
+
 function readFields(bytes, decoder) {
   const fields = [];
+  const usedNames = new Set();
   let recordOffset = RECORD_FLAG_BYTES;
 
   for (
@@ -28,7 +38,7 @@ function readFields(bytes, decoder) {
     const type = String.fromCharCode(bytes[offset + 11]);
     const widthBytes = bytes[offset + 16];
     fields.push({
-      name: name.trim(),
+      name: reserveFieldName(name.trim(), fields.length + 1, usedNames),
       isNumeric: type === "N" || type === "F",
       isDate: type === "D",
       recordOffset,

@@ -5,12 +5,11 @@ import { readDbfHeader } from "./read-dbf-header.js";
 // Decoding many records in one call is several times faster than a call for each value.
 const BATCH_BYTES = 125_000;
 const DELETED_RECORD_FLAG = 0x2a;
-// GDAL fills a null number with asterisks.
-const NULL_NUMBER_MARK = 0x2a;
 const FOUR_SPACES = 0x20202020;
 const DATE_DIGITS = /^[1-9]\d{7}$/;
 
 function parseValue(text, { isNumeric, isDate }) {
+  if (!text) return null;
   if (isNumeric) {
     const number = Number(text);
     return Number.isFinite(number) ? number : null;
@@ -29,59 +28,93 @@ function findValueEnd(view, start, fieldEnd) {
   return end;
 }
 
-/** Copies a record's values to `target` from `targetOffset`, each followed by 0, and returns where they end. */
-function copyValues({ bytes, view, fields }, offset, target, targetOffset) {
-  let length = targetOffset;
+function areBytesEqual(view, offset, otherOffset, byteCount) {
+  let index = 0;
+  for (; index + 4 <= byteCount; index += 4) {
+    if (
+      view.getInt32(offset + index, true) !==
+      view.getInt32(otherOffset + index, true)
+    )
+      return false;
+  }
+  for (; index < byteCount; index++) {
+    if (view.getUint8(offset + index) !== view.getUint8(otherOffset + index))
+      return false;
+  }
+  return true;
+}
+
+/**
+ * Flags the values of a record that differ from the previous record's, and copies only those to
+ * `batch.values`, each followed by 0. Returns where they end.
+ */
+function copyChangedValues(batch, recordIndex, valuesOffset) {
+  const { bytes, view, fields, recordBytes, values, changeFlags } = batch;
+  let length = valuesOffset;
 
   for (let index = 0; index < fields.length; index++) {
-    const { recordOffset, widthBytes, isNumeric } = fields[index];
-    let start = offset + recordOffset;
-    const isNull = isNumeric && bytes[start] === NULL_NUMBER_MARK;
-    const end = isNull ? start : findValueEnd(view, start, start + widthBytes);
+    const { recordOffset, widthBytes } = fields[index];
+    let start = recordIndex * recordBytes + recordOffset;
+    const isChanged =
+      recordIndex === 0 ||
+      !areBytesEqual(view, start, start - recordBytes, widthBytes);
+    changeFlags[recordIndex * fields.length + index] = isChanged ? 1 : 0;
+    if (!isChanged) continue;
 
-    while (start < end && bytes[start] !== 0) target[length++] = bytes[start++];
-    target[length++] = 0;
+    const end = findValueEnd(view, start, start + widthBytes);
+    while (start < end && bytes[start] !== 0) values[length++] = bytes[start++];
+    values[length++] = 0;
   }
   return length;
 }
 
-function buildRecord(fields, emptyRecord, texts, firstIndex) {
-  const record = { ...emptyRecord };
+/** Updates `record` with the changed values of the one at `recordIndex`, and returns the next index in `texts`. */
+function applyChangedValues(
+  { fields, changeFlags, record },
+  recordIndex,
+  texts,
+  firstTextIndex,
+) {
+  let textIndex = firstTextIndex;
+
   for (let index = 0; index < fields.length; index++) {
-    const text = texts[firstIndex + index];
-    if (text) record[fields[index].name] = parseValue(text, fields[index]);
+    if (!changeFlags[recordIndex * fields.length + index]) continue;
+    record[fields[index].name] = parseValue(texts[textIndex++], fields[index]);
   }
-  return record;
+  return textIndex;
 }
 
-/** Returns a function that reads up to `batchSize` records, always through the same buffers. */
-function createBatchReader(
-  readInto,
-  { recordBytes, fields, decoder },
-  batchSize,
-) {
+/** Creates the buffers for `batchSize` records, which every batch of a table reuses. */
+function createBatch({ recordBytes, fields, decoder }, batchSize) {
   const bytes = new Uint8Array(batchSize * recordBytes);
-  const source = { bytes, view: new DataView(bytes.buffer), fields };
-  const values = new Uint8Array(batchSize * (recordBytes + fields.length));
-  const emptyRecord = Object.fromEntries(
-    fields.map(({ name }) => [name, null]),
-  );
-
-  return function readBatch(recordCount) {
-    readInto(bytes.subarray(0, recordCount * recordBytes));
-    let length = 0;
-    for (let index = 0; index < recordCount; index++)
-      length = copyValues(source, index * recordBytes, values, length);
-    const texts = decoder
-      .decode(values.subarray(0, length))
-      .split(VALUE_SEPARATOR);
-
-    return Array.from({ length: recordCount }, (_, index) =>
-      bytes[index * recordBytes] === DELETED_RECORD_FLAG
-        ? null
-        : buildRecord(fields, emptyRecord, texts, index * fields.length),
-    );
+  return {
+    recordBytes,
+    fields,
+    decoder,
+    bytes,
+    view: new DataView(bytes.buffer),
+    values: new Uint8Array(batchSize * (recordBytes + fields.length)),
+    changeFlags: new Uint8Array(batchSize * fields.length),
+    record: Object.fromEntries(fields.map(({ name }) => [name, null])),
   };
+}
+
+function parseBatch(batch, recordCount) {
+  let length = 0;
+  for (let index = 0; index < recordCount; index++)
+    length = copyChangedValues(batch, index, length);
+  const texts = batch.decoder
+    .decode(batch.values.subarray(0, length))
+    .split(VALUE_SEPARATOR);
+
+  const records = [];
+  for (let index = 0, textIndex = 0; index < recordCount; index++) {
+    textIndex = applyChangedValues(batch, index, texts, textIndex);
+    const isDeleted =
+      batch.bytes[index * batch.recordBytes] === DELETED_RECORD_FLAG;
+    records.push(isDeleted ? null : { ...batch.record });
+  }
+  return records;
 }
 
 /**
@@ -103,10 +136,12 @@ export async function readDbf(readInto, { codePage, shapeCount, task }) {
   const batchSize = Math.ceil(
     BATCH_BYTES / (header.recordBytes + header.fields.length),
   );
-  const readBatch = createBatchReader(readInto, header, batchSize);
+  const batch = createBatch(header, batchSize);
   const batches = [];
   for (let index = 0; index < shapeCount; index += batchSize) {
-    batches.push(readBatch(Math.min(batchSize, shapeCount - index)));
+    const recordCount = Math.min(batchSize, shapeCount - index);
+    readInto(batch.bytes.subarray(0, recordCount * header.recordBytes));
+    batches.push(parseBatch(batch, recordCount));
     await task.reportProgress(index / shapeCount);
   }
   return batches.flat();

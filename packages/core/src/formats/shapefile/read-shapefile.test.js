@@ -132,6 +132,29 @@ test("leaves out a record that is marked as deleted", async () => {
   );
 });
 
+test("keeps both of two fields with the same name", async () => {
+  const files = await buildLayerFiles([{ name: "Hut", notes: "Locked" }]);
+  const dbf = Buffer.from(files["points.dbf"]);
+  dbf.write("name\0", dbf.indexOf("notes"));
+
+  const { items } = await importArchive({ ...files, "points.dbf": dbf });
+
+  const { name, name_2 } = items[0].sourceAttributes;
+  assert.deepEqual([name, name_2], ["Hut", "Locked"]);
+});
+
+test("a value that repeats does not carry into the next empty cell", async () => {
+  const expected = ["Gate", "Gate", "", "", "Gate"];
+  const files = await buildLayerFiles(expected.map((notes) => ({ notes })));
+
+  const { items } = await importArchive(files);
+
+  assert.deepEqual(
+    items.map((item) => item.notes),
+    expected,
+  );
+});
+
 test("explains that a single file of a Shapefile must be zipped", () =>
   assert.rejects(importText("x", "roads.DBF"), { code: "unzipped_shapefile" }));
 
