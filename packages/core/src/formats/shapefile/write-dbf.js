@@ -77,7 +77,7 @@ export function createDbfWriter(fields) {
   }
 
   /** @returns {Promise<{ dbf: Uint8Array[], truncatedValues: { row: number, field: string, text: string }[] }>} */
-  async function close(task) {
+  async function closeTable(task) {
     flushRecords();
     const recordBytes = columns.reduce(
       (sum, column) => sum + column.widthBytes,
@@ -92,5 +92,5 @@ export function createDbfWriter(fields) {
     return { dbf, truncatedValues: listTruncatedValues(batches) };
   }
 
-  return { addRecord, close };
+  return { addRecord, closeTable };
 }

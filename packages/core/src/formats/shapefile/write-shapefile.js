@@ -95,10 +95,10 @@ async function writeLayer({ name, shpWriter, dbfWriter }, zipWriter, task) {
   await addFile(".prj", WGS84_WKT, 0);
   await addFile(".cpg", "UTF-8", 0);
 
-  const { shp, shx } = shpWriter.close();
+  const { shp, shx } = shpWriter.closeFiles();
   await addFile(".shx", shx, 0);
 
-  const { dbf, truncatedValues } = await dbfWriter.close(
+  const { dbf, truncatedValues } = await dbfWriter.closeTable(
     task.createSubtask(0, 0.1),
   );
   await addFile(".shp", shp, 0.1, 0.6);

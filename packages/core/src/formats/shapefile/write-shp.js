@@ -151,7 +151,7 @@ export function createShpWriter(shapeType) {
   }
 
   /** @returns {{ shp: Uint8Array[], shx: Uint8Array[] }} The chunks of each file. */
-  function close() {
+  function closeFiles() {
     flushChunk();
     return {
       shp: prependHeader(chunks),
@@ -159,5 +159,5 @@ export function createShpWriter(shapeType) {
     };
   }
 
-  return { addShape, close };
+  return { addShape, closeFiles };
 }
